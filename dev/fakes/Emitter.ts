@@ -1,0 +1,20 @@
+import type { Unsubscribe } from '@/services';
+
+export class Emitter<Event> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
+  subscribe = (listener: (event: Event) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit(event: Event): void {
+    [...this.listeners].forEach(listener => listener(event));
+  }
+}

@@ -1,0 +1,10 @@
+export { DeviceServicesProvider, useDeviceServices } from './DeviceServicesProvider';
+export { LocationError, type LocationErrorCode } from './LocationError';
+export type * from './types/common';
+export type * from './types/DeviceServices';
+export type * from './types/images';
+export type * from './types/location';
+export type * from './types/map';
+export type * from './types/notifications';
+export type * from './types/storage';
+export type * from './types/system';
