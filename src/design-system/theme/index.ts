@@ -1,0 +1,2 @@
+export * from './createThemedStyles';
+export * from './ThemeProvider';
