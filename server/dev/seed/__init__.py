@@ -1,0 +1,25 @@
+"""Sample data, made through the service functions so that its ledger balances."""
+
+from datetime import timedelta
+
+from dev.routes import get_adjustable_clock
+from dev.seed.accounts import seed_accounts
+from dev.seed.support import rewind_clock
+from tumako.core.database import discard_after_commit_callbacks, run_in_transaction
+
+SEED_STEPS = [
+    seed_accounts,
+]
+
+
+def seed_database() -> None:
+    """Seed in one transaction, so that an interrupted run leaves an empty database."""
+    try:
+        with run_in_transaction():
+            for seed_step in SEED_STEPS:
+                rewind_clock(timedelta(days=65))
+                seed_step()
+            # Nobody is connected, and the steps have already run their own tasks.
+            discard_after_commit_callbacks()
+    finally:
+        get_adjustable_clock().set_offset(timedelta())

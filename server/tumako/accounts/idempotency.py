@@ -1,0 +1,94 @@
+"""Makes a request safe to repeat after its response was lost."""
+
+import hashlib
+import hmac
+import json
+from collections.abc import Callable
+from functools import wraps
+from typing import Any
+from uuid import UUID
+
+from apiflask import APIBlueprint, Schema
+from flask import request
+from marshmallow import fields
+from marshmallow.validate import Regexp
+from sqlalchemy.dialects.postgresql import insert
+
+from tumako.accounts.authentication import get_caller_id
+from tumako.accounts.models import IdempotencyRecord
+from tumako.core.context import get_settings
+from tumako.core.database import Entity, db
+from tumako.core.errors import ConflictError, RecordedConflictError
+
+Action = Callable[..., Entity]
+# Takes the caller's id and the resource's id, checks permission, and returns the response.
+ResourceLoader = Callable[[UUID, UUID], object]
+
+
+def make_idempotent(
+    blueprint: APIBlueprint, load_resource: ResourceLoader, *, is_key_required: bool = False
+) -> Callable[[Action], Callable[..., Any]]:
+    """Run the decorated view at most once per `Idempotency-Key` header.
+
+    The view returns the entity that it created or changed. The response, first time or
+    repeated, is what `load_resource` returns for that entity's id.
+    """
+    key_field = fields.String(
+        data_key="Idempotency-Key", required=is_key_required, validate=Regexp(r"^[!-~]{1,100}$")
+    )
+    header_schema = Schema.from_dict({"key": key_field})
+
+    def decorator(view: Action) -> Callable[..., Any]:
+        @blueprint.input(header_schema, location="headers", arg_name="headers")
+        @wraps(view)
+        def wrapper(headers: dict[str, str], **arguments: Any) -> object:
+            if "key" in headers:
+                resource_id = run_once(headers["key"], lambda: view(**arguments))
+            else:
+                resource_id = view(**arguments).id
+            return load_resource(get_caller_id(), resource_id)
+
+        return wrapper
+
+    return decorator
+
+
+def run_once(key: str, action: Callable[[], Entity]) -> UUID:
+    request_digest = calculate_request_digest()
+    # A concurrent request with the same key waits here until the first one's transaction ends.
+    record = db.session.scalar(
+        insert(IdempotencyRecord)
+        .values(user_id=get_caller_id(), key=key, request_digest=request_digest)
+        .on_conflict_do_nothing()
+        .returning(IdempotencyRecord)
+    )
+    if record is None:
+        return replay_result(key, request_digest)
+    try:
+        record.resource_id = action().id
+    except RecordedConflictError as error:
+        record.error = {"code": error.code, "message": error.message, **error.details}
+        raise
+    return record.resource_id
+
+
+def replay_result(key: str, request_digest: bytes) -> UUID:
+    record = db.session.get_one(IdempotencyRecord, (get_caller_id(), key))
+    if record.request_digest != request_digest:
+        raise ConflictError(
+            "idempotency_key_reused", f"Idempotency-Key {key} was used for a different request"
+        )
+    if record.error:
+        raise RecordedConflictError(**record.error)
+    assert record.resource_id
+    return record.resource_id
+
+
+def calculate_request_digest() -> bytes:
+    """The digest is keyed, because a plain hash of a short message or code can be reversed."""
+    parts = [request.method, request.path, request.form.to_dict(), request.get_json(silent=True)]
+    for file in request.files.values():
+        parts.append(hashlib.sha256(file.read()).hexdigest())
+        file.seek(0)
+    secret_key = get_settings().secret_key.get_secret_value().encode()
+    return hmac.digest(secret_key, json.dumps(parts, sort_keys=True).encode(), "sha256")

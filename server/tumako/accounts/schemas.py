@@ -1,0 +1,61 @@
+from marshmallow import fields
+
+from tumako.accounts.models import Role
+from tumako.core.schemas import (
+    DigitCodeField,
+    EnumField,
+    PhoneField,
+    RequestSchema,
+    ResponseSchema,
+    TextField,
+)
+
+
+class CodeRequestSchema(RequestSchema):
+    phone = PhoneField(required=True)
+
+
+class CodeSentSchema(ResponseSchema):
+    phone = fields.String()
+    resend_after_seconds = fields.Integer()
+
+
+class CodeVerificationSchema(CodeRequestSchema):
+    code = DigitCodeField(6, required=True)
+
+
+class UserUpdateSchema(RequestSchema):
+    name = TextField(min_length=2, max_length=60)
+    last_role = EnumField(Role)
+
+
+class ReputationSchema(ResponseSchema):
+    id = fields.UUID()
+    photo_url = fields.String(allow_none=True)
+    verified = fields.Boolean()
+    rating_avg = fields.Float(allow_none=True)
+    rating_count = fields.Integer()
+    completed_job_count = fields.Integer()
+
+
+class PublicUserSchema(ReputationSchema):
+    """A user as other users see them."""
+
+    name = fields.String(attribute="public_name")
+
+
+class UserSchema(ReputationSchema):
+    """The caller's own account."""
+
+    phone = fields.String()
+    name = fields.String(allow_none=True)
+    roles = fields.List(EnumField(Role))
+    last_role = EnumField(Role, allow_none=True)
+    location_consent_at = fields.DateTime(allow_none=True)
+    deletion_requested_at = fields.DateTime(allow_none=True)
+    created_at = fields.DateTime()
+
+
+class SessionSchema(ResponseSchema):
+    token = fields.String()
+    user = fields.Nested(UserSchema)

@@ -1,0 +1,68 @@
+"""Revocable sessions. A token names a session row, and is worthless once the row is gone."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from functools import partial
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
+
+from tumako.accounts.models import SocketConnection, UserSession
+from tumako.core.context import get_now, get_settings
+from tumako.core.database import commit_transaction, db, run_after_commit
+from tumako.core.events import socketio
+from tumako.core.queries import insert_row
+
+TOKEN_ALGORITHM = "HS256"
+# Renewing at most this often keeps a write out of almost every request.
+RENEWAL_INTERVAL = timedelta(hours=1)
+
+SELECT_SESSION = select(UserSession.user_id, UserSession.last_used_at).where(
+    UserSession.id == bindparam("session_id")
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    user_id: UUID
+    session_id: UUID
+
+
+def start_session(user_id: UUID) -> str:
+    """Create a session and return its token."""
+    session = insert_row(UserSession(user_id=user_id))
+    secret_key = get_settings().secret_key.get_secret_value()
+    return jwt.encode({"sid": session.id.hex}, secret_key, TOKEN_ALGORITHM)
+
+
+def authenticate_token(token: str) -> Caller | None:
+    settings = get_settings()
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return None
+    session_id = UUID(claims["sid"])
+    session = db.session.connection().execute(SELECT_SESSION, {"session_id": session_id}).first()
+    now = get_now()
+    if session is None or now - session.last_used_at >= settings.session_lifetime:
+        return None
+    if now - session.last_used_at >= RENEWAL_INTERVAL:
+        db.session.execute(update(UserSession).filter_by(id=session_id).values(last_used_at=now))
+        commit_transaction()
+    return Caller(session.user_id, session_id)
+
+
+def end_sessions(condition: ColumnElement[bool]) -> None:
+    """Revoke the sessions that match `condition` and close their sockets."""
+    # FOR UPDATE waits for a socket that is connecting, and refuses any later one.
+    session_ids = db.session.scalars(select(UserSession.id).where(condition).with_for_update())
+    disconnect_sockets(SocketConnection.session_id.in_(session_ids.all()))
+    db.session.execute(delete(UserSession).where(condition))
+
+
+def disconnect_sockets(condition: ColumnElement[bool]) -> None:
+    """Close the sockets that match `condition`, whichever process holds them."""
+    statement = delete(SocketConnection).where(condition).returning(SocketConnection.socket_id)
+    for socket_id in db.session.scalars(statement):
+        run_after_commit(partial(socketio.server.disconnect, socket_id))

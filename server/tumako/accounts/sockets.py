@@ -1,0 +1,53 @@
+"""Authenticates sockets and tracks which user holds each."""
+
+from functools import partial
+from typing import cast
+from uuid import UUID
+
+from flask import request, session
+from flask_socketio import ConnectionRefusedError, join_room
+from sqlalchemy import delete, select
+
+from tumako.accounts.models import SocketConnection
+from tumako.accounts.sessions import authenticate_token
+from tumako.core.context import get_gateways
+from tumako.core.database import db, run_after_commit, run_in_transaction
+from tumako.core.events import get_user_room, socketio
+from tumako.core.queries import insert_row
+
+
+def get_socket_id() -> str:
+    return cast(str, request.sid)  # type: ignore[attr-defined]  # Set by Flask-SocketIO.
+
+
+def get_socket_user_id() -> UUID:
+    return cast(UUID, session["user_id"])
+
+
+@socketio.on("connect")
+@run_in_transaction()
+def handle_connect(_auth: object = None) -> None:
+    token = request.authorization.token if request.authorization else None
+    caller = authenticate_token(token) if token else None
+    if caller is None:
+        raise ConnectionRefusedError("unauthorized")
+    socket_id = get_socket_id()
+    insert_row(
+        SocketConnection(socket_id=socket_id, session_id=caller.session_id, user_id=caller.user_id)
+    )
+    session["user_id"] = caller.user_id
+    join_room(get_user_room(caller.user_id))
+    get_gateways().push.register(caller.user_id, socket_id)
+
+
+@socketio.on("disconnect")
+@run_in_transaction()
+def handle_disconnect(_reason: str) -> None:
+    db.session.execute(delete(SocketConnection).filter_by(socket_id=get_socket_id()))
+
+
+def evict_from_room(user_id: UUID, room: str) -> None:
+    """Remove the user's sockets from `room` after commit, whichever process holds them."""
+    statement = select(SocketConnection.socket_id).filter_by(user_id=user_id)
+    for socket_id in db.session.scalars(statement):
+        run_after_commit(partial(socketio.server.leave_room, socket_id, room))

@@ -1,0 +1,105 @@
+"""The application factory."""
+
+from pathlib import Path
+from typing import Any
+
+from apiflask import APIFlask
+from flask import Blueprint, Response
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+from werkzeug.utils import find_modules, import_string
+
+from tumako.core.context import Concurrency, get_now
+from tumako.core.database import db, run_in_transaction
+from tumako.core.encryption import create_cipher
+from tumako.core.error_handlers import register_error_handlers
+from tumako.core.events import socketio
+from tumako.core.logs import configure_logging
+from tumako.core.openapi import configure_openapi
+from tumako.core.rate_limits import limiter
+from tumako.core.settings import Settings
+from tumako.core.tasks import create_celery
+from tumako.gateways.interfaces import Gateways
+
+PACKAGE_DIRECTORY = Path(__file__).parent
+THREAD_CONCURRENCY = Concurrency()
+
+
+class TransactionalApp(APIFlask):
+    """Runs each view, with its serialisation, in one database transaction."""
+
+    def dispatch_request(self) -> Any:
+        with run_in_transaction():
+            return super().dispatch_request()
+
+
+def create_app(
+    settings: Settings, gateways: Gateways, concurrency: Concurrency = THREAD_CONCURRENCY
+) -> APIFlask:
+    # Refuse to start with a malformed key.
+    create_cipher(settings.encryption_keys.get_secret_value())
+
+    app = TransactionalApp(
+        "tumako", title="Tumako", version="1.0.0", docs_path=None, static_folder=None
+    )
+    app.extensions.update(settings=settings, gateways=gateways, concurrency=concurrency)
+    app.config.update(build_flask_config(settings))
+    configure_logging(app, settings.log_level)
+    configure_openapi(app)
+    register_error_handlers(app)
+    register_features(app)
+    app.after_request(add_standard_headers)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(PACKAGE_DIRECTORY.parent / "migrations"))
+    limiter.init_app(app)
+    app.extensions["celery"] = create_celery(app, settings)
+    socketio.init_app(
+        app,
+        async_mode=concurrency.async_mode,
+        message_queue=settings.redis_url,
+        channel=f"{settings.redis_namespace}:events",
+        cors_allowed_origins=[settings.public_url, *settings.extra_socket_origins],
+        max_http_buffer_size=settings.json_body_max_bytes,
+    )
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def build_flask_config(settings: Settings) -> dict[str, object]:
+    return {
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MAX_CONTENT_LENGTH": settings.json_body_max_bytes,
+        "RATELIMIT_STORAGE_URI": settings.redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": {"key_prefix": f"{settings.redis_namespace}:limits"},
+        "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": settings.database_pool_size,
+            # Keeps personal data out of logged database errors.
+            "hide_parameters": True,
+            # A prepared statement's generic plan ignores partial indexes, and JIT compilation
+            # costs more than these queries do.
+            "connect_args": {"prepare_threshold": None, "options": "-c jit=off -c timezone=UTC"},
+        },
+    }
+
+
+def register_features(app: APIFlask) -> None:
+    """Import every feature's modules and register their blueprints.
+
+    The import also declares the feature's models, tasks, socket handlers and commands.
+    """
+    for package_file in sorted(PACKAGE_DIRECTORY.glob("*/__init__.py")):
+        for module_name in find_modules(f"tumako.{package_file.parent.name}", recursive=True):
+            for value in vars(import_string(module_name)).values():
+                if issubclass(type(value), Blueprint) and value.import_name == module_name:
+                    app.register_blueprint(value)
+
+
+def add_standard_headers(response: Response) -> Response:
+    # The app measures ages and deadlines against this, because phone clocks are often wrong.
+    response.headers["X-Server-Time"] = get_now().isoformat(timespec="milliseconds")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

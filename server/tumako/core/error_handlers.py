@@ -1,0 +1,70 @@
+"""Renders every failure as `{code, message, fields?, details?}`."""
+
+import math
+import time
+from collections.abc import Iterator
+from http import HTTPStatus
+from typing import Any
+
+from apiflask import APIFlask, HTTPError
+from flask import request
+from flask_limiter import RateLimitExceeded
+from werkzeug.exceptions import RequestEntityTooLarge
+
+from tumako.core.errors import ApiError, PayloadTooLargeError, RateLimitError
+from tumako.core.rate_limits import limiter
+
+ErrorResponse = tuple[dict[str, object], int]
+
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.register_error_handler(ApiError, render_api_error)
+    app.register_error_handler(RateLimitExceeded, render_rate_limit_error)
+    app.register_error_handler(RequestEntityTooLarge, render_body_size_error)
+    app.error_processor(render_http_error)
+
+
+def render_api_error(error: ApiError) -> ErrorResponse:
+    return error.to_json(), error.status_code
+
+
+def render_rate_limit_error(error: RateLimitExceeded) -> ErrorResponse:
+    assert limiter.current_limit
+    return render_api_error(
+        RateLimitError(
+            "rate_limited",
+            f"Rate limit of {error.description} exceeded",
+            retry_after_seconds=math.ceil(limiter.current_limit.reset_at - time.time()),
+        )
+    )
+
+
+def render_body_size_error(_error: RequestEntityTooLarge) -> ErrorResponse:
+    max_bytes = request.max_content_length
+    return render_api_error(
+        PayloadTooLargeError(
+            "body_too_large", f"Request body exceeds {max_bytes} bytes", max_bytes=max_bytes
+        )
+    )
+
+
+def render_http_error(error: HTTPError) -> ErrorResponse:
+    """Render the framework's own errors: schema validation, unknown routes and crashes."""
+    if not error.detail:
+        code = HTTPStatus(error.status_code).name.lower()
+        return {"code": code, "message": error.message}, error.status_code
+    (messages,) = error.detail.values()
+    fields = dict(flatten_messages(messages))
+    message = "; ".join(f"{name}: {' '.join(texts)}" for name, texts in fields.items())
+    return {"code": "invalid_input", "message": message, "fields": fields}, error.status_code
+
+
+def flatten_messages(
+    messages: dict[Any, Any] | list[str], path: tuple[str, ...] = ()
+) -> Iterator[tuple[str, list[str]]]:
+    """Yield marshmallow's nested messages under dotted field names, such as `items.0`."""
+    if isinstance(messages, list):
+        yield ".".join(path), messages
+        return
+    for name, nested_messages in messages.items():
+        yield from flatten_messages(nested_messages, (*path, str(name)))

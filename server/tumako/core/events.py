@@ -1,0 +1,37 @@
+"""Typed socket events, sent after the transaction commits."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from flask_socketio import SocketIO
+
+from tumako.core.database import run_after_commit
+from tumako.core.schemas import ResponseSchema
+
+socketio = SocketIO()
+
+# Published in the OpenAPI file as the schema `SocketEvents`.
+EVENT_SCHEMAS: dict[str, type[ResponseSchema]] = {}
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+class SocketEvent:
+    def __init__(self, name: str, schema_class: type[ResponseSchema]) -> None:
+        self.name = name
+        self.schema = schema_class()
+        EVENT_SCHEMAS[name] = schema_class
+
+    def emit_to_room(self, room: str, payload: object) -> None:
+        self._emit_to_rooms([room], payload)
+
+    def emit_to_users(self, user_ids: Iterable[UUID], payload: object) -> None:
+        self._emit_to_rooms([get_user_room(user_id) for user_id in user_ids], payload)
+
+    def _emit_to_rooms(self, rooms: list[str], payload: object) -> None:
+        # Socket.IO treats an empty list of rooms as every connected client.
+        if rooms:
+            body = self.schema.dump(payload)
+            run_after_commit(lambda: socketio.server.emit(self.name, body, to=rooms))

@@ -1,0 +1,44 @@
+"""Distances on the ground."""
+
+import math
+from typing import NamedTuple
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_
+
+EARTH_RADIUS_METERS = 6_371_000
+METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
+GRID_CELL_DEGREES = 500 / METERS_PER_DEGREE
+
+
+class Point(NamedTuple):
+    lat: float
+    lng: float
+
+
+def calculate_distance_meters(start: Point, end: Point) -> float:
+    """Return the haversine distance."""
+    start_lat, end_lat = math.radians(start.lat), math.radians(end.lat)
+    lat_term = math.sin((end_lat - start_lat) / 2) ** 2
+    lng_term = math.sin(math.radians(end.lng - start.lng) / 2) ** 2
+    haversine = lat_term + math.cos(start_lat) * math.cos(end_lat) * lng_term
+    return 2 * EARTH_RADIUS_METERS * math.asin(math.sqrt(min(haversine, 1)))
+
+
+def build_bounding_box_filter(
+    lat_column: SQLColumnExpression[float | None],
+    lng_column: SQLColumnExpression[float | None],
+    center: Point,
+    radius_meters: int,
+) -> ColumnElement[bool]:
+    """Match the square around a circle, which a btree on (lat, lng) can serve."""
+    lat_delta = radius_meters / METERS_PER_DEGREE
+    lng_delta = lat_delta / math.cos(math.radians(center.lat))
+    return and_(
+        lat_column.between(center.lat - lat_delta, center.lat + lat_delta),
+        lng_column.between(center.lng - lng_delta, center.lng + lng_delta),
+    )
+
+
+def snap_to_grid(point: Point) -> Point:
+    """Return the centre of the 500 m cell that holds `point`, which hides the exact position."""
+    return Point(*(round(degrees / GRID_CELL_DEGREES) * GRID_CELL_DEGREES for degrees in point))

@@ -1,0 +1,83 @@
+"""Settings. Each is read from the environment variable of the same name in upper case."""
+
+from datetime import timedelta
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+
+class ProductRules(BaseSettings):
+    """The marketplace's amounts, durations and limits."""
+
+    sign_in_code_lifetime: timedelta = timedelta(minutes=10)
+    sign_in_code_interval_seconds: int = 30
+    sign_in_codes_per_hour: int = 5
+    sign_in_max_attempts: int = 5
+    sign_in_lockout: timedelta = timedelta(minutes=15)
+    # A mobile network puts many users behind one address.
+    sign_in_requests_per_ip_per_minute: int = 300
+    session_lifetime: timedelta = timedelta(days=30)
+
+    request_base_fee_ngwee: int = 4_500
+    request_included_item_count: int = 10
+    request_extra_item_fee_ngwee: int = 200
+    request_max_item_count: int = 50
+    budget_cap_min_ngwee: int = 2_000
+    budget_cap_max_ngwee: int = 300_000
+    delivery_base_fee_ngwee: int = 2_000
+    delivery_fee_per_kilometer_ngwee: int = 400
+    delivery_max_distance_meters: int = 15_000
+    earner_fee_share_percent: int = 80
+
+    credit_hold_duration: timedelta = timedelta(hours=24)
+    withdrawal_min_ngwee: int = 2_000
+    withdrawal_daily_max_ngwee: int = 500_000
+    transfer_overdue_timeout: timedelta = timedelta(minutes=30)
+
+    draft_timeout: timedelta = timedelta(minutes=30)
+    acceptance_timeout: timedelta = timedelta(minutes=60)
+    shopping_start_timeout: timedelta = timedelta(minutes=45)
+    order_overdue_timeout: timedelta = timedelta(hours=3)
+    substitute_answer_timeout: timedelta = timedelta(minutes=10)
+    delivery_code_max_attempts: int = 5
+    # Chat stays writable, and a problem can be reported, for this long after an order closes.
+    closed_order_grace_period: timedelta = timedelta(hours=24)
+
+    offer_radius_meters: int = 5_000
+    presence_timeout: timedelta = timedelta(minutes=10)
+
+    image_max_bytes: int = 15 * 1024 * 1024
+    image_max_pixels: int = 64_000_000
+    uploads_per_hour: int = 600
+    json_body_max_bytes: int = 64 * 1024
+
+
+class Settings(ProductRules):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    redis_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    # Comma-separated Fernet keys. The first encrypts; all of them decrypt.
+    encryption_keys: SecretStr
+    public_url: str
+    media_directory: Path
+    support_phone: str
+    support_email: str
+
+    extra_socket_origins: list[str] = []
+    database_pool_size: int = 10
+    trusted_proxy_count: int = 0
+    bcrypt_rounds: int = 10
+    log_level: str = "INFO"
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        return make_url(self.database_url).set(drivername="postgresql+psycopg")
+
+    @property
+    def redis_namespace(self) -> str:
+        """Prefix of every Redis key and channel, so that deployments can share a server."""
+        return str(self.sqlalchemy_url.database)

@@ -1,0 +1,75 @@
+"""Celery tasks, each run in an app context and one transaction."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from celery import Celery, Task, shared_task
+from flask import Flask, current_app
+
+from tumako.core.database import run_after_commit, run_in_transaction
+from tumako.core.settings import Settings
+
+PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {}
+
+
+def get_task_name(function: Callable[..., None]) -> str:
+    return f"{function.__module__}.{function.__name__}"
+
+
+def register_task(function: Callable[[UUID], None]) -> Callable[[UUID], None]:
+    """Allow `function`, which takes the id of one row, to be passed to `enqueue_task`."""
+    shared_task(name=get_task_name(function))(function)
+    return function
+
+
+def register_periodic_task(
+    interval: timedelta,
+) -> Callable[[Callable[[], None]], Callable[[], None]]:
+    """Run the decorated function every `interval`. It must be safe to run twice at once."""
+
+    def decorator(function: Callable[[], None]) -> Callable[[], None]:
+        shared_task(name=get_task_name(function))(function)
+        PERIODIC_TASK_INTERVALS[get_task_name(function)] = interval
+        return function
+
+    return decorator
+
+
+def enqueue_task(function: Callable[[UUID], None], row_id: UUID) -> None:
+    """Queue a task after commit. Redis can lose it, so a periodic task must also find the row."""
+    task = current_app.extensions["celery"].tasks[get_task_name(function)]
+    run_after_commit(lambda: task.delay(row_id))
+
+
+def run_periodic_tasks() -> None:
+    """Run every periodic task once, in this process."""
+    for name in PERIODIC_TASK_INTERVALS:
+        current_app.extensions["celery"].tasks[name]()
+
+
+def create_celery(app: Flask, settings: Settings) -> Celery:
+    class TransactionalTask(Task):  # type: ignore[type-arg]  # Generic only in the stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> None:
+            with app.app_context(), run_in_transaction():
+                self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=TransactionalTask)
+    celery.conf.update(
+        broker_url=settings.redis_url,
+        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_hijack_root_logger=False,
+        beat_schedule={
+            name: {
+                "task": name,
+                "schedule": interval,
+                "options": {"expires": max(interval.total_seconds(), 60)},
+            }
+            for name, interval in PERIODIC_TASK_INTERVALS.items()
+        },
+    )
+    return celery

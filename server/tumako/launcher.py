@@ -1,0 +1,58 @@
+"""Serves the API and its sockets. Every eventlet call is in this module.
+
+Importing it patches the standard library, so an entry point imports it before anything else.
+"""
+
+# ruff: noqa: E402
+
+import os
+
+# psycopg's default wait function is written in C and would block every green thread.
+os.environ["PSYCOPG_WAIT_FUNC"] = "wait_select"
+
+import eventlet
+
+eventlet.monkey_patch()
+
+import signal
+from collections.abc import Callable
+
+import eventlet.wsgi
+from eventlet import tpool
+from flask import Flask
+
+from tumako.core.context import Concurrency
+from tumako.core.events import socketio
+
+MAX_CONNECTION_COUNT = 10_000
+IDLE_TIMEOUT_SECONDS = 60
+SIGNAL_POLL_INTERVAL_SECONDS = 0.2
+
+
+def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) -> None:
+    """Serve until SIGTERM or SIGINT, then finish the requests in flight."""
+    app = create_app(Concurrency("eventlet", tpool.execute))
+    listener = eventlet.listen((host, port), backlog=2048, reuse_port=False)
+    server_thread = eventlet.spawn(
+        eventlet.wsgi.server,
+        listener,
+        app,
+        max_size=MAX_CONNECTION_COUNT,
+        socket_timeout=IDLE_TIMEOUT_SECONDS,
+        log_output=False,
+        debug=False,
+    )
+    wait_for_stop_signal()
+    # SystemExit ends the accept loop; the server then waits for its open connections.
+    server_thread.kill(SystemExit)
+    socketio.server.eio.disconnect()
+    server_thread.wait()
+
+
+def wait_for_stop_signal() -> None:
+    # A signal handler may run inside the hub, where switching green threads is an error.
+    received_signals: list[int] = []
+    for signal_number in (signal.SIGTERM, signal.SIGINT):
+        signal.signal(signal_number, lambda number, _frame: received_signals.append(number))
+    while not received_signals:
+        eventlet.sleep(SIGNAL_POLL_INTERVAL_SECONDS)

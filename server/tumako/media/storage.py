@@ -1,0 +1,27 @@
+"""Image files in the media directory. Private ones are encrypted."""
+
+from pathlib import Path
+
+from tumako.core.context import get_settings
+from tumako.core.encryption import get_cipher
+from tumako.media.models import ImageSize, Media
+
+
+def get_image_path(media: Media, size: ImageSize) -> Path:
+    return get_settings().media_directory / media.id.hex[:2] / f"{media.id.hex}-{size}"
+
+
+def write_image(media: Media, size: ImageSize, content: bytes) -> None:
+    path = get_image_path(media, size)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    path.write_bytes(content if media.is_public else get_cipher().encrypt(content))
+
+
+def read_image(media: Media, size: ImageSize) -> bytes:
+    content = get_image_path(media, size).read_bytes()
+    return content if media.is_public else get_cipher().decrypt(content)
+
+
+def delete_images(media: Media) -> None:
+    for size in ImageSize:
+        get_image_path(media, size).unlink(missing_ok=True)

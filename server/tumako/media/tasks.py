@@ -1,0 +1,18 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from tumako.core.context import get_now, get_settings
+from tumako.core.database import db
+from tumako.core.tasks import register_periodic_task
+from tumako.media.models import Media
+from tumako.media.services import delete_media
+
+
+@register_periodic_task(timedelta(hours=1))
+def delete_unattached_media() -> None:
+    """Delete uploads so old that no phone's outbox can still attach them."""
+    cutoff = get_now() - get_settings().session_lifetime
+    statement = select(Media).where(Media.attached_at.is_(None), Media.created_at < cutoff)
+    for media in db.session.scalars(statement.with_for_update(skip_locked=True)):
+        delete_media(media)
