@@ -1,0 +1,47 @@
+import { api, excludeFromOfflineCache } from '@/shared/api';
+import { isCatchUpNeeded } from '@/shared/redux/connectionListeners';
+import { startAppListening } from '@/shared/redux/listenerMiddleware';
+import { signedIn, userUpdated } from '@/shared/redux/sessionSlice';
+import type { AppThunk } from '@/shared/redux/types';
+import { onSocketEvent, socketRejected } from '@/shared/socket';
+
+const { getMe, updateMe, verifyCode } = api.endpoints;
+
+/** Reloads the session's user. Dispatch it after a mutation that changes the account. */
+export function refreshCurrentUser(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // A running request would be shared, although its response may predate the change.
+    await dispatch(api.util.getRunningQueryThunk('getMe', undefined));
+    if (getState().session.token !== null) {
+      await dispatch(getMe.initiate(undefined, { forceRefetch: true, subscribe: false }));
+    }
+  };
+}
+
+// The session stores the user in the keychain.
+excludeFromOfflineCache(getMe);
+
+startAppListening({
+  matcher: verifyCode.matchFulfilled,
+  effect: ({ payload }, { dispatch }) => {
+    dispatch(signedIn(payload));
+  },
+});
+
+for (const matcher of [getMe.matchFulfilled, updateMe.matchFulfilled]) {
+  startAppListening({
+    matcher,
+    effect: ({ payload }, { dispatch }) => {
+      dispatch(userUpdated(payload));
+    },
+  });
+}
+
+// If the socket was rejected because the session ended, this request's 401 signs the user out.
+startAppListening({
+  predicate: (action, state, previousState) =>
+    socketRejected.match(action) || isCatchUpNeeded(action, state, previousState),
+  effect: (_action, { dispatch }) => dispatch(refreshCurrentUser()),
+});
+
+onSocketEvent('account:updated', (_payload, { dispatch }) => dispatch(refreshCurrentUser()));

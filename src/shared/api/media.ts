@@ -1,0 +1,44 @@
+import type { LocalImage } from '@/services';
+import type { AppThunk } from '@/shared/redux/types';
+
+import type { ApiResult } from './core/apiError';
+import { sendRequest } from './core/sendRequest';
+
+/** A 400 KB image takes about 100 seconds at 32 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export type MediaPurpose = string;
+export type UploadedMedia = { id: string; url: string };
+
+export interface ImageUpload {
+  image: LocalImage;
+  purpose: MediaPurpose;
+}
+
+const DOCUMENT_PURPOSES: MediaPurpose[] = ['nrc_photo', 'receipt'];
+
+export function resizeForUpload({ image, purpose }: ImageUpload): AppThunk<Promise<LocalImage>> {
+  const preset = DOCUMENT_PURPOSES.includes(purpose) ? 'document' : 'photo';
+  return (_dispatch, _getState, { services }) => services.imageResizer.resizeImage(image, preset);
+}
+
+/** Uploads an image from `resizeForUpload`. The generated endpoint would send it as JSON. */
+export function uploadResizedImage(
+  { image, purpose }: ImageUpload,
+  onUploadProgress: (progress: number) => void,
+): AppThunk<Promise<ApiResult<UploadedMedia>>> {
+  return async (dispatch, _getState, { services }) => {
+    const body = new FormData();
+    body.append('purpose', purpose);
+    await services.imageTransport.appendImage(body, 'file', image);
+    return dispatch(
+      sendRequest<UploadedMedia>({
+        url: '/media',
+        method: 'POST',
+        body,
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+        onUploadProgress,
+      }),
+    );
+  };
+}

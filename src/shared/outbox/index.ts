@@ -1,0 +1,3 @@
+export { defineOutboxAction, describeOutboxEntry, type OutboxAction } from './defineOutboxAction';
+export { selectOutboxEntries, type OutboxEntry } from './outboxSlice';
+export { discardOutboxEntry, retryOutboxEntry } from './outboxThunks';

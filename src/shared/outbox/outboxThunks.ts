@@ -1,0 +1,62 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { resizeForUpload, type ImageUpload } from '@/shared/api/media';
+import type { AppThunk } from '@/shared/redux/types';
+
+import { outboxActions, selectOutboxEntry, type OutboxEntry } from './outboxSlice';
+
+type NewEntry = Pick<OutboxEntry, 'type' | 'queueKey' | 'payload' | 'photos'>;
+
+function storePhoto(upload: ImageUpload): AppThunk<Promise<ImageUpload>> {
+  return async (dispatch, _getState, { services }) => {
+    const resizedImage = await dispatch(resizeForUpload(upload));
+    return { ...upload, image: await services.fileStore.saveImage(resizedImage) };
+  };
+}
+
+export function addOutboxEntry(newEntry: NewEntry): AppThunk<Promise<string>> {
+  return async (dispatch, getState) => {
+    const { session, connection } = getState();
+    const entry: OutboxEntry = {
+      ...newEntry,
+      id: nanoid(),
+      createdAt: new Date(Date.now() + connection.clockOffsetMs).toISOString(),
+      status: 'waiting',
+      failureCount: 0,
+      error: null,
+      uploadProgress: 0,
+    };
+    // An entry without photos is added synchronously, so that it shows in the tap's own render.
+    if (entry.photos.length > 0) {
+      entry.photos = await Promise.all(entry.photos.map(photo => dispatch(storePhoto(photo))));
+    }
+    if (session.token !== null && getState().session.token === session.token) {
+      dispatch(outboxActions.entryAdded(entry));
+    }
+    return entry.id;
+  };
+}
+
+export function removeOutboxEntry({ id, photos }: OutboxEntry): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(outboxActions.entryRemoved({ id }));
+    await Promise.all(photos.map(({ image }) => services.fileStore.deleteImage(image)));
+  };
+}
+
+/** Sends a refused or delayed entry again, from its original position in its queue. */
+export function retryOutboxEntry(id: string): AppThunk {
+  return dispatch => {
+    dispatch(outboxActions.entryRetried({ id }));
+  };
+}
+
+/** Removes an entry and its photos, unless it is being sent. */
+export function discardOutboxEntry(id: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const entry = selectOutboxEntry(getState(), id);
+    if (entry && entry.status !== 'sending') {
+      await dispatch(removeOutboxEntry(entry));
+    }
+  };
+}

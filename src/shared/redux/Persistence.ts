@@ -1,0 +1,92 @@
+import type { Reducer, Store } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
+
+import type { DeviceServices, KeyValueStorage } from '@/services';
+
+import { signedOut } from './sessionSlice';
+
+interface Slice<State> {
+  reducerPath: string;
+  reducer: Reducer<State>;
+}
+
+type SliceConfig<State> = Partial<PersistConfig<State>> & { version: number };
+
+/** Stores slices on the device, either for every user or under the signed-in account's id. */
+export class Persistence {
+  private accountId: string | null = null;
+  private persistor: Persistor | null = null;
+  private readonly accountKeys: string[] = [];
+
+  constructor(private readonly services: DeviceServices) {}
+
+  /** Returns a reducer whose state is shared by every user and survives sign-out. */
+  persistForDevice<State>(slice: Slice<State>, config: SliceConfig<State>): Reducer<State> {
+    return this.createReducer(slice, config, this.services.storage);
+  }
+
+  /** Returns a reducer whose state belongs to one account and is erased at sign-out. */
+  persistForAccount<State>(slice: Slice<State>, config: SliceConfig<State>): Reducer<State> {
+    this.accountKeys.push(slice.reducerPath);
+    const reducer: Reducer<State> = (state, action) =>
+      slice.reducer(signedOut.match(action) ? undefined : state, action);
+    return this.createReducer({ ...slice, reducer }, config, this.accountStorage);
+  }
+
+  selectAccount(accountId: string | null): void {
+    this.accountId = accountId;
+  }
+
+  /** Removes the selected account's stored state and stops writing it. */
+  async clearAccount(): Promise<void> {
+    const removals = this.accountKeys.map(this.accountStorage.removeItem);
+    this.accountId = null;
+    await Promise.all(removals);
+  }
+
+  /** Loads the stored state into `store` and starts writing its changes. */
+  rehydrateStore(store: Store): Promise<void> {
+    return new Promise(resolve => {
+      this.persistor = persistStore(store, null, resolve);
+    });
+  }
+
+  /** Resolves once every pending change is written. */
+  async flushChanges(): Promise<void> {
+    await this.persistor?.flush();
+  }
+
+  /** Reads nothing and writes nothing while no account is selected. */
+  private readonly accountStorage: KeyValueStorage = {
+    getItem: async key =>
+      this.accountId === null ? null : this.services.storage.getItem(this.getAccountKey(key)),
+    setItem: async (key, value) => {
+      if (this.accountId !== null) {
+        await this.services.storage.setItem(this.getAccountKey(key), value);
+      }
+    },
+    removeItem: key => this.services.storage.removeItem(this.getAccountKey(key)),
+  };
+
+  private getAccountKey(key: string): string {
+    return `account:${this.accountId}:${key}`;
+  }
+
+  private createReducer<State>(
+    { reducerPath, reducer }: Slice<State>,
+    config: SliceConfig<State>,
+    storage: KeyValueStorage,
+  ): Reducer<State> {
+    const persistConfig: PersistConfig<State> = {
+      key: reducerPath,
+      keyPrefix: '',
+      storage,
+      // With a timeout, a slow read would count as empty and the stored state be overwritten.
+      timeout: 0,
+      writeFailHandler: error => this.services.crashReporter.recordError(error),
+      ...config,
+    };
+    // The cast hides the `_persist` bookkeeping field from `RootState`.
+    return persistReducer(persistConfig, reducer) as unknown as Reducer<State>;
+  }
+}

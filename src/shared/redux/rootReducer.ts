@@ -1,0 +1,24 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/shared/api/core/baseApi';
+import { cachePersistConfig } from '@/shared/api/core/cacheStorage';
+import { outboxSlice } from '@/shared/outbox/outboxSlice';
+
+import { connectionSlice } from './connectionSlice';
+import type { Persistence } from './Persistence';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+
+/** `RootState` is inferred from this function, so it has no return type annotation. */
+export function createRootReducer(persistence: Persistence) {
+  return combineReducers({
+    api: persistence.persistForAccount(baseApi, cachePersistConfig),
+    connection: persistence.persistForDevice(connectionSlice, {
+      version: 1,
+      whitelist: ['clockOffsetMs'],
+    }),
+    outbox: persistence.persistForAccount(outboxSlice, { version: 1 }),
+    preferences: persistence.persistForDevice(preferencesSlice, { version: 1 }),
+    session: sessionSlice.reducer,
+  });
+}
