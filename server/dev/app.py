@@ -33,5 +33,5 @@ def create_dev_app(concurrency: Concurrency = THREAD_CONCURRENCY) -> APIFlask:
     app = create_app(settings, create_fake_gateways(settings, clock), concurrency)
     app.register_blueprint(blueprint)
     # Only the browser preview needs CORS.
-    CORS(app, origins=settings.extra_socket_origins, expose_headers="X-Server-Time", max_age=7200)
+    CORS(app, origins=settings.extra_origin_pattern, expose_headers="X-Server-Time", max_age=7200)
     return app

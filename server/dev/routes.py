@@ -3,12 +3,12 @@
 from datetime import timedelta
 from typing import cast
 
-from apiflask import APIBlueprint
 from marshmallow import fields
 from marshmallow.validate import Range
 
 from dev.fakes import AdjustableClock, FakeSmsGateway
 from tests.fakes.mobile_money import FakeMobileMoneyProvider, ProviderMode
+from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_gateways, get_now
 from tumako.core.rate_limits import limiter
 from tumako.core.schemas import EnumField, Payload, PhoneField, RequestSchema
@@ -17,7 +17,7 @@ from tumako.gateways.interfaces import ProviderName
 
 MAX_CLOCK_ADVANCE_SECONDS = 366 * 24 * 3600
 
-blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", enable_openapi=False)
+blueprint = ApiBlueprint("dev", __name__, url_prefix="/dev", enable_openapi=False)
 
 
 class SmsQuerySchema(RequestSchema):

@@ -15,7 +15,6 @@ load_dotenv(SERVER_DIRECTORY.parent / ".env")
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql:///tumako_dev")
 API_PORT = int(os.environ.get("API_PORT", "8000"))
-PREVIEW_PORT = int(os.environ.get("PREVIEW_PORT", "8082"))
 
 
 def get_state_directory(database_url: str) -> Path:
@@ -32,11 +31,7 @@ def create_dev_settings(database_url: str = DATABASE_URL) -> Settings:
         "media_directory": get_state_directory(database_url) / "media",
         "support_phone": "+260970000000",
         "support_email": "support@tumako.example",
-        "extra_socket_origins": [
-            f"http://{host}:{port}"
-            for host in ("localhost", "127.0.0.1")
-            for port in (API_PORT, PREVIEW_PORT)
-        ],
+        "extra_origin_pattern": r"http://(localhost|127\.0\.0\.1):\d+$",
         "bcrypt_rounds": 4,
     }
     unset_values: dict[str, Any] = {

@@ -39,9 +39,7 @@ def create_app(
     # Refuse to start with a malformed key.
     create_cipher(settings.encryption_keys.get_secret_value())
 
-    app = TransactionalApp(
-        "tumako", title="Tumako", version="1.0.0", docs_path=None, static_folder=None
-    )
+    app = TransactionalApp("tumako", title="Tumako", version="1.0.0", docs_path=None)
     app.extensions.update(settings=settings, gateways=gateways, concurrency=concurrency)
     app.config.update(build_flask_config(settings))
     configure_logging(app, settings.log_level)
@@ -59,7 +57,7 @@ def create_app(
         async_mode=concurrency.async_mode,
         message_queue=settings.redis_url,
         channel=f"{settings.redis_namespace}:events",
-        cors_allowed_origins=[settings.public_url, *settings.extra_socket_origins],
+        cors_allowed_origins=settings.is_allowed_origin,
         max_http_buffer_size=settings.json_body_max_bytes,
     )
     proxy_count = settings.trusted_proxy_count

@@ -3,23 +3,36 @@
 from typing import cast
 from uuid import UUID
 
-from apiflask import APIBlueprint, HTTPTokenAuth
+from apiflask import HTTPTokenAuth
+from flask import request
 
 from tumako.accounts.sessions import Caller, authenticate_token
+from tumako.core.blueprints import ApiBlueprint
 
 token_auth = HTTPTokenAuth()
 token_auth.verify_token(authenticate_token)
 
 
-def create_protected_blueprint(name: str, import_name: str) -> APIBlueprint:
+def create_protected_blueprint(name: str, import_name: str) -> ApiBlueprint:
     """Create a blueprint whose every route needs a session token."""
-    blueprint = APIBlueprint(name, import_name)
+    blueprint = ApiBlueprint(name, import_name)
     blueprint.before_request(blueprint.auth_required(token_auth)(lambda: None))
     return blueprint
 
 
 def get_caller() -> Caller:
     return cast(Caller, token_auth.current_user)
+
+
+def find_caller_id() -> UUID | None:
+    """Return the caller's id on a public route, or None unless a valid token was sent."""
+    caller = authenticate_request()
+    return caller.user_id if caller else None
+
+
+def authenticate_request() -> Caller | None:
+    token = request.authorization.token if request.authorization else None
+    return authenticate_token(token) if token else None
 
 
 def get_caller_id() -> UUID:

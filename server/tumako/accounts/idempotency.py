@@ -8,7 +8,7 @@ from functools import wraps
 from typing import Any
 from uuid import UUID
 
-from apiflask import APIBlueprint, Schema
+from apiflask import Schema
 from flask import request
 from marshmallow import fields
 from marshmallow.validate import Regexp
@@ -16,6 +16,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tumako.accounts.authentication import get_caller_id
 from tumako.accounts.models import IdempotencyRecord
+from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_settings
 from tumako.core.database import Entity, db
 from tumako.core.errors import ConflictError, RecordedConflictError
@@ -26,7 +27,7 @@ ResourceLoader = Callable[[UUID, UUID], object]
 
 
 def make_idempotent(
-    blueprint: APIBlueprint, load_resource: ResourceLoader, *, is_key_required: bool = False
+    blueprint: ApiBlueprint, load_resource: ResourceLoader, *, is_key_required: bool = False
 ) -> Callable[[Action], Callable[..., Any]]:
     """Run the decorated view at most once per `Idempotency-Key` header.
 

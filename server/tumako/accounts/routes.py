@@ -1,5 +1,3 @@
-from apiflask import APIBlueprint
-
 from tumako.accounts import services, sessions, sign_in
 from tumako.accounts.authentication import create_protected_blueprint, get_caller, get_caller_id
 from tumako.accounts.models import User, UserSession
@@ -12,10 +10,11 @@ from tumako.accounts.schemas import (
     UserSchema,
     UserUpdateSchema,
 )
+from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_settings
 from tumako.core.schemas import Payload
 
-public_blueprint = APIBlueprint("sign_in", __name__)
+public_blueprint = ApiBlueprint("sign_in", __name__)
 blueprint = create_protected_blueprint("accounts", __name__)
 
 
@@ -23,9 +22,9 @@ blueprint = create_protected_blueprint("accounts", __name__)
 @limit_sign_ins_per_ip
 @public_blueprint.input(CodeRequestSchema)
 @public_blueprint.output(CodeSentSchema)
+@limit_codes_per_phone
 def request_code(json_data: Payload) -> Payload:
-    with limit_codes_per_phone(json_data["phone"]):
-        sign_in.send_sign_in_code(json_data["phone"])
+    sign_in.send_sign_in_code(json_data["phone"])
     return {**json_data, "resend_after_seconds": get_settings().sign_in_code_interval_seconds}
 
 

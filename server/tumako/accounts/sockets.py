@@ -8,11 +8,11 @@ from flask import request, session
 from flask_socketio import ConnectionRefusedError, join_room
 from sqlalchemy import delete, select
 
+from tumako.accounts.authentication import authenticate_request
 from tumako.accounts.models import SocketConnection
-from tumako.accounts.sessions import authenticate_token
 from tumako.core.context import get_gateways
-from tumako.core.database import db, run_after_commit, run_in_transaction
-from tumako.core.events import get_user_room, socketio
+from tumako.core.database import db, run_after_commit
+from tumako.core.events import get_user_room, register_socket_handler, socketio
 from tumako.core.queries import insert_row
 
 
@@ -24,11 +24,9 @@ def get_socket_user_id() -> UUID:
     return cast(UUID, session["user_id"])
 
 
-@socketio.on("connect")
-@run_in_transaction()
+@register_socket_handler("connect")
 def handle_connect(_auth: object = None) -> None:
-    token = request.authorization.token if request.authorization else None
-    caller = authenticate_token(token) if token else None
+    caller = authenticate_request()
     if caller is None:
         raise ConnectionRefusedError("unauthorized")
     socket_id = get_socket_id()
@@ -40,8 +38,7 @@ def handle_connect(_auth: object = None) -> None:
     get_gateways().push.register(caller.user_id, socket_id)
 
 
-@socketio.on("disconnect")
-@run_in_transaction()
+@register_socket_handler("disconnect")
 def handle_disconnect(_reason: str) -> None:
     db.session.execute(delete(SocketConnection).filter_by(socket_id=get_socket_id()))
 

@@ -1,12 +1,14 @@
 """Typed socket events, sent after the transaction commits."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from uuid import UUID
 
 from flask_socketio import SocketIO
 
-from tumako.core.database import run_after_commit
+from tumako.core.database import run_after_commit, run_in_transaction
 from tumako.core.schemas import ResponseSchema
+
+SocketHandler = Callable[..., object]
 
 socketio = SocketIO()
 
@@ -16,6 +18,16 @@ EVENT_SCHEMAS: dict[str, type[ResponseSchema]] = {}
 
 def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
+
+
+def register_socket_handler(event_name: str) -> Callable[[SocketHandler], SocketHandler]:
+    """Handle a client's event in one database transaction."""
+
+    def decorator(handler: SocketHandler) -> SocketHandler:
+        socketio.on_event(event_name, run_in_transaction()(handler))
+        return handler
+
+    return decorator
 
 
 class SocketEvent:

@@ -1,13 +1,13 @@
 """Public routes that belong to no feature."""
 
-from apiflask import APIBlueprint
 from marshmallow import fields
 
+from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_now, get_settings
 from tumako.core.neighbourhoods import NEIGHBOURHOODS
 from tumako.core.schemas import Payload, ResponseSchema
 
-blueprint = APIBlueprint("system", __name__)
+blueprint = ApiBlueprint("system", __name__)
 
 
 class HealthSchema(ResponseSchema):

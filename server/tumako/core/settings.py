@@ -1,5 +1,6 @@
 """Settings. Each is read from the environment variable of the same name in upper case."""
 
+import re
 from datetime import timedelta
 from pathlib import Path
 
@@ -67,7 +68,8 @@ class Settings(ProductRules):
     support_phone: str
     support_email: str
 
-    extra_socket_origins: list[str] = []
+    # A regular expression for origins, besides public_url, that may open a socket.
+    extra_origin_pattern: str | None = None
     database_pool_size: int = 10
     trusted_proxy_count: int = 0
     bcrypt_rounds: int = 10
@@ -81,3 +83,8 @@ class Settings(ProductRules):
     def redis_namespace(self) -> str:
         """Prefix of every Redis key and channel, so that deployments can share a server."""
         return str(self.sqlalchemy_url.database)
+
+    def is_allowed_origin(self, origin: str | None) -> bool:
+        if origin and self.extra_origin_pattern and re.fullmatch(self.extra_origin_pattern, origin):
+            return True
+        return origin == self.public_url.rstrip("/")

@@ -55,7 +55,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             with app.app_context(), run_in_transaction():
                 self.run(*args, **kwargs)
 
-    celery = Celery(app.name, task_cls=TransactionalTask)
+    celery: Celery = Celery(app.name, task_cls=TransactionalTask)
     celery.conf.update(
         broker_url=settings.redis_url,
         broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},

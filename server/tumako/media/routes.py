@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint
 from flask import Response, request
 
-from tumako.accounts.authentication import create_protected_blueprint, get_caller_id, token_auth
+from tumako.accounts.authentication import create_protected_blueprint, find_caller_id, get_caller_id
 from tumako.accounts.idempotency import make_idempotent
+from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_settings
 from tumako.core.rate_limits import limiter
 from tumako.core.schemas import Payload
@@ -14,7 +14,7 @@ from tumako.media.responses import IMAGE_CONTENT_TYPE, build_image_response
 from tumako.media.schemas import IMAGE_SCHEMA, ImageQuerySchema, MediaSchema, MediaUploadSchema
 
 upload_blueprint = create_protected_blueprint("media_upload", __name__)
-public_blueprint = APIBlueprint("media", __name__)
+public_blueprint = ApiBlueprint("media", __name__)
 
 
 @upload_blueprint.before_request
@@ -34,9 +34,8 @@ def upload_media(files_data: Payload) -> Media:
 
 
 @public_blueprint.get("/media/<uuid:media_id>")
-@token_auth.login_required(optional=True)
 @public_blueprint.input(ImageQuerySchema, location="query")
 @public_blueprint.output(IMAGE_SCHEMA, content_type=IMAGE_CONTENT_TYPE)
 def get_media(media_id: UUID, query_data: Payload) -> Response:
-    reader_id = get_caller_id() if token_auth.current_user else None
-    return build_image_response(services.get_readable_media(reader_id, media_id), **query_data)
+    media = services.get_readable_media(find_caller_id(), media_id)
+    return build_image_response(media, **query_data)

@@ -1,0 +1,110 @@
+"""One app and one database per test process; both are emptied after each test."""
+
+import pytest
+from flask_migrate import upgrade
+from sqlalchemy import make_url
+
+from dev.app import create_fake_gateways
+from dev.provisioning import create_database, delete_redis_keys, drop_database
+from dev.settings import DATABASE_URL, create_dev_settings
+from tests.fakes.clock import FakeClock
+from tests.support.client import ApiClient
+from tests.support.database import delete_all_rows
+from tests.support.factories import UserFactory
+from tests.support.live_server import LiveServer, SocketClient
+from tumako.accounts.sessions import start_session
+from tumako.app import create_app
+from tumako.core.database import db
+from tumako.gateways.interfaces import ProviderName
+
+
+@pytest.fixture(scope="session")
+def settings(worker_id):
+    url = make_url(DATABASE_URL)
+    url = url.set(database=f"{url.database}_test_{worker_id}")
+    return create_dev_settings(url.render_as_string(hide_password=False))
+
+
+@pytest.fixture(scope="session")
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture(scope="session")
+def gateways(settings, clock):
+    return create_fake_gateways(settings, clock)
+
+
+@pytest.fixture(scope="session")
+def provider(gateways):
+    return gateways.mobile_money[ProviderName.MTN]
+
+
+@pytest.fixture(scope="session")
+def app(settings, gateways):
+    drop_database(settings)
+    create_database(settings)
+    app = create_app(settings, gateways)
+    app.testing = True
+    app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
+    with app.app_context():
+        upgrade()
+    yield app
+    drop_database(settings)
+
+
+@pytest.fixture(autouse=True)
+def isolate_test(app, settings, gateways, clock):
+    with app.app_context():
+        yield
+        delete_all_rows()
+    delete_redis_keys(settings)
+    gateways.push.sends.clear()
+    clock.reset()
+
+
+@pytest.fixture
+def anonymous(app):
+    return ApiClient(app)
+
+
+@pytest.fixture(scope="session")
+def create_client(app):
+    """Return a function that creates a user with the given columns and signs them in."""
+
+    def create_signed_in_client(user=None, **column_values):
+        user = user or UserFactory(**column_values)
+        token = start_session(user.id)
+        db.session.commit()
+        return ApiClient(app, user, token)
+
+    return create_signed_in_client
+
+
+@pytest.fixture
+def customer(create_client):
+    return create_client()
+
+
+@pytest.fixture
+def stranger(create_client):
+    return create_client(name="Kondwani Sakala")
+
+
+@pytest.fixture(scope="session")
+def live_server(app, settings):
+    with LiveServer(settings) as server:
+        yield server
+
+
+@pytest.fixture
+def connect_socket(live_server):
+    sockets = []
+
+    def connect_client(client, server=live_server):
+        sockets.append(SocketClient(server, client.token))
+        return sockets[-1]
+
+    yield connect_client
+    for socket in sockets:
+        socket.disconnect()

@@ -1,0 +1,23 @@
+from sqlalchemy import select, text
+
+from tumako.core.database import Base, db
+
+
+def list_rows(model, **column_values):
+    """Return the rows as they are stored now, whatever the test's own session has cached."""
+    statement = select(model).filter_by(**column_values).execution_options(populate_existing=True)
+    return db.session.scalars(statement).unique().all()
+
+
+def get_row(model, **column_values):
+    (row,) = list_rows(model, **column_values)
+    return row
+
+
+def delete_all_rows():
+    # One statement, so that foreign keys are checked only after every table is empty.
+    deletions = [f'deleted_{name} AS (DELETE FROM "{name}")' for name in Base.metadata.tables]
+    db.session.rollback()
+    db.session.execute(text(f"WITH {', '.join(deletions)} SELECT"))
+    db.session.commit()
+    db.session.expunge_all()

@@ -1,0 +1,49 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+
+import requests
+from sqlalchemy import text
+
+from tests.support.live_server import TIMEOUT_SECONDS, LiveServer, wait_until
+from tumako.accounts.services import lock_user
+from tumako.core.database import db
+
+COUNT_BLOCKED_QUERIES = text(
+    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
+
+
+@contextmanager
+def hold_request_in_database(server, client):
+    """Yield the future of a request that waits on a row lock until the block ends."""
+    lock_user(client.user_id)
+    with ThreadPoolExecutor() as executor:
+        future = executor.submit(
+            requests.patch,
+            f"{server.url}/me",
+            json={"name": "Mutale Banda"},
+            headers={"Authorization": f"Bearer {client.token}"},
+            timeout=TIMEOUT_SECONDS,
+        )
+        try:
+            wait_until(lambda: db.session.scalar(COUNT_BLOCKED_QUERIES))
+            yield future
+        finally:
+            db.session.rollback()
+
+
+def test_waiting_query_does_not_block_other_requests(live_server, customer):
+    with hold_request_in_database(live_server, customer):
+        assert live_server.is_healthy()
+
+
+def test_shutdown_finishes_the_request_in_flight(settings, customer, connect_socket):
+    with LiveServer(settings) as server:
+        socket = connect_socket(customer, server)
+
+        with hold_request_in_database(server, customer) as future:
+            server.process.terminate()
+            wait_until(lambda: not socket.connected)
+
+        assert future.result().status_code == 200
+        assert server.process.wait(TIMEOUT_SECONDS) == 0
