@@ -1,8 +1,8 @@
 import type { LocationPermissionStatus, PermissionGate, PermissionStatus } from '@/services';
 
-export class FakePermissionGate<Status extends LocationPermissionStatus = PermissionStatus>
-  implements PermissionGate<Status | 'granted'>
-{
+export class FakePermissionGate<
+  Status extends LocationPermissionStatus = PermissionStatus,
+> implements PermissionGate<Status | 'granted'> {
   permission: Status | 'granted' = 'granted';
   permissionRequestCount = 0;
   private promptResult: Status | 'granted' = 'granted';

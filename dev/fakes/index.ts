@@ -1,5 +1,3 @@
-import { TextInput } from 'react-native';
-
 import type { DeviceServices } from '@/services';
 
 import { FakeNotifier } from './FakeNotifier';
@@ -69,6 +67,5 @@ export function createFakeServices(): FakeServices {
     powerManager: new FakePowerManager(),
     crashReporter: new FakeCrashReporter(),
     DatePicker: FakeDatePicker,
-    SheetTextInput: TextInput,
   };
 }

@@ -12,7 +12,7 @@ import {
 import { Emitter } from './Emitter';
 import { FakePermissionGate } from './FakePermissionGate';
 
-export const KABWATA: Coordinates = { lat: -15.4386, lng: 28.3036 };
+export const KABWATA: Coordinates = { lat: -15.435, lng: 28.3087 };
 
 export class FakeLocation
   extends FakePermissionGate<LocationPermissionStatus>

@@ -32,8 +32,11 @@ function FakePinPickerMap({ value, accessibilityLabel, style }: PinPickerMapProp
 
 export class FakeMap implements MapService {
   isAvailable = true;
-  readonly MarkerMap = FakeMarkerMap;
-  readonly PinPickerMap = FakePinPickerMap;
+
+  constructor(
+    readonly MarkerMap: MapService['MarkerMap'] = FakeMarkerMap,
+    readonly PinPickerMap: MapService['PinPickerMap'] = FakePinPickerMap,
+  ) {}
 }
 
 /** Pick with `fireEvent(screen.getByTestId('date-picker'), 'confirm', '1998-04-12')`. */

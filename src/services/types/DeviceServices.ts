@@ -1,5 +1,4 @@
-import type { ComponentType, Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { ComponentType } from 'react';
 
 import type { CameraService, FileStore, Gallery, ImageResizer, ImageTransport } from './images';
 import type { ForegroundService, LocationService } from './location';
@@ -40,6 +39,4 @@ export interface DeviceServices {
   crashReporter: CrashReporter;
   /** A modal date dialog that is open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
-  /** The text input for use inside a bottom sheet, which moves the sheet with the keyboard. */
-  SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }

@@ -1,0 +1,44 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+
+import { BannerHost, connectBanners } from './preview/banners';
+import { GalleryHost } from './preview/camera/gallery';
+import { createPreview } from './preview/createPreview';
+import { loadFonts } from './preview/loadFonts';
+import { consumePageOptions } from './preview/pageOptions';
+import { Workbench } from './preview/panel/Workbench';
+
+const WIDE_WINDOW = window.matchMedia('(min-width: 820px)');
+
+const appUrl = window.location.href;
+const options = consumePageOptions();
+
+function startApp(): void {
+  const { services, fakes, handle } = createPreview(options);
+  window.tumakoPreview = handle;
+  if (options.areBannersEnabled) {
+    connectBanners(fakes, options.apiUrl);
+  }
+  // A browser cannot set headers on a WebSocket, so the socket authenticates over polling first.
+  const config = {
+    apiUrl: options.apiUrl,
+    socketTransports: ['polling' as const, 'websocket' as const],
+  };
+  registerRootComponent(() => (
+    <>
+      <App services={services} config={config} />
+      <GalleryHost />
+      <BannerHost />
+    </>
+  ));
+}
+
+function startWorkbench(): void {
+  registerRootComponent(() => <Workbench appUrl={appUrl} apiUrl={options.apiUrl} />);
+}
+
+WIDE_WINDOW.addEventListener('change', () => window.location.reload());
+loadFonts().then(WIDE_WINDOW.matches ? startWorkbench : startApp);

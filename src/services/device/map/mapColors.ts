@@ -1,0 +1,26 @@
+export const MAP_COLORS = {
+  light: {
+    land: '#E8EEF6',
+    building: '#DFE7F2',
+    road: '#FFFFFF',
+    park: '#D3EBD6',
+    water: '#C5DDF7',
+    label: '#475569',
+    accent: '#1E3A8A',
+    destination: '#047857',
+    store: '#9A5B04',
+    onMarker: '#FFFFFF',
+  },
+  dark: {
+    land: '#0E1A35',
+    building: '#132142',
+    road: '#22325A',
+    park: '#12332F',
+    water: '#0C2A52',
+    label: '#A9B7CD',
+    accent: '#F5C451',
+    destination: '#34D399',
+    store: '#60A5FA',
+    onMarker: '#040814',
+  },
+} as const;
