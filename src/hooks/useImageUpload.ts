@@ -26,7 +26,7 @@ export function useImageUpload(): ImageUploader {
       setProgress(0);
       try {
         const image = await dispatch(resizeForUpload(upload));
-        return await dispatch(uploadResizedImage({ ...upload, image }, setProgress));
+        return await dispatch(uploadResizedImage({ ...upload, image }, { onUploadProgress: setProgress }));
       } catch (error) {
         return { error: toApiError(error) };
       } finally {

@@ -2,7 +2,7 @@ import type { LocalImage } from '@/services';
 import type { AppThunk } from '@/shared/redux/types';
 
 import type { ApiResult } from './core/apiError';
-import { sendRequest } from './core/sendRequest';
+import { sendRequest, type ApiRequest } from './core/sendRequest';
 
 /** A 400 KB image takes about 100 seconds at 32 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -25,7 +25,7 @@ export function resizeForUpload({ image, purpose }: ImageUpload): AppThunk<Promi
 /** Uploads an image from `resizeForUpload`. The generated endpoint would send it as JSON. */
 export function uploadResizedImage(
   { image, purpose }: ImageUpload,
-  onUploadProgress: (progress: number) => void,
+  options: Pick<ApiRequest, 'headers' | 'onUploadProgress'>,
 ): AppThunk<Promise<ApiResult<UploadedMedia>>> {
   return async (dispatch, _getState, { services }) => {
     const body = new FormData();
@@ -37,7 +37,7 @@ export function uploadResizedImage(
         method: 'POST',
         body,
         timeoutMs: UPLOAD_TIMEOUT_MS,
-        onUploadProgress,
+        ...options,
       }),
     );
   };

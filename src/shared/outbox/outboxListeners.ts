@@ -28,18 +28,19 @@ function uploadPhoto(
   { id, photos }: OutboxEntry,
   photo: OutboxPhoto,
 ): AppThunk<Promise<ApiResult<unknown>>> {
-  return async (dispatch, _getState, { persistence }) => {
+  return async dispatch => {
     const index = photos.indexOf(photo);
     const result = await dispatch(
-      uploadResizedImage(photo, photoProgress => {
-        const progress = (index + photoProgress) / photos.length;
-        dispatch(outboxActions.uploadProgressed({ id, progress }));
+      uploadResizedImage(photo, {
+        headers: { 'Idempotency-Key': `${id}:${index}` },
+        onUploadProgress: photoProgress => {
+          const progress = (index + photoProgress) / photos.length;
+          dispatch(outboxActions.uploadProgressed({ id, progress }));
+        },
       }),
     );
     if (result.data) {
       dispatch(outboxActions.photoUploaded({ id, index, photo: { ...photo, media: result.data } }));
-      // A replay after a restart must carry the same media id, or the API answers 409.
-      await persistence.flushChanges();
     }
     return result;
   };
@@ -102,8 +103,14 @@ startAppListening({
     if (entry?.status !== 'delayed') {
       return;
     }
-    await condition(isCatchUpNeeded, getBackoffDelayMs(entry.failureCount));
-    if (selectOutboxEntry(getState(), id) === entry) {
+    const isDelayed = (state: RootState): boolean =>
+      selectOutboxEntry(state, id)?.status === 'delayed';
+    await condition(
+      (action, state, previousState) =>
+        !isDelayed(state) || isCatchUpNeeded(action, state, previousState),
+      getBackoffDelayMs(entry.failureCount),
+    );
+    if (isDelayed(getState())) {
       dispatch(outboxActions.entryRetried({ id }));
     }
   },

@@ -1,0 +1,19 @@
+import { FakeXMLHttpRequest } from './FakeXMLHttpRequest';
+
+Object.assign(globalThis, { XMLHttpRequest: FakeXMLHttpRequest });
+
+jest.mock('socket.io-client', () => ({ io: require('./fakeSocket').createFakeSocket }));
+
+// The mocks that these libraries ship.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
