@@ -6,7 +6,7 @@ from redis import Redis
 
 from dev.fakes import AdjustableClock, FakePushGateway, FakeSmsGateway
 from dev.routes import blueprint
-from dev.settings import create_dev_settings, get_state_directory
+from dev.settings import LOOPBACK_ORIGIN_PATTERN, create_dev_settings, get_state_directory
 from tests.fakes.mobile_money import FakeMobileMoneyProvider
 from tumako.app import THREAD_CONCURRENCY, create_app
 from tumako.core.context import Concurrency
@@ -33,5 +33,5 @@ def create_dev_app(concurrency: Concurrency = THREAD_CONCURRENCY) -> APIFlask:
     app = create_app(settings, create_fake_gateways(settings, clock), concurrency)
     app.register_blueprint(blueprint)
     # Only the browser preview needs CORS.
-    CORS(app, origins=settings.extra_origin_pattern, expose_headers="X-Server-Time", max_age=7200)
+    CORS(app, origins=LOOPBACK_ORIGIN_PATTERN, expose_headers="X-Server-Time", max_age=7200)
     return app

@@ -15,6 +15,7 @@ load_dotenv(SERVER_DIRECTORY.parent / ".env")
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql:///tumako_dev")
 API_PORT = int(os.environ.get("API_PORT", "8000"))
+LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+$"
 
 
 def get_state_directory(database_url: str) -> Path:
@@ -31,7 +32,7 @@ def create_dev_settings(database_url: str = DATABASE_URL) -> Settings:
         "media_directory": get_state_directory(database_url) / "media",
         "support_phone": "+260970000000",
         "support_email": "support@tumako.example",
-        "extra_origin_pattern": r"http://(localhost|127\.0\.0\.1):\d+$",
+        "extra_origin_pattern": LOOPBACK_ORIGIN_PATTERN,
         "bcrypt_rounds": 4,
     }
     unset_values: dict[str, Any] = {

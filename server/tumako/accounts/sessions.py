@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import partial
+from functools import cache, partial
 from uuid import UUID
 
 import jwt
@@ -29,17 +29,25 @@ class Caller:
     session_id: UUID
 
 
+@cache
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
+
+
+def get_signing_key() -> jwt.Key:
+    return load_signing_key(get_settings().secret_key.get_secret_value())
+
+
 def start_session(user_id: UUID) -> str:
     """Create a session and return its token."""
     session = insert_row(UserSession(user_id=user_id))
-    secret_key = get_settings().secret_key.get_secret_value()
-    return jwt.encode({"sid": session.id.hex}, secret_key, TOKEN_ALGORITHM)
+    return jwt.encode({"sid": session.id.hex}, get_signing_key(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(token: str) -> Caller | None:
     settings = get_settings()
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, get_signing_key(), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         return None
     session_id = UUID(claims["sid"])

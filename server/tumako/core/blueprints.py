@@ -3,7 +3,7 @@ from typing import Any
 
 import apiflask
 
-ViewDecorator = Callable[[Callable[..., Any]], Any]
+ViewDecorator = Callable[[Callable[..., Any]], Callable[..., Any]]
 
 
 class ApiBlueprint(apiflask.APIBlueprint):

@@ -21,6 +21,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(RateLimitExceeded, render_rate_limit_error)
     app.register_error_handler(RequestEntityTooLarge, render_body_size_error)
+    app.register_error_handler(RecursionError, render_nesting_error)
     app.error_processor(render_http_error)
 
 
@@ -46,6 +47,11 @@ def render_body_size_error(_error: RequestEntityTooLarge) -> ErrorResponse:
             "body_too_large", f"Request body exceeds {max_bytes} bytes", max_bytes=max_bytes
         )
     )
+
+
+def render_nesting_error(_error: RecursionError) -> ErrorResponse:
+    """The JSON parser recurses once for each level of nesting in the request body."""
+    return render_api_error(ApiError("bad_request", "JSON body is nested too deeply"))
 
 
 def render_http_error(error: HTTPError) -> ErrorResponse:
