@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { api } from '@/shared/api';
+import { selectCurrentRole } from '@/shared/api/roles';
 import { useAppDispatch, useAppSelector } from '@/shared/redux';
 import { signOut } from '@/shared/redux/sessionLifecycle';
 import type { Role, User } from '@/shared/redux/sessionSlice';
@@ -15,7 +16,7 @@ export function useCurrentUser(): User | null {
 }
 
 export function useCurrentRole(): Role | null {
-  return useAppSelector(state => state.session.user?.lastRole ?? null);
+  return useAppSelector(selectCurrentRole);
 }
 
 export function useRequestCode(): OnlineActionOf<typeof requestCode> {

@@ -30,10 +30,10 @@ function formatDetail(key: string, value: unknown): unknown {
  * Any other value of `error` yields the generic message.
  */
 export function translateError(error: unknown): string {
-  const defaultValue = i18n.t('errors.unknown');
   if (!isRecord(error) || typeof error.code !== 'string') {
-    return defaultValue;
+    return i18n.t('errors.unknown');
   }
+  const defaultValue = i18n.t(error.code.endsWith('_not_found') ? 'errors.not_found' : 'errors.unknown');
   const details = Object.entries(isRecord(error.details) ? error.details : {});
   const replace = Object.fromEntries(
     details.map(([key, value]) => [key, formatDetail(key, value)]),

@@ -2,6 +2,8 @@ export * from './dates';
 export * from './distance';
 export * from './itemList';
 export * from './money';
+export * from './name';
 export * from './nrc';
 export * from './parseResult';
 export * from './phone';
+export * from './validation';

@@ -1,5 +1,7 @@
 import { stripInvisibleCharacters, type ParseResult } from './parseResult';
 
+export const KWACHA_SYMBOL = 'K';
+
 const NGWEE_PER_KWACHA = 100;
 const MAX_KWACHA = 9_999_999;
 const MINUS_SIGN = '\u2212';
@@ -42,7 +44,7 @@ export function formatAmount(amountNgwee: number): string {
 
 /** Formats integer `amountNgwee` as "K1,284.50", or "K50" when whole. */
 export function formatKwacha(amountNgwee: number): string {
-  return `${amountNgwee < 0 ? MINUS_SIGN : ''}K${formatAmount(amountNgwee)}`;
+  return `${amountNgwee < 0 ? MINUS_SIGN : ''}${KWACHA_SYMBOL}${formatAmount(amountNgwee)}`;
 }
 
 /** Formats `amountNgwee` with an explicit sign: "+K36" or "−K500". */

@@ -1,0 +1,3 @@
+export * from './useBottomClearance';
+export * from './usePendingAction';
+export * from './useRefreshControl';

@@ -1,0 +1,4 @@
+export * from './Icon';
+export * from './IconTile';
+export * from './Illustration';
+export * from './illustrations';

@@ -1,0 +1,31 @@
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+
+import { Header, IconTile, type HeaderProps, type IconComponent } from '@/design-system';
+
+/** The buttons that features register as `tabHeaderActions`, such as the notification bell. */
+export const TabHeaderActionsContext = createContext<ComponentType[]>([]);
+
+interface TabHeaderProps extends Omit<HeaderProps, 'onBack'> {
+  /** Shown on a tile. Use `leading` for anything else. */
+  icon?: IconComponent;
+}
+
+/** The header of a tab screen. */
+export function TabHeader({ icon, leading, trailing, ...headerProps }: TabHeaderProps): ReactNode {
+  const actions = useContext(TabHeaderActionsContext);
+
+  return (
+    <Header
+      {...headerProps}
+      leading={icon ? <IconTile icon={icon} size={44} /> : leading}
+      trailing={
+        <>
+          {trailing}
+          {actions.map((Action, index) => (
+            <Action key={index} />
+          ))}
+        </>
+      }
+    />
+  );
+}

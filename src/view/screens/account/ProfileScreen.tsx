@@ -1,0 +1,38 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, Screen } from '@/design-system';
+import { useCurrentRole, useCurrentUser } from '@/hooks/useSession';
+import type { TabScreenProps } from '@/navigation';
+import { TabHeader } from '@/view/elements';
+
+import { IdentityCard } from './components/IdentityCard';
+import { RoleSection } from './components/RoleSection';
+import { SignOutRow } from './components/SignOutRow';
+import { ThemeSection } from './components/ThemeSection';
+
+export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const user = useCurrentUser();
+  const role = useCurrentRole();
+  if (!user || !role) {
+    return null;
+  }
+  const subtitle = t('profile.subtitle', { role: t(`common:roles.${role}`) });
+
+  return (
+    <Screen header={<TabHeader icon={UserRound} title={t('profile.title')} subtitle={subtitle} />}>
+      <IdentityCard user={user} />
+      <RoleSection heldRoles={user.roles} />
+      <ThemeSection />
+      <ListGroup>
+        <ListRow icon={FileText} title={t('terms.title')} onPress={() => navigation.navigate('Terms')} />
+        <ListRow icon={ShieldCheck} title={t('privacyNotice.title')} onPress={() => navigation.navigate('PrivacyNotice')} />
+        <SignOutRow />
+      </ListGroup>
+    </Screen>
+  );
+}

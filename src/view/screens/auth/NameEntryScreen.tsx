@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, IconTile, Row, Screen } from '@/design-system';
+import { useUpdateProfile } from '@/hooks/useSession';
+import type { RootScreenProps } from '@/navigation';
+import { translateError } from '@/shared/i18n';
+import { normalizeName, validateName } from '@/shared/utils';
+import { FormTextField, StackHeader } from '@/view/elements';
+
+import { Headline } from './components/Headline';
+
+export function NameEntryScreen({ route }: RootScreenProps<'NameEntry'>): ReactNode {
+  const { t } = useTranslation(['auth', 'common']);
+  const { role } = route.params;
+  const updateProfile = useUpdateProfile();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { name: '' } });
+
+  const submitName = handleSubmit(async ({ name }) => {
+    const { error } = await updateProfile.run({ body: { name: normalizeName(name), lastRole: role } });
+    if (error) {
+      setError('name', { message: translateError(error) });
+    }
+  });
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('nameEntry.title')}
+          subtitle={t('nameEntry.subtitle', { role: t(`common:roles.${role}`) })}
+        />
+      }
+      footer={<Button label={t('nameEntry.submit')} loading={updateProfile.isPending} onPress={submitName} />}
+    >
+      <Row justify="space-between">
+        <Headline text={t('nameEntry.headline')} accentText={t('nameEntry.headlineAccent')} />
+        <IconTile illustration="wave" tone="warning" size={64} />
+      </Row>
+      <Card padding="lg">
+        <FormTextField
+          control={control}
+          name="name"
+          validate={validateName}
+          label={t('nameEntry.label')}
+          placeholder={t('nameEntry.placeholder')}
+          hint={t('nameEntry.privacy')}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={() => submitName()}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Logo, Screen } from '@/design-system';
+import { useRequestCode } from '@/hooks/useSession';
+import type { RootScreenProps } from '@/navigation';
+import { translateError } from '@/shared/i18n';
+import { parsePhone, unwrapParseResult } from '@/shared/utils';
+import { FormPhoneField } from '@/view/elements';
+
+import { Headline } from './components/Headline';
+import { LegalLinks } from './components/LegalLinks';
+import { WelcomeHero } from './components/WelcomeHero';
+import { getRetryAfterSeconds } from './retryAfter';
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation('auth');
+  const requestCode = useRequestCode();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: '' } });
+
+  const submitPhone = handleSubmit(async values => {
+    const phone = unwrapParseResult(parsePhone(values.phone));
+    const { data, error } = await requestCode.run({ body: { phone } });
+    if (data) {
+      navigation.navigate('SignInCode', data);
+    } else if (error?.code === 'rate_limited') {
+      // The number was sent a code recently, and that code can still be entered.
+      navigation.navigate('SignInCode', { phone, resendAfterSeconds: getRetryAfterSeconds(error) });
+    } else if (error) {
+      setError('phone', { message: translateError(error) });
+    }
+  });
+
+  return (
+    <Screen>
+      <Logo />
+      <WelcomeHero />
+      <Headline
+        text={t('signIn.headline')}
+        accentText={t('signIn.headlineAccent')}
+        introduction={t('signIn.introduction')}
+      />
+      <Card padding="lg">
+        <FormPhoneField
+          control={control}
+          name="phone"
+          label={t('signIn.phoneLabel')}
+          enterKeyHint="send"
+          onSubmitEditing={() => submitPhone()}
+        />
+        <Button
+          label={t('signIn.submit')}
+          trailingIcon={ArrowRight}
+          loading={requestCode.isPending}
+          onPress={submitPhone}
+        />
+      </Card>
+      <LegalLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '@/navigation';
+
+export const ordersRoutes: FeatureRoutes = {
+  stackScreens: [],
+};
