@@ -35,7 +35,9 @@ export function Avatar({ name, source, size = 44 }: AvatarProps): ReactNode {
       >
         {getInitials(name)}
       </Text>
-      {source && <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

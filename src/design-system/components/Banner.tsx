@@ -39,7 +39,12 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
     <Row align="flex-start" style={[styles.banner, { backgroundColor: tones[tone].background }]}>
       <Icon icon={icon ?? STATUS_ICONS[tone]} color={tone} />
       <Stack gap="sm" flex>
-        <Stack accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" gap="xxs">
+        <Stack
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          gap="xxs"
+        >
           {title ? (
             <Text variant="label" color={tone}>
               {title}

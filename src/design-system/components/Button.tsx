@@ -33,8 +33,7 @@ export interface ButtonAction {
 }
 
 export interface ButtonProps
-  extends ButtonAction,
-    Pick<TouchableProps, 'aria-label' | 'style' | 'testID'> {
+  extends ButtonAction, Pick<TouchableProps, 'aria-label' | 'style' | 'testID'> {
   variant?: ButtonVariant;
   size?: keyof typeof DIMENSIONS;
   icon?: IconComponent;
@@ -102,7 +101,12 @@ export function Button({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: { justifyContent: 'center', paddingVertical: spacing.xs },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   hidden: { opacity: 0 },
   flex: { flex: 1, paddingHorizontal: spacing.sm },
   primary: { backgroundColor: colors.accent },

@@ -8,8 +8,10 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-interface CodeInputProps
-  extends Pick<TextInputProps, 'autoFocus' | 'autoComplete' | 'textContentType' | 'ref'> {
+interface CodeInputProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'autoComplete' | 'textContentType' | 'ref'
+> {
   /** The accessible name of the input. */
   label: string;
   length: number;

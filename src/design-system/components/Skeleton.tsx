@@ -24,7 +24,9 @@ export function Skeleton({ width, height = 14, radius = 'badge' }: SkeletonProps
   const { colors } = useTheme();
 
   return (
-    <View style={{ width, height, borderRadius: radii[radius], backgroundColor: colors.skeleton }} />
+    <View
+      style={{ width, height, borderRadius: radii[radius], backgroundColor: colors.skeleton }}
+    />
   );
 }
 

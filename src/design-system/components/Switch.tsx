@@ -22,7 +22,9 @@ export interface ToggleProps {
 export function Switch({ label, value, onChange, disabled = false }: ToggleProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.press }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.press }) },
+    ],
   }));
 
   return (

@@ -7,8 +7,10 @@ import { durations, PRESSED_SCALE } from '../tokens';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_TIMING = { duration: durations.press };
 
-export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

@@ -29,7 +29,10 @@ export function IconTile({
   return (
     <View
       aria-hidden
-      style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: background }]}
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius, backgroundColor: background },
+      ]}
     >
       {Glyph && <Glyph size={Math.round(size * 0.5)} color={foreground} />}
       {illustration && (

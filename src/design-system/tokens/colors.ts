@@ -72,14 +72,7 @@ export const darkColors: Colors = {
 };
 
 export type Tone =
-  | 'accent'
-  | 'success'
-  | 'warning'
-  | 'danger'
-  | 'info'
-  | 'purple'
-  | 'teal'
-  | 'neutral';
+  'accent' | 'success' | 'warning' | 'danger' | 'info' | 'purple' | 'teal' | 'neutral';
 
 /** Each foreground has a contrast ratio of at least 4.5:1 on its background. */
 export type Tones = Record<Tone, { foreground: string; background: string }>;

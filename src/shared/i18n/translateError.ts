@@ -33,7 +33,9 @@ export function translateError(error: unknown): string {
   if (!isRecord(error) || typeof error.code !== 'string') {
     return i18n.t('errors.unknown');
   }
-  const defaultValue = i18n.t(error.code.endsWith('_not_found') ? 'errors.not_found' : 'errors.unknown');
+  const defaultValue = i18n.t(
+    error.code.endsWith('_not_found') ? 'errors.not_found' : 'errors.unknown',
+  );
   const details = Object.entries(isRecord(error.details) ? error.details : {});
   const replace = Object.fromEntries(
     details.map(([key, value]) => [key, formatDetail(key, value)]),

@@ -4,8 +4,7 @@ import type { en } from '../i18n/en';
 export type InputErrorCode = keyof typeof en.common.inputErrors;
 
 export type ParseResult<Value> =
-  | { value: Value; error?: undefined }
-  | { value?: undefined; error: InputErrorCode };
+  { value: Value; error?: undefined } | { value?: undefined; error: InputErrorCode };
 
 /** Removes the zero-width and bidirectional control characters that pasted text carries. */
 export function stripInvisibleCharacters(text: string): string {

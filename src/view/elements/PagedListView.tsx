@@ -30,8 +30,10 @@ export interface PagedListResult<Item> {
   loadMore: () => void;
 }
 
-interface PagedListViewProps<Item>
-  extends Pick<FlashListProps<Item>, 'numColumns' | 'getItemType' | 'extraData' | 'testID'> {
+interface PagedListViewProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'numColumns' | 'getItemType' | 'extraData' | 'testID'
+> {
   list: PagedListResult<Item>;
   renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
   keyExtractor: (item: Item) => string;

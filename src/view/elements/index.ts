@@ -8,3 +8,4 @@ export * from './RemoteImage';
 export * from './StackHeader';
 export * from './TabHeader';
 export * from './artwork';
+export * from './UserAvatar';

@@ -11,7 +11,12 @@ export function CrashFallbackScreen({ onRestart }: { onRestart: () => void }): R
   return (
     <Screen footer={<Button label={t('crash.restart')} icon={RotateCw} onPress={onRestart} />}>
       <Logo />
-      <EmptyState illustration="tools" tone="warning" title={t('crash.title')} message={t('crash.message')} />
+      <EmptyState
+        illustration="tools"
+        tone="warning"
+        title={t('crash.title')}
+        message={t('crash.message')}
+      />
     </Screen>
   );
 }

@@ -12,7 +12,14 @@ import { useTranslation } from 'react-i18next';
 import { LegalDocument } from './components/LegalDocument';
 
 const SECTION_ICONS = {
-  contact: UserRound,  address: House,  location: MapPin,  chat: MessageCircle,  identity: IdCard,  referrals: Link,  providers: Users,  deletion: Eraser,
+  contact: UserRound,
+  address: House,
+  location: MapPin,
+  chat: MessageCircle,
+  identity: IdCard,
+  referrals: Link,
+  providers: Users,
+  deletion: Eraser,
 };
 
 export function PrivacyNoticeScreen(): ReactNode {

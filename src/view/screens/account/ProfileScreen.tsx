@@ -29,8 +29,16 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactN
       <RoleSection heldRoles={user.roles} />
       <ThemeSection />
       <ListGroup>
-        <ListRow icon={FileText} title={t('terms.title')} onPress={() => navigation.navigate('Terms')} />
-        <ListRow icon={ShieldCheck} title={t('privacyNotice.title')} onPress={() => navigation.navigate('PrivacyNotice')} />
+        <ListRow
+          icon={FileText}
+          title={t('terms.title')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title={t('privacyNotice.title')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
         <SignOutRow />
       </ListGroup>
     </Screen>

@@ -11,7 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { LegalDocument } from './components/LegalDocument';
 
 const SECTION_ICONS = {
-  account: UserRound,  orders: ReceiptText,  refunds: Undo2,  earning: HandCoins,  wallet: Wallet,  prohibited: Ban,  problems: LifeBuoy,
+  account: UserRound,
+  orders: ReceiptText,
+  refunds: Undo2,
+  earning: HandCoins,
+  wallet: Wallet,
+  prohibited: Ban,
+  problems: LifeBuoy,
 };
 
 export function TermsScreen(): ReactNode {

@@ -18,7 +18,9 @@ export function NameEntryScreen({ route }: RootScreenProps<'NameEntry'>): ReactN
   const { control, handleSubmit, setError } = useForm({ defaultValues: { name: '' } });
 
   const submitName = handleSubmit(async ({ name }) => {
-    const { error } = await updateProfile.run({ body: { name: normalizeName(name), lastRole: role } });
+    const { error } = await updateProfile.run({
+      body: { name: normalizeName(name), lastRole: role },
+    });
     if (error) {
       setError('name', { message: translateError(error) });
     }
@@ -32,7 +34,13 @@ export function NameEntryScreen({ route }: RootScreenProps<'NameEntry'>): ReactN
           subtitle={t('nameEntry.subtitle', { role: t(`common:roles.${role}`) })}
         />
       }
-      footer={<Button label={t('nameEntry.submit')} loading={updateProfile.isPending} onPress={submitName} />}
+      footer={
+        <Button
+          label={t('nameEntry.submit')}
+          loading={updateProfile.isPending}
+          onPress={submitName}
+        />
+      }
     >
       <Row justify="space-between">
         <Headline text={t('nameEntry.headline')} accentText={t('nameEntry.headlineAccent')} />

@@ -44,7 +44,12 @@ export function RolePickerScreen({ navigation }: RootScreenProps<'RolePicker'>):
           />
         ))}
       </Stack>
-      <Button label={t('rolePicker.useAnotherPhone')} variant="ghost" size="small" onPress={signOut} />
+      <Button
+        label={t('rolePicker.useAnotherPhone')}
+        variant="ghost"
+        size="small"
+        onPress={signOut}
+      />
     </Screen>
   );
 }

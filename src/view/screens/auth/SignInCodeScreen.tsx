@@ -3,7 +3,19 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, CodeInput, Divider, IconTile, Note, Row, Screen, Text, TextButton } from '@/design-system';
+import {
+  Banner,
+  Button,
+  Card,
+  CodeInput,
+  Divider,
+  IconTile,
+  Note,
+  Row,
+  Screen,
+  Text,
+  TextButton,
+} from '@/design-system';
 import type { RootScreenProps } from '@/navigation';
 import { formatCountdown, formatDuration, formatPhone } from '@/shared/utils';
 import { StackHeader } from '@/view/elements';
@@ -21,11 +33,18 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
   const mainAction = isLocked ? (
     <Button label={t('code.useAnotherPhone')} variant="secondary" onPress={navigation.goBack} />
   ) : (
-    <Button label={t('code.submit')} loading={verification.isVerifying} onPress={() => verifyCode(code)} />
+    <Button
+      label={t('code.submit')}
+      loading={verification.isVerifying}
+      onPress={() => verifyCode(code)}
+    />
   );
 
   return (
-    <Screen header={<StackHeader title={t('code.title')} subtitle={t('code.subtitle')} />} footer={mainAction}>
+    <Screen
+      header={<StackHeader title={t('code.title')} subtitle={t('code.subtitle')} />}
+      footer={mainAction}
+    >
       <Row justify="space-between">
         <Headline text={t('code.headline')} accentText={t('code.headlineAccent')} />
         <IconTile illustration={isLocked ? 'lock' : 'phonePrompt'} size={64} />
@@ -35,7 +54,11 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
           <Text variant="title" flex>
             {formatPhone(phone)}
           </Text>
-          <TextButton label={t('common:actions.edit')} aria-label={t('code.editPhone')} onPress={navigation.goBack} />
+          <TextButton
+            label={t('common:actions.edit')}
+            aria-label={t('code.editPhone')}
+            onPress={navigation.goBack}
+          />
         </Row>
         <Divider dashed />
         {isLocked ? (
@@ -59,9 +82,16 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
               autoFocus
             />
             {resendSeconds > 0 ? (
-              <Note text={t('code.resendCountdown', { countdown: formatCountdown(resendSeconds) })} />
+              <Note
+                text={t('code.resendCountdown', { countdown: formatCountdown(resendSeconds) })}
+              />
             ) : (
-              <Button label={t('code.resend')} variant="secondary" size="medium" onPress={verification.resendCode} />
+              <Button
+                label={t('code.resend')}
+                variant="secondary"
+                size="medium"
+                onPress={verification.resendCode}
+              />
             )}
           </>
         )}

@@ -2,19 +2,18 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Badge, Hero, Row, Stack, Text } from '@/design-system';
-import { useMediaSource } from '@/hooks/useMediaSource';
+import { Badge, Hero, Row, Stack, Text } from '@/design-system';
 import type { User } from '@/shared/redux/sessionSlice';
 import { formatPhone } from '@/shared/utils';
+import { UserAvatar } from '@/view/elements';
 
 export function IdentityCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const photoSource = useMediaSource(user.photoUrl, 'thumbnail');
 
   return (
     <Hero>
       <Row gap="lg">
-        <Avatar name={user.name ?? ''} source={photoSource} size={62} />
+        <UserAvatar user={user} size={62} />
         <Stack gap="xs" flex>
           <Text variant="heading" color="onBrand" numberOfLines={2}>
             {user.name}

@@ -1,6 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { Card, Hero, IconTile, Illustration, Row, Screen, Stack, Text, type IconComponent, type IllustrationName } from '@/design-system';
+import {
+  Card,
+  Hero,
+  IconTile,
+  Illustration,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  type IconComponent,
+  type IllustrationName,
+} from '@/design-system';
 import { StackHeader } from '@/view/elements';
 
 interface LegalDocumentProps<SectionName extends string> {

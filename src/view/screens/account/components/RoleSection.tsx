@@ -2,7 +2,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, IconTile, ListGroup, ListRow, SectionHeader, Sheet, Text, type ListRowProps } from '@/design-system';
+import {
+  Badge,
+  IconTile,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  Sheet,
+  Text,
+  type ListRowProps,
+} from '@/design-system';
 import { useCurrentRole } from '@/hooks/useSession';
 import { useSwitchRole } from '@/hooks/useSwitchRole';
 import type { Role } from '@/shared/redux/sessionSlice';
@@ -24,7 +33,10 @@ export function RoleSection({ heldRoles }: { heldRoles: Role[] }): ReactNode {
       <SectionHeader title={t('roles.title')} small />
       <ListGroup>
         {currentRole && (
-          <RoleRow role={currentRole} trailing={<Badge label={t('roles.current')} tone="success" />} />
+          <RoleRow
+            role={currentRole}
+            trailing={<Badge label={t('roles.current')} tone="success" />}
+          />
         )}
         {otherRoles
           .filter(role => heldRoles.includes(role))
@@ -32,12 +44,21 @@ export function RoleSection({ heldRoles }: { heldRoles: Role[] }): ReactNode {
             <RoleRow
               key={role}
               role={role}
-              trailing={<Text variant="label" color="accent">{t('roles.switch')}</Text>}
+              trailing={
+                <Text variant="label" color="accent">
+                  {t('roles.switch')}
+                </Text>
+              }
               onPress={() => switchRole(role)}
             />
           ))}
         {addableRoles.length > 0 && (
-          <ListRow icon={Plus} title={t('roles.add')} subtitle={t('roles.addHint')} onPress={() => setIsSheetVisible(true)} />
+          <ListRow
+            icon={Plus}
+            title={t('roles.add')}
+            subtitle={t('roles.addHint')}
+            onPress={() => setIsSheetVisible(true)}
+          />
         )}
       </ListGroup>
       <Sheet

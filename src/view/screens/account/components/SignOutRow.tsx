@@ -15,7 +15,8 @@ export function SignOutRow(): ReactNode {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('signOut.title'),
-      message: queuedCount > 0 ? t('signOut.queuedMessage', { count: queuedCount }) : t('signOut.message'),
+      message:
+        queuedCount > 0 ? t('signOut.queuedMessage', { count: queuedCount }) : t('signOut.message'),
       confirmLabel: t('signOut.action'),
       icon: LogOut,
       destructive: true,
@@ -26,6 +27,13 @@ export function SignOutRow(): ReactNode {
   }
 
   return (
-    <ListRow icon={LogOut} tone="danger" title={t('signOut.action')} titleColor="danger" trailing={null} onPress={confirmSignOut} />
+    <ListRow
+      icon={LogOut}
+      tone="danger"
+      title={t('signOut.action')}
+      titleColor="danger"
+      trailing={null}
+      onPress={confirmSignOut}
+    />
   );
 }

@@ -13,7 +13,11 @@ const MIN_SCALE = 0.55;
 export function WelcomeHero(): ReactNode {
   const { width, height } = useWindowDimensions();
   const fullHeight = REFERENCE_WINDOW.height - FORM_HEIGHT;
-  const fittedScale = Math.min(1, width / REFERENCE_WINDOW.width, (height - FORM_HEIGHT) / fullHeight);
+  const fittedScale = Math.min(
+    1,
+    width / REFERENCE_WINDOW.width,
+    (height - FORM_HEIGHT) / fullHeight,
+  );
   const scale = Math.max(MIN_SCALE, fittedScale);
 
   return (

@@ -15,7 +15,10 @@ export function useCountdown(initialSeconds: number): [number, (seconds: number)
     if (!isRunning) {
       return undefined;
     }
-    const timer = setInterval(() => setRemainingSeconds(Math.max(0, getSecondsUntil(deadline))), 1000);
+    const timer = setInterval(
+      () => setRemainingSeconds(Math.max(0, getSecondsUntil(deadline))),
+      1000,
+    );
     return () => clearInterval(timer);
   }, [deadline, isRunning]);
 
