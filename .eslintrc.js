@@ -26,6 +26,7 @@ const NATIVE_LIBRARIES = {
     'react-native-image-picker',
     'react-native-keychain',
     'react-native-maps',
+    'react-native-permissions',
     'react-native-share',
     'react-native-vision-camera',
     '**/services/device',
