@@ -1,0 +1,9 @@
+import Share from 'react-native-share';
+
+import type { ShareSheet } from '../types/system';
+
+export const shareSheet: ShareSheet = {
+  async shareText({ title, message }) {
+    await Share.open({ title, message, failOnCancel: false });
+  },
+};
