@@ -45,7 +45,9 @@ def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) 
     wait_for_stop_signal()
     # SystemExit ends the accept loop; the server then waits for its open connections.
     server_thread.kill(SystemExit)
-    socketio.server.eio.disconnect()
+    for socket_id in list(socketio.server.eio.sockets):
+        # Each disconnect waits for its client, so none may hold up the others.
+        eventlet.spawn_n(socketio.server.eio.disconnect, socket_id)
     server_thread.wait()
 
 

@@ -3,7 +3,8 @@
 from typing import Any
 
 from apiflask import APIFlask, Schema
-from apispec import APISpec
+from apispec import APISpec, BasePlugin
+from flask import current_app
 from marshmallow import fields
 from pydantic.alias_generators import to_camel
 
@@ -36,27 +37,28 @@ def configure_openapi(app: APIFlask) -> None:
         AUTO_VALIDATION_ERROR_RESPONSE=False,
         HTTP_ERROR_SCHEMA=ERROR_SCHEMA,
         OPENAPI_VERSION="3.1.0",
-        SPEC_PROCESSOR_PASS_OBJECT=True,
     )
+    app.spec_plugins.append(AppClientPlugin())
 
-    @app.spec_processor
-    def complete_spec(spec: Any) -> dict[str, Any]:
-        add_socket_events(spec)
-        document: dict[str, Any] = spec.to_dict()
+
+class AppClientPlugin(BasePlugin):
+    """Adds the socket payloads, names each operation after its view, and documents errors."""
+
+    def init_spec(self, spec: APISpec) -> None:
+        event_fields: dict[str, fields.Field[Any]] = {
+            name: fields.Nested(schema, required=True)
+            for name, schema in sorted(EVENT_SCHEMAS.items())
+        }
+        spec.components.schema("SocketEvents", schema=Schema.from_dict(event_fields))
+
+    def operation_helper(
+        self, path: str | None = None, operations: dict[str, Any] | None = None, **kwargs: Any
+    ) -> None:
         view_names = {
             endpoint.replace(".", "_"): view.__name__
-            for endpoint, view in app.view_functions.items()
+            for endpoint, view in current_app.view_functions.items()
         }
-        for operations in document["paths"].values():
-            for method, operation in operations.items():
-                endpoint = operation["operationId"].removeprefix(f"{method}_")
-                operation["operationId"] = to_camel(view_names[endpoint])
-                operation["responses"]["default"] = ERROR_RESPONSE
-        return document
-
-
-def add_socket_events(spec: APISpec) -> None:
-    event_fields: dict[str, fields.Field[Any]] = {
-        name: fields.Nested(schema, required=True) for name, schema in EVENT_SCHEMAS.items()
-    }
-    spec.components.schema("SocketEvents", schema=Schema.from_dict(event_fields))
+        for method, operation in (operations or {}).items():
+            endpoint = operation["operationId"].removeprefix(f"{method}_")
+            operation["operationId"] = to_camel(view_names[endpoint])
+            operation["responses"]["default"] = ERROR_RESPONSE
