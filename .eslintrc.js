@@ -62,7 +62,16 @@ function restrictImports(...patterns) {
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['/android', '/ios', '/server', '/build', '/coverage', '/dev/dist', '/playwright-report', '/src/shared/api/generated.ts'],
+  ignorePatterns: [
+    '/android',
+    '/ios',
+    '/server',
+    '/build',
+    '/coverage',
+    '/dev/dist',
+    '/playwright-report',
+    '/src/shared/api/generated.ts',
+  ],
   reportUnusedDisableDirectives: true,
   rules: { 'max-lines': ['error', 300] },
   overrides: [
@@ -81,7 +90,12 @@ module.exports = {
         'no-console': 'error',
         'no-restricted-globals': [
           'error',
-          'Buffer', 'document', 'localStorage', 'navigator', 'sessionStorage', 'window',
+          'Buffer',
+          'document',
+          'localStorage',
+          'navigator',
+          'sessionStorage',
+          'window',
         ],
         'no-restricted-syntax': ['error', ...ENVIRONMENT_CHECKS],
       },

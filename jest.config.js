@@ -3,7 +3,6 @@ const androidPreset = require('jest-expo/android/jest-preset');
 /** Prefixes of the packages that ship ES modules or Flow to React Native. */
 const UNCOMPILED_PACKAGES = [
   '@expo',
-  '@gorhom',
   '@notifee',
   '@react-native',
   '@react-navigation',

@@ -33,18 +33,18 @@ function ThemedProviders({ children }: { children: ReactNode }): ReactNode {
 
 export function AppProviders({ services, config, children }: AppProvidersProps): ReactNode {
   return (
-<AppConfigContext value={config}>
-<DeviceServicesProvider services={services}>
-      <StoreProvider store={getAppStore(services, config)}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <ThemedProviders>{children}</ThemedProviders>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </StoreProvider>
-    </DeviceServicesProvider>
-</AppConfigContext>
+    <AppConfigContext value={config}>
+      <DeviceServicesProvider services={services}>
+        <StoreProvider store={getAppStore(services, config)}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <ThemedProviders>{children}</ThemedProviders>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </StoreProvider>
+      </DeviceServicesProvider>
+    </AppConfigContext>
   );
 }

@@ -53,7 +53,9 @@ class FakeApi {
       return createErrorResponse(404, 'not_found');
     }
     const { responder } = stub;
-    const result: unknown = await (typeof responder === 'function' ? responder(request) : responder);
+    const result: unknown = await (typeof responder === 'function'
+      ? responder(request)
+      : responder);
     return result instanceof FakeResponse ? result : new FakeResponse(200, result);
   }
 

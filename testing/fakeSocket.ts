@@ -51,6 +51,8 @@ export const fakeSocket = {
   /** The events that the app has sent, oldest first. */
   clientEvents: [] as { name: string; payload: unknown }[],
 
+  getConnectionCount: (): number => openSockets.size,
+
   async emitToApp<Name extends SocketEventName>(
     name: Name,
     payload: SocketEventPayload<Name>,

@@ -5,10 +5,6 @@ Object.assign(globalThis, { XMLHttpRequest: FakeXMLHttpRequest });
 jest.mock('socket.io-client', () => ({ io: require('./fakeSocket').createFakeSocket }));
 
 // The mocks that these libraries ship.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -8,14 +8,25 @@ import { runTeardowns } from './teardown';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+/** @react-navigation/stack causes this warning when it is imported. */
+const IGNORED_WARNING = 'InteractionManager has been deprecated';
+
 const consoleMessages: string[] = [];
 
-// A test that expects a warning silences it with `jest.spyOn(console, 'error')`.
-beforeEach(() => {
-  for (const level of ['warn', 'error'] as const) {
-    console[level] = (...values: unknown[]) => consoleMessages.push(format(...values));
+function recordMessage(...values: unknown[]): void {
+  const message = format(...values);
+  if (!message.startsWith(IGNORED_WARNING)) {
+    consoleMessages.push(message);
   }
-});
+}
+
+/** A test that expects a message calls `jest.spyOn(console, 'error').mockImplementation()`. */
+function captureConsole(): void {
+  Object.assign(console, { warn: recordMessage, error: recordMessage });
+}
+
+captureConsole();
+beforeEach(captureConsole);
 
 afterEach(() => {
   cleanup();

@@ -8,7 +8,10 @@ import { getAppStore, type AppStore } from '@/shared/redux/store';
 import { createFakeServices, type FakeServices } from '../dev/fakes';
 import { addTeardown } from './teardown';
 
-export const TEST_CONFIG: AppConfig = { apiUrl: 'http://api.test', socketTransports: ['websocket'] };
+export const TEST_CONFIG: AppConfig = {
+  apiUrl: 'http://api.test',
+  socketTransports: ['websocket'],
+};
 export const TEST_TOKEN = 'test-token';
 
 export interface TestAppOptions {
@@ -43,6 +46,10 @@ export function buildUser(overrides: Partial<User> = {}): User {
   };
 }
 
+function flushChanges(store: AppStore): Promise<void> {
+  return store.dispatch((_dispatch, _getState, { persistence }) => persistence.flushChanges());
+}
+
 function waitForRestore(store: AppStore): Promise<void> {
   return new Promise(resolve => {
     store.subscribe(() => store.getState().session.isRestored && resolve());
@@ -60,6 +67,7 @@ export async function startTestStore(options: TestAppOptions = {}): Promise<Test
   addTeardown(() => {
     services.connectivity.setConnected(false);
     store.dispatch(signedOut());
+    flushChanges(store);
   });
   await waitForRestore(store);
   return { store, services };
@@ -67,7 +75,7 @@ export async function startTestStore(options: TestAppOptions = {}): Promise<Test
 
 /** Ends `app` like a killed process. Pass the returned services to the next start. */
 export async function killApp({ store, services }: TestApp): Promise<FakeServices> {
-  await store.dispatch((_dispatch, _getState, { persistence }) => persistence.flushChanges());
+  await flushChanges(store);
   const nextServices = createFakeServices();
   for (const name of ['storage', 'secureStore'] as const) {
     services[name].entries.forEach((value, key) => nextServices[name].entries.set(key, value));

@@ -26,7 +26,9 @@ export function useImageUpload(): ImageUploader {
       setProgress(0);
       try {
         const image = await dispatch(resizeForUpload(upload));
-        return await dispatch(uploadResizedImage({ ...upload, image }, { onUploadProgress: setProgress }));
+        return await dispatch(
+          uploadResizedImage({ ...upload, image }, { onUploadProgress: setProgress }),
+        );
       } catch (error) {
         return { error: toApiError(error) };
       } finally {

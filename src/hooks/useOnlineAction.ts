@@ -8,8 +8,7 @@ import { useAppDispatch } from '@/shared/redux';
 
 /** `error` is undefined if the call was ignored because an earlier one is still pending. */
 export type ActionResult<Data> =
-  | { ok: true; data: Data; error?: undefined }
-  | { ok: false; data?: undefined; error?: ApiError };
+  { ok: true; data: Data; error?: undefined } | { ok: false; data?: undefined; error?: ApiError };
 
 export interface OnlineAction<Argument, Result> {
   /** Never rejects. */

@@ -58,7 +58,10 @@ export function defineOutboxAction<Payload, Argument, Result>(
 ): OutboxAction<Payload> {
   const { type, endpoint, getQueueKey, buildArgument, describe, updateCache } = definition;
 
-  function sendAction(payload: Payload, context: SendContext): AppThunk<Promise<ApiResult<Result>>> {
+  function sendAction(
+    payload: Payload,
+    context: SendContext,
+  ): AppThunk<Promise<ApiResult<Result>>> {
     return async (dispatch, getState) => {
       const { token } = getState().session;
       const argument = buildArgument(payload, context);

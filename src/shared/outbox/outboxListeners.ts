@@ -6,7 +6,12 @@ import { startAppListening } from '@/shared/redux/listenerMiddleware';
 import type { AppThunk, RootState } from '@/shared/redux/types';
 
 import { getEntryHandler } from './defineOutboxAction';
-import { outboxActions, selectOutboxEntry, type OutboxEntry, type OutboxPhoto } from './outboxSlice';
+import {
+  outboxActions,
+  selectOutboxEntry,
+  type OutboxEntry,
+  type OutboxPhoto,
+} from './outboxSlice';
 import { removeOutboxEntry } from './outboxThunks';
 
 /** Returns the oldest waiting entry that heads its queue. A refused entry holds up no other. */

@@ -4,8 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaSource, type ImageSize } from '@/hooks/useMediaSource';
 
-interface RemoteImageProps
-  extends Pick<ImageProps, 'accessibilityLabel' | 'contentFit' | 'onLoad' | 'style' | 'testID'> {
+interface RemoteImageProps extends Pick<
+  ImageProps,
+  'accessibilityLabel' | 'contentFit' | 'onLoad' | 'style' | 'testID'
+> {
   /** A media path from the API, or the URI of a photo on this device. */
   url: string | null | undefined;
   size?: ImageSize;

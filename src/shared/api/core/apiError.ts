@@ -13,8 +13,7 @@ export interface ApiError {
 }
 
 export type ApiResult<Data> =
-  | { data: Data; error?: undefined }
-  | { data?: undefined; error: ApiError };
+  { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
 
 function isErrorBody(value: unknown): value is Omit<ApiError, 'status'> {
   return typeof value === 'object' && value !== null && 'code' in value && 'message' in value;

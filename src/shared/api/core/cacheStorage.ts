@@ -82,7 +82,11 @@ export const cachePersistConfig = {
   version: CACHE_VERSION,
   throttle: WRITE_INTERVAL_MS,
   whitelist: ['queries'],
-  transforms: [createTransform((_queries, _key, state: CacheState) => selectStoredCache(state))],
+  transforms: [
+    createTransform((_queries, _key, state: CacheState) => selectStoredCache(state), null, {
+      whitelist: ['queries'],
+    }),
+  ],
   // RTK Query merges the stored entries itself, through `extractStoredCache`.
   stateReconciler: false as const,
   migrate: async (stored: PersistedState): Promise<PersistedState> =>

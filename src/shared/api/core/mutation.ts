@@ -13,7 +13,9 @@ export function sendMutation<Argument, Result>(
   idempotencyKey: string,
 ): AppThunk<Promise<ApiResult<Result>>> {
   return dispatch =>
-    dispatch(endpoint.initiate({ ...argument, 'Idempotency-Key': idempotencyKey }, { track: false }))
+    dispatch(
+      endpoint.initiate({ ...argument, 'Idempotency-Key': idempotencyKey }, { track: false }),
+    )
       .unwrap()
       .then(
         data => ({ data }),

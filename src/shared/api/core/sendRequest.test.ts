@@ -1,0 +1,88 @@
+import { selectIsOnline } from '@/shared/redux/connectionSlice';
+import { signedIn, signedOut } from '@/shared/redux/sessionSlice';
+import {
+  buildUser,
+  createDeferred,
+  createErrorResponse,
+  fakeApi,
+  FakeResponse,
+  NETWORK_FAILURE,
+  startTestStore,
+  TEST_TOKEN,
+} from '@testing';
+import { FakeXMLHttpRequest } from '@testing/FakeXMLHttpRequest';
+
+import { sendRequest } from './sendRequest';
+
+const getNotes = sendRequest({ url: '/notes' });
+
+test('sends the session token and returns the body', async () => {
+  fakeApi.stub('GET /notes', { items: [] });
+  const { store } = await startTestStore();
+
+  expect(await store.dispatch(getNotes)).toEqual({ data: { items: [] } });
+  expect(fakeApi.getRequests('GET /notes')[0]?.headers.Authorization).toBe(`Bearer ${TEST_TOKEN}`);
+});
+
+test("returns the API's error with its status and fields", async () => {
+  const fields = { cursor: ['Invalid.'] };
+  fakeApi.stub('GET /notes', createErrorResponse(422, 'validation_error', { fields }));
+  const { store } = await startTestStore();
+
+  const { error } = await store.dispatch(getNotes);
+
+  expect(error).toMatchObject({ status: 422, code: 'validation_error', fields });
+});
+
+test("normalises a proxy's error page", async () => {
+  fakeApi.stub('GET /notes', new FakeResponse(502, '<h1>Bad Gateway</h1>'));
+  const { store } = await startTestStore();
+
+  const { error } = await store.dispatch(getNotes);
+
+  expect(error).toMatchObject({ status: 502, code: 'unexpected_error' });
+});
+
+test('is offline from a network failure until the next response', async () => {
+  fakeApi.stub('GET /notes', NETWORK_FAILURE);
+  fakeApi.stub('GET /health', {});
+  const { store } = await startTestStore({ user: null });
+
+  expect((await store.dispatch(getNotes)).error?.code).toBe('network_error');
+  expect(selectIsOnline(store.getState())).toBe(false);
+
+  await store.dispatch(sendRequest({ url: '/health' }));
+  expect(selectIsOnline(store.getState())).toBe(true);
+});
+
+test("treats a captive portal's page as a network failure", async () => {
+  fakeApi.stub('GET /notes', new FakeResponse(200, '<h1>Buy a data bundle</h1>'));
+  const { store } = await startTestStore({ user: null });
+  jest.spyOn(FakeXMLHttpRequest.prototype, 'getAllResponseHeaders').mockReturnValueOnce('');
+
+  expect((await store.dispatch(getNotes)).error?.code).toBe('network_error');
+});
+
+test('a 401 signs the user out', async () => {
+  fakeApi.stub('GET /notes', createErrorResponse(401, 'unauthorized'));
+  const { store, services } = await startTestStore();
+
+  await store.dispatch(getNotes);
+
+  expect(store.getState().session.user).toBeNull();
+  expect(await services.tokenStore.getToken()).toBeNull();
+});
+
+test('a late 401 for an earlier session leaves the next user signed in', async () => {
+  const response = createDeferred();
+  fakeApi.stub('GET /notes', response.promise);
+  const { store } = await startTestStore();
+  const request = store.dispatch(getNotes);
+  store.dispatch(signedOut());
+  store.dispatch(signedIn({ token: 'second-token', user: buildUser({ id: 'user-2' }) }));
+
+  response.resolve(createErrorResponse(401, 'unauthorized'));
+  await request;
+
+  expect(store.getState().session.user?.id).toBe('user-2');
+});

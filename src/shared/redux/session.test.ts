@@ -1,0 +1,128 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { api } from '@/shared/api';
+import { notesApi } from '@/shared/api/core/notes.fixtures';
+import { RECEIPT_PHOTO, saveNoteAction } from '@/shared/outbox/saveNote.fixtures';
+import {
+  buildUser,
+  createDeferred,
+  createFakeServices,
+  fakeApi,
+  fakeSocket,
+  killApp,
+  startTestStore,
+  TEST_TOKEN,
+  type TestApp,
+} from '@testing';
+
+import { themeSelected } from './preferencesSlice';
+import { signOut } from './sessionLifecycle';
+
+const SECOND_USER = buildUser({ id: 'user-2', name: 'Mutale Banda', phone: '+260961000002' });
+const fetchNote = notesApi.endpoints.getNote.initiate({ noteId: 'a' });
+const enqueueSecret = saveNoteAction.enqueue({ noteId: 'a', text: 'secret' }, [RECEIPT_PHOTO]);
+
+async function signInSecondUser({ store }: TestApp) {
+  fakeApi.stub('POST /auth/verify', { token: 'second-token', user: SECOND_USER });
+  const body = { phone: SECOND_USER.phone, code: '123456' };
+  await store.dispatch(api.endpoints.verifyCode.initiate({ body }));
+}
+
+/** Sends an entry through the first user's queue key, and returns every text sent so far. */
+async function sendOwnNote({ store }: TestApp) {
+  await store.dispatch(saveNoteAction.enqueue({ noteId: 'a', text: 'own' }));
+  await waitFor(() => expect(store.getState().outbox.entries).toEqual([]));
+  return fakeApi.getRequests('PUT /notes/:id').map(({ body }) => body.text);
+}
+
+beforeEach(() => fakeApi.stub('PUT /notes/:id', {}));
+
+test('a session and its cache survive a restart with no network', async () => {
+  fakeApi.stub('GET /notes/a', { text: 'Tomatoes' });
+  const app = await startTestStore({ user: null });
+  await signInSecondUser(app);
+  await app.store.dispatch(fetchNote);
+  app.services.connectivity.setConnected(false);
+
+  const { store } = await startTestStore({ services: await killApp(app) });
+
+  expect(store.getState().session).toMatchObject({ token: 'second-token', user: SECOND_USER });
+  expect(JSON.stringify(store.getState().api)).toContain('Tomatoes');
+});
+
+test('a token whose stored user is unreadable is restored from the API', async () => {
+  fakeApi.stub('GET /me', SECOND_USER);
+  const services = createFakeServices();
+  await services.tokenStore.setToken('second-token');
+
+  const { store } = await startTestStore({ services });
+
+  expect(store.getState().session.user).toEqual(SECOND_USER);
+});
+
+test('account:updated reloads the user', async () => {
+  const { store } = await startTestStore();
+  await waitFor(() => expect(fakeApi.getRequests('GET /me')).toHaveLength(1));
+  fakeApi.stub('GET /me', buildUser({ verified: true }));
+
+  await fakeSocket.emitToApp('account:updated', {});
+
+  await waitFor(() => expect(store.getState().session.user?.verified).toBe(true));
+});
+
+test('sign-out revokes the token and keeps the theme', async () => {
+  const app = await startTestStore();
+  app.store.dispatch(themeSelected('dark'));
+
+  await app.store.dispatch(signOut());
+
+  const [request] = fakeApi.getRequests('POST /auth/sign-out');
+  expect(request?.headers.Authorization).toBe(`Bearer ${TEST_TOKEN}`);
+  const { store } = await startTestStore({ user: null, services: await killApp(app) });
+  expect(store.getState()).toMatchObject({
+    session: { user: null },
+    preferences: { theme: 'dark' },
+  });
+});
+
+describe('a second user on the same phone', () => {
+  test("sees none of the first one's data and sends none of their queue", async () => {
+    fakeApi.stub('GET /notes/a', { text: 'secret' });
+    let app = await startTestStore();
+    await app.store.dispatch(fetchNote);
+    app.services.connectivity.setConnected(false);
+    await app.store.dispatch(enqueueSecret);
+    await app.services.secureStore.setItem('draft', 'secret');
+    app = await startTestStore({ services: await killApp(app) });
+
+    await app.store.dispatch(signOut());
+    app.services.connectivity.setConnected(true);
+    await signInSecondUser(app);
+
+    expect(await sendOwnNote(app)).toEqual(['own']);
+    expect(fakeApi.getRequests('POST /media')).toEqual([]);
+    expect(app.services.imageTransport.cacheClearCount).toBe(1);
+    const { storage, secureStore, fileStore } = await killApp(app);
+    expect(fileStore.savedUris.size).toBe(0);
+    expect(
+      JSON.stringify([app.store.getState(), [...storage.entries], [...secureStore.entries]]),
+    ).not.toMatch(/secret|user-1|Chanda/);
+  });
+
+  test("is unaffected by the first one's requests that were still in flight", async () => {
+    const response = createDeferred();
+    fakeApi.stub('GET /notes/a', response.promise);
+    fakeApi.stub('POST /media', response.promise);
+    const app = await startTestStore();
+    app.store.dispatch(fetchNote);
+    await app.store.dispatch(enqueueSecret);
+    await waitFor(() => expect(fakeApi.getRequests('POST /media')).toHaveLength(1));
+
+    await app.store.dispatch(signOut());
+    await signInSecondUser(app);
+    response.resolve({ id: 'secret' });
+
+    expect(await sendOwnNote(app)).toEqual(['own']);
+    expect(JSON.stringify(app.store.getState())).not.toContain('secret');
+  });
+});

@@ -1,0 +1,117 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { waitFor } from '@testing-library/react-native';
+
+import { startEchoServer, type EchoServer } from './echoServer.fixtures';
+import { SocketClient } from './SocketClient';
+import {
+  orderRoomJoined,
+  socketConnected,
+  socketEventReceived,
+  socketRejected,
+} from './socketEvents';
+
+jest.mock('socket.io-client', () => jest.requireActual('socket.io-client'));
+
+const JOINED = orderRoomJoined({ orderId: 'a' });
+const TYPING = socketEventReceived({ name: 'typing', payload: { orderId: 'a' } });
+
+let server: EchoServer;
+let client: SocketClient;
+let actions: UnknownAction[];
+
+/** Waits for `action`, then returns and clears everything dispatched so far. */
+async function waitForAction(action: UnknownAction) {
+  await waitFor(() => expect(actions).toContainEqual(action));
+  return actions.splice(0);
+}
+
+const hasRoom = (orderId: string) => server.io.sockets.adapter.rooms.has(`order:${orderId}`);
+
+beforeEach(async () => {
+  server = await startEchoServer();
+  actions = [];
+  client = new SocketClient(
+    { apiUrl: `http://127.0.0.1:${server.port}`, socketTransports: ['websocket'] },
+    action => actions.push(action),
+  );
+});
+
+afterEach(async () => {
+  client.disconnect();
+  await server.io.close();
+});
+
+test('connects once per token, with the Authorization header', async () => {
+  client.connect('first');
+  client.connect('first');
+  await waitForAction(socketConnected());
+  client.connect('second');
+  await waitForAction(socketConnected());
+
+  expect(server.authorizations).toEqual(['Bearer first', 'Bearer second']);
+  await waitFor(() => expect(server.io.sockets.sockets.size).toBe(1));
+});
+
+test('stays in a room until its last subscriber leaves', async () => {
+  const unsubscribeFirst = client.subscribeToOrder('a');
+  const unsubscribeSecond = client.subscribeToOrder('a');
+  client.connect('token');
+  await waitForAction(JOINED);
+
+  unsubscribeFirst();
+  client.emitTyping('a');
+  expect(await waitForAction(TYPING)).toEqual([TYPING]);
+
+  unsubscribeSecond();
+  await waitFor(() => expect(hasRoom('a')).toBe(false));
+});
+
+test('does not report a refused join', async () => {
+  client.subscribeToOrder('forbidden');
+  client.subscribeToOrder('a');
+  client.connect('token');
+
+  expect(await waitForAction(JOINED)).toEqual([socketConnected(), JOINED]);
+});
+
+test('reconnects and rejoins after the server restarts', async () => {
+  client.subscribeToOrder('a');
+  client.connect('token');
+  await waitForAction(JOINED);
+
+  await server.io.close();
+  server = await startEchoServer(server.port);
+
+  expect(await waitForAction(JOINED)).toEqual([socketConnected(), JOINED]);
+  expect(hasRoom('a')).toBe(true);
+});
+
+test('reports a disconnection by the server and reconnects', async () => {
+  client.connect('token');
+  await waitForAction(socketConnected());
+
+  server.io.disconnectSockets();
+
+  expect(await waitForAction(socketConnected())).toEqual([socketRejected(), socketConnected()]);
+});
+
+test('keeps trying after the server refuses the connection', async () => {
+  server.isRefusing = true;
+  client.connect('token');
+  await waitForAction(socketRejected());
+
+  server.isRefusing = false;
+
+  await waitForAction(socketConnected());
+  expect(server.io.sockets.sockets.size).toBe(1);
+});
+
+test('disconnect closes the connection', async () => {
+  client.connect('token');
+  await waitForAction(socketConnected());
+
+  client.disconnect();
+
+  await waitFor(() => expect(server.io.sockets.sockets.size).toBe(0));
+  expect(actions).toEqual([]);
+});

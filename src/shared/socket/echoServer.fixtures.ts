@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { Server } from 'socket.io';
+
+export interface EchoServer {
+  io: Server;
+  port: number;
+  /** The Authorization header of each connection attempt. */
+  authorizations: (string | undefined)[];
+  isRefusing: boolean;
+}
+
+/** Starts a Socket.IO server on loopback that keeps order rooms and echoes `typing` to them. */
+export async function startEchoServer(port = 0): Promise<EchoServer> {
+  const httpServer = createServer();
+  const io = new Server(httpServer, { serveClient: false });
+  const server: EchoServer = { io, port, authorizations: [], isRefusing: false };
+
+  io.use((socket, next) => {
+    server.authorizations.push(socket.handshake.headers.authorization);
+    next(server.isRefusing ? new Error('unauthorized') : undefined);
+  });
+  io.on('connection', socket => {
+    socket.on('order:join', ({ orderId }, acknowledge) => {
+      const ok = orderId !== 'forbidden';
+      if (ok) {
+        socket.join(`order:${orderId}`);
+      }
+      acknowledge({ ok });
+    });
+    socket.on('order:leave', ({ orderId }) => socket.leave(`order:${orderId}`));
+    socket.on('typing', payload => io.to(`order:${payload.orderId}`).emit('typing', payload));
+  });
+
+  await once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  server.port = (httpServer.address() as AddressInfo).port;
+  return server;
+}
