@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   CountBadge,
@@ -20,6 +20,8 @@ import type { TabScreenDefinition } from './types';
 
 const BAR_MARGIN = spacing.md;
 const BAR_PADDING = 6;
+/** Below this width, five labels fit only if the bar's side margins shrink. */
+const NARROW_WINDOW_WIDTH = 350;
 
 export const TAB_BAR_CLEARANCE = sizes.tabBar + BAR_MARGIN;
 
@@ -31,6 +33,8 @@ interface TabBarProps extends BottomTabBarProps {
 /** The floating tab bar. */
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const bottom = insets.bottom + BAR_MARGIN;
 
   function selectTab(name: string, index: number): void {
     const target = state.routes[index]?.key;
@@ -41,23 +45,26 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
   }
 
   return (
-    <View style={[styles.bar, { bottom: insets.bottom + BAR_MARGIN }]}>
-      <View role="tablist" style={styles.tabList}>
-        <SlidingCapsule
-          selectedIndex={state.index}
-          segmentCount={tabs.length}
-          borderRadius={radii.card}
-        />
-        {tabs.map((tab, index) => (
-          <TabButton
-            key={tab.name}
-            tab={tab}
-            selected={index === state.index}
-            onPress={() => selectTab(tab.name, index)}
+    <>
+      <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
+      <View style={[styles.bar, { bottom }, isNarrow && styles.narrowBar]}>
+        <View role="tablist" style={styles.tabList}>
+          <SlidingCapsule
+            selectedIndex={state.index}
+            segmentCount={tabs.length}
+            borderRadius={radii.card}
           />
-        ))}
+          {tabs.map((tab, index) => (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              selected={index === state.index}
+              onPress={() => selectTab(tab.name, index)}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -107,7 +114,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
+  narrowBar: { left: spacing.xs, right: spacing.xs },
+  // Hides the strip of scrolling content that would show below the bar.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
   tabList: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
-  badge: { position: 'absolute', top: -5, left: 13 },
+  badge: { position: 'absolute', top: -7, left: 16 },
 }));

@@ -20,7 +20,7 @@ const LABEL_COLORS = {
 
 const DIMENSIONS = {
   large: { minHeight: 56, borderRadius: 28, paddingHorizontal: spacing.lg },
-  medium: { minHeight: 48, borderRadius: radii.button, paddingHorizontal: spacing.lg },
+  medium: { minHeight: 48, borderRadius: radii.button, paddingHorizontal: 20 },
   small: { minHeight: 40, borderRadius: radii.tile, paddingHorizontal: spacing.card },
 };
 
@@ -108,7 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
   },
   hidden: { opacity: 0 },
-  flex: { flex: 1, paddingHorizontal: spacing.sm },
+  flex: { flex: 1, paddingHorizontal: spacing.xs },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
   gold: { backgroundColor: colors.gold },

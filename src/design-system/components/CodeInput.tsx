@@ -100,9 +100,9 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.inset,
     borderColor: colors.border,
     borderRadius: radii.input,
-    borderWidth: 2,
+    borderWidth: 1,
   },
-  active: { backgroundColor: colors.accentTint, borderColor: colors.accent },
+  active: { backgroundColor: colors.accentTint, borderColor: colors.accent, borderWidth: 2 },
   invalid: { backgroundColor: tones.danger.background, borderColor: colors.danger },
   disabled: { opacity: 0.5 },
   // At opacity 0, iOS stops delivering touches and TalkBack skips the input.

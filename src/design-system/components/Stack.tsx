@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 
-import { spacing, type SpacingName } from '../tokens';
+import type { SpacingName } from '../tokens';
+import { gapStyles } from './spacingStyles';
 
 export interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -20,9 +21,9 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps): ReactNode {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = { alignItems: align, justifyContent: justify };
 
-  return <View {...viewProps} style={[layout, flex && styles.flex, style]} />;
+  return <View {...viewProps} style={[gapStyles[gap], layout, flex && styles.flex, style]} />;
 }
 
 export interface RowProps extends StackProps {

@@ -7,8 +7,6 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-const BORDER_WIDTH = 2;
-
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps `label` as the accessible name only, for a field under its own heading. */
@@ -64,16 +62,25 @@ export function TextField({
   );
 }
 
+/** The padding gives up what the border gains, so the text does not move. */
+const EMPHASIZED_FRAME = {
+  borderWidth: 2,
+  paddingHorizontal: spacing.card - 1,
+  paddingVertical: 0,
+};
+
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
+    minHeight: sizes.field,
     paddingHorizontal: spacing.card,
+    paddingVertical: 1,
     backgroundColor: colors.inset,
     borderColor: colors.border,
     borderRadius: radii.input,
-    borderWidth: BORDER_WIDTH,
+    borderWidth: 1,
   },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
-  input: { flex: 1, minHeight: sizes.field - 2 * BORDER_WIDTH },
+  focused: { ...EMPHASIZED_FRAME, borderColor: colors.accent },
+  invalid: { ...EMPHASIZED_FRAME, borderColor: colors.danger },
+  input: { flex: 1, minHeight: sizes.touchTarget },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { gapStyles, paddingStyles } from '../components/spacingStyles';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme';
-import { radii, spacing, type SpacingName } from '../tokens';
+import { radii, type SpacingName } from '../tokens';
 
 export interface CardProps extends ViewProps {
   padding?: SpacingName;
@@ -31,7 +32,8 @@ export function Card({
   const styles = useStyles();
   const cardStyle = [
     styles.card,
-    { padding: spacing[padding], gap: spacing[gap] },
+    paddingStyles[padding],
+    gapStyles[gap],
     flex && styles.flex,
     disabled && styles.disabled,
     style,

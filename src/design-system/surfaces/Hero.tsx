@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { gapStyles } from '../components/spacingStyles';
 import { createThemedStyles } from '../theme';
-import { radii, spacing, type SpacingName } from '../tokens';
+import { radii, type SpacingName } from '../tokens';
 import { GradientFill } from './GradientFill';
 
 const DISC_SIZE = 220;
@@ -16,7 +17,7 @@ export function Hero({ gap = 'md', style, children, ...viewProps }: HeroProps): 
   const styles = useStyles();
 
   return (
-    <View {...viewProps} style={[styles.hero, { gap: spacing[gap] }, style]}>
+    <View {...viewProps} style={[styles.hero, gapStyles[gap], style]}>
       <View style={styles.backdrop}>
         <GradientFill gradient="hero" borderRadius={radii.floating} />
         <View style={styles.disc} />

@@ -70,7 +70,7 @@ export function SelectableTile({
       style={styles.tile}
     >
       <Illustration name={illustration} size={44} />
-      <Text variant="labelSmall" align="center" numberOfLines={2}>
+      <Text variant="labelSmall" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {title}
       </Text>
     </Card>
@@ -79,11 +79,9 @@ export function SelectableTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '28%',
+    flex: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.md,
   },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Text, TextField, type TextFieldProps } from '@/design-system';
+import { spacing, Text, TextField, type TextFieldProps } from '@/design-system';
 import { KWACHA_SYMBOL } from '@/shared/utils';
 
 export interface AmountFieldProps extends TextFieldProps {
@@ -20,8 +21,17 @@ export function AmountField({ large = false, ...fieldProps }: AmountFieldProps):
       inputMode="decimal"
       placeholder="0"
       textVariant={textVariant}
-      leading={<Text variant={textVariant}>{KWACHA_SYMBOL}</Text>}
+      leading={
+        <Text variant={textVariant} style={styles.symbol}>
+          {KWACHA_SYMBOL}
+        </Text>
+      }
       {...fieldProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the field's gap, so that the symbol and the digits read as one amount.
+  symbol: { marginRight: -spacing.sm, paddingVertical: spacing.md },
+});
