@@ -1,8 +1,9 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
-/** Prefixes of the packages that ship ES modules or Flow to React Native. */
+/** Prefixes of the packages that ship ES modules, Flow or images to React Native. */
 const UNCOMPILED_PACKAGES = [
   '@expo',
+  '@lobehub',
   '@notifee',
   '@react-native',
   '@react-navigation',

@@ -41,5 +41,6 @@ module.exports = {
   encodePathParams: true,
   hooks: { queries: true, lazyQueries: false, mutations: false },
   mergeReadWriteOnly: true,
+  prettierConfigFile: '.prettierrc.js',
   useUnknown: true,
 };

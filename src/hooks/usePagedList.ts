@@ -11,8 +11,6 @@ export interface PagedList<Result extends Page> {
   firstPage: Result | undefined;
   error: ApiError | undefined;
   isLoading: boolean;
-  /** True only during `refresh`, and not during a background refetch. */
-  isRefreshing: boolean;
   isLoadingMore: boolean;
   hasMore: boolean;
   refresh: () => Promise<void>;
@@ -30,16 +28,13 @@ export function usePagedList(
 ): PagedList<Page> {
   const query = pagedQuery.useInfiniteQuery(argument, { refetchCachedPages: false });
   const { currentData, fetchNextPage, hasNextPage, isFetching, isUninitialized, refetch } = query;
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const [isNextPageRequested, setIsNextPageRequested] = useState(false);
 
   const items = useMemo(() => currentData?.pages.flatMap(page => page.items), [currentData]);
 
   const refresh = useCallback(async () => {
     if (!isUninitialized) {
-      setIsRefreshing(true);
       await refetch();
-      setIsRefreshing(false);
     }
   }, [isUninitialized, refetch]);
 
@@ -61,7 +56,6 @@ export function usePagedList(
     firstPage: currentData?.pages[0],
     error: query.isError ? toApiError(query.error) : undefined,
     isLoading: isFetching && items === undefined,
-    isRefreshing,
     isLoadingMore: isFetchingNextPage,
     hasMore: hasNextPage,
     refresh,

@@ -1,7 +1,7 @@
 import { api, excludeFromOfflineCache } from '@/shared/api';
 import { isCatchUpNeeded } from '@/shared/redux/connectionListeners';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
-import { signedIn, userUpdated } from '@/shared/redux/sessionSlice';
+import { signedIn, userUpdated, type User } from '@/shared/redux/sessionSlice';
 import type { AppThunk } from '@/shared/redux/types';
 import { onSocketEvent, socketRejected } from '@/shared/socket';
 
@@ -18,6 +18,14 @@ export function refreshCurrentUser(): AppThunk<Promise<void>> {
   };
 }
 
+function applyUserChange(user: User): AppThunk {
+  return dispatch => {
+    // A slower response to an earlier request would undo the change.
+    dispatch(api.util.getRunningQueryThunk('getMe', undefined))?.abort();
+    dispatch(userUpdated(user));
+  };
+}
+
 // The session stores the user in the keychain.
 excludeFromOfflineCache(getMe);
 
@@ -28,14 +36,17 @@ startAppListening({
   },
 });
 
-for (const matcher of [getMe.matchFulfilled, updateMe.matchFulfilled]) {
-  startAppListening({
-    matcher,
-    effect: ({ payload }, { dispatch }) => {
-      dispatch(userUpdated(payload));
-    },
-  });
-}
+startAppListening({
+  matcher: getMe.matchFulfilled,
+  effect: ({ payload }, { dispatch }) => {
+    dispatch(userUpdated(payload));
+  },
+});
+
+startAppListening({
+  matcher: updateMe.matchFulfilled,
+  effect: ({ payload }, { dispatch }) => dispatch(applyUserChange(payload)),
+});
 
 // If the socket was rejected because the session ended, this request's 401 signs the user out.
 startAppListening({
@@ -44,4 +55,4 @@ startAppListening({
   effect: (_action, { dispatch }) => dispatch(refreshCurrentUser()),
 });
 
-onSocketEvent('account:updated', (_payload, { dispatch }) => dispatch(refreshCurrentUser()));
+onSocketEvent('account:updated', (user, { dispatch }) => dispatch(applyUserChange(user)));

@@ -3,4 +3,4 @@ export { evictQueries } from './core/cache';
 export { excludeFromOfflineCache } from './core/cacheStorage';
 export { applyFieldErrors } from './core/fieldErrors';
 export { createPagedQuery } from './core/pagedQuery';
-export * from './endpoints';
+export * from './generated';

@@ -3,12 +3,13 @@ import type { AppThunk } from '@/shared/redux/types';
 
 import type { ApiResult } from './core/apiError';
 import { sendRequest, type ApiRequest } from './core/sendRequest';
+import type { UploadMediaApiArg, UploadMediaApiResponse } from './generated';
 
 /** A 400 KB image takes about 100 seconds at 32 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export type MediaPurpose = string;
-export type UploadedMedia = { id: string; url: string };
+export type MediaPurpose = UploadMediaApiArg['body']['purpose'];
+export type UploadedMedia = UploadMediaApiResponse;
 
 export interface ImageUpload {
   image: LocalImage;

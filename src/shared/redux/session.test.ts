@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { api } from '@/shared/api';
+import { waitForRunningQueries } from '@/shared/api/core/cache';
 import { notesApi } from '@/shared/api/core/notes.fixtures';
 import { RECEIPT_PHOTO, saveNoteAction } from '@/shared/outbox/saveNote.fixtures';
 import {
@@ -60,14 +61,17 @@ test('a token whose stored user is unreadable is restored from the API', async (
   expect(store.getState().session.user).toEqual(SECOND_USER);
 });
 
-test('account:updated reloads the user', async () => {
+test('account:updated is not undone by a slower response for the user', async () => {
+  const response = createDeferred();
+  fakeApi.stub('GET /me', response.promise);
   const { store } = await startTestStore();
   await waitFor(() => expect(fakeApi.getRequests('GET /me')).toHaveLength(1));
-  fakeApi.stub('GET /me', buildUser({ verified: true }));
 
-  await fakeSocket.emitToApp('account:updated', {});
+  await fakeSocket.emitToApp('account:updated', buildUser({ verified: true }));
+  response.resolve(buildUser({ verified: false }));
+  await store.dispatch(waitForRunningQueries());
 
-  await waitFor(() => expect(store.getState().session.user?.verified).toBe(true));
+  expect(store.getState().session.user?.verified).toBe(true);
 });
 
 test('sign-out revokes the token and keeps the theme', async () => {
