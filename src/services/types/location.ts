@@ -41,8 +41,8 @@ export interface ForegroundNotification {
 /** Keeps timers, the socket and location running with the screen off while any task is started. */
 export interface ForegroundService {
   /**
-   * Call only while the app is visible and, for `locationSharing`, after the permission grant.
-   * Starting a running task again updates its notification.
+   * A call from the background takes effect when the app is next visible. `locationSharing` rejects
+   * with a `LocationError` without the permission. Starting a running task updates its notification.
    */
   start(task: ForegroundTask, notification: ForegroundNotification): Promise<void>;
   /** Does nothing if `task` is not running. */

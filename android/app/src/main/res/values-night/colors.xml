@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#F5C451</color>
+    <color name="canvas">#040814</color>
+</resources>

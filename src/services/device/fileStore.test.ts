@@ -1,0 +1,42 @@
+import { File, Paths } from 'expo-file-system';
+
+import { fileStore } from './fileStore';
+
+function createCacheFile(name: string) {
+  const file = new File(Paths.cache, name);
+  file.write('content');
+  return file;
+}
+
+test('a saved image outlives its cached original', async () => {
+  const original = createCacheFile('receipt.jpg');
+
+  const saved = await fileStore.saveImage({ uri: original.uri });
+  original.delete();
+
+  expect(saved.uri).toContain(Paths.document.uri);
+  expect(await new File(saved.uri).text()).toBe('content');
+});
+
+test('deleting an image twice is not an error', async () => {
+  const saved = await fileStore.saveImage({ uri: createCacheFile('goods.jpg').uri });
+
+  await fileStore.deleteImage(saved);
+  await fileStore.deleteImage(saved);
+
+  expect(new File(saved.uri).exists).toBe(false);
+});
+
+test('clearing removes saved and temporary images, and no other file', async () => {
+  const temporaryImage = createCacheFile('nrc.jpg');
+  const otherFile = createCacheFile('journal.db');
+  const savedImage = new File((await fileStore.saveImage({ uri: temporaryImage.uri })).uri);
+
+  await fileStore.clear();
+
+  expect([savedImage.exists, temporaryImage.exists, otherFile.exists]).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
