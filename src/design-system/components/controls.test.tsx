@@ -16,7 +16,7 @@ describe('Button', () => {
   });
 
   test('is busy until its action settles', async () => {
-    const action = createDeferred<void>();
+    const action = createDeferred();
     await renderElement(<Button label="Pay" onPress={() => action.promise} />);
 
     fireEvent.press(screen.getByRole('button'));
