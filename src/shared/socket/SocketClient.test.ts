@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { waitFor } from '@testing-library/react-native';
 
 import { startEchoServer, type EchoServer } from './echoServer.fixtures';
-import { SocketClient } from './SocketClient';
+import { CONNECT_TIMEOUT_MS, SocketClient } from './SocketClient';
 import {
   orderRoomJoined,
   socketConnected,
@@ -39,6 +39,7 @@ beforeEach(async () => {
 afterEach(async () => {
   client.disconnect();
   await server.io.close();
+  jest.useRealTimers();
 });
 
 test('connects once per token, with the Authorization header', async () => {
@@ -96,14 +97,27 @@ test('reports a disconnection by the server and reconnects', async () => {
 });
 
 test('keeps trying after the server refuses the connection', async () => {
-  server.isRefusing = true;
+  server.authentication = 'refuse';
   client.connect('token');
   await waitForAction(socketRejected());
 
-  server.isRefusing = false;
+  server.authentication = 'accept';
 
   await waitForAction(socketConnected());
   expect(server.io.sockets.sockets.size).toBe(1);
+});
+
+test('tries again if the server never answers the connection', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  server.authentication = 'ignore';
+  client.connect('token');
+  await waitFor(() => expect(server.authorizations).toHaveLength(1));
+
+  server.authentication = 'accept';
+  jest.advanceTimersByTime(CONNECT_TIMEOUT_MS);
+
+  await waitForAction(socketConnected());
+  expect(server.authorizations).toHaveLength(2);
 });
 
 test('disconnect closes the connection', async () => {

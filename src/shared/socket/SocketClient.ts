@@ -13,11 +13,15 @@ import {
   socketRejected,
 } from './socketEvents';
 
+/** Socket.IO's own timeout ends before authentication, which a failing server may not answer. */
+export const CONNECT_TIMEOUT_MS = 20_000;
+
 /** Keeps one connection open, rejoins its rooms, and dispatches what it receives as actions. */
 export class SocketClient {
   private socket: Socket | null = null;
   private token: string | null = null;
   private failureCount = 0;
+  /** The connect timeout while connecting, and the backoff between attempts. */
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly subscriberCountByOrderId = new Map<string, number>();
 
@@ -36,7 +40,6 @@ export class SocketClient {
   }
 
   disconnect(): void {
-    clearTimeout(this.reconnectTimer);
     this.closeSocket();
     this.failureCount = 0;
   }
@@ -66,7 +69,9 @@ export class SocketClient {
       // Socket.IO's own reconnection stops when the server refuses or closes the connection.
       reconnection: false,
     });
+    this.reconnectTimer = setTimeout(() => this.scheduleReconnect(), CONNECT_TIMEOUT_MS);
     this.socket.on('connect', () => {
+      clearTimeout(this.reconnectTimer);
       this.failureCount = 0;
       this.subscriberCountByOrderId.forEach((_count, orderId) => this.joinRoom(orderId));
       this.dispatch(socketConnected());
@@ -79,6 +84,7 @@ export class SocketClient {
   }
 
   private closeSocket(): void {
+    clearTimeout(this.reconnectTimer);
     this.socket?.off().offAny().disconnect();
     this.socket = null;
   }

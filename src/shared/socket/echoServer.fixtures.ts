@@ -9,18 +9,20 @@ export interface EchoServer {
   port: number;
   /** The Authorization header of each connection attempt. */
   authorizations: (string | undefined)[];
-  isRefusing: boolean;
+  authentication: 'accept' | 'refuse' | 'ignore';
 }
 
 /** Starts a Socket.IO server on loopback that keeps order rooms and echoes `typing` to them. */
 export async function startEchoServer(port = 0): Promise<EchoServer> {
   const httpServer = createServer();
   const io = new Server(httpServer, { serveClient: false });
-  const server: EchoServer = { io, port, authorizations: [], isRefusing: false };
+  const server: EchoServer = { io, port, authorizations: [], authentication: 'accept' };
 
   io.use((socket, next) => {
     server.authorizations.push(socket.handshake.headers.authorization);
-    next(server.isRefusing ? new Error('unauthorized') : undefined);
+    if (server.authentication !== 'ignore') {
+      next(server.authentication === 'refuse' ? new Error('unauthorized') : undefined);
+    }
   });
   io.on('connection', socket => {
     socket.on('order:join', ({ orderId }, acknowledge) => {

@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createAccount,
+  dropNextResponse,
+  expect,
+  goOffline,
+  goOnline,
+  restartApp,
+  test,
+} from '../support';
+
+async function addPromoterRole(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Add a role' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Promoter' }).click();
+}
+
+test('an action queued offline survives a restart and a lost response', async ({
+  server,
+  openApp,
+}) => {
+  const account = await createAccount(server);
+  const page = await openApp(account);
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  const idempotencyKeys: unknown[] = [];
+  page.on('request', request => {
+    if (request.method() === 'PATCH') {
+      idempotencyKeys.push(request.headers()['idempotency-key']);
+    }
+  });
+
+  await goOffline(page);
+  await addPromoterRole(page);
+  await restartApp(page);
+  await expect(page.getByText('No connection').first()).toBeVisible();
+  await dropNextResponse(page, '/me');
+  await goOnline(page);
+
+  await expect.poll(() => idempotencyKeys).toHaveLength(2);
+  expect(idempotencyKeys[1]).toBe(idempotencyKeys[0]);
+  expect((await account.api.call('getMe')).lastRole).toBe('promoter');
+});
+
+test('the socket reconnects after a server restart and reports an ended session', async ({
+  server,
+  openApp,
+}) => {
+  const account = await createAccount(server);
+  const page = await openApp(account);
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+
+  await server.stopApi();
+  await Promise.all([page.waitForEvent('websocket', { timeout: 0 }), server.startApi()]);
+  await account.api.call('signOut');
+
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});

@@ -1,0 +1,9 @@
+export { expect } from '@playwright/test';
+
+export * from './accounts';
+export { ApiCallError, type ApiClient } from './ApiClient';
+export * from './device';
+export { test, type OpenApp } from './fixtures';
+export { captureListStates } from './listStates';
+export { captureScreen } from './screenshots';
+export type { TestServer } from './TestServer';
