@@ -39,7 +39,7 @@ def make_idempotent(
     )
     header_schema = Schema.from_dict({"key": key_field})
 
-    def decorator(view: Action) -> Callable[..., Any]:
+    def decorator(view: Action) -> Any:
         @blueprint.input(header_schema, location="headers", arg_name="headers")
         @wraps(view)
         def wrapper(headers: dict[str, str], **arguments: Any) -> object:

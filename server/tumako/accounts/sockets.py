@@ -9,11 +9,11 @@ from flask_socketio import ConnectionRefusedError, join_room
 from sqlalchemy import delete, select
 
 from tumako.accounts.authentication import authenticate_request
-from tumako.accounts.models import SocketConnection
+from tumako.accounts.models import SocketConnection, UserSession
 from tumako.core.context import get_gateways
 from tumako.core.database import db, run_after_commit
 from tumako.core.events import get_user_room, register_socket_handler, socketio
-from tumako.core.queries import insert_row
+from tumako.core.queries import insert_row, lock_row
 
 
 def get_socket_id() -> str:
@@ -27,7 +27,8 @@ def get_socket_user_id() -> UUID:
 @register_socket_handler("connect")
 def handle_connect(_auth: object = None) -> None:
     caller = authenticate_request()
-    if caller is None:
+    # The lock makes a concurrent sign-out run wholly before or after this connect.
+    if caller is None or lock_row(UserSession, caller.session_id) is None:
         raise ConnectionRefusedError("unauthorized")
     socket_id = get_socket_id()
     insert_row(

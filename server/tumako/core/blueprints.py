@@ -3,7 +3,7 @@ from typing import Any
 
 import apiflask
 
-ViewDecorator = Callable[[Callable[..., Any]], Callable[..., Any]]
+ViewDecorator = Callable[[Any], Any]
 
 
 class ApiBlueprint(apiflask.APIBlueprint):

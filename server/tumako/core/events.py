@@ -4,8 +4,10 @@ from collections.abc import Callable, Iterable
 from uuid import UUID
 
 from flask_socketio import SocketIO
+from marshmallow import ValidationError
 
 from tumako.core.database import run_after_commit, run_in_transaction
+from tumako.core.errors import ApiError
 from tumako.core.schemas import ResponseSchema
 
 SocketHandler = Callable[..., object]
@@ -21,10 +23,19 @@ def get_user_room(user_id: UUID) -> str:
 
 
 def register_socket_handler(event_name: str) -> Callable[[SocketHandler], SocketHandler]:
-    """Handle a client's event in one database transaction."""
+    """Handle a client's event in one database transaction. A refusal is its acknowledgement."""
 
     def decorator(handler: SocketHandler) -> SocketHandler:
-        socketio.on_event(event_name, run_in_transaction()(handler))
+        def wrapper(payload: object = None, *_extra_arguments: object) -> object:
+            try:
+                with run_in_transaction():
+                    return handler(payload)
+            except ValidationError:
+                return {"ok": False, "code": "invalid_input"}
+            except ApiError as error:
+                return {"ok": False, "code": error.code}
+
+        socketio.on_event(event_name, wrapper)
         return handler
 
     return decorator

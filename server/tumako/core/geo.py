@@ -3,7 +3,7 @@
 import math
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, func
 
 EARTH_RADIUS_METERS = 6_371_000
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
@@ -37,6 +37,15 @@ def build_bounding_box_filter(
         lat_column.between(center.lat - lat_delta, center.lat + lat_delta),
         lng_column.between(center.lng - lng_delta, center.lng + lng_delta),
     )
+
+
+def build_distance_expression(
+    lat_column: SQLColumnExpression[float | None],
+    lng_column: SQLColumnExpression[float | None],
+    center: Point,
+) -> ColumnElement[float]:
+    """Return the distance in metres, from a SQL function that the first migration creates."""
+    return func.distance_meters(lat_column, lng_column, center.lat, center.lng, type_=Double)
 
 
 def snap_to_grid(point: Point) -> Point:

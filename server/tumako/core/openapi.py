@@ -1,5 +1,6 @@
 """Shapes the OpenAPI file from which the app's API types are generated."""
 
+import json
 from typing import Any
 
 from apiflask import APIFlask, Schema
@@ -39,6 +40,25 @@ def configure_openapi(app: APIFlask) -> None:
         OPENAPI_VERSION="3.1.0",
     )
     app.spec_plugins.append(AppClientPlugin())
+    app.schema_name_resolver = get_component_name
+    app.spec_processor(merge_duplicate_components)
+
+
+def get_component_name(schema: Any) -> str:
+    schema_class = schema if isinstance(schema, type) else type(schema)
+    return schema_class.__name__.removesuffix("Schema")
+
+
+def merge_duplicate_components(document: Any) -> Any:
+    """APIFlask registers a schema that is both nested and a body twice, as `Name` and `Name1`."""
+    schemas = document["components"]["schemas"]
+    names = [name for name in schemas if schemas.get(f"{name}1") == schemas[name]]
+    for name in names:
+        del schemas[f"{name}1"]
+    text = json.dumps(document)
+    for name in names:
+        text = text.replace(f'/schemas/{name}1"', f'/schemas/{name}"')
+    return json.loads(text)
 
 
 class AppClientPlugin(BasePlugin):

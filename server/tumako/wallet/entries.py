@@ -1,0 +1,72 @@
+"""Writes wallet entries and sums them into balances."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import case, func, select
+
+from tumako.core.context import get_now, get_settings
+from tumako.core.database import db
+from tumako.core.events import SocketEvent
+from tumako.core.queries import insert_row
+from tumako.wallet.models import KIND_BY_REASON, EntryKind, EntryReason, EntryStatus, WalletTxn
+from tumako.wallet.schemas import WalletTxnSchema
+
+WALLET_UPDATED = SocketEvent("wallet:updated", WalletTxnSchema)
+
+INITIAL_STATUS_BY_KIND = {
+    EntryKind.CREDIT: EntryStatus.PENDING,
+    EntryKind.REFUND: EntryStatus.AVAILABLE,
+    EntryKind.PAYMENT: EntryStatus.PAID,
+    EntryKind.WITHDRAWAL: EntryStatus.PENDING,
+}
+
+# What an entry adds to the available balance. A pending withdrawal is already deducted.
+AVAILABLE_AMOUNT = case(
+    (WalletTxn.status == EntryStatus.AVAILABLE, WalletTxn.amount_ngwee),
+    (WalletTxn.status == EntryStatus.FAILED, 0),
+    (WalletTxn.kind == EntryKind.CREDIT, 0),
+    else_=-WalletTxn.amount_ngwee,
+)
+IS_PENDING_CREDIT = (WalletTxn.kind == EntryKind.CREDIT) & (WalletTxn.status == EntryStatus.PENDING)
+
+
+@dataclass(frozen=True)
+class EntrySource:
+    id: UUID
+    order_id: UUID | None = None
+    order_reference: str | None = None
+
+
+def add_entry(
+    user_id: UUID, reason: EntryReason, amount_ngwee: int, source: EntrySource
+) -> WalletTxn:
+    """Write an entry. Before a debit, lock the user and check `get_available_balance`."""
+    kind = KIND_BY_REASON[reason]
+    entry = WalletTxn(
+        user_id=user_id,
+        kind=kind,
+        reason=reason,
+        amount_ngwee=amount_ngwee,
+        status=INITIAL_STATUS_BY_KIND[kind],
+        source_id=source.id,
+        order_id=source.order_id,
+        order_reference=source.order_reference,
+    )
+    if kind == EntryKind.CREDIT:
+        entry.available_at = get_now() + get_settings().credit_hold_duration
+    insert_row(entry)
+    WALLET_UPDATED.emit_to_users([user_id], entry)
+    return entry
+
+
+def get_available_balance(user_id: UUID) -> int:
+    statement = select(func.sum(AVAILABLE_AMOUNT)).where(WalletTxn.user_id == user_id)
+    return db.session.scalar(statement) or 0
+
+
+def get_pending_balance(user_id: UUID) -> int:
+    statement = select(func.sum(WalletTxn.amount_ngwee)).where(
+        WalletTxn.user_id == user_id, IS_PENDING_CREDIT
+    )
+    return db.session.scalar(statement) or 0

@@ -1,0 +1,84 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tumako.core.database import Entity
+
+
+class EntryKind(StrEnum):
+    CREDIT = auto()
+    REFUND = auto()
+    PAYMENT = auto()
+    WITHDRAWAL = auto()
+
+
+class EntryStatus(StrEnum):
+    PENDING = auto()
+    AVAILABLE = auto()
+    PAID = auto()
+    FAILED = auto()
+
+
+class EntryReason(StrEnum):
+    SHOPPING_EARNING = auto()
+    DELIVERY_EARNING = auto()
+    SALE = auto()
+    COMMISSION = auto()
+    DECLARED_REIMBURSEMENT = auto()
+    LOST_GOODS_COMPENSATION = auto()
+    RECEIPT_REIMBURSEMENT = auto()
+    UNSPENT_CAP = auto()
+    ORDER_REFUND = auto()
+    CAP_RAISE_REFUND = auto()
+    LATE_PAYMENT = auto()
+    DISPUTE_REFUND = auto()
+    ORDER_PAYMENT = auto()
+    WITHDRAWAL = auto()
+
+
+KIND_BY_REASON = {
+    EntryReason.SHOPPING_EARNING: EntryKind.CREDIT,
+    EntryReason.DELIVERY_EARNING: EntryKind.CREDIT,
+    EntryReason.SALE: EntryKind.CREDIT,
+    EntryReason.COMMISSION: EntryKind.CREDIT,
+    EntryReason.DECLARED_REIMBURSEMENT: EntryKind.CREDIT,
+    EntryReason.LOST_GOODS_COMPENSATION: EntryKind.CREDIT,
+    EntryReason.RECEIPT_REIMBURSEMENT: EntryKind.REFUND,
+    EntryReason.UNSPENT_CAP: EntryKind.REFUND,
+    EntryReason.ORDER_REFUND: EntryKind.REFUND,
+    EntryReason.CAP_RAISE_REFUND: EntryKind.REFUND,
+    EntryReason.LATE_PAYMENT: EntryKind.REFUND,
+    EntryReason.DISPUTE_REFUND: EntryKind.REFUND,
+    EntryReason.ORDER_PAYMENT: EntryKind.PAYMENT,
+    EntryReason.WITHDRAWAL: EntryKind.WITHDRAWAL,
+}
+
+
+class WalletTxn(Entity):
+    """One wallet entry. A balance is the sum of entries and is stored nowhere else."""
+
+    __tablename__ = "wallet_txns"
+    __table_args__ = (
+        UniqueConstraint("source_id", "user_id", "reason"),
+        CheckConstraint("amount_ngwee >= 0", name="amount_not_negative"),
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "kind", "status", postgresql_include=["amount_ngwee"]),
+        Index("ix_wallet_txns_due", "available_at", postgresql_where=text("status = 'pending'")),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[EntryKind]
+    reason: Mapped[EntryReason]
+    # Never negative: `kind` gives the direction.
+    amount_ngwee: Mapped[int]
+    status: Mapped[EntryStatus]
+    # The order, cap raise, payment, dispute or withdrawal that caused the entry.
+    source_id: Mapped[UUID]
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
+    order_reference: Mapped[str | None]
+    available_at: Mapped[datetime | None]
+    # An open dispute keeps a pending credit from becoming available.
+    is_held: Mapped[bool] = mapped_column(default=False)
