@@ -12,6 +12,7 @@ from tests.support.client import ApiClient
 from tests.support.database import delete_all_rows
 from tests.support.factories import UserFactory
 from tests.support.live_server import LiveServer, SocketClient
+from tests.support.orders import bring_online
 from tumako.accounts.sessions import start_session
 from tumako.app import create_app
 from tumako.core.database import db
@@ -84,6 +85,16 @@ def create_client(app):
 @pytest.fixture
 def customer(create_client):
     return create_client()
+
+
+@pytest.fixture
+def shopper(create_client):
+    return bring_online(create_client(name="Mutale Banda"), "shopper")
+
+
+@pytest.fixture
+def courier(create_client):
+    return bring_online(create_client(name="Joseph Tembo"), "courier")
 
 
 @pytest.fixture

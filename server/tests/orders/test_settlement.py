@@ -1,0 +1,50 @@
+from tests.support.client import expect_success
+from tests.support.orders import (
+    create_delivered_request,
+    create_packed_request,
+    create_posted_request,
+    deliver_order,
+    get_balances,
+    get_courier_code,
+    post_handover,
+    run_action,
+)
+from tumako.core.tasks import run_periodic_tasks
+from tumako.orders.ledger import list_mismatches
+
+
+def test_delivery_reimburses_the_shopper_and_credits_their_share_of_the_fee(customer, shopper):
+    create_delivered_request(customer, shopper)
+
+    assert get_balances(shopper) == (34_550, 3_600)
+
+
+def test_delivery_refunds_the_unspent_cap(customer, shopper):
+    create_delivered_request(customer, shopper)
+
+    assert get_balances(customer) == (5_450, 0)
+
+
+def test_credit_becomes_available_after_24_hours(customer, shopper, clock):
+    create_delivered_request(customer, shopper)
+    clock.advance(hours=24)
+
+    run_periodic_tasks()
+
+    assert get_balances(shopper) == (38_150, 0)
+
+
+def test_courier_receives_the_rest_of_the_fee_after_a_handover(customer, shopper, courier):
+    order_id = create_packed_request(customer, shopper)
+    expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
+
+    deliver_order(courier, customer, order_id)
+
+    assert get_balances(courier) == (0, 900)
+    assert list_mismatches() == []
+
+
+def test_cancellation_refunds_everything_paid(customer):
+    run_action(customer, create_posted_request(customer), "cancel")
+
+    assert get_balances(customer) == (44_500, 0)

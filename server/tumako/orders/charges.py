@@ -1,0 +1,106 @@
+"""Runs a mobile money charge in the worker and applies its result to the order."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from tumako.catalogue.stock import reserve_stock
+from tumako.core.context import get_now, get_settings
+from tumako.core.database import commit_transaction, db
+from tumako.core.queries import lock_row
+from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
+from tumako.gateways.interfaces import TransferResult
+from tumako.notifications.models import NotificationType
+from tumako.orders.access import lock_order
+from tumako.orders.cancellation import cancel_order_automatically
+from tumako.orders.cap_raises import complete_cap_raise
+from tumako.orders.enums import CloseReason, OrderAction, OrderStatus, OrderType, Party
+from tumako.orders.events import publish_update
+from tumako.orders.models import CapRaise, Order
+from tumako.orders.notifications import notify_party
+from tumako.orders.settlement import build_entry_source
+from tumako.orders.transitions import apply_action
+from tumako.payments.models import Payment, TransferStatus
+from tumako.payments.transfers import (
+    attempt_charge,
+    claim_transfer,
+    list_due_transfer_ids,
+    record_result,
+)
+from tumako.wallet.entries import add_entry
+from tumako.wallet.models import EntryReason
+
+Payable = Order | CapRaise
+
+
+def find_payable(order: Order, cap_raise_id: UUID | None) -> Payable | None:
+    """Return the draft or cap raise that a payment is for, if it can still be paid."""
+    if cap_raise_id is None:
+        return order if order.status == OrderStatus.DRAFT else None
+    cap_raise = order.open_cap_raise
+    return cap_raise if cap_raise and cap_raise.id == cap_raise_id else None
+
+
+@register_periodic_task(timedelta(seconds=3))
+def enqueue_due_charges() -> None:
+    for payment_id in list_due_transfer_ids(Payment):
+        enqueue_task(process_charge, payment_id)
+
+
+@register_task
+def process_charge(payment_id: UUID) -> None:
+    payment = claim_transfer(Payment, payment_id)
+    if payment is None:
+        return
+    order = db.session.get_one(Order, payment.order_id)
+    is_payable = find_payable(order, payment.cap_raise_id) is not None
+    commit_transaction()
+    apply_charge_result(payment, attempt_charge(payment, is_payable))
+
+
+def apply_charge_result(payment: Payment, result: TransferResult) -> None:
+    order = lock_order(payment.order_id)
+    lock_row(Payment, payment.id)
+    if not record_result(payment, result):
+        return
+    if payment.status == TransferStatus.SUCCESS:
+        apply_successful_charge(order, payment)
+    else:
+        apply_failed_charge(order, payment)
+
+
+def apply_successful_charge(order: Order, payment: Payment) -> None:
+    amount_ngwee = payment.amount_ngwee
+    payable = find_payable(order, payment.cap_raise_id)
+    if payable and payable.due_ngwee == amount_ngwee:
+        payable.paid_ngwee += amount_ngwee
+        complete_payable(order, payable)
+        return
+    source = build_entry_source(order, payment.id)
+    add_entry(order.customer_id, EntryReason.LATE_PAYMENT, amount_ngwee, source)
+    notify_party(
+        order, order.customer_id, NotificationType.LATE_PAYMENT_REFUNDED, amount_ngwee=amount_ngwee
+    )
+    publish_update(order)
+
+
+def apply_failed_charge(order: Order, payment: Payment) -> None:
+    if order.status == OrderStatus.DRAFT and payment is order.payments[0]:
+        order.deadline_at = get_now() + get_settings().draft_timeout
+    if find_payable(order, payment.cap_raise_id):
+        notify_party(
+            order,
+            order.customer_id,
+            NotificationType.PAYMENT_FAILED,
+            amount_ngwee=payment.amount_ngwee,
+        )
+    publish_update(order)
+
+
+def complete_payable(order: Order, payable: Payable) -> None:
+    if isinstance(payable, CapRaise):
+        complete_cap_raise(order, payable)
+    elif order.type == OrderType.CATALOGUE and not reserve_stock(order.product_quantities):
+        cancel_order_automatically(order.id, CloseReason.OUT_OF_STOCK)
+    else:
+        with apply_action(order.id, OrderAction.CONFIRM_PAYMENT, Party.SYSTEM):
+            order.paid_at = get_now()

@@ -1,0 +1,44 @@
+"""An order's socket events. They carry nothing that any party may not see."""
+
+from uuid import UUID
+
+from marshmallow import fields
+
+from tumako.accounts.sockets import evict_from_room
+from tumako.core.events import SocketEvent
+from tumako.core.schemas import EnumField, ResponseSchema
+from tumako.orders.access import list_party_ids
+from tumako.orders.enums import OrderStatus
+from tumako.orders.models import Order
+
+
+class OrderIdSchema(ResponseSchema):
+    order_id = fields.UUID()
+
+
+class StatusChangeSchema(OrderIdSchema):
+    status = EnumField(OrderStatus)
+
+
+STATUS_CHANGED = SocketEvent("status:changed", StatusChangeSchema)
+ORDER_UPDATED = SocketEvent("order:updated", OrderIdSchema)
+ORDER_REMOVED = SocketEvent("order:removed", OrderIdSchema)
+
+
+def get_order_room(order_id: UUID) -> str:
+    return f"order:{order_id}"
+
+
+def publish_status(order: Order) -> None:
+    payload = {"order_id": order.id, "status": order.status}
+    STATUS_CHANGED.emit_to_room(get_order_room(order.id), payload)
+
+
+def publish_update(order: Order) -> None:
+    """Tell every party, in the order's room or not, to read the order again."""
+    ORDER_UPDATED.emit_to_users(list_party_ids(order), {"order_id": order.id})
+
+
+def publish_party_removal(order: Order, user_id: UUID) -> None:
+    evict_from_room(user_id, get_order_room(order.id))
+    ORDER_REMOVED.emit_to_users([user_id], {"order_id": order.id})

@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import joinedload, selectinload
+
+from tumako.core.paging import Cursor, Page, fetch_page
+from tumako.orders.models import Order
+from tumako.orders.visibility import OrderView
+
+PARTY_COLUMNS = {
+    "customer": Order.customer_id,
+    "shopper": Order.shopper_id,
+    "courier": Order.courier_id,
+}
+
+
+def list_orders(
+    user_id: UUID, role: str, limit: int, cursor: Cursor | None = None, is_open: bool | None = None
+) -> Page[OrderView]:
+    conditions = [PARTY_COLUMNS[role] == user_id]
+    if is_open is not None:
+        conditions.append(Order.closed_at.is_(None) if is_open else Order.closed_at.is_not(None))
+    return fetch_order_page(user_id, conditions, limit, cursor)
+
+
+def fetch_order_page(
+    reader_id: UUID, conditions: list[ColumnElement[bool]], limit: int, cursor: Cursor | None
+) -> Page[OrderView]:
+    statement = (
+        select(Order)
+        .where(*conditions)
+        .options(joinedload(Order.store), joinedload(Order.customer), selectinload(Order.items))
+    )
+    page = fetch_page(statement, Order, limit, cursor)
+    return Page([OrderView(order, reader_id) for order in page.items], page.next_cursor)

@@ -1,0 +1,12 @@
+from tumako.orders.models.order import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
+from tumako.orders.models.parts import CapRaise, OrderEvent, OrderItem, Receipt
+
+__all__ = [
+    "HAS_BUSY_COURIER",
+    "HAS_BUSY_SHOPPER",
+    "CapRaise",
+    "Order",
+    "OrderEvent",
+    "OrderItem",
+    "Receipt",
+]

@@ -1,0 +1,67 @@
+"""Opens and closes an order's offer, and tells the shoppers or couriers in range."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import Select, exists, select
+
+from tumako.accounts.models import Role
+from tumako.core.context import get_now, get_settings
+from tumako.core.database import db
+from tumako.core.events import SocketEvent
+from tumako.core.geo import Point, build_bounding_box_filter, build_distance_expression
+from tumako.orders.access import list_party_ids
+from tumako.orders.events import OrderIdSchema
+from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
+from tumako.orders.offers import (
+    build_offer,
+    estimate_distance_meters,
+    get_offer_point,
+    get_offer_role,
+)
+from tumako.orders.schemas.offers import OfferSchema
+from tumako.presence.models import ShopperPresence
+from tumako.presence.services import build_online_filter
+
+OFFER_NEW = SocketEvent("offer:new", OfferSchema)
+OFFER_REMOVED = SocketEvent("offer:removed", OrderIdSchema)
+
+
+def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float, float]:
+    radius_meters = get_settings().offer_radius_meters
+    columns = (ShopperPresence.lat, ShopperPresence.lng)
+    return select(ShopperPresence.user_id, *columns).where(
+        build_online_filter(role),
+        build_bounding_box_filter(*columns, center, radius_meters),
+        build_distance_expression(*columns, center) <= radius_meters,
+    )
+
+
+def select_available_earners(role: Role, center: Point) -> Select[UUID, float, float]:
+    """Select the online shoppers or couriers in range of `center` who have no job."""
+    return select_earners_in_range(role, center).where(
+        ~exists().where(Order.shopper_id == ShopperPresence.user_id, HAS_BUSY_SHOPPER),
+        ~exists().where(Order.courier_id == ShopperPresence.user_id, HAS_BUSY_COURIER),
+    )
+
+
+def open_offer(order: Order) -> None:
+    order.offered_at = get_now()
+    center = get_offer_point(order)
+    statement = select_available_earners(get_offer_role(order), center).where(
+        ShopperPresence.user_id.not_in(list_party_ids(order))
+    )
+    # Recipients at the same rounded distance share one payload, and so one emit.
+    user_ids_by_distance: dict[int, list[UUID]] = defaultdict(list)
+    for user_id, lat, lng in db.session.execute(statement):
+        user_ids_by_distance[estimate_distance_meters(Point(lat, lng), center)].append(user_id)
+    for distance_meters, user_ids in sorted(user_ids_by_distance.items()):
+        OFFER_NEW.emit_to_users(user_ids, build_offer(order, distance_meters))
+
+
+def close_offer(order: Order) -> None:
+    if order.offered_at is None:
+        return
+    order.offered_at = None
+    statement = select_earners_in_range(get_offer_role(order), get_offer_point(order))
+    OFFER_REMOVED.emit_to_users(db.session.scalars(statement), {"order_id": order.id})
