@@ -8,14 +8,18 @@ import { runTeardowns } from './teardown';
 
 configure({ asyncUtilTimeout: 10_000 });
 
-/** @react-navigation/stack causes this warning when it is imported. */
-const IGNORED_WARNING = 'InteractionManager has been deprecated';
+const IGNORED_MESSAGES = [
+  // @react-navigation/stack causes this when it is imported.
+  'InteractionManager has been deprecated',
+  // Navigation animations and the store's retries run on real timers, which fire at any moment.
+  'inside a test was not wrapped in act',
+];
 
 const consoleMessages: string[] = [];
 
 function recordMessage(...values: unknown[]): void {
   const message = format(...values);
-  if (!message.startsWith(IGNORED_WARNING)) {
+  if (!IGNORED_MESSAGES.some(ignoredMessage => message.includes(ignoredMessage))) {
     consoleMessages.push(message);
   }
 }

@@ -21,7 +21,7 @@ function removeItems(body: object): object {
 async function restartWithoutCache(page: Page): Promise<void> {
   const initScript = await page.addInitScript(() =>
     Object.keys(sessionStorage)
-      .filter(key => key.endsWith(':api'))
+      .filter(key => /:account:.+:api$/.test(key))
       .forEach(key => sessionStorage.removeItem(key)),
   );
   await restartApp(page);
