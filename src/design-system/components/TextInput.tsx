@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import {
   TextInput as NativeTextInput,
+  Platform,
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -20,7 +21,6 @@ export function TextInput({
   ...inputProps
 }: TextInputProps): ReactNode {
   const { name, colors } = useTheme();
-  // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize, lineHeight } = typography[textVariant];
 
   return (
@@ -33,7 +33,8 @@ export function TextInput({
       style={[
         styles.input,
         { fontFamily, fontSize, color: colors.text },
-        inputProps.multiline && { lineHeight },
+        // A line height misaligns the text of a single-line input on iOS.
+        (inputProps.multiline || Platform.OS !== 'ios') && { lineHeight },
         style,
       ]}
     />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge, Text, TextField, type TextFieldProps, type Tone } from '@/design-system';
 import {
@@ -9,6 +10,9 @@ import {
   parsePhone,
   type MobileNetwork,
 } from '@/shared/utils';
+
+/** Window width, divided by the font scale, below which the badge would clip the number. */
+const MIN_WIDTH_FOR_BADGE = 330;
 
 const NETWORK_TONES: Record<MobileNetwork, Tone> = {
   airtel: 'danger',
@@ -27,7 +31,8 @@ export interface PhoneFieldProps extends TextFieldProps {
 export function PhoneField({ value, ...fieldProps }: PhoneFieldProps): ReactNode {
   const { t } = useTranslation();
   const phone = parsePhone(value).value;
-  const network = detectNetwork(value);
+  const { width, fontScale } = useWindowDimensions();
+  const network = width / fontScale >= MIN_WIDTH_FOR_BADGE ? detectNetwork(value) : undefined;
 
   return (
     <TextField

@@ -38,7 +38,13 @@ export function RolePickerScreen({ navigation }: RootScreenProps<'RolePicker'>):
             title={t(`common:roles.${role}`)}
             titleVariant="heading"
             description={t(`roleDescriptions.${role}`)}
-            leading={<IconTile {...ROLE_ARTWORK[role]} size={68} />}
+            leading={
+              <IconTile
+                {...ROLE_ARTWORK[role]}
+                size={68}
+                background={role === selectedRole ? 'card' : undefined}
+              />
+            }
             selected={role === selectedRole}
             onPress={() => setSelectedRole(role)}
           />

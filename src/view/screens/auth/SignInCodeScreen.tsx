@@ -46,7 +46,10 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
       footer={mainAction}
     >
       <Row justify="space-between">
-        <Headline text={t('code.headline')} accentText={t('code.headlineAccent')} />
+        <Headline
+          text={t(isLocked ? 'code.lockedHeadline' : 'code.headline')}
+          accentText={t(isLocked ? 'code.lockedHeadlineAccent' : 'code.headlineAccent')}
+        />
         <IconTile illustration={isLocked ? 'lock' : 'phonePrompt'} size={64} />
       </Row>
       <Card padding="lg" gap="lg">
