@@ -2,6 +2,8 @@ export * from './AmountField';
 export * from './FormFields';
 export * from './PagedListView';
 export * from './PhoneField';
+export * from './photo/PhotoCapture';
+export * from './photo/PhotoField';
 export * from './QueryError';
 export * from './QueryView';
 export * from './RemoteImage';
