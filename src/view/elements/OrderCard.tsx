@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Divider, IconTile, radii, Row, Stack, Text, Touchable } from '@/design-system';
+import type { OrderSummary } from '@/shared/api';
+import { formatDayAndTime, formatKwacha } from '@/shared/utils';
+
+import { ROLE_ARTWORK, STORE_TYPE_ARTWORK } from './artwork';
+import { OrderStatusBadge } from './OrderStatusBadge';
+import { formatItemName, getOrderTitle } from './orderWording';
+import { RemoteImage } from './RemoteImage';
+
+const TILE_SIZE = 48;
+
+interface OrderCardProps {
+  order: OrderSummary;
+  onPress: () => void;
+  /** Defaults to the store's name or type. */
+  title?: string;
+  /** `earning` shows what the reader earns instead of what the customer pays. */
+  amount?: 'total' | 'earning';
+  /** Shown after the status, such as an unread count. */
+  badge?: ReactNode;
+  /** Buttons below the ticket, outside its pressable area. */
+  children?: ReactNode;
+}
+
+/** The store's logo, or the illustration of the request's store type. */
+export function OrderArtwork({ order }: { order: OrderSummary }): ReactNode {
+  const artwork = order.storeType ? STORE_TYPE_ARTWORK[order.storeType] : ROLE_ARTWORK.vendor;
+
+  return (
+    <RemoteImage
+      url={order.store?.logoUrl}
+      access="public"
+      style={styles.logo}
+      fallback={<IconTile {...artwork} size={TILE_SIZE} />}
+    />
+  );
+}
+
+/** An order as a ticket in a list. */
+export function OrderCard({
+  order,
+  onPress,
+  title = getOrderTitle(order),
+  amount = 'total',
+  badge,
+  children,
+}: OrderCardProps): ReactNode {
+  const { t } = useTranslation();
+  const isVoid = order.closedAt !== null && order.status !== 'delivered';
+  const isEarning = amount === 'earning';
+  const amountColor = isEarning ? 'success' : 'text';
+
+  return (
+    <Card>
+      <Touchable onPress={onPress}>
+        <Stack gap="md">
+          <Row gap="md">
+            <OrderArtwork order={order} />
+            <Stack gap="xxs" flex>
+              <Text variant="title" numberOfLines={1}>
+                {title}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {order.reference} · {formatDayAndTime(order.createdAt)}
+              </Text>
+            </Stack>
+            <Stack gap="xxs" align="flex-end">
+              <Text
+                variant="heading"
+                color={isVoid ? 'textTertiary' : amountColor}
+                strikethrough={isVoid && isEarning}
+              >
+                {formatKwacha(isEarning ? (order.earningNgwee ?? 0) : order.totalNgwee)}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {t('itemCount', { count: order.itemCount })}
+              </Text>
+            </Stack>
+          </Row>
+          <Divider dashed />
+          <Row gap="sm">
+            <OrderStatusBadge status={order.status} />
+            <Text variant="caption" color="textSecondary" numberOfLines={1} flex>
+              {order.previewItems.map(formatItemName).join(', ') || order.neighbourhood}
+            </Text>
+            {badge}
+          </Row>
+        </Stack>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.tile },
+});
