@@ -8,6 +8,7 @@ from dev.app import create_fake_gateways
 from dev.provisioning import create_database, delete_redis_keys, drop_database
 from dev.settings import DATABASE_URL, create_dev_settings
 from tests.fakes.clock import FakeClock
+from tests.support.catalogue import create_store
 from tests.support.client import ApiClient
 from tests.support.database import delete_all_rows
 from tests.support.factories import UserFactory
@@ -95,6 +96,13 @@ def shopper(create_client):
 @pytest.fixture
 def courier(create_client):
     return bring_online(create_client(name="Joseph Tembo"), "courier")
+
+
+@pytest.fixture
+def vendor(create_client):
+    client = create_client(name="Grace Phiri")
+    create_store(client)
+    return client
 
 
 @pytest.fixture
