@@ -5,5 +5,6 @@ export { ApiCallError, type ApiClient } from './ApiClient';
 export * from './device';
 export { test, type OpenApp } from './fixtures';
 export { captureListStates } from './listStates';
+export * from './orders';
 export { captureScreen } from './screenshots';
 export type { TestServer } from './TestServer';

@@ -116,7 +116,10 @@ async function finishShopping(shopper: Account, { id: orderId, items }: Order): 
   });
 }
 
-function runNextAction(order: Order, { customer, shopper, courier }: RequestParties): Promise<Order> {
+function runNextAction(
+  order: Order,
+  { customer, shopper, courier }: RequestParties,
+): Promise<Order> {
   const orderId = order.id;
   if (order.status === 'draft') {
     return payDraft(customer, orderId);

@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from flask_cors import CORS
 from redis import Redis
 
+from dev import approvals
 from dev.fakes import AdjustableClock, FakePushGateway, FakeSmsGateway
 from dev.routes import blueprint
 from dev.settings import LOOPBACK_ORIGIN_PATTERN, create_dev_settings, get_state_directory
@@ -32,6 +33,7 @@ def create_dev_app(concurrency: Concurrency = THREAD_CONCURRENCY) -> APIFlask:
     clock = AdjustableClock(get_state_directory(settings.database_url) / "clock-offset")
     app = create_app(settings, create_fake_gateways(settings, clock), concurrency)
     app.register_blueprint(blueprint)
+    app.register_blueprint(approvals.blueprint)
     # Only the browser preview needs CORS.
     CORS(app, origins=LOOPBACK_ORIGIN_PATTERN, expose_headers="X-Server-Time", max_age=7200)
     return app

@@ -72,7 +72,10 @@ export function evictOrder(orderId: string): AppThunk<Promise<void>> {
 }
 
 function isOrderActionResponse(action: UnknownAction): action is PayloadAction<Order> {
-  const { payload, meta } = action as { payload?: Partial<Order>; meta?: { arg?: { type?: string } } };
+  const { payload, meta } = action as {
+    payload?: Partial<Order>;
+    meta?: { arg?: { type?: string } };
+  };
   return isFulfilled(action) && meta?.arg?.type === 'mutation' && !!payload?.allowedActions;
 }
 

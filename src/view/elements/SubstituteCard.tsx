@@ -104,7 +104,12 @@ function SubstituteActions({ order, item }: SubstituteCardProps): ReactNode {
   const phase = remainingSeconds > 0 ? 'beforeDeadline' : 'afterDeadline';
   const enqueueAnswer = (isApproved: boolean): Promise<string> =>
     dispatch(
-      answerSubstituteAction.enqueue({ orderId: order.id, itemId: item.id, proposedAt, isApproved }),
+      answerSubstituteAction.enqueue({
+        orderId: order.id,
+        itemId: item.id,
+        proposedAt,
+        isApproved,
+      }),
     );
 
   return (

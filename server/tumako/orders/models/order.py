@@ -33,6 +33,8 @@ class Order(Entity):
         default=lambda: generate_code(5, UNAMBIGUOUS_ALPHABET), index=True
     )
     type: Mapped[OrderType]
+    # Incremented on each change, so that the app can discard a response that arrives late.
+    revision: Mapped[int] = mapped_column(default=0, server_default="0")
     status: Mapped[OrderStatus] = mapped_column(default=OrderStatus.DRAFT)
     item_count: Mapped[int]
     store_id: Mapped[UUID | None] = mapped_column(ForeignKey("stores.id"))

@@ -51,6 +51,7 @@ class OrderPageSchema(PageSchema):
 
 
 class OrderSchema(OrderSummarySchema):
+    revision = fields.Integer(attribute="order.revision")
     customer = fields.Nested(PublicUserSchema, attribute="order.customer")
     vendor = fields.Nested(PublicUserSchema, attribute="order.vendor", allow_none=True)
     shopper = fields.Nested(PublicUserSchema, attribute="order.shopper", allow_none=True)
