@@ -1,5 +1,6 @@
 """Revocable sessions. A token names a session row, and is worthless once the row is gone."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cache, partial
@@ -20,6 +21,9 @@ RENEWAL_INTERVAL = timedelta(hours=1)
 
 SELECT_SESSION = select(UserSession.user_id, UserSession.last_used_at).where(
     UserSession.id == bindparam("session_id")
+)
+SELECT_LIVE_SESSION_IDS = select(UserSession.id).where(
+    UserSession.user_id.in_(bindparam("user_ids")), UserSession.last_used_at > bindparam("cutoff")
 )
 
 
@@ -59,6 +63,17 @@ def authenticate_token(token: str) -> Caller | None:
         db.session.execute(update(UserSession).filter_by(id=session_id).values(last_used_at=now))
         commit_transaction()
     return Caller(session.user_id, session_id)
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def list_session_rooms(user_ids: Collection[UUID]) -> list[str]:
+    """Return the socket rooms of the users' sessions that have neither ended nor expired."""
+    parameters = {"user_ids": list(user_ids), "cutoff": get_now() - get_settings().session_lifetime}
+    session_ids = db.session.connection().scalars(SELECT_LIVE_SESSION_IDS, parameters)
+    return [get_session_room(session_id) for session_id in session_ids]
 
 
 def end_sessions(condition: ColumnElement[bool]) -> None:

@@ -10,10 +10,12 @@ from sqlalchemy import delete, select
 
 from tumako.accounts.authentication import authenticate_request
 from tumako.accounts.models import SocketConnection, UserSession
+from tumako.accounts.sessions import Caller, get_session_room
 from tumako.core.context import get_gateways
 from tumako.core.database import db, run_after_commit
+from tumako.core.errors import UnauthorizedError
 from tumako.core.events import get_user_room, register_socket_handler, socketio
-from tumako.core.queries import insert_row, lock_row
+from tumako.core.queries import has_row, insert_row, lock_row
 
 
 def get_socket_id() -> str:
@@ -21,7 +23,11 @@ def get_socket_id() -> str:
 
 
 def get_socket_user_id() -> UUID:
-    return cast(UUID, session["user_id"])
+    """Return the id of the socket's user, after checking that its session has not ended."""
+    caller: Caller = session["caller"]
+    if not has_row(UserSession.id == caller.session_id):
+        raise UnauthorizedError("unauthorized", "The socket's session has ended")
+    return caller.user_id
 
 
 @register_socket_handler("connect")
@@ -34,7 +40,8 @@ def handle_connect(_auth: object = None) -> None:
     insert_row(
         SocketConnection(socket_id=socket_id, session_id=caller.session_id, user_id=caller.user_id)
     )
-    session["user_id"] = caller.user_id
+    session["caller"] = caller
+    join_room(get_session_room(caller.session_id))
     join_room(get_user_room(caller.user_id))
     get_gateways().push.register(caller.user_id, socket_id)
 

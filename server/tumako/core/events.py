@@ -48,12 +48,12 @@ class SocketEvent:
         EVENT_SCHEMAS[name] = schema_class
 
     def emit_to_room(self, room: str, payload: object) -> None:
-        self._emit_to_rooms([room], payload)
+        self.emit_to_rooms([room], payload)
 
     def emit_to_users(self, user_ids: Iterable[UUID], payload: object) -> None:
-        self._emit_to_rooms([get_user_room(user_id) for user_id in user_ids], payload)
+        self.emit_to_rooms([get_user_room(user_id) for user_id in user_ids], payload)
 
-    def _emit_to_rooms(self, rooms: list[str], payload: object) -> None:
+    def emit_to_rooms(self, rooms: list[str], payload: object) -> None:
         # Socket.IO treats an empty list of rooms as every connected client.
         if rooms:
             body = self.schema.dump(payload)

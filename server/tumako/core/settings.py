@@ -49,6 +49,12 @@ class ProductRules(BaseSettings):
     offer_radius_meters: int = 5_000
     presence_timeout: timedelta = timedelta(minutes=10)
 
+    messages_per_minute: int = 30
+    typing_events_per_minute: int = 60
+    # An urgent notification goes out by SMS once it has been unread for this long.
+    sms_fallback_delay: timedelta = timedelta(minutes=3)
+    notification_max_attempts: int = 5
+
     image_max_bytes: int = 15 * 1024 * 1024
     image_max_pixels: int = 64_000_000
     uploads_per_hour: int = 600

@@ -22,12 +22,16 @@ class SmsGateway(Protocol):
         """Send `text` to the E.164 number `phone`, or raise `SmsDeliveryError`."""
 
 
+class PushDeliveryError(Exception):
+    """The push gateway did not accept the notification."""
+
+
 class PushGateway(Protocol):
     def register(self, user_id: UUID, token: str) -> None:
         """Route the user's notifications to the device that `token` identifies."""
 
     def send(self, user_id: UUID, payload: Mapping[str, object]) -> None:
-        """Send `payload` to every registered device of the user."""
+        """Send `payload` to every registered device of the user, or raise `PushDeliveryError`."""
 
 
 class ProviderName(StrEnum):

@@ -3,11 +3,11 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tumako.accounts.models import Role
-from tumako.core.database import Entity
+from tumako.core.database import Base, Entity
 
 
 class NotificationType(StrEnum):
@@ -54,7 +54,13 @@ class NotificationType(StrEnum):
 
 class Notification(Entity):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT read")),
+        Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
+        Index(None, "sms_due_at", postgresql_where=text("sms_due_at IS NOT NULL")),
+        UniqueConstraint("user_id", "thread_id"),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     type: Mapped[NotificationType]
@@ -63,6 +69,23 @@ class Notification(Entity):
     # Ids and amounts only, never personal data. The app writes the text.
     payload: Mapped[dict[str, Any]]
     read: Mapped[bool] = mapped_column(default=False)
+    # The user had muted this type: it is listed, but raises no alert and no SMS.
+    is_muted: Mapped[bool] = mapped_column(default=False)
+    # The order's id for MESSAGE_RECEIVED. A newer notification of a thread replaces the older one.
+    thread_id: Mapped[UUID | None]
+
+    # When the next attempt is due; null when there is nothing left to send.
+    push_due_at: Mapped[datetime | None]
+    push_attempt_count: Mapped[int] = mapped_column(default=0)
+    sms_due_at: Mapped[datetime | None]
+    sms_attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+class MutedNotificationType(Base):
+    __tablename__ = "muted_notification_types"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    type: Mapped[NotificationType] = mapped_column(primary_key=True)
 
 
 class AlertKind(StrEnum):

@@ -1,6 +1,8 @@
 from marshmallow import fields
+from marshmallow.validate import Length
 
 from tumako.accounts.models import Role
+from tumako.core.paging import MAX_PAGE_SIZE, PageSchema
 from tumako.core.schemas import EnumField, RequestSchema, ResponseSchema
 from tumako.notifications.models import NotificationType
 
@@ -12,6 +14,7 @@ class NotificationPayloadSchema(RequestSchema):
     order_reference = fields.String()
     transaction_id = fields.String()
     amount_ngwee = fields.Integer()
+    message_count = fields.Integer()
 
 
 class NotificationSchema(ResponseSchema):
@@ -20,4 +23,34 @@ class NotificationSchema(ResponseSchema):
     role = EnumField(Role, allow_none=True)
     payload = fields.Nested(NotificationPayloadSchema)
     read = fields.Boolean()
+    is_muted = fields.Boolean()
     created_at = fields.DateTime()
+
+
+class NotificationPageSchema(PageSchema):
+    items = fields.List(fields.Nested(NotificationSchema))
+
+
+class UnreadNotificationsSchema(ResponseSchema):
+    unread_count = fields.Integer()
+    items = fields.List(fields.Nested(NotificationSchema))
+
+
+class NotificationIdsSchema(RequestSchema):
+    ids = fields.List(fields.UUID(), required=True, validate=Length(1, MAX_PAGE_SIZE))
+
+
+class NotificationCutoffSchema(RequestSchema):
+    # A queued request must not mark notifications that arrived after the user's tap.
+    newest_created_at = fields.AwareDateTime(required=True)
+
+
+class NotificationSettingsSchema(ResponseSchema):
+    muted_types = fields.List(EnumField(NotificationType))
+
+
+class NotificationSettingsInputSchema(RequestSchema):
+    types = fields.List(
+        EnumField(NotificationType), required=True, validate=Length(1, len(NotificationType))
+    )
+    is_muted = fields.Boolean(required=True)

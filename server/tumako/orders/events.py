@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from blinker import Signal
 from marshmallow import fields
 
 from tumako.accounts.sockets import evict_from_room
@@ -24,6 +25,9 @@ STATUS_CHANGED = SocketEvent("status:changed", StatusChangeSchema)
 ORDER_UPDATED = SocketEvent("order:updated", OrderIdSchema)
 ORDER_REMOVED = SocketEvent("order:removed", OrderIdSchema)
 
+# Sent with the order and `user_id`, inside the transaction that removes the party.
+party_removed = Signal()
+
 
 def get_order_room(order_id: UUID) -> str:
     return f"order:{order_id}"
@@ -41,5 +45,6 @@ def publish_update(order: Order) -> None:
 
 
 def publish_party_removal(order: Order, user_id: UUID) -> None:
+    party_removed.send(order, user_id=user_id)
     evict_from_room(user_id, get_order_room(order.id))
     ORDER_REMOVED.emit_to_users([user_id], {"order_id": order.id})

@@ -1,5 +1,6 @@
 export * from './AmountField';
 export * from './CapRaiseCard';
+export * from './ChatButton';
 export * from './FormFields';
 export * from './OrderCard';
 export * from './OrderStatusBadge';

@@ -1,0 +1,22 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/design-system';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListUnreadNotificationsQuery } from '@/shared/api';
+
+export function NotificationBell(): ReactNode {
+  const { t } = useTranslation('notifications');
+  const navigation = useAppNavigation();
+  const { data } = useListUnreadNotificationsQuery();
+
+  return (
+    <IconButton
+      icon={Bell}
+      label={t('title')}
+      count={data?.unreadCount}
+      onPress={() => navigation.navigate('NotificationList')}
+    />
+  );
+}
