@@ -32,6 +32,14 @@ class ResponseSchema(RequestSchema):
         field_obj.required = True
 
 
+class PatchSchema(RequestSchema):
+    """Every field is optional, including those inherited from the schema that creates the row."""
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        field_obj.required = False
+
+
 class TextField(fields.String):
     """Text that a user typed: trimmed, in NFC, and storable in PostgreSQL."""
 
@@ -72,8 +80,8 @@ class DigitCodeField(fields.String):
 class NgweeField(fields.Integer):
     """An amount in a request. Strict, because a lax integer field turns 5.7 into 5."""
 
-    def __init__(self, *, minimum: int = 1, **kwargs: Any) -> None:
-        super().__init__(strict=True, validate=Range(minimum, MAX_AMOUNT_NGWEE), **kwargs)
+    def __init__(self, *, minimum: int = 1, maximum: int = MAX_AMOUNT_NGWEE, **kwargs: Any) -> None:
+        super().__init__(strict=True, validate=Range(minimum, maximum), **kwargs)
 
 
 class EnumField(fields.Enum[Any]):

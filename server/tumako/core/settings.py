@@ -31,6 +31,7 @@ class ProductRules(BaseSettings):
     delivery_fee_per_kilometer_ngwee: int = 400
     delivery_max_distance_meters: int = 15_000
     earner_fee_share_percent: int = 80
+    low_stock_threshold: int = 5
 
     credit_hold_duration: timedelta = timedelta(hours=24)
     withdrawal_min_ngwee: int = 2_000

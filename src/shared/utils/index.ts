@@ -4,6 +4,7 @@ export * from './itemList';
 export * from './money';
 export * from './name';
 export * from './nrc';
+export * from './openingHours';
 export * from './parseResult';
 export * from './phone';
 export * from './validation';

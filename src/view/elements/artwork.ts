@@ -1,4 +1,5 @@
 import type { IllustrationName, Tone } from '@/design-system';
+import type { NewStore } from '@/shared/api';
 import type { Role } from '@/shared/redux/sessionSlice';
 
 /** Props for an `IconTile`. */
@@ -20,3 +21,20 @@ export const STORE_TYPE_ARTWORK: Record<'supermarket' | 'pharmacy' | 'market', A
   pharmacy: { illustration: 'pill', tone: 'purple' },
   market: { illustration: 'basket', tone: 'success' },
 };
+
+export type StoreCategory = NewStore['category'];
+
+export const STORE_CATEGORY_ARTWORK: Record<StoreCategory, Artwork> = {
+  groceries: { illustration: 'cart', tone: 'accent' },
+  fresh_produce: { illustration: 'greens', tone: 'success' },
+  butchery: { illustration: 'meat', tone: 'danger' },
+  bakery: { illustration: 'bread', tone: 'warning' },
+  pharmacy: { illustration: 'pill', tone: 'info' },
+  household: { illustration: 'soap', tone: 'teal' },
+  beauty: { illustration: 'lipstick', tone: 'danger' },
+  fashion: { illustration: 'dress', tone: 'purple' },
+  electronics: { illustration: 'phone', tone: 'info' },
+  other: { illustration: 'bags', tone: 'warning' },
+};
+
+export const STORE_CATEGORIES = Object.keys(STORE_CATEGORY_ARTWORK) as StoreCategory[];

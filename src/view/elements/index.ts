@@ -14,6 +14,8 @@ export * from './QueryView';
 export * from './ReasonSheet';
 export * from './RemoteImage';
 export * from './StackHeader';
+export * from './StoreLogo';
 export * from './TabHeader';
+export * from './Thumbnail';
 export * from './artwork';
 export * from './UserAvatar';

@@ -156,5 +156,6 @@ Index("ix_orders_offered_pin", Order.lat, Order.lng, postgresql_where=IS_OFFERED
 Index("ix_orders_offered_pickup", Order.pickup_lat, Order.pickup_lng, postgresql_where=IS_OFFERED)
 Index(None, Order.customer_id, Order.created_at, Order.id)
 Index(None, Order.vendor_id, Order.created_at, Order.id)
+Index(None, Order.vendor_id, Order.closed_at)
 Index(None, Order.shopper_id, Order.created_at, Order.id)
 Index(None, Order.courier_id, Order.created_at, Order.id)
