@@ -21,6 +21,12 @@ class ProductRules(BaseSettings):
     sign_in_requests_per_ip_per_minute: int = 300
     session_lifetime: timedelta = timedelta(days=30)
 
+    earner_min_age: int = 18
+    reapply_delay_days: int = 30
+    assessment_question_count: int = 10
+    assessment_pass_score: int = 8
+    assessment_attempts_per_day: int = 3
+
     request_base_fee_ngwee: int = 4_500
     request_included_item_count: int = 10
     request_extra_item_fee_ngwee: int = 200

@@ -3,3 +3,4 @@
 import '@/shared/api/accounts';
 import '@/shared/api/orders';
 import '@/shared/api/roles';
+import '@/shared/api/verification';

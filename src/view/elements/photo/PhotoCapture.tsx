@@ -60,7 +60,7 @@ function CaptureModal({
   const { t } = useTranslation(['verification', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { appLauncher, gallery } = useDeviceServices();
+  const { appLauncher, fileStore, gallery } = useDeviceServices();
   const { permission, requestPermission } = useCameraPermission();
   const [photo, setPhoto] = useState<LocalImage>();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
@@ -72,8 +72,17 @@ function CaptureModal({
     ),
   );
 
+  // An unused photo may show an identity document. A gallery photo is a copy in the app's cache.
   function discardPhoto(): void {
-    setPhoto(undefined);
+    if (photo) {
+      fileStore.deleteImage(photo);
+      setPhoto(undefined);
+    }
+  }
+
+  function cancelCapture(): void {
+    discardPhoto();
+    onClose();
   }
 
   function confirmPhoto(image: LocalImage): void {
@@ -153,7 +162,7 @@ function CaptureModal({
             <Text role="heading" variant="heading" flex>
               {title}
             </Text>
-            <IconButton icon={X} label={t('common:actions.close')} round onPress={onClose} />
+            <IconButton icon={X} label={t('common:actions.close')} round onPress={cancelCapture} />
           </Row>
           {photo ? renderReview(photo) : renderCamera()}
         </Stack>

@@ -73,7 +73,7 @@ export function PhotoField({
   );
 
   return (
-    <Stack gap="xs" style={style}>
+    <Stack gap="sm" style={style}>
       <Text variant="label">{label}</Text>
       <View>
         <Touchable
