@@ -66,8 +66,10 @@ export class ApiClient {
     let requestPath = pathTemplate;
     const query = new URLSearchParams();
     for (const [name, value] of Object.entries<unknown>(parameters)) {
-      if (pathTemplate.includes(`{${name}}`)) {
-        requestPath = requestPath.replace(`{${name}}`, encodeURIComponent(String(value)));
+      // The OpenAPI file names path parameters in snake_case.
+      const placeholder = `{${name.replace(/[A-Z]/g, '_$&').toLowerCase()}}`;
+      if (pathTemplate.includes(placeholder)) {
+        requestPath = requestPath.replace(placeholder, encodeURIComponent(String(value)));
       } else {
         [value ?? []].flat().forEach(item => query.append(name, String(item)));
       }
