@@ -4,12 +4,14 @@ from datetime import timedelta
 
 from dev.routes import get_adjustable_clock
 from dev.seed.accounts import seed_accounts
+from dev.seed.addresses import seed_addresses
 from dev.seed.catalogue import seed_catalogue
 from dev.seed.support import rewind_clock
 from tumako.core.database import discard_after_commit_callbacks, run_in_transaction
 
 SEED_STEPS = [
     seed_accounts,
+    seed_addresses,
     seed_catalogue,
 ]
 

@@ -53,6 +53,7 @@ class ProductRules(BaseSettings):
     # Chat stays writable, and a problem can be reported, for this long after an order closes.
     closed_order_grace_period: timedelta = timedelta(hours=24)
 
+    saved_address_max_count: int = 20
     offer_radius_meters: int = 5_000
     presence_timeout: timedelta = timedelta(minutes=10)
 

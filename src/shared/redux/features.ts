@@ -1,6 +1,7 @@
 // Each module registers a feature's cache tags, socket handlers, listeners and outbox actions.
 // They load with the store, so that they apply before any of the feature's screens is opened.
 import '@/shared/api/accounts';
+import '@/shared/api/addresses';
 import '@/shared/api/orders';
 import '@/shared/api/roles';
 import '@/shared/api/verification';

@@ -5,8 +5,10 @@ import { cachePersistConfig } from '@/shared/api/core/cacheStorage';
 import { outboxSlice } from '@/shared/outbox/outboxSlice';
 
 import { connectionSlice } from './connectionSlice';
+import { deliveryAddressSlice } from './deliveryAddressSlice';
 import type { Persistence } from './Persistence';
 import { preferencesSlice } from './preferencesSlice';
+import { requestDraftSlice } from './requestDraftSlice';
 import { sessionSlice } from './sessionSlice';
 
 /** `RootState` is inferred from this function, so it has no return type annotation. */
@@ -17,8 +19,10 @@ export function createRootReducer(persistence: Persistence) {
       version: 1,
       whitelist: ['clockOffsetMs'],
     }),
+    deliveryAddress: persistence.persistForAccount(deliveryAddressSlice, { version: 1 }),
     outbox: persistence.persistForAccount(outboxSlice, { version: 1 }),
     preferences: persistence.persistForDevice(preferencesSlice, { version: 1 }),
+    requestDraft: persistence.persistForAccount(requestDraftSlice, { version: 1 }),
     session: sessionSlice.reducer,
   });
 }

@@ -1,3 +1,4 @@
+export * from './AddressOptions';
 export * from './AmountField';
 export * from './CapRaiseCard';
 export * from './ChatButton';
@@ -11,6 +12,7 @@ export * from './PagedListView';
 export * from './PhoneField';
 export * from './photo/PhotoCapture';
 export * from './photo/PhotoField';
+export * from './PinPicker';
 export * from './QueryError';
 export * from './QueryView';
 export * from './ReasonSheet';

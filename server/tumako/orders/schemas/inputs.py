@@ -1,13 +1,13 @@
 from marshmallow import fields
 from marshmallow.validate import Length, OneOf, Range
 
+from tumako.addresses.schemas import DeliveryAddressSchema
 from tumako.core.paging import PageQuerySchema
 from tumako.core.schemas import (
     DigitCodeField,
     EnumField,
     NgweeField,
     PhoneField,
-    PinSchema,
     RequestSchema,
     TextField,
 )
@@ -25,10 +25,6 @@ class OrderQuerySchema(PageQuerySchema):
 class RequestQuoteQuerySchema(RequestSchema):
     item_count = fields.Integer(required=True, validate=Range(min=1))
     budget_cap_ngwee = fields.Integer(required=True)
-
-
-class DeliveryAddressSchema(PinSchema):
-    address = TextField(required=True, min_length=3, max_length=300)
 
 
 class ShoppingRequestSchema(DeliveryAddressSchema):

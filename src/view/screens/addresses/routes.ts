@@ -1,5 +1,11 @@
 import type { FeatureRoutes } from '@/navigation';
 
 export const addressesRoutes: FeatureRoutes = {
-  stackScreens: [],
+  stackScreens: [
+    { name: 'AddressList', getComponent: () => require('./AddressListScreen').AddressListScreen },
+    {
+      name: 'AddressPicker',
+      getComponent: () => require('./AddressPickerScreen').AddressPickerScreen,
+    },
+  ],
 };

@@ -1,0 +1,164 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  ChipRow,
+  createThemedStyles,
+  FieldMessage,
+  Illustration,
+  radii,
+  Row,
+  Sheet,
+  SkeletonList,
+  spacing,
+  Stack,
+  Text,
+  useTheme,
+} from '@/design-system';
+import { useDeviceServices, type Coordinates } from '@/services';
+import { useGetConfigQuery, type Neighbourhood } from '@/shared/api';
+import { getDistanceMeters } from '@/shared/utils';
+
+import { QueryView } from '../QueryView';
+import { PinArrows } from './PinArrows';
+import { useDevicePin, type LocationProblem } from './useDevicePin';
+
+const MAX_NEIGHBOURHOOD_DISTANCE_METERS = 12_000;
+
+interface PinPickerProps {
+  value: Coordinates | null;
+  onChange: (pin: Coordinates) => void;
+  error?: string;
+}
+
+function findNeighbourhood(pin: Coordinates, areas: Neighbourhood[]): Neighbourhood | undefined {
+  return areas
+    .filter(area => getDistanceMeters(pin, area) <= MAX_NEIGHBOURHOOD_DISTANCE_METERS)
+    .sort((a, b) => getDistanceMeters(pin, a) - getDistanceMeters(pin, b))[0];
+}
+
+/** Sets a pin from the device's position or a neighbourhood, and lets the user move it. */
+export function PinPicker({ value, onChange, error }: PinPickerProps): ReactNode {
+  const { t } = useTranslation('addresses');
+  const styles = useStyles();
+  const theme = useTheme();
+  const { map } = useDeviceServices();
+  const configQuery = useGetConfigQuery();
+  const { locateDevice, movePin, isLocating, problem } = useDevicePin(value, onChange);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const neighbourhoods = configQuery.data?.neighbourhoods ?? [];
+  const neighbourhood = value ? findNeighbourhood(value, neighbourhoods) : undefined;
+  const hint = t(map.isAvailable ? 'pin.mapHint' : 'pin.arrowHint');
+
+  return (
+    <Stack gap="sm">
+      <View style={styles.frame}>
+        {value === null && (
+          <>
+            <Illustration name="map" size={72} />
+            <Text color="textSecondary" align="center">
+              {t(isLocating ? 'pin.locating' : 'pin.empty')}
+            </Text>
+          </>
+        )}
+        {value && map.isAvailable && (
+          <map.PinPickerMap
+            value={value}
+            onChange={movePin}
+            colorScheme={theme.name}
+            accessibilityLabel={t('pin.map')}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {value && !map.isAvailable && (
+          <PinArrows pin={value} neighbourhood={neighbourhood} onChange={movePin} />
+        )}
+      </View>
+      <FieldMessage error={error} hint={value ? hint : undefined} />
+      <Row gap="sm" wrap>
+        <Button
+          label={t('pin.useLocation')}
+          icon={LocateFixed}
+          variant="secondary"
+          size="small"
+          loading={isLocating}
+          style={styles.button}
+          onPress={locateDevice}
+        />
+        <Button
+          label={neighbourhood?.name ?? t('pin.chooseArea')}
+          aria-label={t('pin.chooseArea')}
+          icon={Signpost}
+          variant={problem && value === null ? 'primary' : 'secondary'}
+          size="small"
+          style={styles.button}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </Row>
+      {problem && <LocationProblemBanner problem={problem} />}
+      <Sheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('pin.chooseArea')}
+        description={t('pin.chooseAreaHint')}
+      >
+        <QueryView query={configQuery} skeleton={<SkeletonList rowCount={2} />}>
+          {config => (
+            <ChipRow
+              label={t('pin.neighbourhood')}
+              options={config.neighbourhoods.map(area => ({ label: area.name, value: area.name }))}
+              value={neighbourhood?.name}
+              onChange={name => {
+                const area = config.neighbourhoods.find(candidate => candidate.name === name);
+                setIsSheetVisible(false);
+                if (area) {
+                  movePin({ lat: area.lat, lng: area.lng });
+                }
+              }}
+              wrap
+            />
+          )}
+        </QueryView>
+      </Sheet>
+    </Stack>
+  );
+}
+
+function LocationProblemBanner({ problem }: { problem: LocationProblem }): ReactNode {
+  const { t } = useTranslation(['addresses', 'common']);
+  const { appLauncher } = useDeviceServices();
+  const settingsPages: Partial<Record<LocationProblem, () => Promise<void>>> = {
+    permission_denied: () => appLauncher.openAppSettings(),
+    gps_off: () => appLauncher.openLocationSettings(),
+  };
+  const openSettings = settingsPages[problem];
+
+  return (
+    <Banner
+      tone="warning"
+      message={t(`pin.problems.${problem}`)}
+      action={openSettings && { label: t('common:actions.openSettings'), onPress: openSettings }}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    minHeight: 228,
+    padding: spacing.xl,
+    backgroundColor: colors.accentTint,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  button: { flexGrow: 1 },
+}));

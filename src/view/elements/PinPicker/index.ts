@@ -1,0 +1,2 @@
+export { PinPicker } from './PinPicker';
+export { validatePin } from './validatePin';
