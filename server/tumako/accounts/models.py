@@ -44,6 +44,7 @@ class User(Entity):
     completed_job_count: Mapped[int] = mapped_column(default=0)
     location_consent_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
+    withdrawals_blocked_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
 
     @property

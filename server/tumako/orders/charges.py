@@ -5,10 +5,9 @@ from uuid import UUID
 
 from tumako.catalogue.stock import reserve_stock
 from tumako.core.context import get_now, get_settings
-from tumako.core.database import commit_transaction, db
-from tumako.core.queries import lock_row
+from tumako.core.database import db
 from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
-from tumako.gateways.interfaces import TransferResult
+from tumako.gateways.interfaces import TransferOutcome, TransferResult
 from tumako.notifications.models import NotificationType
 from tumako.orders.access import lock_order
 from tumako.orders.cancellation import cancel_order_automatically
@@ -19,12 +18,19 @@ from tumako.orders.models import CapRaise, Order
 from tumako.orders.notifications import notify_party
 from tumako.orders.settlement import build_entry_source
 from tumako.orders.transitions import apply_action
+from tumako.payments.manual_review import (
+    ManualSettlement,
+    flag_contradiction,
+    record_manual_settlement,
+)
 from tumako.payments.models import Payment, TransferStatus
 from tumako.payments.transfers import (
-    attempt_charge,
+    TransferChange,
     claim_transfer,
+    complete_transfer,
     list_due_transfer_ids,
-    record_result,
+    record_attempt,
+    run_attempt,
 )
 from tumako.wallet.entries import add_entry
 from tumako.wallet.models import EntryReason
@@ -53,15 +59,31 @@ def process_charge(payment_id: UUID) -> None:
         return
     order = db.session.get_one(Order, payment.order_id)
     is_payable = find_payable(order, payment.cap_raise_id) is not None
-    commit_transaction()
-    apply_charge_result(payment, attempt_charge(payment, is_payable))
-
-
-def apply_charge_result(payment: Payment, result: TransferResult) -> None:
+    attempt = run_attempt(payment, may_send=is_payable)
     order = lock_order(payment.order_id)
-    lock_row(Payment, payment.id)
-    if not record_result(payment, result):
-        return
+    change = record_attempt(payment, attempt)
+    if change == TransferChange.COMPLETED:
+        apply_payment_status(order, payment)
+    elif change == TransferChange.CONTRADICTED:
+        handle_contradiction(order, payment, attempt.result)
+
+
+def settle_payment(payment: Payment, settlement: ManualSettlement) -> None:
+    order = lock_order(payment.order_id)
+    record_manual_settlement(payment, settlement)
+    apply_payment_status(order, payment)
+
+
+def handle_contradiction(order: Order, payment: Payment, result: TransferResult) -> None:
+    # Money that did arrive belongs to the customer, whatever was recorded before.
+    if result.outcome == TransferOutcome.SUCCESS:
+        complete_transfer(payment, result)
+        apply_successful_charge(order, payment)
+    if payment.settlement_note is not None:
+        flag_contradiction(payment)
+
+
+def apply_payment_status(order: Order, payment: Payment) -> None:
     if payment.status == TransferStatus.SUCCESS:
         apply_successful_charge(order, payment)
     else:

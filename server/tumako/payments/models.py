@@ -28,9 +28,19 @@ class Transfer(Entity):
     status: Mapped[TransferStatus] = mapped_column(default=TransferStatus.PENDING)
     external_ref: Mapped[str | None]
     failure_reason: Mapped[FailureReason | None]
+    completed_at: Mapped[datetime | None]
+
     attempt_count: Mapped[int] = mapped_column(default=0)
-    # Null once the provider has given its final answer.
+    # Null once polling has ended.
     next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_now, index=True)
+    # Set while a worker is calling the provider.
+    lease_expires_at: Mapped[datetime | None]
+
+    # The provider's last final answer. It can contradict a `status` that was recorded earlier.
+    provider_status: Mapped[TransferStatus | None]
+    contradicted_at: Mapped[datetime | None]
+    # Set when an admin, rather than the provider, decided `status`.
+    settlement_note: Mapped[str | None]
 
     def to_request(self) -> TransferRequest:
         return TransferRequest(self.id, self.msisdn, self.amount_ngwee)
@@ -53,3 +63,8 @@ class Payment(Transfer):
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     # Set when the payment is for a cap raise rather than for the order itself.
     cap_raise_id: Mapped[UUID | None] = mapped_column(ForeignKey("cap_raises.id"))
+
+
+class Withdrawal(Transfer):
+    __tablename__ = "withdrawals"
+    __table_args__ = (CheckConstraint("amount_ngwee > 0", name="amount_positive"),)

@@ -1,61 +1,143 @@
-"""Sends a transfer to its provider and polls it until the provider gives a final answer."""
+"""Sends a transfer to its provider and polls it until its result is certain."""
 
-from datetime import timedelta
-from typing import TypeVar
+from datetime import datetime, timedelta
+from enum import Enum, auto
+from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from tumako.core.context import get_gateways, get_now
-from tumako.core.database import db
+from tumako.core.database import commit_transaction, db
 from tumako.core.queries import lock_row
 from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
+from tumako.notifications.alerts import resolve_alerts
+from tumako.notifications.models import AlertKind
 from tumako.payments.models import Payment, Transfer, TransferStatus
 
 # Longer than one attempt's provider calls, so that two workers never hold the same transfer.
 ATTEMPT_LEASE = timedelta(minutes=2)
-POLL_DELAYS_SECONDS = (3, 5, 5, 5, 10, 10, 15, 15, 30, 30, 60, 60, 120, 300)
+MIN_POLL_DELAY = timedelta(seconds=3)
+MAX_POLL_DELAY = timedelta(minutes=5)
+# A result that is not the provider's own success is queried again throughout this period.
+VERIFICATION_PERIOD = timedelta(days=7)
+MIN_VERIFICATION_DELAY = timedelta(minutes=1)
 
 TransferT = TypeVar("TransferT", bound=Transfer)
 
 
+class Attempt(NamedTuple):
+    number: int
+    result: TransferResult
+
+
+class TransferChange(Enum):
+    NONE = auto()
+    COMPLETED = auto()
+    # The provider's answer is the opposite of the recorded status, which has not been changed.
+    CONTRADICTED = auto()
+
+
+def build_due_condition(model: type[Transfer]) -> ColumnElement[bool]:
+    now = get_now()
+    is_free = model.lease_expires_at.is_(None) | (model.lease_expires_at <= now)
+    return (model.next_attempt_at <= now) & is_free
+
+
 def list_due_transfer_ids(model: type[Transfer]) -> list[UUID]:
-    return list(db.session.scalars(select(model.id).where(model.next_attempt_at <= get_now())))
+    statement = select(model.id).where(build_due_condition(model)).order_by(model.next_attempt_at)
+    return list(db.session.scalars(statement))
 
 
 def claim_transfer(model: type[TransferT], transfer_id: UUID) -> TransferT | None:
-    """Lease a due transfer for one attempt. Commit before calling the provider."""
-    transfer = lock_row(model, transfer_id)
-    now = get_now()
-    if transfer is None or transfer.next_attempt_at is None or transfer.next_attempt_at > now:
-        return None
-    transfer.attempt_count += 1
-    transfer.next_attempt_at = now + ATTEMPT_LEASE
+    """Lease a due transfer for one attempt, and schedule the next attempt."""
+    transfer = db.session.scalar(
+        select(model)
+        .where(model.id == transfer_id, build_due_condition(model))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if transfer:
+        transfer.attempt_count += 1
+        transfer.lease_expires_at = get_now() + ATTEMPT_LEASE
+        transfer.next_attempt_at = calculate_next_attempt_time(transfer)
     return transfer
 
 
-def attempt_charge(payment: Payment, is_payable: bool) -> TransferResult:
-    """Query a charge that may have been sent, and send one that the provider does not know."""
-    provider = get_gateways().mobile_money[payment.provider]
-    if payment.attempt_count > 1:
-        result = provider.get_charge_status(payment.id)
-        if result.outcome != TransferOutcome.NOT_FOUND:
-            return result
-    if not is_payable:
-        return TransferResult(TransferOutcome.FAILED, failure_reason=FailureReason.PROMPT_EXPIRED)
-    return provider.charge(payment.to_request())
+def calculate_next_attempt_time(transfer: Transfer) -> datetime | None:
+    """Back off exponentially: each delay is proportional to the time that has already passed."""
+    now = get_now()
+    if transfer.completed_at is None:
+        return now + min(max((now - transfer.created_at) / 5, MIN_POLL_DELAY), MAX_POLL_DELAY)
+    elapsed = now - transfer.completed_at
+    if transfer.provider_status == TransferStatus.SUCCESS or elapsed >= VERIFICATION_PERIOD:
+        return None
+    return now + max(elapsed, MIN_VERIFICATION_DELAY)
 
 
-def record_result(transfer: Transfer, result: TransferResult) -> bool:
-    """Store `result` on the locked `transfer`, and return whether that changed its status."""
+def run_attempt(transfer: Transfer, may_send: bool = True) -> Attempt:
+    """Commit the claim on `transfer`, then call its provider outside any transaction."""
+    commit_transaction()
+    return Attempt(transfer.attempt_count, call_provider(transfer, may_send))
+
+
+def call_provider(transfer: Transfer, may_send: bool) -> TransferResult:
+    """Query a transfer that may have been sent, and send one that the provider does not know."""
+    provider = get_gateways().mobile_money[transfer.provider]
+    is_charge = isinstance(transfer, Payment)
+    get_status = provider.get_charge_status if is_charge else provider.get_payout_status
     if transfer.status != TransferStatus.PENDING:
-        return False
-    if result.outcome == TransferOutcome.PENDING:
-        delay_index = min(transfer.attempt_count, len(POLL_DELAYS_SECONDS)) - 1
-        transfer.next_attempt_at = get_now() + timedelta(seconds=POLL_DELAYS_SECONDS[delay_index])
-        return False
+        return get_status(transfer.id)
+
+    is_resend = transfer.attempt_count > 1
+    if is_resend and (result := get_status(transfer.id)).outcome != TransferOutcome.NOT_FOUND:
+        return result
+    if not may_send:
+        return TransferResult(TransferOutcome.FAILED, failure_reason=FailureReason.PROMPT_EXPIRED)
+    if is_charge:
+        return provider.charge(transfer.to_request())
+
+    result = provider.payout(transfer.to_request())
+    if is_resend and result.outcome == TransferOutcome.FAILED:
+        # The refusal says nothing about an earlier send, so only a status can restore the balance.
+        return get_status(transfer.id)
+    return result
+
+
+def record_attempt(transfer: Transfer, attempt: Attempt) -> TransferChange:
+    """Lock `transfer`, release its lease and store the attempt's result."""
+    lock_row(type(transfer), transfer.id)
+    if attempt.number != transfer.attempt_count:
+        # The lease expired, and a later attempt has superseded this one.
+        return TransferChange.NONE
+    transfer.lease_expires_at = None
+    if attempt.result.outcome in (TransferOutcome.PENDING, TransferOutcome.NOT_FOUND):
+        return TransferChange.NONE
+
+    provider_status = TransferStatus(attempt.result.outcome)
+    if provider_status == transfer.provider_status:
+        return TransferChange.NONE
+    transfer.provider_status = provider_status
+    if transfer.status == TransferStatus.PENDING:
+        complete_transfer(transfer, attempt.result)
+        return TransferChange.COMPLETED
+    transfer.next_attempt_at = calculate_next_attempt_time(transfer)
+    if provider_status == transfer.status:
+        return TransferChange.NONE
+    return TransferChange.CONTRADICTED
+
+
+def complete_transfer(transfer: Transfer, result: TransferResult) -> None:
     transfer.status = TransferStatus(result.outcome)
     transfer.external_ref = result.external_ref
     transfer.failure_reason = result.failure_reason
-    transfer.next_attempt_at = None
-    return True
+    transfer.completed_at = get_now()
+    transfer.next_attempt_at = calculate_next_attempt_time(transfer)
+    resolve_alerts(transfer.id, AlertKind.PAYMENT_OVERDUE, AlertKind.WITHDRAWAL_OVERDUE)
+
+
+def schedule_poll(transfer: Transfer) -> None:
+    """Make `transfer` due now, unless the provider has already confirmed its success."""
+    lock_row(type(transfer), transfer.id)
+    if transfer.provider_status != TransferStatus.SUCCESS:
+        transfer.next_attempt_at = get_now()

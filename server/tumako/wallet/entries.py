@@ -52,6 +52,7 @@ def add_entry(
         source_id=source.id,
         order_id=source.order_id,
         order_reference=source.order_reference,
+        withdrawal_id=source.id if kind == EntryKind.WITHDRAWAL else None,
     )
     if kind == EntryKind.CREDIT:
         entry.available_at = get_now() + get_settings().credit_hold_duration

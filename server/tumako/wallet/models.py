@@ -3,9 +3,10 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tumako.core.database import Entity
+from tumako.payments.models import Withdrawal
 
 
 class EntryKind(StrEnum):
@@ -82,3 +83,6 @@ class WalletTxn(Entity):
     available_at: Mapped[datetime | None]
     # An open dispute keeps a pending credit from becoming available.
     is_held: Mapped[bool] = mapped_column(default=False)
+    withdrawal_id: Mapped[UUID | None] = mapped_column(ForeignKey("withdrawals.id"))
+
+    withdrawal: Mapped[Withdrawal | None] = relationship()

@@ -2,11 +2,14 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from tumako.core.database import db
+from tumako.core.errors import NotFoundError
 from tumako.core.paging import Cursor, Page, fetch_page
 from tumako.wallet.entries import IS_PENDING_CREDIT, get_available_balance, get_pending_balance
 from tumako.wallet.models import EntryKind, WalletTxn
+from tumako.wallet.withdrawals import WithdrawalLimits, get_withdrawal_limits
 
 
 @dataclass(frozen=True)
@@ -14,6 +17,7 @@ class Wallet:
     available_ngwee: int
     pending_ngwee: int
     next_credit: WalletTxn | None
+    withdrawal_limits: WithdrawalLimits
 
 
 def get_wallet(user_id: UUID) -> Wallet:
@@ -23,13 +27,27 @@ def get_wallet(user_id: UUID) -> Wallet:
         .order_by(WalletTxn.available_at)
         .limit(1)
     )
-    return Wallet(get_available_balance(user_id), get_pending_balance(user_id), next_credit)
+    return Wallet(
+        get_available_balance(user_id),
+        get_pending_balance(user_id),
+        next_credit,
+        get_withdrawal_limits(user_id),
+    )
+
+
+def get_entry(user_id: UUID, entry_id: UUID) -> WalletTxn:
+    entry = db.session.get(WalletTxn, entry_id)
+    if entry is None or entry.user_id != user_id:
+        raise NotFoundError("transaction", entry_id)
+    return entry
 
 
 def list_entries(
     user_id: UUID, limit: int, cursor: Cursor | None = None, kind: EntryKind | None = None
 ) -> Page[WalletTxn]:
-    statement = select(WalletTxn).filter_by(user_id=user_id)
+    statement = (
+        select(WalletTxn).filter_by(user_id=user_id).options(joinedload(WalletTxn.withdrawal))
+    )
     if kind:
         statement = statement.filter_by(kind=kind)
     return fetch_page(statement, WalletTxn, limit, cursor)

@@ -1,0 +1,103 @@
+"""Runs a withdrawal's payout in the worker and applies its result to the wallet."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tumako.accounts.services import lock_user
+from tumako.core.database import db
+from tumako.core.errors import ConflictError
+from tumako.core.queries import lock_row
+from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
+from tumako.gateways.interfaces import TransferOutcome, TransferResult
+from tumako.notifications.models import NotificationType
+from tumako.notifications.services import notify_user
+from tumako.payments.manual_review import (
+    ManualSettlement,
+    build_final_result,
+    flag_contradiction,
+    record_manual_settlement,
+)
+from tumako.payments.models import TransferStatus, Withdrawal
+from tumako.payments.transfers import (
+    TransferChange,
+    claim_transfer,
+    complete_transfer,
+    list_due_transfer_ids,
+    record_attempt,
+    run_attempt,
+)
+from tumako.wallet.entries import WALLET_UPDATED, get_available_balance
+from tumako.wallet.models import EntryStatus, WalletTxn
+
+
+@register_periodic_task(timedelta(seconds=3))
+def enqueue_due_payouts() -> None:
+    for withdrawal_id in list_due_transfer_ids(Withdrawal):
+        enqueue_task(process_payout, withdrawal_id)
+
+
+@register_task
+def process_payout(withdrawal_id: UUID) -> None:
+    withdrawal = claim_transfer(Withdrawal, withdrawal_id)
+    if withdrawal is None:
+        return
+    attempt = run_attempt(withdrawal)
+    change = record_attempt(withdrawal, attempt)
+    if change == TransferChange.COMPLETED:
+        apply_withdrawal_status(withdrawal)
+    elif change == TransferChange.CONTRADICTED:
+        handle_contradiction(withdrawal, attempt.result)
+
+
+def settle_withdrawal(withdrawal: Withdrawal, settlement: ManualSettlement) -> None:
+    record_manual_settlement(withdrawal, settlement)
+    apply_withdrawal_status(withdrawal)
+
+
+def handle_contradiction(withdrawal: Withdrawal, result: TransferResult) -> None:
+    """Deduct a payout that was made after all, if the balance still covers it.
+
+    A failure restores nothing by itself, because the admin may have paid by another route.
+    """
+    flag_contradiction(withdrawal)
+    if result.outcome == TransferOutcome.SUCCESS:
+        withdrawal.external_ref = result.external_ref
+        if is_covered_by_balance(withdrawal):
+            correct_withdrawal(withdrawal.id)
+
+
+def correct_withdrawal(withdrawal_id: UUID) -> None:
+    """Replace a withdrawal's recorded status with the provider's contrary one."""
+    withdrawal = lock_row(Withdrawal, withdrawal_id)
+    if withdrawal is None or withdrawal.provider_status in (None, withdrawal.status):
+        raise ConflictError(
+            "transfer_not_contradicted", f"Withdrawal {withdrawal_id} has no contrary result"
+        )
+    is_paid = withdrawal.provider_status == TransferStatus.SUCCESS
+    if is_paid and not is_covered_by_balance(withdrawal):
+        raise ConflictError(
+            "correction_exceeds_balance",
+            f"The available balance does not cover {withdrawal.amount_ngwee} ngwee",
+        )
+    complete_transfer(withdrawal, build_final_result(is_paid, withdrawal.external_ref))
+    apply_withdrawal_status(withdrawal)
+
+
+def is_covered_by_balance(withdrawal: Withdrawal) -> bool:
+    user = lock_user(withdrawal.user_id)
+    return get_available_balance(user.id) >= withdrawal.amount_ngwee
+
+
+def apply_withdrawal_status(withdrawal: Withdrawal) -> None:
+    is_paid = withdrawal.status == TransferStatus.SUCCESS
+    entry = db.session.scalars(select(WalletTxn).filter_by(source_id=withdrawal.id)).one()
+    entry.status = EntryStatus.PAID if is_paid else EntryStatus.FAILED
+    WALLET_UPDATED.emit_to_users([entry.user_id], entry)
+    notify_user(
+        entry.user_id,
+        NotificationType.WITHDRAWAL_PAID if is_paid else NotificationType.WITHDRAWAL_FAILED,
+        transaction_id=str(entry.id),
+        amount_ngwee=entry.amount_ngwee,
+    )
