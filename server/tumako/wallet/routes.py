@@ -11,6 +11,7 @@ from tumako.wallet.schemas import (
     WalletSchema,
     WalletTxnPageSchema,
     WalletTxnQuerySchema,
+    WalletTxnSchema,
 )
 
 blueprint = create_protected_blueprint("wallet", __name__)

@@ -5,3 +5,4 @@ import '@/shared/api/addresses';
 import '@/shared/api/orders';
 import '@/shared/api/roles';
 import '@/shared/api/verification';
+import '@/shared/api/wallet';

@@ -6,6 +6,7 @@ import { outboxSlice } from '@/shared/outbox/outboxSlice';
 
 import { connectionSlice } from './connectionSlice';
 import { deliveryAddressSlice } from './deliveryAddressSlice';
+import { pendingPaymentSlice } from './pendingPaymentSlice';
 import type { Persistence } from './Persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { requestDraftSlice } from './requestDraftSlice';
@@ -21,6 +22,7 @@ export function createRootReducer(persistence: Persistence) {
     }),
     deliveryAddress: persistence.persistForAccount(deliveryAddressSlice, { version: 1 }),
     outbox: persistence.persistForAccount(outboxSlice, { version: 1 }),
+    pendingPayment: persistence.persistForAccount(pendingPaymentSlice, { version: 1 }),
     preferences: persistence.persistForDevice(preferencesSlice, { version: 1 }),
     requestDraft: persistence.persistForAccount(requestDraftSlice, { version: 1 }),
     session: sessionSlice.reducer,

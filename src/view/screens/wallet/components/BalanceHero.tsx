@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Divider, Hero, Row, Stack, Text } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import type { Wallet } from '@/shared/api';
+import { formatKwacha } from '@/shared/utils';
+
+import { formatReleaseTime } from '../entries';
+
+export function BalanceHero({ wallet, now }: { wallet: Wallet; now: Date }): ReactNode {
+  const { availableNgwee, pendingNgwee, nextCredit } = wallet;
+  const { t } = useTranslation('wallet', { keyPrefix: 'wallet' });
+  const navigation = useAppNavigation();
+  const pendingDetail = nextCredit?.availableAt
+    ? t('nextCredit', {
+        amount: formatKwacha(nextCredit.amountNgwee),
+        time: formatReleaseTime(nextCredit.availableAt, now),
+      })
+    : t(pendingNgwee > 0 ? 'allHeld' : 'nothingPending');
+
+  return (
+    <Hero>
+      <Stack accessible gap="none">
+        <Text color="onBrandSecondary">{t('available')}</Text>
+        <Text testID="available-balance" variant="metric" color="onBrand">
+          {formatKwacha(availableNgwee)}
+        </Text>
+      </Stack>
+      <Divider color="onBrandBorder" />
+      <Row>
+        <Stack accessible gap="none" flex>
+          <Text variant="title" color="onBrand">
+            {t('pending', { amount: formatKwacha(pendingNgwee) })}
+          </Text>
+          <Text variant="caption" color="onBrandSecondary">
+            {pendingDetail}
+          </Text>
+        </Stack>
+        <Button
+          label={t('withdraw')}
+          variant="gold"
+          size="medium"
+          onPress={() => navigation.navigate('Withdrawal')}
+        />
+      </Row>
+    </Hero>
+  );
+}
