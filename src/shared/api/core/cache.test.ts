@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import {
+  createDeferred,
   createErrorResponse,
   fakeApi,
   killApp,
@@ -61,6 +62,20 @@ test('invalidation keeps an entry that no screen is showing', async () => {
   app.store.dispatch(notesApi.util.invalidateTags(['Order']));
 
   expect(getCachedText(app)).toBe('Tomatoes');
+});
+
+test('a query that is invalidated during its first request is fetched again', async () => {
+  const response = createDeferred();
+  fakeApi.stub('GET /notes/:id', response.promise);
+  const app = await startTestStore({ user: null });
+  app.store.dispatch(getNote.initiate({ noteId: 'a' }));
+  await waitFor(() => expect(fakeApi.getRequests('GET /notes/:id')).toHaveLength(1));
+
+  fakeApi.stub('GET /notes/:id', { text: 'Onions' });
+  app.store.dispatch(notesApi.util.invalidateTags(['Order']));
+  response.resolve({ text: 'Tomatoes' });
+
+  await waitFor(() => expect(getCachedText(app)).toBe('Onions'));
 });
 
 test('eviction removes a restored entry from memory and from disk', async () => {
