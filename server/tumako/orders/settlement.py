@@ -26,16 +26,22 @@ def build_entry_source(order: Order, source_id: UUID) -> EntrySource:
     return EntrySource(source_id, order.id, order.reference)
 
 
+def is_settled_as_delivered(order: Order) -> bool:
+    return (
+        order.status == OrderStatus.DELIVERED
+        or order.failure_resolution == FailureResolution.SETTLE_AS_DELIVERED
+    )
+
+
 def settle_order(order: Order) -> None:
-    resolution = order.failure_resolution
-    if order.status == OrderStatus.DELIVERED or resolution == FailureResolution.SETTLE_AS_DELIVERED:
+    if is_settled_as_delivered(order):
         order.refund_ngwee = order.paid_ngwee - order.subtotal_ngwee - order.fee_ngwee
         refund = Share(order.customer_id, EntryReason.UNSPENT_CAP, order.refund_ngwee)
         pay_shares(order, [*list_earner_shares(order), refund])
         return
     order.refund_ngwee = order.paid_ngwee
     pay_shares(order, [Share(order.customer_id, EntryReason.ORDER_REFUND, order.refund_ngwee)])
-    if resolution == FailureResolution.REFUND_AND_REIMBURSE:
+    if order.failure_resolution == FailureResolution.REFUND_AND_REIMBURSE:
         order.platform_expense_ngwee += order.subtotal_ngwee
         pay_shares(order, list_reimbursements(order))
 

@@ -1,8 +1,13 @@
-import { api, createPagedQuery, invalidateAfterRunningQueries } from '@/shared/api';
+import { api, createPagedQuery } from '@/shared/api';
 import { onSocketEvent } from '@/shared/socket';
+
+import { getOrderTag } from './orders';
 
 api.enhanceEndpoints({
   endpoints: {
+    getDigitalReceipt: {
+      providesTags: (_receipt, _error, { orderId }) => ['Wallet', getOrderTag(orderId)],
+    },
     getWallet: { providesTags: ['Wallet'] },
     getWalletTransaction: { providesTags: ['Wallet'] },
     requestWithdrawal: { invalidatesTags: ['Wallet'] },
@@ -14,5 +19,5 @@ export const walletTransactionPages = createPagedQuery(api.endpoints.listWalletT
 ]);
 
 onSocketEvent('wallet:updated', (_entry, { dispatch }) =>
-  dispatch(invalidateAfterRunningQueries(['Wallet'])),
+  dispatch(api.util.invalidateTags(['Wallet'])),
 );

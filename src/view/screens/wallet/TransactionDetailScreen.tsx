@@ -1,0 +1,84 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Banner,
+  Card,
+  Divider,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Screen,
+  Stack,
+  Text,
+} from '@/design-system';
+import { useAppNavigation, type RootScreenProps } from '@/navigation';
+import type { WalletTxn } from '@/shared/api';
+import { QueryView, StackHeader } from '@/view/elements';
+
+import { EntryFacts, WithdrawalFailureBanner } from './components/EntryFacts';
+import { EntryTimeline } from './components/EntryTimeline';
+import { ENTRY_APPEARANCES, formatEntryAmount, getEntryState, getEntryTitle } from './entries';
+import { useLiveEntry } from './useLiveEntry';
+
+/** A promoter or a courier may not see what was ordered. */
+const REASONS_WITHOUT_RECEIPT: WalletTxn['reason'][] = ['commission', 'delivery_earning'];
+
+export function TransactionDetailScreen({
+  route,
+}: RootScreenProps<'TransactionDetail'>): ReactNode {
+  const { t } = useTranslation('wallet');
+  const query = useLiveEntry(route.params.transactionId);
+
+  return (
+    <Screen header={<StackHeader title={t('transaction.title')} />} onRefresh={query.refetch}>
+      <QueryView query={query}>{entry => <TransactionDetail entry={entry} />}</QueryView>
+    </Screen>
+  );
+}
+
+function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
+  const { t } = useTranslation('wallet');
+  const navigation = useAppNavigation();
+  const { orderId, reason } = entry;
+  const state = getEntryState(entry);
+  const { icon, iconTone, statusTone } = ENTRY_APPEARANCES[state];
+
+  return (
+    <>
+      <Card padding="lg">
+        <Stack gap="sm" align="center">
+          <IconTile icon={icon} tone={iconTone} size={56} />
+          <Stack gap="none" align="center">
+            <Text role="heading" variant="title" align="center">
+              {getEntryTitle(entry)}
+            </Text>
+            <Text variant="metric" strikethrough={state === 'failed'}>
+              {formatEntryAmount(entry)}
+            </Text>
+          </Stack>
+          <Badge label={t(`entry.statuses.${state}`)} tone={statusTone} />
+        </Stack>
+        <Divider dashed />
+        <Text color="textSecondary" align="center">
+          {t(state === 'failed' ? 'transaction.failedMessage' : `entry.explanations.${reason}`)}
+        </Text>
+      </Card>
+      {state === 'held' && <Banner tone="warning" message={t('transaction.heldMessage')} />}
+      <WithdrawalFailureBanner entry={entry} />
+      <EntryTimeline entry={entry} />
+      <EntryFacts entry={entry} />
+      {orderId && !REASONS_WITHOUT_RECEIPT.includes(reason) ? (
+        <ListGroup>
+          <ListRow
+            icon={ReceiptText}
+            title={t('transaction.viewReceipt')}
+            onPress={() => navigation.navigate('DigitalReceipt', { orderId })}
+          />
+        </ListGroup>
+      ) : null}
+    </>
+  );
+}

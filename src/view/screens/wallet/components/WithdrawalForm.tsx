@@ -1,0 +1,153 @@
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  Card,
+  Note,
+  ProgressBar,
+  requestConfirmation,
+  Screen,
+  SectionHeader,
+  Stack,
+} from '@/design-system';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { api, applyFieldErrors, type Wallet, type WalletTxn } from '@/shared/api';
+import { isTransientError } from '@/shared/api/core/apiError';
+import { translateError } from '@/shared/i18n';
+import {
+  formatAmount,
+  formatKwacha,
+  parseKwacha,
+  parsePhone,
+  unwrapParseResult,
+} from '@/shared/utils';
+import { FormAmountField } from '@/view/elements';
+
+import { describeAccount, type MobileMoneyValues } from '../mobileMoney';
+import { MobileMoneyFields } from './MobileMoneyFields';
+import { SubmitFooter } from './SubmitFooter';
+
+export interface WithdrawalValues extends MobileMoneyValues {
+  amount: string;
+}
+
+interface WithdrawalFormProps {
+  header: ReactNode;
+  wallet: Wallet;
+  onRequested: (entry: WalletTxn) => void;
+}
+
+/** Returns the message that the server's refusal of `amountNgwee` would have, if any. */
+function findLimitMessage(amountNgwee: number, wallet: Wallet): string | undefined {
+  const details = { ...wallet.withdrawalLimits, availableNgwee: wallet.availableNgwee };
+  if (amountNgwee < details.minNgwee) {
+    return translateError({ code: 'withdrawal_below_minimum', details });
+  }
+  if (amountNgwee > details.availableNgwee) {
+    return translateError({ code: 'withdrawal_exceeds_balance', details });
+  }
+  if (amountNgwee > details.remainingTodayNgwee) {
+    return translateError({ code: 'withdrawal_exceeds_daily_limit', details });
+  }
+  return undefined;
+}
+
+export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormProps): ReactNode {
+  const { availableNgwee } = wallet;
+  const { minNgwee, dailyMaxNgwee, remainingTodayNgwee, isBlocked } = wallet.withdrawalLimits;
+  const { t } = useTranslation('wallet', { keyPrefix: 'withdrawal' });
+  const request = useOnlineAction(api.endpoints.requestWithdrawal);
+  const form = useFormContext<WithdrawalValues>();
+  const typedNgwee = parseKwacha(useWatch({ control: form.control, name: 'amount' })).value;
+  const maxNgwee = Math.min(availableNgwee, remainingTodayNgwee);
+  // After a lost response the balance may already exclude this withdrawal, so the server decides.
+  const isOutcomeUnknown = request.error !== null && isTransientError(request.error);
+
+  const submitWithdrawal = form.handleSubmit(async ({ provider, ...values }) => {
+    const amountNgwee = unwrapParseResult(parseKwacha(values.amount));
+    const phone = unwrapParseResult(parsePhone(values.phone));
+    const isConfirmed =
+      provider !== null &&
+      (await requestConfirmation({
+        icon: Send,
+        title: t('confirmTitle', { amount: formatKwacha(amountNgwee) }),
+        message: t('confirmMessage', describeAccount({ provider, msisdn: phone })),
+        confirmLabel: t('confirm'),
+      }));
+    if (!isConfirmed) {
+      return;
+    }
+    const result = await request.run({ body: { provider, phone, amountNgwee } });
+    if (result.ok) {
+      onRequested(result.data);
+    } else if (applyFieldErrors(form, result.error, { amountNgwee: 'amount' })) {
+      request.reset();
+    }
+  });
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <SubmitFooter
+          label={typedNgwee ? t('submitAmount', { amount: formatKwacha(typedNgwee) }) : t('submit')}
+          disabled={isBlocked}
+          errorMessage={request.errorMessage}
+          offlineNote={t('offlineNote')}
+          onPress={submitWithdrawal}
+        />
+      }
+    >
+      {isBlocked && (
+        <Banner tone="warning" message={translateError({ code: 'withdrawals_blocked' })} />
+      )}
+      {!isBlocked && !request.isPending && availableNgwee < minNgwee && (
+        <Banner
+          tone="warning"
+          title={t('belowMinimumTitle', { minimum: formatKwacha(minNgwee) })}
+          message={t('belowMinimumMessage', { available: formatKwacha(availableNgwee) })}
+        />
+      )}
+      <Card>
+        <FormAmountField
+          large
+          control={form.control}
+          name="amount"
+          label={t('amountLabel')}
+          hint={t('available', { amount: formatKwacha(availableNgwee) })}
+          validate={text =>
+            isOutcomeUnknown
+              ? undefined
+              : findLimitMessage(unwrapParseResult(parseKwacha(text)), wallet)
+          }
+          trailing={
+            <Button
+              label={t('all')}
+              aria-label={t('allLabel', { amount: formatKwacha(maxNgwee) })}
+              variant="secondary"
+              size="small"
+              onPress={() =>
+                form.setValue('amount', formatAmount(maxNgwee), { shouldValidate: true })
+              }
+            />
+          }
+        />
+        <Stack gap="sm">
+          <ProgressBar label={t('dailyLimit')} progress={remainingTodayNgwee / dailyMaxNgwee} />
+          <Note
+            text={t('remainingToday', {
+              remaining: formatKwacha(remainingTodayNgwee),
+              limit: formatKwacha(dailyMaxNgwee),
+            })}
+          />
+        </Stack>
+      </Card>
+      <SectionHeader title={t('sendTo')} />
+      <MobileMoneyFields />
+    </Screen>
+  );
+}
