@@ -59,7 +59,10 @@ def process_charge(payment_id: UUID) -> None:
         return
     order = db.session.get_one(Order, payment.order_id)
     is_payable = find_payable(order, payment.cap_raise_id) is not None
-    attempt = run_attempt(payment, may_send=is_payable)
+    apply_charge_attempt(payment, run_attempt(payment, may_send=is_payable))
+
+
+def apply_charge_attempt(payment: Payment, attempt: Attempt) -> None:
     order = lock_order(payment.order_id)
     change = record_attempt(payment, attempt)
     if change == TransferChange.COMPLETED:

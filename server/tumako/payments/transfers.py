@@ -78,7 +78,10 @@ def calculate_next_attempt_time(transfer: Transfer) -> datetime | None:
 def run_attempt(transfer: Transfer, may_send: bool = True) -> Attempt:
     """Commit the claim on `transfer`, then call its provider outside any transaction."""
     commit_transaction()
-    return Attempt(transfer.attempt_count, call_provider(transfer, may_send))
+    attempt = Attempt(transfer.attempt_count, call_provider(transfer, may_send))
+    # Any row that was read before the call may have changed during it.
+    db.session.expire_all()
+    return attempt
 
 
 def call_provider(transfer: Transfer, may_send: bool) -> TransferResult:

@@ -41,9 +41,11 @@ def enqueue_due_payouts() -> None:
 @register_task
 def process_payout(withdrawal_id: UUID) -> None:
     withdrawal = claim_transfer(Withdrawal, withdrawal_id)
-    if withdrawal is None:
-        return
-    attempt = run_attempt(withdrawal)
+    if withdrawal:
+        apply_payout_attempt(withdrawal, run_attempt(withdrawal))
+
+
+def apply_payout_attempt(withdrawal: Withdrawal, attempt: Attempt) -> None:
     change = record_attempt(withdrawal, attempt)
     if change == TransferChange.COMPLETED:
         apply_withdrawal_status(withdrawal)
