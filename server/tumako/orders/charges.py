@@ -25,6 +25,7 @@ from tumako.payments.manual_review import (
 )
 from tumako.payments.models import Payment, TransferStatus
 from tumako.payments.transfers import (
+    Attempt,
     TransferChange,
     claim_transfer,
     complete_transfer,

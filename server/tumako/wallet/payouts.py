@@ -21,6 +21,7 @@ from tumako.payments.manual_review import (
 )
 from tumako.payments.models import TransferStatus, Withdrawal
 from tumako.payments.transfers import (
+    Attempt,
     TransferChange,
     claim_transfer,
     complete_transfer,
