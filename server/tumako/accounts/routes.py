@@ -1,6 +1,6 @@
 from tumako.accounts import services, sessions, sign_in
 from tumako.accounts.authentication import create_protected_blueprint, get_caller, get_caller_id
-from tumako.accounts.models import User, UserSession
+from tumako.accounts.models import User
 from tumako.accounts.rate_limits import limit_codes_per_phone, limit_sign_ins_per_ip
 from tumako.accounts.schemas import (
     CodeRequestSchema,
@@ -40,7 +40,7 @@ def verify_code(json_data: Payload) -> Payload:
 @blueprint.post("/auth/sign-out")
 @blueprint.output({}, status_code=204)
 def sign_out() -> str:
-    sessions.end_sessions(UserSession.id == get_caller().session_id)
+    sessions.sign_out(get_caller())
     return ""
 
 

@@ -7,6 +7,7 @@ from functools import cache, partial
 from uuid import UUID
 
 import jwt
+from blinker import Signal
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from tumako.accounts.models import SocketConnection, UserSession
@@ -25,6 +26,9 @@ SELECT_SESSION = select(UserSession.user_id, UserSession.last_used_at).where(
 SELECT_LIVE_SESSION_IDS = select(UserSession.id).where(
     UserSession.user_id.in_(bindparam("user_ids")), UserSession.last_used_at > bindparam("cutoff")
 )
+
+# Sent with the user's id, inside the transaction that ends their session.
+user_signed_out = Signal()
 
 
 @dataclass(frozen=True)
@@ -74,6 +78,11 @@ def list_session_rooms(user_ids: Collection[UUID]) -> list[str]:
     parameters = {"user_ids": list(user_ids), "cutoff": get_now() - get_settings().session_lifetime}
     session_ids = db.session.connection().scalars(SELECT_LIVE_SESSION_IDS, parameters)
     return [get_session_room(session_id) for session_id in session_ids]
+
+
+def sign_out(caller: Caller) -> None:
+    end_sessions(UserSession.id == caller.session_id)
+    user_signed_out.send(caller.user_id)
 
 
 def end_sessions(condition: ColumnElement[bool]) -> None:

@@ -15,6 +15,13 @@ class Point(NamedTuple):
     lng: float
 
 
+class BoundingBox(NamedTuple):
+    south: float
+    north: float
+    west: float
+    east: float
+
+
 def calculate_distance_meters(start: Point, end: Point) -> float:
     """Return the haversine distance."""
     start_lat, end_lat = math.radians(start.lat), math.radians(end.lat)
@@ -24,6 +31,17 @@ def calculate_distance_meters(start: Point, end: Point) -> float:
     return 2 * EARTH_RADIUS_METERS * math.asin(math.sqrt(min(haversine, 1)))
 
 
+def calculate_bounding_box(center: Point, radius_meters: float) -> BoundingBox:
+    lat_delta = radius_meters / METERS_PER_DEGREE
+    lng_delta = lat_delta / math.cos(math.radians(center.lat))
+    return BoundingBox(
+        center.lat - lat_delta,
+        center.lat + lat_delta,
+        center.lng - lng_delta,
+        center.lng + lng_delta,
+    )
+
+
 def build_bounding_box_filter(
     lat_column: SQLColumnExpression[float | None],
     lng_column: SQLColumnExpression[float | None],
@@ -31,12 +49,8 @@ def build_bounding_box_filter(
     radius_meters: int,
 ) -> ColumnElement[bool]:
     """Match the square around a circle, which a btree on (lat, lng) can serve."""
-    lat_delta = radius_meters / METERS_PER_DEGREE
-    lng_delta = lat_delta / math.cos(math.radians(center.lat))
-    return and_(
-        lat_column.between(center.lat - lat_delta, center.lat + lat_delta),
-        lng_column.between(center.lng - lng_delta, center.lng + lng_delta),
-    )
+    box = calculate_bounding_box(center, radius_meters)
+    return and_(lat_column.between(box.south, box.north), lng_column.between(box.west, box.east))
 
 
 def build_distance_expression(

@@ -39,7 +39,7 @@ def offer_to_couriers(sender_id: UUID, order_id: UUID) -> Order:
 
 def set_pickup_point(order: Order) -> None:
     origin = order.store or db.session.get(ShopperPresence, order.shopper_id)
-    if origin is None:
+    if origin is None or origin.point is None:
         raise ConflictError("position_unknown", "The shopper has no stored position")
     order.pickup_lat, order.pickup_lng = origin.point
 

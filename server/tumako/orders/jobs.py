@@ -19,7 +19,7 @@ from tumako.orders.notifications import notify_party
 from tumako.orders.offer_events import close_offer
 from tumako.orders.offers import get_offer_point
 from tumako.orders.transitions import Actor, apply_action
-from tumako.presence.services import get_online_presence
+from tumako.presence.services import get_online_point
 from tumako.verification.approvals import ensure_approved
 
 
@@ -39,7 +39,7 @@ def lock_eligible_earner(order: Order, user_id: UUID, role: Role) -> User:
     if find_active_job(user_id):
         raise ConflictError("job_in_progress", f"User {user_id} already has an active job")
     distance_meters = calculate_distance_meters(
-        get_online_presence(user_id, role).point, get_offer_point(order)
+        get_online_point(user_id, role), get_offer_point(order)
     )
     radius_meters = get_settings().offer_radius_meters
     if distance_meters > radius_meters:

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, select
 
 from tumako.accounts.models import Role
 from tumako.core.context import get_now, get_settings
@@ -12,12 +12,15 @@ from tumako.core.events import SocketEvent
 from tumako.core.geo import Point, build_bounding_box_filter, build_distance_expression
 from tumako.orders.access import list_party_ids
 from tumako.orders.events import OrderIdSchema
-from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
+from tumako.orders.models import Order
 from tumako.orders.offers import (
+    build_availability_filter,
     build_offer,
+    build_offer_at,
     estimate_distance_meters,
     get_offer_point,
     get_offer_role,
+    list_range_crossings,
 )
 from tumako.orders.schemas.offers import OfferSchema
 from tumako.presence.models import ShopperPresence
@@ -27,7 +30,7 @@ OFFER_NEW = SocketEvent("offer:new", OfferSchema)
 OFFER_REMOVED = SocketEvent("offer:removed", OrderIdSchema)
 
 
-def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float, float]:
+def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float | None, float | None]:
     radius_meters = get_settings().offer_radius_meters
     columns = (ShopperPresence.lat, ShopperPresence.lng)
     return select(ShopperPresence.user_id, *columns).where(
@@ -37,11 +40,10 @@ def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float, fl
     )
 
 
-def select_available_earners(role: Role, center: Point) -> Select[UUID, float, float]:
+def select_available_earners(role: Role, center: Point) -> Select[UUID, float | None, float | None]:
     """Select the online shoppers or couriers in range of `center` who have no job."""
     return select_earners_in_range(role, center).where(
-        ~exists().where(Order.shopper_id == ShopperPresence.user_id, HAS_BUSY_SHOPPER),
-        ~exists().where(Order.courier_id == ShopperPresence.user_id, HAS_BUSY_COURIER),
+        build_availability_filter(ShopperPresence.user_id)
     )
 
 
@@ -53,8 +55,9 @@ def open_offer(order: Order) -> None:
     )
     # Recipients at the same rounded distance share one payload, and so one emit.
     user_ids_by_distance: dict[int, list[UUID]] = defaultdict(list)
-    for user_id, lat, lng in db.session.execute(statement):
-        user_ids_by_distance[estimate_distance_meters(Point(lat, lng), center)].append(user_id)
+    for user_id, *coordinates in db.session.execute(statement):
+        distance_meters = estimate_distance_meters(Point._make(coordinates), center)
+        user_ids_by_distance[distance_meters].append(user_id)
     for distance_meters, user_ids in sorted(user_ids_by_distance.items()):
         OFFER_NEW.emit_to_users(user_ids, build_offer(order, distance_meters))
 
@@ -65,3 +68,13 @@ def close_offer(order: Order) -> None:
     order.offered_at = None
     statement = select_earners_in_range(get_offer_role(order), get_offer_point(order))
     OFFER_REMOVED.emit_to_users(db.session.scalars(statement), {"order_id": order.id})
+
+
+def publish_range_crossings(presence: ShopperPresence, previous_point: Point, point: Point) -> None:
+    """Tell an online user about the offers that their move brought into range or out of it."""
+    user_id = presence.user_id
+    for order, is_in_range in list_range_crossings(user_id, presence.role, previous_point, point):
+        if is_in_range:
+            OFFER_NEW.emit_to_users([user_id], build_offer_at(order, point))
+        else:
+            OFFER_REMOVED.emit_to_users([user_id], {"order_id": order.id})

@@ -2,24 +2,30 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
 
 from tumako.accounts.models import Role
 from tumako.core.context import get_settings
 from tumako.core.database import db
-from tumako.core.geo import (
-    Point,
-    build_bounding_box_filter,
-    build_distance_expression,
-    calculate_distance_meters,
-    snap_to_grid,
-)
+from tumako.core.geo import Point, calculate_bounding_box, calculate_distance_meters, snap_to_grid
+from tumako.core.schemas import Payload
 from tumako.orders.enums import OrderType, StoreType
-from tumako.orders.models import Order
+from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
 from tumako.orders.pricing import calculate_courier_earning
-from tumako.presence.services import get_online_presence
+from tumako.presence.services import get_online_point
 
 MAX_OFFER_COUNT = 20
 
@@ -37,6 +43,13 @@ class Offer:
     budget_cap_ngwee: int | None
     earning_ngwee: int
     offered_at: datetime | None
+
+
+@dataclass(frozen=True)
+class OfferList:
+    items: list[Offer]
+    has_more: bool
+    radius_meters: int
 
 
 def get_offer_role(order: Order) -> Role:
@@ -70,26 +83,84 @@ def build_offer(order: Order, distance_meters: int) -> Offer:
     )
 
 
-def list_offers(user_id: UUID, role: Role) -> list[Offer]:
-    """Return the nearest offers within the radius of the user's last position."""
-    position = get_online_presence(user_id, role).point
+def build_offer_at(order: Order, earner_point: Point) -> Offer:
+    return build_offer(order, estimate_distance_meters(earner_point, get_offer_point(order)))
+
+
+def build_availability_filter(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Match if the user has no job, as a shopper or as a courier."""
+    return and_(
+        ~exists().where(Order.shopper_id == user_id, HAS_BUSY_SHOPPER).correlate_except(Order),
+        ~exists().where(Order.courier_id == user_id, HAS_BUSY_COURIER).correlate_except(Order),
+    )
+
+
+USER_ID = bindparam("user_id", type_=Uuid())
+IS_OFFERED_TO_USER = and_(
+    Order.offered_at.is_not(None),
+    Order.customer_id != USER_ID,
+    Order.vendor_id.is_distinct_from(USER_ID),
+    Order.shopper_id.is_distinct_from(USER_ID),
+    build_availability_filter(USER_ID),
+)
+
+
+class OfferStatements:
+    """The statements of one role, built once because each position update runs one of them."""
+
+    def __init__(
+        self,
+        lat: SQLColumnExpression[float | None],
+        lng: SQLColumnExpression[float | None],
+        *conditions: ColumnElement[bool],
+    ) -> None:
+        distance = func.distance_meters(lat, lng, bindparam("lat"), bindparam("lng"))
+        previous_distance = func.distance_meters(
+            lat, lng, bindparam("previous_lat"), bindparam("previous_lng")
+        )
+        radius = bindparam("radius_meters", type_=Integer())
+        offers_in_box = select(Order).where(
+            IS_OFFERED_TO_USER,
+            lat.between(bindparam("south"), bindparam("north")),
+            lng.between(bindparam("west"), bindparam("east")),
+            *conditions,
+        )
+        self.select_nearest = (
+            offers_in_box.where(distance <= radius).order_by(distance).limit(MAX_OFFER_COUNT + 1)
+        )
+        self.select_crossing = offers_in_box.add_columns(distance <= radius).where(
+            (distance <= radius) != (previous_distance <= radius)
+        )
+
+
+STATEMENTS_BY_ROLE = {
+    Role.SHOPPER: OfferStatements(Order.lat, Order.lng, Order.pickup_lat.is_(None)),
+    Role.COURIER: OfferStatements(Order.pickup_lat, Order.pickup_lng),
+}
+
+
+def build_search_parameters(user_id: UUID, point: Point, margin_meters: float = 0) -> Payload:
     radius_meters = get_settings().offer_radius_meters
-    statement = select(Order).where(
-        Order.offered_at.is_not(None),
-        Order.customer_id != user_id,
-        Order.vendor_id.is_distinct_from(user_id),
-        Order.shopper_id.is_distinct_from(user_id),
-    )
-    if role == Role.COURIER:
-        columns = (Order.pickup_lat, Order.pickup_lng)
-    else:
-        columns = (Order.lat, Order.lng)
-        statement = statement.where(Order.pickup_lat.is_(None))
-    distance = build_distance_expression(*columns, position)
-    statement = statement.where(
-        build_bounding_box_filter(*columns, position, radius_meters), distance <= radius_meters
-    )
-    return [
-        build_offer(order, estimate_distance_meters(position, get_offer_point(order)))
-        for order in db.session.scalars(statement.order_by(distance).limit(MAX_OFFER_COUNT))
-    ]
+    box = calculate_bounding_box(point, radius_meters + margin_meters)
+    return {"user_id": user_id, "radius_meters": radius_meters, **point._asdict(), **box._asdict()}
+
+
+def list_offers(user_id: UUID, role: Role) -> OfferList:
+    """Return the nearest offers within the radius of the user's last position."""
+    point = get_online_point(user_id, role)
+    statement = STATEMENTS_BY_ROLE[role].select_nearest
+    orders = db.session.scalars(statement, build_search_parameters(user_id, point)).all()
+    offers = [build_offer_at(order, point) for order in orders[:MAX_OFFER_COUNT]]
+    offers.sort(key=attrgetter("distance_meters", "offered_at"))
+    return OfferList(offers, len(orders) > MAX_OFFER_COUNT, get_settings().offer_radius_meters)
+
+
+def list_range_crossings(
+    user_id: UUID, role: Role, previous_point: Point, point: Point
+) -> list[tuple[Order, bool]]:
+    """Return each offer that a move brought into range (True) or out of it (False)."""
+    moved_meters = calculate_distance_meters(previous_point, point)
+    parameters = build_search_parameters(user_id, point, margin_meters=moved_meters)
+    parameters |= {"previous_lat": previous_point.lat, "previous_lng": previous_point.lng}
+    rows = db.session.execute(STATEMENTS_BY_ROLE[role].select_crossing, parameters)
+    return [(order, is_in_range) for order, is_in_range in rows]

@@ -1,22 +1,38 @@
 """Live positions, shared only with the parties of the order that the user is working on."""
 
-from datetime import datetime
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from marshmallow import fields
-from sqlalchemy import select
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+    update,
+)
 
 from tumako.accounts.models import Role
-from tumako.accounts.services import get_user
+from tumako.accounts.services import get_user, lock_user
 from tumako.core.database import db
 from tumako.core.events import SocketEvent
 from tumako.core.geo import Point
+from tumako.core.queries import lock_row
+from tumako.core.tasks import register_periodic_task
 from tumako.orders.enums import OrderStatus
 from tumako.orders.events import OrderIdSchema, get_order_room
-from tumako.orders.jobs import find_active_job
-from tumako.orders.models import Order
+from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
+from tumako.orders.offer_events import publish_range_crossings
 from tumako.presence.models import ShopperPresence
-from tumako.presence.services import ensure_location_consent, store_position
+from tumako.presence.services import (
+    ensure_location_consent,
+    lock_or_create_presence,
+    store_position,
+)
 
 
 class LocationUpdateSchema(OrderIdSchema):
@@ -37,28 +53,68 @@ def get_tracked_user_id(order: Order) -> UUID | None:
 
 def find_tracked_position(order: Order) -> ShopperPresence | None:
     user_id = get_tracked_user_id(order)
-    return db.session.get(ShopperPresence, user_id) if user_id else None
+    presence = db.session.get(ShopperPresence, user_id) if user_id else None
+    return presence if presence and presence.point else None
 
 
-def list_tracked_orders(user_id: UUID) -> list[Order]:
-    vendor_deliveries = db.session.scalars(
-        select(Order).filter_by(vendor_id=user_id, status=OrderStatus.PICKED_UP)
+def build_tracking_filter(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Match the orders that need the user's position: their job, and a vendor's own deliveries."""
+    is_vendor_delivery = and_(
+        Order.status == OrderStatus.PICKED_UP,
+        Order.courier_id.is_(None),
+        Order.closed_at.is_(None),
+        Order.abandoned_at.is_(None),
     )
-    orders = [find_active_job(user_id), *vendor_deliveries]
-    return [order for order in orders if order and get_tracked_user_id(order) == user_id]
+    return Order.overdue_at.is_(None) & or_(
+        (Order.shopper_id == user_id) & HAS_BUSY_SHOPPER,
+        (Order.courier_id == user_id) & HAS_BUSY_COURIER,
+        (Order.vendor_id == user_id) & is_vendor_delivery,
+    )
+
+
+SELECT_TRACKED_ORDERS = select(Order).where(build_tracking_filter(bindparam("user_id")))
+
+
+def list_tracked_orders(user_id: UUID) -> Sequence[Order]:
+    return db.session.scalars(SELECT_TRACKED_ORDERS, {"user_id": user_id}).all()
 
 
 def update_position(user_id: UUID, lat: float, lng: float, recorded_at: datetime) -> bool:
     """Store and broadcast a position. Return False, storing nothing, when nobody needs it."""
+    presence = lock_row(ShopperPresence, user_id)
     orders = list_tracked_orders(user_id)
-    presence = db.session.get(ShopperPresence, user_id)
     if not orders and not (presence and presence.online):
         return False
-    if presence is None:
-        ensure_location_consent(get_user(user_id))
     # Only a delivering vendor shares a position without having gone online.
-    presence = store_position(user_id, Role.VENDOR, Point(lat, lng), recorded_at)
+    presence = presence or lock_or_create_presence(lock_user(user_id), Role.VENDOR)
+    previous_point, point = presence.point, Point(lat, lng)
+    # Withdrawing consent erases the position, so a stored position implies consent.
+    if previous_point is None:
+        ensure_location_consent(get_user(user_id))
+    if store_position(presence, point, recorded_at):
+        publish_position(presence, orders)
+        if presence.online and previous_point and previous_point != point:
+            publish_range_crossings(presence, previous_point, point)
+    return True
+
+
+def publish_position(presence: ShopperPresence, orders: Sequence[Order]) -> None:
     position = {"lat": presence.lat, "lng": presence.lng, "recorded_at": presence.recorded_at}
     for order in orders:
-        LOCATION_UPDATE.emit_to_room(get_order_room(order.id), {"order_id": order.id, **position})
-    return True
+        # A courier's position becomes visible at the pickup.
+        if get_tracked_user_id(order) == presence.user_id:
+            room = get_order_room(order.id)
+            LOCATION_UPDATE.emit_to_room(room, {"order_id": order.id, **position})
+
+
+@register_periodic_task(timedelta(seconds=30))
+def erase_unneeded_positions() -> None:
+    db.session.execute(
+        update(ShopperPresence)
+        .where(
+            ~ShopperPresence.online,
+            ShopperPresence.lat.is_not(None),
+            ~exists().where(build_tracking_filter(ShopperPresence.user_id)),
+        )
+        .values(lat=None, lng=None, recorded_at=None)
+    )

@@ -15,19 +15,27 @@ class ShopperPresence(Base):
     __tablename__ = "shopper_presences"
     __table_args__ = (
         Index("ix_shopper_presences_online", "lat", "lng", postgresql_where=text("online")),
+        Index(
+            "ix_shopper_presences_offline_position",
+            "user_id",
+            postgresql_where=text("NOT online AND lat IS NOT NULL"),
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     role: Mapped[Role]
     online: Mapped[bool] = mapped_column(default=False)
-    lat: Mapped[float]
-    lng: Mapped[float]
+    # Null once nobody needs the position.
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
     # When the phone measured the position.
-    recorded_at: Mapped[datetime]
+    recorded_at: Mapped[datetime | None]
     # When the server last received a position.
     updated_at: Mapped[datetime]
+    # Set while the user is offline because their position became stale.
+    expired_at: Mapped[datetime | None]
     courier_code: Mapped[str | None] = mapped_column(unique=True)
 
     @property
-    def point(self) -> Point:
-        return Point(self.lat, self.lng)
+    def point(self) -> Point | None:
+        return None if self.lat is None or self.lng is None else Point(self.lat, self.lng)

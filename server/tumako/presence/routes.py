@@ -1,5 +1,6 @@
 from tumako.accounts.authentication import create_protected_blueprint, get_caller_id
-from tumako.accounts.models import Role
+from tumako.accounts.models import Role, User
+from tumako.accounts.schemas import UserSchema
 from tumako.core.database import db
 from tumako.core.geo import Point
 from tumako.core.schemas import Payload
@@ -28,3 +29,10 @@ def go_online(json_data: Payload) -> ShopperPresence:
 @blueprint.output(PresenceSchema)
 def go_offline() -> ShopperPresence | None:
     return services.go_offline(get_caller_id())
+
+
+@blueprint.delete("/me/location-consent")
+@blueprint.output(UserSchema)
+def withdraw_location_consent() -> User:
+    """Withdraw consent, which also sets the caller offline and erases their position."""
+    return services.withdraw_location_consent(get_caller_id())

@@ -4,14 +4,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 
 from tumako.accounts.models import Role, User
-from tumako.accounts.services import ensure_can_trade, lock_user
+from tumako.accounts.services import ACCOUNT_UPDATED, ensure_can_trade, lock_user
+from tumako.accounts.sessions import user_signed_out
 from tumako.core.codes import generate_code
 from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
 from tumako.core.errors import ConflictError, ForbiddenError
 from tumako.core.events import SocketEvent
 from tumako.core.geo import Point
-from tumako.core.queries import has_row, lock_row
+from tumako.core.queries import has_row, insert_row, lock_row
 from tumako.presence.models import ShopperPresence
 from tumako.presence.schemas import PresenceSchema
 from tumako.verification.approvals import ensure_approved
@@ -24,21 +25,40 @@ def go_online(user_id: UUID, role: Role, point: Point) -> ShopperPresence:
     ensure_can_trade(user)
     ensure_approved(user_id, role)
     ensure_location_consent(user)
-    presence = store_position(user_id, role, point, get_now())
+    presence = lock_or_create_presence(user, role)
+    store_position(presence, point, get_now())
     presence.role = role
     presence.online = True
+    presence.expired_at = None
     if role == Role.COURIER and presence.courier_code is None:
         presence.courier_code = generate_courier_code()
     PRESENCE_CHANGED.emit_to_users([user_id], presence)
     return presence
 
 
-def go_offline(user_id: UUID) -> ShopperPresence | None:
+def go_offline(user_id: UUID, expired_at: datetime | None = None) -> ShopperPresence | None:
     presence = lock_row(ShopperPresence, user_id)
     if presence and presence.online:
         presence.online = False
+        presence.expired_at = expired_at
         PRESENCE_CHANGED.emit_to_users([user_id], presence)
     return presence
+
+
+@user_signed_out.connect
+def stop_sharing_location(user_id: UUID) -> None:
+    """Set the user offline and erase their position, also during a job."""
+    presence = go_offline(user_id)
+    if presence:
+        presence.lat = presence.lng = presence.recorded_at = None
+
+
+def withdraw_location_consent(user_id: UUID) -> User:
+    user = lock_user(user_id)
+    user.location_consent_at = None
+    stop_sharing_location(user_id)
+    ACCOUNT_UPDATED.emit_to_users([user_id], user)
+    return user
 
 
 def ensure_location_consent(user: User) -> None:
@@ -48,22 +68,22 @@ def ensure_location_consent(user: User) -> None:
         )
 
 
-def store_position(
-    user_id: UUID, role: Role, point: Point, recorded_at: datetime
-) -> ShopperPresence:
-    """Store a position, unless a newer one arrived first. `role` applies to a new row only."""
-    now = get_now()
+def lock_or_create_presence(locked_user: User, initial_role: Role) -> ShopperPresence:
+    return lock_row(ShopperPresence, locked_user.id) or insert_row(
+        ShopperPresence(user_id=locked_user.id, role=initial_role, updated_at=get_now())
+    )
+
+
+def store_position(presence: ShopperPresence, point: Point, recorded_at: datetime) -> bool:
+    """Store `point` on a locked `presence`. Return False if a newer position arrived first."""
+    presence.updated_at = get_now()
     # A phone whose clock runs ahead must not block its own later positions.
-    recorded_at = min(recorded_at, now)
-    presence = lock_row(ShopperPresence, user_id)
-    if presence is None:
-        presence = ShopperPresence(user_id=user_id, role=role, recorded_at=recorded_at)
-        db.session.add(presence)
-    presence.updated_at = now
-    if recorded_at >= presence.recorded_at:
-        presence.lat, presence.lng = point
-        presence.recorded_at = recorded_at
-    return presence
+    recorded_at = min(recorded_at, presence.updated_at)
+    if presence.recorded_at and recorded_at < presence.recorded_at:
+        return False
+    presence.lat, presence.lng = point
+    presence.recorded_at = recorded_at
+    return True
 
 
 def get_stale_cutoff() -> datetime:
@@ -78,13 +98,15 @@ def build_online_filter(role: Role) -> ColumnElement[bool]:
     )
 
 
-def get_online_presence(user_id: UUID, role: Role) -> ShopperPresence:
-    presence = db.session.scalar(
-        select(ShopperPresence).filter_by(user_id=user_id).where(build_online_filter(role))
+def get_online_point(user_id: UUID, role: Role) -> Point:
+    """Return the last position of a user who is online in `role`."""
+    statement = select(ShopperPresence.lat, ShopperPresence.lng).where(
+        ShopperPresence.user_id == user_id, build_online_filter(role)
     )
-    if presence is None:
+    coordinates = db.session.execute(statement).first()
+    if coordinates is None:
         raise ConflictError("not_online", f"User {user_id} is not online as a {role}")
-    return presence
+    return Point._make(coordinates)
 
 
 def generate_courier_code() -> str:

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from tumako.core.context import get_now
 from tumako.core.database import db
 from tumako.core.tasks import register_periodic_task
 from tumako.notifications.models import NotificationType
@@ -16,5 +17,5 @@ def expire_stale_presences() -> None:
         ShopperPresence.online, ShopperPresence.updated_at <= get_stale_cutoff()
     )
     for presence in db.session.scalars(statement.with_for_update(key_share=True, skip_locked=True)):
-        go_offline(presence.user_id)
+        go_offline(presence.user_id, expired_at=get_now())
         notify_user(presence.user_id, NotificationType.PRESENCE_EXPIRED, presence.role)

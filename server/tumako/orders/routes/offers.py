@@ -5,12 +5,7 @@ from uuid import UUID
 from tumako.accounts.authentication import create_protected_blueprint, get_caller_id
 from tumako.accounts.models import Role
 from tumako.core.schemas import Payload
-from tumako.orders import (
-    couriers,
-    jobs,
-    offers,
-    positions,
-)
+from tumako.orders import couriers, jobs, offers, positions, work
 from tumako.orders.models import Order
 from tumako.orders.routes.decorators import respond_with_order
 from tumako.orders.schemas.offers import (
@@ -18,6 +13,7 @@ from tumako.orders.schemas.offers import (
     OfferQuerySchema,
     PositionResultSchema,
 )
+from tumako.orders.schemas.work import WorkSummarySchema
 from tumako.presence.schemas import PositionUpdateSchema
 
 blueprint = create_protected_blueprint("offers", __name__)
@@ -33,8 +29,14 @@ def update_position(json_data: Payload) -> Payload:
 @blueprint.get("/offers")
 @blueprint.input(OfferQuerySchema, location="query")
 @blueprint.output(OfferListSchema)
-def list_offers(query_data: Payload) -> Payload:
-    return {"items": offers.list_offers(get_caller_id(), Role(query_data["role"]))}
+def list_offers(query_data: Payload) -> offers.OfferList:
+    return offers.list_offers(get_caller_id(), Role(query_data["role"]))
+
+
+@blueprint.get("/work-summary")
+@blueprint.output(WorkSummarySchema)
+def get_work_summary() -> work.WorkSummary:
+    return work.get_work_summary(get_caller_id())
 
 
 @blueprint.post("/orders/<uuid:order_id>/accept-request")

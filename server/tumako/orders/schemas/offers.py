@@ -1,18 +1,17 @@
 from marshmallow import fields
-from marshmallow.validate import OneOf
 
-from tumako.accounts.models import Role
 from tumako.core.schemas import EnumField, RequestSchema, ResponseSchema
 from tumako.orders.enums import OrderType, StoreType
+from tumako.presence.schemas import WorkRoleField
 
 
 class OfferQuerySchema(RequestSchema):
-    role = fields.String(required=True, validate=OneOf(["shopper", "courier"]))
+    role = WorkRoleField()
 
 
 class OfferSchema(ResponseSchema):
     order_id = fields.UUID()
-    role = EnumField(Role)
+    role = WorkRoleField()
     order_type = EnumField(OrderType)
     store_type = EnumField(StoreType, allow_none=True)
     neighbourhood = fields.String(allow_none=True)
@@ -26,6 +25,9 @@ class OfferSchema(ResponseSchema):
 
 class OfferListSchema(ResponseSchema):
     items = fields.List(fields.Nested(OfferSchema))
+    # True if farther offers in range were left out.
+    has_more = fields.Boolean()
+    radius_meters = fields.Integer()
 
 
 class ShopperAvailabilitySchema(ResponseSchema):
