@@ -24,6 +24,8 @@ export const TAB_NAMES_BY_ROLE: Record<Role, TabRouteName[]> = {
   promoter: ['PromoterCatalogue', 'PromoterStats', 'Wallet', 'Profile'],
 };
 
+export const WORK_HOME_ROUTES = { shopper: 'ShopperHome', courier: 'CourierHome' } as const;
+
 export const TAB_ICONS: Record<TabRouteName, IconComponent> = {
   CustomerHome: House,
   OrderList: ReceiptText,

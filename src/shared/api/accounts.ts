@@ -18,7 +18,7 @@ export function refreshCurrentUser(): AppThunk<Promise<void>> {
   };
 }
 
-function applyUserChange(user: User): AppThunk {
+export function applyUserChange(user: User): AppThunk {
   return dispatch => {
     // A slower response to an earlier request would undo the change.
     dispatch(api.util.getRunningQueryThunk('getMe', undefined))?.abort();

@@ -2,7 +2,11 @@
 // They load with the store, so that they apply before any of the feature's screens is opened.
 import '@/shared/api/accounts';
 import '@/shared/api/addresses';
+import '@/shared/api/offerAlerts';
+import '@/shared/api/offers';
 import '@/shared/api/orders';
+import '@/shared/api/presence';
 import '@/shared/api/roles';
 import '@/shared/api/verification';
 import '@/shared/api/wallet';
+import '@/shared/location/trackingListeners';

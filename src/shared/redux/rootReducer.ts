@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/shared/api/core/baseApi';
 import { cachePersistConfig } from '@/shared/api/core/cacheStorage';
+import { locationSlice } from '@/shared/location/locationSlice';
 import { outboxSlice } from '@/shared/outbox/outboxSlice';
 
 import { connectionSlice } from './connectionSlice';
@@ -21,6 +22,7 @@ export function createRootReducer(persistence: Persistence) {
       whitelist: ['clockOffsetMs'],
     }),
     deliveryAddress: persistence.persistForAccount(deliveryAddressSlice, { version: 1 }),
+    location: locationSlice.reducer,
     outbox: persistence.persistForAccount(outboxSlice, { version: 1 }),
     pendingPayment: persistence.persistForAccount(pendingPaymentSlice, { version: 1 }),
     preferences: persistence.persistForDevice(preferencesSlice, { version: 1 }),

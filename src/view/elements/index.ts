@@ -5,6 +5,7 @@ export * from './ChatButton';
 export * from './ApplicationStatusCard';
 export * from './DateField';
 export * from './FormFields';
+export * from './LocationProblemBanner';
 export * from './OrderCard';
 export * from './OrderStatusBadge';
 export * from './orderWording';

@@ -1,0 +1,160 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  CodeDisplay,
+  Divider,
+  Hero,
+  radii,
+  Row,
+  Stack,
+  Switch,
+  Text,
+  useTheme,
+  type ColorName,
+} from '@/design-system';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useServerNow } from '@/hooks/useServerNow';
+import type { DailyTotals } from '@/shared/api';
+import { selectHasLocationConsent, selectWorkSummary, type WorkRole } from '@/shared/api/presence';
+import { useAppSelector } from '@/shared/redux';
+import { formatKwacha, formatRelativeTime } from '@/shared/utils';
+
+import type { OnlineSwitch } from '../hooks/useOnlineSwitch';
+
+/** Four missed position updates. */
+const STALE_POSITION_AGE_MS = 120_000;
+
+interface PresenceHeroProps {
+  role: WorkRole;
+  onlineSwitch: OnlineSwitch;
+  /** When the server last received a position, as of the last presence response. */
+  updatedAt: string | null;
+  courierCode: string | null;
+  totals: DailyTotals;
+}
+
+export function PresenceHero({
+  role,
+  onlineSwitch,
+  updatedAt,
+  courierCode,
+  totals,
+}: PresenceHeroProps): ReactNode {
+  const { t } = useTranslation('shopper');
+  const { isOnline, isConnecting, goOnline, goOffline } = onlineSwitch;
+  const isJobTracked = useAppSelector(
+    state => selectWorkSummary(state)?.hasTrackedOrder && selectHasLocationConsent(state),
+  );
+  const offlineDetail = isJobTracked ? t('hero.sharedForJob') : t(`${role}.offlineDetail`);
+
+  return (
+    <Hero>
+      <Row>
+        {isOnline ? (
+          <OnlineStatus updatedAt={updatedAt} />
+        ) : (
+          <Status
+            dotColor={isConnecting ? 'gold' : 'borderStrong'}
+            title={t(isConnecting ? 'hero.connecting' : 'hero.offline')}
+            detail={isConnecting ? t('hero.locating') : offlineDetail}
+          />
+        )}
+        <Switch
+          label={t('hero.switch')}
+          value={isOnline || isConnecting}
+          disabled={isConnecting}
+          onChange={isOnline ? goOffline : goOnline}
+        />
+      </Row>
+      <Divider color="onBrandBorder" />
+      <Row>
+        <Metric
+          label={t('hero.earnedToday')}
+          value={formatKwacha(totals.earnedNgwee)}
+          color="gold"
+        />
+        <Metric label={t('hero.jobsToday')} value={String(totals.jobCount)} color="onBrand" />
+      </Row>
+      {courierCode && (
+        <>
+          <Divider color="onBrandBorder" />
+          <Stack gap="sm">
+            <Text variant="caption" color="onBrandSecondary">
+              {t('hero.courierCodeHint')}
+            </Text>
+            <CodeDisplay label={t('hero.courierCode')} code={courierCode} />
+          </Stack>
+        </>
+      )}
+    </Hero>
+  );
+}
+
+function OnlineStatus({ updatedAt }: Pick<PresenceHeroProps, 'updatedAt'>): ReactNode {
+  const { t } = useTranslation('shopper');
+  // The foreground service keeps timers running with the screen off.
+  const now = useServerNow(useIsForeground() ? 1000 : 60_000);
+  const acknowledgedAt = useAppSelector(state => state.location.sharedPosition?.sharedAt ?? 0);
+  const sharedAt = Math.max(acknowledgedAt, new Date(updatedAt ?? 0).getTime());
+  const isStale = now.getTime() - sharedAt > STALE_POSITION_AGE_MS;
+
+  return (
+    <Status
+      dotColor={isStale ? 'gold' : 'online'}
+      title={t('hero.online')}
+      detail={t(isStale ? 'hero.stale' : 'hero.shared', { age: formatRelativeTime(sharedAt, now) })}
+    />
+  );
+}
+
+interface StatusProps {
+  dotColor: ColorName;
+  title: string;
+  detail: string;
+}
+
+function Status({ dotColor, title, detail }: StatusProps): ReactNode {
+  const fill = { backgroundColor: useTheme().colors[dotColor] };
+
+  return (
+    <Stack gap="xxs" flex>
+      <Row gap="sm">
+        <View style={[styles.dot, fill]}>
+          <View style={[styles.halo, fill]} />
+        </View>
+        <Text role="heading" aria-live="polite" variant="headline" color="onBrand">
+          {title}
+        </Text>
+      </Row>
+      <Text variant="caption" color="onBrandSecondary">
+        {detail}
+      </Text>
+    </Stack>
+  );
+}
+
+interface MetricProps {
+  label: string;
+  value: string;
+  color: ColorName;
+}
+
+function Metric({ label, value, color }: MetricProps): ReactNode {
+  return (
+    <Stack accessible role="group" aria-label={`${label}: ${value}`} gap="none" flex>
+      <Text variant="caption" color="onBrandSecondary">
+        {label}
+      </Text>
+      <Text variant="heading" color={color}>
+        {value}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: radii.pill },
+  halo: { position: 'absolute', inset: -4, borderRadius: radii.pill, opacity: 0.28 },
+});

@@ -1,0 +1,147 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Note,
+  SectionHeader,
+} from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import { useDeviceServices } from '@/services';
+import type { ActiveJob, DailyTotals, Presence } from '@/shared/api';
+import { selectHasLocationConsent, type WorkRole } from '@/shared/api/presence';
+import { useAppSelector } from '@/shared/redux';
+import { formatDayAndTime } from '@/shared/utils';
+import { LocationProblemBanner } from '@/view/elements';
+
+import { useOnlineSwitch } from '../hooks/useOnlineSwitch';
+import { useOpenJob } from '../hooks/useOpenJob';
+import { useSystemSetting } from '../hooks/useSystemSetting';
+import { JobCard } from './JobCard';
+import { OfferFeed } from './OfferFeed';
+import { PresenceHero } from './PresenceHero';
+
+interface WorkBoardProps {
+  role: WorkRole;
+  presence: Presence;
+  totals: DailyTotals;
+  activeJob: ActiveJob | null;
+}
+
+/** The home of an approved shopper or courier. */
+export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps): ReactNode {
+  const { t } = useTranslation('shopper');
+  const hasConsent = useAppSelector(selectHasLocationConsent);
+  const onlineSwitch = useOnlineSwitch(role);
+  const { isOnline, isConnecting, goOnline } = onlineSwitch;
+  const isCodeNeeded = role === 'courier' && (isOnline || activeJob !== null);
+
+  return (
+    <>
+      <PresenceHero
+        role={role}
+        onlineSwitch={onlineSwitch}
+        updatedAt={presence.updatedAt}
+        courierCode={isCodeNeeded ? presence.courierCode : null}
+        totals={totals}
+      />
+      <LocationProblemBanner />
+      {presence.expiredAt && <ExpiryBanner expiredAt={presence.expiredAt} />}
+      {isOnline && <AlertPermissionBanner />}
+      {activeJob && <ActiveJobSection {...activeJob} />}
+      {!activeJob && isOnline && <OfferFeed role={role} />}
+      {!activeJob && !isOnline && (
+        <EmptyState
+          illustration="moon"
+          title={t('offline.title')}
+          message={t(`${role}.offlineMessage`)}
+          action={{ label: t('offline.action'), loading: isConnecting, onPress: goOnline }}
+        />
+      )}
+      {hasConsent && <SettingsLinks />}
+    </>
+  );
+}
+
+function ExpiryBanner({ expiredAt }: { expiredAt: string }): ReactNode {
+  const { t } = useTranslation('shopper');
+  const navigation = useAppNavigation();
+
+  return (
+    <Banner
+      title={t('expired.title')}
+      message={t('expired.message', { time: formatDayAndTime(expiredAt) })}
+      action={{ label: t('expired.action'), onPress: () => navigation.navigate('BatteryHelp') }}
+    />
+  );
+}
+
+function AlertPermissionBanner(): ReactNode {
+  const { t } = useTranslation('shopper');
+  const { appLauncher, notifier } = useDeviceServices();
+  const permission = useSystemSetting(notifier.getPermission);
+
+  return permission && permission !== 'granted' ? (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title={t('alert.blocked.title')}
+      message={t('alert.blocked.message')}
+      action={{
+        label: t('alert.blocked.action'),
+        onPress: () => appLauncher.openNotificationSettings(),
+      }}
+    />
+  ) : null;
+}
+
+function ActiveJobSection({ role, order }: ActiveJob): ReactNode {
+  const { t } = useTranslation('shopper');
+  const openJob = useOpenJob(role);
+
+  return (
+    <>
+      <SectionHeader title={t('activeJob.title')} />
+      <JobCard role={role} order={order}>
+        <Button
+          label={t('activeJob.action')}
+          size="medium"
+          trailingIcon={ArrowRight}
+          onPress={() => openJob(order.id)}
+        />
+      </JobCard>
+      <Note text={t('activeJob.note')} centered />
+    </>
+  );
+}
+
+function SettingsLinks(): ReactNode {
+  const { t } = useTranslation('shopper');
+  const navigation = useAppNavigation();
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={BatteryCharging}
+        tone="success"
+        title={t('battery.title')}
+        subtitle={t('battery.link')}
+        onPress={() => navigation.navigate('BatteryHelp')}
+      />
+      <ListRow
+        icon={MapPin}
+        title={t('consent.title')}
+        subtitle={t('consent.link')}
+        onPress={() => navigation.navigate('LocationConsent')}
+      />
+    </ListGroup>
+  );
+}
