@@ -1,3 +1,4 @@
 export * from './useBottomClearance';
+export * from './useHeaderClearance';
 export * from './usePendingAction';
 export * from './useRefreshControl';

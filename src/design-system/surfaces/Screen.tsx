@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomClearance, useRefreshControl } from '../hooks';
+import { useBottomClearance, useHeaderClearance, useRefreshControl } from '../hooks';
 import { createThemedStyles } from '../theme';
 import { radii, sizes, spacing } from '../tokens';
 import { ScreenFooter } from './ScreenFooter';
@@ -25,6 +25,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Set to false to remove the screen margins and the gap between children. */
   padded?: boolean;
+  /** Starts scrolling content at the screen's top edge. See `useHeaderClearance`. */
+  extendUnderHeader?: boolean;
   /** Enables pull to refresh while `scroll` is true. */
   onRefresh?: () => unknown;
   children: ReactNode;
@@ -39,19 +41,24 @@ function ScrollingScreen({
   header,
   footer,
   padded = true,
+  extendUnderHeader = false,
   onRefresh,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const clearance = useBottomClearance();
-  const refreshControl = useRefreshControl(onRefresh, OVERLAP);
+  const headerClearance = useHeaderClearance();
+  const refreshControl = useRefreshControl(
+    onRefresh,
+    extendUnderHeader ? headerClearance : OVERLAP,
+  );
   const [footerHeight, setFooterHeight] = useState(0);
-  const topOverlap = header ? OVERLAP : 0;
+  const topOverlap = header && !extendUnderHeader ? OVERLAP : 0;
   const bottomOverlap = footer ? OVERLAP : 0;
 
   return (
     <View style={styles.screen}>
-      <HeaderSlot>{header}</HeaderSlot>
+      <HeaderSlot overlaid={extendUnderHeader}>{header}</HeaderSlot>
       <View style={[styles.body, { marginTop: -topOverlap, marginBottom: -bottomOverlap }]}>
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
@@ -99,16 +106,31 @@ function FixedScreen({ header, footer, padded = true, children }: ScreenProps): 
   );
 }
 
-function HeaderSlot({ children }: { children: ReactNode }): ReactNode {
+function HeaderSlot({
+  overlaid,
+  children,
+}: {
+  overlaid?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
 
-  return <View style={[styles.headerSlot, { paddingTop: top + spacing.sm }]}>{children}</View>;
+  return (
+    <View
+      style={[styles.headerSlot, overlaid && styles.overlaid, { paddingTop: top + spacing.sm }]}
+    >
+      {overlaid && <View style={[styles.overlaid, styles.statusBarScrim, { height: top }]} />}
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas, overflow: 'hidden' },
   headerSlot: { zIndex: 1, paddingHorizontal: spacing.lg },
+  overlaid: { position: 'absolute', top: 0, left: 0, right: 0 },
+  statusBarScrim: { backgroundColor: colors.canvas, opacity: 0.9 },
   body: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

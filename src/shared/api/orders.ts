@@ -5,13 +5,13 @@ import {
   createPagedQuery,
   evictQueries,
   excludeFromOfflineCache,
-  invalidateAfterRunningQueries,
   type Order,
   type SubstituteAnswer,
 } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { defineOutboxAction } from '@/shared/outbox';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
+import { submittedRequestPaid } from '@/shared/redux/requestDraftSlice';
 import type { AppThunk, RootState, StoreApi } from '@/shared/redux/types';
 import { onSocketEvent } from '@/shared/socket';
 
@@ -19,6 +19,17 @@ import type { CacheTag } from './tagTypes';
 
 export type OrderStatus = Order['status'];
 export type OrderAction = Order['allowedActions'][number];
+
+const IN_TRANSIT_STATUSES: OrderStatus[] = ['delivering', 'handed_over', 'picked_up'];
+
+/** Returns true if `order` is paid and has not closed. */
+export function isOrderActive(order: Pick<Order, 'status' | 'closedAt'>): boolean {
+  return order.status !== 'draft' && order.closedAt === null;
+}
+
+export function isInTransit(order: Pick<Order, 'status'>): boolean {
+  return IN_TRANSIT_STATUSES.includes(order.status);
+}
 
 export function getOrderTag(orderId: string): CacheTag {
   return { type: 'Order', id: orderId };
@@ -64,10 +75,10 @@ export function cacheOrderResponse(order: Order, _payload: unknown, { dispatch }
 }
 
 /** Erases everything cached under the order's tag, for a user who is no longer a party. */
-export function evictOrder(orderId: string): AppThunk<Promise<void>> {
+export function evictOrder(orderId: string): AppThunk {
   return dispatch => {
     dispatch(evictQueries([getOrderTag(orderId)]));
-    return dispatch(invalidateAfterRunningQueries(['OrderList']));
+    dispatch(api.util.invalidateTags(['OrderList']));
   };
 }
 
@@ -81,19 +92,26 @@ function isOrderActionResponse(action: UnknownAction): action is PayloadAction<O
 
 startAppListening({
   predicate: isOrderActionResponse,
-  effect: async ({ payload: order }, { dispatch, getState }) => {
+  effect: ({ payload: order }, { dispatch, getState }) => {
     if (getState().session.token !== null) {
       dispatch(cacheOrder(order));
-      await dispatch(invalidateAfterRunningQueries(['OrderList']));
+      dispatch(api.util.invalidateTags(['OrderList']));
     }
   },
 });
 
+startAppListening({
+  predicate: (_action, state) => {
+    const { submission } = state.requestDraft;
+    return submission !== null && Boolean(selectCachedOrder(state, submission.orderId)?.paidAt);
+  },
+  effect: (_action, { dispatch }) => {
+    dispatch(submittedRequestPaid());
+  },
+});
+
 onSocketEvent('order:updated', ({ orderId }, { dispatch }) =>
-  Promise.all([
-    dispatch(invalidateAfterRunningQueries([getOrderTag(orderId)])),
-    dispatch(invalidateAfterRunningQueries(['OrderList'])),
-  ]),
+  dispatch(api.util.invalidateTags([getOrderTag(orderId), 'OrderList'])),
 );
 
 // The status alone is not written to the cache, because `allowedActions` depends on it.

@@ -10,30 +10,40 @@ export interface RequestForm {
   preferredStore: string;
 }
 
+/** The unpaid order that was created from the form. */
+interface Submission {
+  orderId: string;
+  body: ShoppingRequest;
+}
+
 interface RequestDraftState {
   form: RequestForm;
-  /** The unpaid order that was created from the form, and the body that created it. */
-  submission: { orderId: string; body: ShoppingRequest } | null;
+  submission: Submission | null;
+  hasUnsubmittedChanges: boolean;
 }
 
 const initialState: RequestDraftState = {
   form: { storeType: 'supermarket', itemList: '', budgetCap: '', preferredStore: '' },
   submission: null,
+  hasUnsubmittedChanges: false,
 };
 
 export const requestDraftSlice = createSlice({
   name: 'requestDraft',
   initialState,
   reducers: {
-    requestFormChanged(state, { payload }: PayloadAction<RequestForm>) {
-      state.form = payload;
+    requestFormChanged(state, { payload }: PayloadAction<Partial<RequestForm>>) {
+      Object.assign(state.form, payload);
+      state.hasUnsubmittedChanges = true;
     },
-    requestSubmitted(state, { payload }: PayloadAction<RequestDraftState['submission']>) {
+    requestSubmitted(state, { payload }: PayloadAction<Submission>) {
       state.submission = payload;
+      state.hasUnsubmittedChanges = false;
     },
-    requestDraftCleared: () => initialState,
+    submittedRequestPaid: state =>
+      state.hasUnsubmittedChanges ? { ...state, submission: null } : initialState,
   },
 });
 
-export const { requestFormChanged, requestSubmitted, requestDraftCleared } =
+export const { requestFormChanged, requestSubmitted, submittedRequestPaid } =
   requestDraftSlice.actions;

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, Divider, IconTile, radii, Row, Stack, Text, Touchable } from '@/design-system';
+import { Card, Divider, Row, Stack, Text, Touchable } from '@/design-system';
 import type { OrderSummary } from '@/shared/api';
 import { formatDayAndTime, formatKwacha } from '@/shared/utils';
 
 import { ROLE_ARTWORK, STORE_TYPE_ARTWORK } from './artwork';
 import { OrderStatusBadge } from './OrderStatusBadge';
 import { formatItemName, getOrderTitle } from './orderWording';
-import { RemoteImage } from './RemoteImage';
-
-const TILE_SIZE = 48;
+import { Thumbnail } from './Thumbnail';
 
 interface OrderCardProps {
   order: OrderSummary;
@@ -30,14 +27,7 @@ interface OrderCardProps {
 export function OrderArtwork({ order }: { order: OrderSummary }): ReactNode {
   const artwork = order.storeType ? STORE_TYPE_ARTWORK[order.storeType] : ROLE_ARTWORK.vendor;
 
-  return (
-    <RemoteImage
-      url={order.store?.logoUrl}
-      access="public"
-      style={styles.logo}
-      fallback={<IconTile {...artwork} size={TILE_SIZE} />}
-    />
-  );
+  return <Thumbnail url={order.store?.logoUrl} artwork={artwork} size={48} />;
 }
 
 /** An order as a ticket in a list. */
@@ -95,7 +85,3 @@ export function OrderCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  logo: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.tile },
-});
