@@ -24,7 +24,7 @@ def cancel_order(user_id: UUID, order_id: UUID, reason: str | None = None) -> Or
             order.close_reason = CloseReason.VENDOR_CANCELLED
         else:
             raise InvalidInputError("reason_required", "reason is required", field="reason")
-        order.close_note = reason
+        order.close_note = reason or None
     return order
 
 

@@ -39,7 +39,7 @@ def publish_status(order: Order) -> None:
 
 
 def publish_update(order: Order) -> None:
-    """Tell every party, in the order's room or not, to read the order again."""
+    """Tell every party, in the order's room or not, to read the locked order again."""
     order.revision += 1
     ORDER_UPDATED.emit_to_users(list_party_ids(order), {"order_id": order.id})
 

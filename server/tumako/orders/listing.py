@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from tumako.core.paging import Cursor, Page, fetch_page
+from tumako.orders.enums import OrderStatus
 from tumako.orders.models import Order
 from tumako.orders.visibility import OrderView
 
@@ -18,6 +19,9 @@ def list_orders(
     user_id: UUID, role: str, limit: int, cursor: Cursor | None = None, is_open: bool | None = None
 ) -> Page[OrderView]:
     conditions = [PARTY_COLUMNS[role] == user_id]
+    if role == "customer":
+        # A cancelled draft on which nothing was paid is not part of the order history.
+        conditions.append((Order.status != OrderStatus.CANCELLED) | (Order.paid_ngwee > 0))
     if is_open is not None:
         conditions.append(Order.closed_at.is_(None) if is_open else Order.closed_at.is_not(None))
     return fetch_order_page(user_id, conditions, limit, cursor)

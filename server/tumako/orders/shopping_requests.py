@@ -25,17 +25,21 @@ class RequestQuote:
 
 
 def quote_request(item_count: int, budget_cap_ngwee: int) -> RequestQuote:
+    ensure_item_count_in_range(item_count, "item_count")
+    ensure_cap_in_range(budget_cap_ngwee, "budget_cap_ngwee")
+    fee_ngwee = calculate_request_fee(item_count)
+    return RequestQuote(fee_ngwee, budget_cap_ngwee + fee_ngwee)
+
+
+def ensure_item_count_in_range(item_count: int, field: str) -> None:
     max_item_count = get_settings().request_max_item_count
     if item_count > max_item_count:
         raise InvalidInputError(
             "too_many_items",
-            f"items has {item_count} entries; the maximum is {max_item_count}",
-            field="items",
+            f"The request has {item_count} items; the maximum is {max_item_count}",
+            field=field,
             max_item_count=max_item_count,
         )
-    ensure_cap_in_range(budget_cap_ngwee, "budget_cap_ngwee")
-    fee_ngwee = calculate_request_fee(item_count)
-    return RequestQuote(fee_ngwee, budget_cap_ngwee + fee_ngwee)
 
 
 def ensure_cap_in_range(cap_ngwee: int, field: str) -> None:
@@ -62,6 +66,7 @@ def create_request(
     lng: float,
     preferred_store: str | None = None,
 ) -> Order:
+    ensure_item_count_in_range(len(items), "items")
     quote = quote_request(len(items), budget_cap_ngwee)
     order = Order(
         type=OrderType.REQUEST,

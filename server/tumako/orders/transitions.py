@@ -17,6 +17,14 @@ from tumako.orders.transition_table import Transition, list_transitions
 # A user's id, or CANDIDATE, ADMIN or SYSTEM.
 Actor = UUID | Party
 
+# A customer can repeat these at will, so they must not postpone the overdue alert or resume
+# position sharing.
+NON_PROGRESS_ACTIONS = (
+    OrderAction.SET_CALL_PERMISSION,
+    OrderAction.REISSUE_DELIVERY_CODE,
+    OrderAction.PAY_CAP_RAISE,
+)
+
 
 @contextmanager
 def apply_action(
@@ -39,7 +47,8 @@ def apply_action(
         publish_status(order)
     if transition.target or note:
         db.session.add(OrderEvent(order_id=order.id, action=action, status=order.status, note=note))
-    refresh_deadline(order, has_new_status=transition.target is not None)
+    if action not in NON_PROGRESS_ACTIONS:
+        refresh_deadline(order, has_new_status=transition.target is not None)
     for user_id in previous_party_ids - list_party_ids(order):
         publish_party_removal(order, user_id)
     publish_update(order)

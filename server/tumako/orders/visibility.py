@@ -70,8 +70,8 @@ class OrderView:
 
     @property
     def customer_phone(self) -> str | None:
-        may_call = self.order.is_call_allowed and Party.DELIVERY_AGENT in self.parties
-        return self.order.customer.phone if may_call else None
+        is_delivering = Party.DELIVERY_AGENT in self.parties and self.order.abandoned_at is None
+        return self.order.customer.phone if is_delivering and self.order.is_call_allowed else None
 
     @property
     def position(self) -> ShopperPresence | None:

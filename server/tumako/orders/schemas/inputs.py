@@ -44,7 +44,7 @@ class PaymentRequestSchema(RequestSchema):
 
 
 class CancellationSchema(RequestSchema):
-    reason = TextField(max_length=300)
+    reason = TextField(min_length=0, max_length=300)
 
 
 class ReasonSchema(RequestSchema):
