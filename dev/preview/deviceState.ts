@@ -11,6 +11,7 @@ const DEFAULT_STATE: DeviceState = {
   locationPermission: 'granted',
   cameraPermission: 'granted',
   notificationPermission: 'granted',
+  isDoNotDisturbOn: false,
 };
 
 export function loadDeviceState(): DeviceState {

@@ -207,3 +207,8 @@ button.control:hover {
 .map-label::after {
   content: attr(data-name);
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -13,6 +13,7 @@ from tumako.core.context import Concurrency, get_now
 from tumako.core.database import db, run_in_transaction
 from tumako.core.encryption import create_cipher
 from tumako.core.error_handlers import register_error_handlers
+from tumako.core.event_bus import RedisEventBus
 from tumako.core.events import socketio
 from tumako.core.logs import configure_logging
 from tumako.core.openapi import configure_openapi
@@ -55,8 +56,7 @@ def create_app(
     socketio.init_app(
         app,
         async_mode=concurrency.async_mode,
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_namespace}:events",
+        client_manager=RedisEventBus(settings.redis_url, f"{settings.redis_namespace}:events"),
         cors_allowed_origins=settings.is_allowed_origin,
         max_http_buffer_size=settings.json_body_max_bytes,
     )

@@ -32,6 +32,8 @@ def get_socket_user_id() -> UUID:
 
 @register_socket_handler("connect")
 def handle_connect(_auth: object = None) -> None:
+    if not socketio.server.manager.wait_for_subscription():
+        raise ConnectionRefusedError("events_unavailable")
     caller = authenticate_request()
     # The lock makes a concurrent sign-out run wholly before or after this connect.
     if caller is None or lock_row(UserSession, caller.session_id) is None:

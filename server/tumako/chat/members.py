@@ -63,6 +63,7 @@ def count_received_messages(member: ChatMember, after: int) -> int:
     statement = select(func.count()).where(
         Message.order_id == member.order_id,
         Message.sequence > after,
+        Message.sequence >= member.first_sequence,
         Message.sender_id != member.user_id,
     )
     return db.session.execute(statement).scalar_one()

@@ -2,6 +2,9 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from flask_socketio import SocketIO
+from redis import RedisError
+
+from tumako.gateways.interfaces import PushDeliveryError
 
 PUSH_EVENT_NAME = "notification:new"
 
@@ -16,4 +19,7 @@ class SocketPushGateway:
         self._socketio.server.enter_room(token, f"push:{user_id}")
 
     def send(self, user_id: UUID, payload: Mapping[str, object]) -> None:
-        self._socketio.emit(PUSH_EVENT_NAME, payload, to=f"push:{user_id}")
+        try:
+            self._socketio.emit(PUSH_EVENT_NAME, payload, to=f"push:{user_id}")
+        except RedisError as error:
+            raise PushDeliveryError(f"Redis did not accept the push for user {user_id}") from error

@@ -1,5 +1,6 @@
 """Image files in the media directory. Private ones are encrypted."""
 
+import os
 from pathlib import Path
 
 from tumako.core.context import get_settings
@@ -9,6 +10,10 @@ from tumako.media.models import ImageSize, Media
 
 def get_image_path(media: Media, size: ImageSize) -> Path:
     return get_settings().media_directory / media.id.hex[:2] / f"{media.id.hex}-{size}"
+
+
+def get_temporary_path(media: Media, size: ImageSize) -> Path:
+    return get_image_path(media, size).with_suffix(".tmp")
 
 
 def write_image(media: Media, size: ImageSize, content: bytes) -> None:
@@ -22,6 +27,18 @@ def read_image(media: Media, size: ImageSize) -> bytes:
     return content if media.is_public else get_cipher().decrypt(content)
 
 
+def reencrypt_image(media: Media, size: ImageSize) -> None:
+    """Replace the file atomically, so that neither a reader nor a crash sees half of it."""
+    path, temporary_path = get_image_path(media, size), get_temporary_path(media, size)
+    content = get_cipher().rotate(path.read_bytes())
+    with temporary_path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())
+    temporary_path.replace(path)
+
+
 def delete_images(media: Media) -> None:
     for size in ImageSize:
         get_image_path(media, size).unlink(missing_ok=True)
+        get_temporary_path(media, size).unlink(missing_ok=True)

@@ -48,6 +48,7 @@ class NotificationType(StrEnum):
     APPLICATION_REJECTED = auto()
     MESSAGE_RECEIVED = auto()
     REVIEW_RECEIVED = auto()
+    PRODUCT_BLOCKED = auto()
     DISPUTE_OPENED = auto()
     DISPUTE_RESOLVED = auto()
 

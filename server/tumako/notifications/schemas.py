@@ -12,6 +12,7 @@ class NotificationPayloadSchema(RequestSchema):
 
     order_id = fields.String()
     order_reference = fields.String()
+    product_id = fields.String()
     transaction_id = fields.String()
     amount_ngwee = fields.Integer()
     message_count = fields.Integer()

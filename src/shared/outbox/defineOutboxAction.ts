@@ -2,6 +2,7 @@ import type { ApiResult } from '@/shared/api/core/apiError';
 import { waitForRunningQueries } from '@/shared/api/core/cache';
 import { sendMutation, type MutationEndpoint } from '@/shared/api/core/mutation';
 import type { ImageUpload, UploadedMedia } from '@/shared/api/media';
+import { i18n } from '@/shared/i18n';
 import type { AppThunk, StoreApi } from '@/shared/redux/types';
 
 import type { OutboxEntry } from './outboxSlice';
@@ -48,8 +49,9 @@ export function getEntryHandler(type: string): EntryHandler {
   return handler;
 }
 
+/** Also describes an entry that an earlier version of the app queued, so that it can be discarded. */
 export function describeOutboxEntry({ type, payload }: OutboxEntry): string {
-  return getEntryHandler(type).describe(payload);
+  return handlersByType.get(type)?.describe(payload) ?? i18n.t('notifications:outbox.unknown');
 }
 
 /** Defines a mutation that is queued on the device and sent when there is a connection. */

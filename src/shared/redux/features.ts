@@ -4,6 +4,8 @@ import '@/shared/api/accounts';
 import '@/shared/api/addresses';
 import '@/shared/api/offerAlerts';
 import '@/shared/api/offers';
+import '@/shared/api/chat/listeners';
+import '@/shared/api/notifications/listeners';
 import '@/shared/api/orders';
 import '@/shared/api/presence';
 import '@/shared/api/roles';

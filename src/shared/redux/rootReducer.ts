@@ -1,8 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
+import { chatSlice } from '@/shared/api/chat/chatSlice';
 import { baseApi } from '@/shared/api/core/baseApi';
 import { cachePersistConfig } from '@/shared/api/core/cacheStorage';
 import { locationSlice } from '@/shared/location/locationSlice';
+import { alertsSlice } from '@/shared/api/notifications/alertsSlice';
 import { outboxSlice } from '@/shared/outbox/outboxSlice';
 
 import { connectionSlice } from './connectionSlice';
@@ -16,7 +18,9 @@ import { sessionSlice } from './sessionSlice';
 /** `RootState` is inferred from this function, so it has no return type annotation. */
 export function createRootReducer(persistence: Persistence) {
   return combineReducers({
+    alerts: persistence.persistForAccount(alertsSlice, { version: 1, blacklist: ['previews'] }),
     api: persistence.persistForAccount(baseApi, cachePersistConfig),
+    chat: persistence.persistForAccount(chatSlice, { version: 1, whitelist: ['drafts'] }),
     connection: persistence.persistForDevice(connectionSlice, {
       version: 1,
       whitelist: ['clockOffsetMs'],

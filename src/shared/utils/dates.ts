@@ -51,6 +51,11 @@ export function getDayKey(timestamp: Timestamp): string {
   return formatInLusaka(timestamp, 'yyyy-MM-dd');
 }
 
+/** Returns the Lusaka days since 1970. It formats nothing, so it suits long lists. */
+export function getDayIndex(timestamp: Timestamp): number {
+  return Math.floor((new Date(timestamp).getTime() + LUSAKA_OFFSET_MS) / (DAY_SECONDS * 1000));
+}
+
 /** Returns the Lusaka hour of `timestamp`, from 0 to 23. */
 export function getLusakaHour(timestamp: Timestamp): number {
   return toLusakaWallClock(timestamp).getHours();

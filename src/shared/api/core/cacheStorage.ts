@@ -24,10 +24,19 @@ type CacheEntry = NonNullable<CacheState['queries'][string]>;
 type StoredCache = Pick<CacheState, 'queries' | 'mutations' | 'provided'>;
 
 const excludedEndpointNames = new Set<string>();
+const truncatorsByEndpointName = new Map<string, (data: unknown) => unknown>();
 
 /** Keeps the responses of `endpoints` off the disk, for sensitive or short-lived data. */
 export function excludeFromOfflineCache(...endpoints: { name: string }[]): void {
   endpoints.forEach(({ name }) => excludedEndpointNames.add(name));
+}
+
+/** Stores only what `truncate` returns, for a response that grows in the cache. */
+export function truncateInOfflineCache<Data>(
+  endpoint: { name: string; Types: { ResultType: Data } },
+  truncate: (data: Data) => Data,
+): void {
+  truncatorsByEndpointName.set(endpoint.name, data => truncate(data as Data));
 }
 
 /** Returns true if `entry` holds recent data that the API has not refused since. */
@@ -47,7 +56,8 @@ function truncateToFirstPage(data: unknown): unknown {
 
 /** A pending or failed refetch is stored as the last successful result. */
 function toStoredEntry(entry: CacheEntry): CacheEntry {
-  const data = truncateToFirstPage(entry.data);
+  const truncate = truncatorsByEndpointName.get(entry.endpointName ?? '') ?? truncateToFirstPage;
+  const data = truncate(entry.data);
   return { ...entry, data, error: undefined, status: QueryStatus.fulfilled } as CacheEntry;
 }
 

@@ -37,20 +37,18 @@ function readResponse<Data>(
 ): AppThunk<ApiResult<Data>> {
   return (dispatch, getState) => {
     const serverTime = Date.parse(String(headers['x-server-time']));
-    const isSuccess = status < 300;
-
-    if (!Number.isNaN(serverTime)) {
-      dispatch(responseReceived({ clockOffsetMs: serverTime - Date.now() }));
-    } else if (isSuccess) {
-      // A Wi-Fi sign-in page or an operator's top-up page answered instead of the API.
+    if (Number.isNaN(serverTime)) {
+      // A Wi-Fi sign-in page or an operator's top-up page answered instead of the API. Its 4xx
+      // must neither refuse a queued action nor end the session.
       dispatch(responseMissed());
       return { error: createNetworkError(`HTTP ${status} without an X-Server-Time header`) };
     }
 
+    dispatch(responseReceived({ clockOffsetMs: serverTime - Date.now() }));
     if (status === 401 && requestToken !== null && requestToken === getState().session.token) {
       dispatch(signedOut());
     }
-    return isSuccess ? { data } : { error: createResponseError(status, data) };
+    return status < 300 ? { data } : { error: createResponseError(status, data) };
   };
 }
 

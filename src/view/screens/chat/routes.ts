@@ -1,5 +1,8 @@
 import type { FeatureRoutes } from '@/navigation';
 
 export const chatRoutes: FeatureRoutes = {
-  stackScreens: [],
+  stackScreens: [
+    { name: 'Chat', getComponent: () => require('./ChatScreen').ChatScreen },
+    { name: 'PhotoViewer', getComponent: () => require('./PhotoViewerScreen').PhotoViewerScreen },
+  ],
 };

@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/design-system';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListUnreadNotificationsQuery } from '@/shared/api';
+
+import { useUnreadNotifications } from '../hooks/useUnreadNotifications';
 
 export function NotificationBell(): ReactNode {
   const { t } = useTranslation('notifications');
   const navigation = useAppNavigation();
-  const { data } = useListUnreadNotificationsQuery();
+  const { unreadCount } = useUnreadNotifications();
 
   return (
     <IconButton
       icon={Bell}
       label={t('title')}
-      count={data?.unreadCount}
+      count={unreadCount}
       onPress={() => navigation.navigate('NotificationList')}
     />
   );
