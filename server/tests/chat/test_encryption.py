@@ -61,7 +61,11 @@ def test_a_photo_is_stored_encrypted(customer, order_id, settings, size):
 def test_rotation_makes_the_old_key_unnecessary(customer, shopper, order_id, rotate_key, set_keys):
     send_text(customer, order_id, SECRET)
     photo_url = send_photo(customer, order_id)["imageUrl"]
-    urls = [photo_url, f"{photo_url}?size=thumbnail", f"/media/{customer.upload_image('store_logo')}"]
+    urls = [
+        photo_url,
+        f"{photo_url}?size=thumbnail",
+        f"/media/{customer.upload_image('store_logo')}",
+    ]
     expected_images = [customer.get(url).data for url in urls]
     get_row(ShopperApplication, user_id=shopper.user_id).nrc_number = "123456/11/1"
     commit_transaction()

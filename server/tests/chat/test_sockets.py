@@ -102,7 +102,7 @@ def test_a_released_shoppers_socket_on_another_process_gets_nothing_more(
     customer, shopper, order_id, join_order, create_client, live_server, second_server
 ):
     customer_socket, former_socket = join_order(customer), join_order(shopper, second_server)
-    post_to_server(live_server, shopper, f"/orders/{order_id}/release-job", {"reason": "Puncture"})
+    post_to_server(live_server, shopper, f"/orders/{order_id}/release", {"reason": "Puncture"})
     # An online shopper would rightly hear about the reposted offer.
     expect_success(shopper.delete("/presence"))
     assert "order:removed" in drain_event_names(former_socket)

@@ -32,5 +32,5 @@ def get_unread_counts(client):
 
 
 def release_job(shopper, order_id):
-    response = post_action(shopper, order_id, "release-job", {"reason": "My bicycle broke"})
+    response = post_action(shopper, order_id, "release", {"reason": "My bicycle broke"})
     assert response.status_code == 204

@@ -50,7 +50,7 @@ def encode_image(size=(64, 48), image_format="JPEG", mode="RGB", **options):
 def expect_success(response):
     """Return the body of a request that a test makes only to arrange its state."""
     assert response.status_code < 300, response.text
-    return response.json
+    return response.json if response.data else None
 
 
 def get_error(response):

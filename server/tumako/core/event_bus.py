@@ -33,7 +33,7 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]  # python-socketio has
         return self._subscribed.wait(REDIS_TIMEOUT_SECONDS)
 
     def _publish(self, data: object) -> None:
-        """Raise `RedisError` on failure, unlike the library's manager, so that callers can retry."""
+        """Raise `RedisError` on failure, unlike the library's manager, so a caller can retry."""
         self._redis.publish(self.channel, json.dumps(data))
 
     def _listen(self) -> Iterator[bytes]:

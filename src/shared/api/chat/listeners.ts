@@ -38,6 +38,7 @@ onSocketEvent('order:removed', ({ orderId }, { dispatch }) =>
 // The counts are not refetched for each message of the thread on screen, but once when it closes.
 startAppListening({
   actionCreator: threadHidden,
-  effect: (_action, { dispatch }) =>
-    dispatch(api.util.invalidateTags(['Chat', 'Notification'])),
+  effect: (_action, { dispatch }) => {
+    dispatch(api.util.invalidateTags(['Chat', 'Notification']));
+  },
 });

@@ -26,8 +26,13 @@ export function parseAlertData(data: NotificationData, userId?: string): Notific
   return data.notification && data.userId === userId ? JSON.parse(data.notification) : null;
 }
 
-export function selectIsShownInVisibleThread(state: RootState, { type, payload }: Notification): boolean {
-  return CHAT_CATEGORIES.includes(getCategory(type)) && selectIsThreadVisible(state, payload.orderId);
+export function selectIsShownInVisibleThread(
+  state: RootState,
+  { type, payload }: Notification,
+): boolean {
+  return (
+    CHAT_CATEGORIES.includes(getCategory(type)) && selectIsThreadVisible(state, payload.orderId)
+  );
 }
 
 function selectNeedsAlert(state: RootState, notification: Notification): boolean {

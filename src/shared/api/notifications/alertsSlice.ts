@@ -14,7 +14,12 @@ interface AlertsState {
   previews: Record<string, Message>;
 }
 
-const initialState: AlertsState = { handledIds: [], hasBaseline: false, isPermissionRequested: false, previews: {} };
+const initialState: AlertsState = {
+  handledIds: [],
+  hasBaseline: false,
+  isPermissionRequested: false,
+  previews: {},
+};
 
 export const alertsSlice = createSlice({
   name: 'alerts',

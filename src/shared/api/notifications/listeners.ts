@@ -47,7 +47,9 @@ startAppListening({
   effect: (_action, { dispatch, getState }) => {
     const { connection, session } = getState();
     if (session.token !== null && !connection.isForeground) {
-      dispatch(listUnreadNotifications.initiate(undefined, { forceRefetch: true, subscribe: false }));
+      dispatch(
+        listUnreadNotifications.initiate(undefined, { forceRefetch: true, subscribe: false }),
+      );
     }
   },
 });

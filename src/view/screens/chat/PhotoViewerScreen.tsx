@@ -23,7 +23,10 @@ import { RemoteImage } from '@/view/elements';
 import { useZoom } from './hooks/useZoom';
 
 /** One photo at full size. Always dark. */
-export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>): ReactNode {
+export function PhotoViewerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PhotoViewer'>): ReactNode {
   return (
     <ThemeProvider preference="dark">
       <PhotoViewer url={route.params.url} onClose={navigation.goBack} />

@@ -31,7 +31,9 @@ import { useOpenNotification } from './hooks/useOpenNotification';
 import { useUnreadNotifications } from './hooks/useUnreadNotifications';
 
 function isSameDay(notification: Notification, other: Notification | undefined): boolean {
-  return other !== undefined && getDayIndex(other.createdAt) === getDayIndex(notification.createdAt);
+  return (
+    other !== undefined && getDayIndex(other.createdAt) === getDayIndex(notification.createdAt)
+  );
 }
 
 export function NotificationListScreen({
@@ -61,7 +63,11 @@ export function NotificationListScreen({
           </View>
         )}
         <ListGroupItem isFirst={isFirst} isLast={!isSameDay(item, list.items?.[index + 1])}>
-          <NotificationRow notification={item} isUnread={isUnread(item)} onPress={openNotification} />
+          <NotificationRow
+            notification={item}
+            isUnread={isUnread(item)}
+            onPress={openNotification}
+          />
         </ListGroupItem>
       </>
     );
@@ -73,11 +79,17 @@ export function NotificationListScreen({
       header={
         <StackHeader
           title={t('title')}
-          subtitle={newest && t(unreadCount > 0 ? 'unreadCount' : 'allRead', { count: unreadCount })}
+          subtitle={
+            newest && t(unreadCount > 0 ? 'unreadCount' : 'allRead', { count: unreadCount })
+          }
           trailing={
             <>
               {newest && unreadCount > 0 && (
-                <IconButton icon={CheckCheck} label={t('markAllRead')} onPress={() => markAllRead(newest)} />
+                <IconButton
+                  icon={CheckCheck}
+                  label={t('markAllRead')}
+                  onPress={() => markAllRead(newest)}
+                />
               )}
               <IconButton icon={Settings} label={t('settings.title')} onPress={openSettings} />
             </>

@@ -23,7 +23,9 @@ function findTypeTarget(
         : { name: 'Wallet' };
     case 'presence_expired':
     case 'application_approved':
-      return role ? { name: role === 'courier' ? 'CourierHome' : 'ShopperHome' } : { name: 'Profile' };
+      return role
+        ? { name: role === 'courier' ? 'CourierHome' : 'ShopperHome' }
+        : { name: 'Profile' };
     case 'application_rejected':
       return role
         ? { name: role === 'courier' ? 'CourierApplication' : 'ShopperApplication' }

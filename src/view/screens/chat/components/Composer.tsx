@@ -47,9 +47,9 @@ export const Composer = memo(({ orderId }: { orderId: string }): ReactNode => {
 
   async function sendPhoto(image: LocalImage): Promise<void> {
     setIsStoringPhoto(true);
-    await dispatch(sendMessageAction.enqueue({ orderId }, [{ image, purpose: 'chat_photo' }])).catch(
-      () => showToast(t('composer.photoFailed'), 'danger'),
-    );
+    await dispatch(
+      sendMessageAction.enqueue({ orderId }, [{ image, purpose: 'chat_photo' }]),
+    ).catch(() => showToast(t('composer.photoFailed'), 'danger'));
     setIsStoringPhoto(false);
   }
 

@@ -58,7 +58,9 @@ export function VisibleOrderObserver(): null {
     // With an order to follow, the user can see why the app asks.
     dispatch(requestAlertPermissionOnce());
     const cancelAlerts = (): void =>
-      categories.forEach(category => notifier.cancelNotification(getOrderAlertId(category, orderId)));
+      categories.forEach(category =>
+        notifier.cancelNotification(getOrderAlertId(category, orderId)),
+      );
     cancelAlerts();
     return cancelAlerts;
   }, [categories, dispatch, notifier, orderId]);
