@@ -1,4 +1,4 @@
-from sqlalchemy import select, text
+from sqlalchemy import event, select, text
 
 from tumako.core.database import Base, db
 
@@ -12,6 +12,21 @@ def list_rows(model, **column_values):
 def get_row(model, **column_values):
     (row,) = list_rows(model, **column_values)
     return row
+
+
+def count_queries(function):
+    """Return the number of SQL statements that calling `function` executes."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    try:
+        function()
+    finally:
+        event.remove(db.engine, "before_cursor_execute", record_statement)
+    return len(statements)
 
 
 def delete_all_rows():
