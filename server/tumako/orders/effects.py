@@ -19,7 +19,7 @@ from tumako.orders.settlement import close_unpaid_cap_raise, settle_order
 
 
 def run_status_effects(order: Order) -> None:
-    if order.status == OrderStatus.POSTED:
+    if order.status == OrderStatus.POSTED and order.offered_at is None:
         open_offer(order)
     if order.shopper_id and order.status not in SHOPPING_STATUSES and order.open_cap_raise:
         close_unpaid_cap_raise(order, order.open_cap_raise, CapRaiseStatus.WITHDRAWN)

@@ -1,4 +1,4 @@
-"""Taking, starting and giving up a job."""
+"""Accepting, releasing and starting a job."""
 
 from uuid import UUID
 
@@ -10,13 +10,12 @@ from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
 from tumako.core.errors import ConflictError
 from tumako.core.geo import calculate_distance_meters
-from tumako.notifications.alerts import alert_admin
-from tumako.notifications.models import AlertKind, NotificationType
+from tumako.notifications.models import NotificationType
 from tumako.orders.access import get_parties
 from tumako.orders.enums import OrderAction, Party
 from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
 from tumako.orders.notifications import notify_party
-from tumako.orders.offer_events import close_offer
+from tumako.orders.offer_events import close_offer, open_offer
 from tumako.orders.offers import get_offer_point
 from tumako.orders.transitions import Actor, apply_action
 from tumako.presence.services import get_online_point
@@ -60,6 +59,8 @@ def release_job(actor: Actor, order_id: UUID, reason: str) -> Order:
     with apply_action(order_id, OrderAction.RELEASE_JOB, actor, reason) as order:
         if actor == Party.SYSTEM:
             notify_party(order, order.shopper_id, NotificationType.JOB_REMOVED)
+        # Offered before the shopper is removed, so that it does not alert them again.
+        open_offer(order)
         order.shopper = None
         order.shopper_joined_at = None
     return order
@@ -68,12 +69,3 @@ def release_job(actor: Actor, order_id: UUID, reason: str) -> Order:
 def start_shopping(shopper_id: UUID, order_id: UUID) -> Order:
     with apply_action(order_id, OrderAction.START_SHOPPING, shopper_id) as order:
         return order
-
-
-def abandon_job(user_id: UUID, order_id: UUID, reason: str) -> Order:
-    """Hand the order to the admin, and free the user to take another job."""
-    with apply_action(order_id, OrderAction.ABANDON_JOB, user_id, reason) as order:
-        order.abandoned_at = get_now()
-        message = f"Order {order.reference} cannot be completed by its shopper or delivery agent"
-        alert_admin(AlertKind.JOB_ABANDONED, order.id, message)
-    return order

@@ -1,14 +1,15 @@
+"""The receipts of a request. Their sum is its subtotal, and must fit the cap."""
+
 from uuid import UUID
 
-from tumako.core.errors import ConflictError, InvalidInputError, NotFoundError
-from tumako.core.queries import has_row
+from tumako.core.errors import InvalidInputError, NotFoundError
 from tumako.media.models import MediaPurpose
-from tumako.media.services import attach_media
 from tumako.notifications.models import NotificationType
 from tumako.orders.couriers import remove_courier_offer
-from tumako.orders.enums import OrderAction
+from tumako.orders.enums import OrderAction, StoreType
 from tumako.orders.models import Order, Receipt
 from tumako.orders.notifications import notify_party
+from tumako.orders.photos import attach_unused_photo, delete_photo
 from tumako.orders.transitions import apply_action
 
 
@@ -16,12 +17,14 @@ def add_receipt(
     shopper_id: UUID, order_id: UUID, photo_id: UUID, amount_ngwee: int, is_declared: bool = False
 ) -> Order:
     with apply_action(order_id, OrderAction.ADD_RECEIPT, shopper_id) as order:
-        ensure_within_cap(order, order.subtotal_ngwee + amount_ngwee)
-        attach_media(shopper_id, photo_id, MediaPurpose.RECEIPT, "photo_id")
-        if has_row(Receipt.photo_id == photo_id):
-            raise ConflictError(
-                "receipt_already_added", f"Photo {photo_id} is already a receipt", field="photo_id"
+        if is_declared and order.store_type != StoreType.MARKET:
+            raise InvalidInputError(
+                "declaration_not_allowed",
+                f"isDeclared requires storeType market, but it is {order.store_type}",
+                field="is_declared",
             )
+        ensure_within_cap(order, order.subtotal_ngwee + amount_ngwee)
+        attach_unused_photo(shopper_id, photo_id, MediaPurpose.RECEIPT)
         order.receipts.append(
             Receipt(
                 uploaded_by=shopper_id,
@@ -56,6 +59,7 @@ def remove_receipt(shopper_id: UUID, order_id: UUID, receipt_id: UUID) -> Order:
             raise NotFoundError("receipt", receipt_id)
         order.receipts.remove(receipt)
         order.subtotal_ngwee -= receipt.amount_ngwee
+        delete_photo(receipt.photo_id)
         if not order.receipts:
             remove_courier_offer(order)
     return order

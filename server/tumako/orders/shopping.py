@@ -6,11 +6,11 @@ from uuid import UUID
 from tumako.core.context import get_now, get_settings
 from tumako.core.errors import ConflictError, NotFoundError
 from tumako.media.models import MediaPurpose
-from tumako.media.services import attach_media
 from tumako.notifications.models import NotificationType
 from tumako.orders.enums import ItemStatus, OrderAction
 from tumako.orders.models import Order, OrderItem
 from tumako.orders.notifications import notify_party
+from tumako.orders.photos import attach_unused_photo, delete_photo
 from tumako.orders.transitions import apply_action
 
 ANSWER_NOTIFICATIONS = {
@@ -34,6 +34,7 @@ def mark_item(
         item = get_item(order, item_id)
         item.status = ItemStatus(status)
         item.price_ngwee = price_ngwee if item.status == ItemStatus.FOUND else None
+        delete_photo(item.substitute_photo_id)
         item.substitute_name = item.substitute_photo_id = None
         item.substitute_proposed_at = item.substitute_deadline_at = None
     return order
@@ -46,16 +47,20 @@ def propose_substitute(
     name: str,
     price_ngwee: int,
     photo_id: UUID | None = None,
+    keep_photo: bool = False,
 ) -> Order:
+    """Replace any earlier proposal. Without `photo_id`, `keep_photo` carries its photo over."""
     with apply_action(order_id, OrderAction.MARK_ITEM, shopper_id) as order:
         item = get_item(order, item_id)
         if photo_id:
-            attach_media(shopper_id, photo_id, MediaPurpose.SUBSTITUTE_PHOTO, "photo_id")
+            attach_unused_photo(shopper_id, photo_id, MediaPurpose.SUBSTITUTE_PHOTO)
+        if photo_id or not keep_photo:
+            delete_photo(item.substitute_photo_id)
+            item.substitute_photo_id = photo_id
         now = get_now()
         item.status = ItemStatus.SUBSTITUTE_PROPOSED
         item.price_ngwee = price_ngwee
         item.substitute_name = name
-        item.substitute_photo_id = photo_id
         item.substitute_proposed_at = now
         item.substitute_deadline_at = now + get_settings().substitute_answer_timeout
         notify_party(order, order.customer_id, NotificationType.SUBSTITUTE_PROPOSED)

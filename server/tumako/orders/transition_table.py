@@ -67,6 +67,11 @@ def is_not_abandoned(order: Order) -> bool:
     return order.abandoned_at is None
 
 
+def can_offer_request(order: Order) -> bool:
+    """An abandoned order occupies nobody, so its courier could accept a second job."""
+    return can_dispatch(order) and is_not_abandoned(order)
+
+
 # One row a line reads better than wrapped calls.
 # ruff: noqa: E501
 # fmt: off
@@ -105,7 +110,7 @@ REQUEST_TRANSITIONS = [
     Transition(Action.REPORT_NOTHING_AVAILABLE, Party.SHOPPER, [Status.SHOPPING], Status.FAILED),
     Transition(Action.ABANDON_JOB, Party.SHOPPER, SHOPPING_STATUSES, condition=is_not_abandoned),
     Transition(Action.START_DELIVERY, Party.SHOPPER, [Status.RECEIPT_UPLOADED], Status.DELIVERING, can_dispatch),
-    Transition(Action.OFFER_TO_COURIERS, Party.SHOPPER, [Status.RECEIPT_UPLOADED], condition=can_dispatch),
+    Transition(Action.OFFER_TO_COURIERS, Party.SHOPPER, [Status.RECEIPT_UPLOADED], condition=can_offer_request),
     Transition(Action.WITHDRAW_COURIER_OFFER, Party.SHOPPER, [Status.RECEIPT_UPLOADED], condition=is_awaiting_courier),
     Transition(Action.HAND_OVER, Party.SHOPPER, [Status.RECEIPT_UPLOADED], Status.HANDED_OVER, is_packed),
 ]

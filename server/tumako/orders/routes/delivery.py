@@ -5,11 +5,7 @@ from uuid import UUID
 from tumako.accounts.authentication import create_protected_blueprint, get_caller_id
 from tumako.core.rate_limits import limiter
 from tumako.core.schemas import Payload
-from tumako.orders import (
-    couriers,
-    delivery,
-    jobs,
-)
+from tumako.orders import abandonment, couriers, delivery
 from tumako.orders.models import Order
 from tumako.orders.routes.decorators import respond_with_order, respond_without_order
 from tumako.orders.schemas.inputs import (
@@ -65,4 +61,4 @@ def deliver_order(order_id: UUID, json_data: Payload) -> Order:
 @blueprint.input(ReasonSchema)
 @respond_with_order(blueprint)
 def abandon_job(order_id: UUID, json_data: Payload) -> Order:
-    return jobs.abandon_job(get_caller_id(), order_id, **json_data)
+    return abandonment.abandon_job(get_caller_id(), order_id, **json_data)

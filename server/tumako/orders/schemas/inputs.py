@@ -60,6 +60,7 @@ class SubstituteProposalSchema(RequestSchema):
     name = TextField(required=True, max_length=120)
     price_ngwee = NgweeField(required=True)
     photo_id = fields.UUID()
+    keep_photo = fields.Boolean()
 
 
 class SubstituteAnswerSchema(RequestSchema):
