@@ -52,7 +52,7 @@ export type RootStackParamList = {
   ActiveJob: OrderParams;
   ReceiptUpload: OrderParams;
   DeliveryCode: OrderParams;
-  CapRaise: OrderParams;
+  CapRaise: OrderParams & { requiredCapNgwee?: number };
   Handover: OrderParams;
   JobComplete: OrderParams;
   SubstituteEditor: OrderParams & { itemId: string };

@@ -1,13 +1,23 @@
 import { useEffect, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { durations } from '../tokens';
 
 const RISE_DISTANCE = 18;
 
+interface FadeInViewProps extends ViewProps {
+  /** Staggers sibling views. */
+  delayMs?: number;
+}
+
 /** A view that fades in and rises when it mounts. */
-export function FadeInView({ style, ...viewProps }: ViewProps): ReactNode {
+export function FadeInView({ delayMs = 0, style, ...viewProps }: FadeInViewProps): ReactNode {
   const progress = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -15,8 +25,8 @@ export function FadeInView({ style, ...viewProps }: ViewProps): ReactNode {
   }));
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: durations.entrance }));
-  }, [progress]);
+    progress.set(withDelay(delayMs, withTiming(1, { duration: durations.entrance })));
+  }, [delayMs, progress]);
 
   return <Animated.View {...viewProps} style={[style, entranceStyle]} />;
 }

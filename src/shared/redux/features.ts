@@ -2,6 +2,7 @@
 // They load with the store, so that they apply before any of the feature's screens is opened.
 import '@/shared/api/accounts';
 import '@/shared/api/addresses';
+import '@/shared/api/job';
 import '@/shared/api/offerAlerts';
 import '@/shared/api/offers';
 import '@/shared/api/chat/listeners';

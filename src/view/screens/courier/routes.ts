@@ -1,5 +1,7 @@
 import type { FeatureRoutes } from '@/navigation';
 
 export const courierRoutes: FeatureRoutes = {
-  stackScreens: [],
+  stackScreens: [
+    { name: 'CourierJob', getComponent: () => require('./CourierJobScreen').CourierJobScreen },
+  ],
 };

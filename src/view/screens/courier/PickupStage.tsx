@@ -1,0 +1,83 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CodeDisplay, Hero, ListGroup, Stack, Text } from '@/design-system';
+import { useGetPresenceQuery } from '@/shared/api';
+
+import type { JobProps } from '../job/buildJob';
+import { AddressRow, DestinationRow } from '../job/components/AddressRow';
+import { JobOptions } from '../job/components/JobOptions';
+import { JobScreen } from '../job/components/JobScreen';
+import { RouteMap } from '../job/components/RouteMap';
+import { useExternalApps } from '../job/hooks/useExternalApps';
+
+/** The courier goes to the shopper or the store, and reads out their code to get the goods. */
+export function PickupStage({ job }: JobProps): ReactNode {
+  const { t } = useTranslation('courier');
+  const { openMaps } = useExternalApps();
+  const { pickup } = job;
+  const senderName = job.store?.name ?? job.shopper?.name;
+  const pickupTitle = t('job.collectFrom', { name: senderName });
+
+  return (
+    <JobScreen
+      job={job}
+      statusLabel={t('job.pickupStatus')}
+      footer={
+        pickup && (
+          <Button label={t('job.openPickup')} icon={Navigation} onPress={() => openMaps(pickup)} />
+        )
+      }
+    >
+      <Hero>
+        <Stack gap="xxs">
+          <Text variant="title" color="onBrand">
+            {t('job.code')}
+          </Text>
+          <Text variant="caption" color="onBrandSecondary">
+            {t('job.codeHint', { name: senderName })}
+          </Text>
+        </Stack>
+        <CourierCode />
+      </Hero>
+      <ListGroup>
+        {pickup && (
+          <AddressRow
+            icon={Package}
+            tone="teal"
+            title={pickupTitle}
+            subtitle={t('job.parcel', { reference: job.reference, count: job.itemCount })}
+            coordinates={pickup}
+          />
+        )}
+        <DestinationRow job={job} />
+      </ListGroup>
+      {pickup && (
+        <RouteMap
+          job={job}
+          target={{ id: 'pickup', kind: 'store', coordinates: pickup, label: pickupTitle }}
+        />
+      )}
+      <JobOptions job={job} exit="releaseDelivery" />
+    </JobScreen>
+  );
+}
+
+function CourierCode(): ReactNode {
+  const { t } = useTranslation('courier');
+  const { data: presence, isFetching, refetch } = useGetPresenceQuery();
+
+  return presence?.courierCode ? (
+    <CodeDisplay label={t('job.code')} code={presence.courierCode} />
+  ) : (
+    <Button
+      label={t('job.loadCode')}
+      variant="gold"
+      size="medium"
+      loading={isFetching}
+      onPress={refetch}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  FadeInView,
+  Hero,
+  Illustration,
+  Row,
+  Screen,
+  Stack,
+  SuccessMark,
+  Text,
+} from '@/design-system';
+import { useAppNavigation, type RootScreenProps } from '@/navigation';
+import { formatKwacha } from '@/shared/utils';
+import { getFirstName } from '@/view/elements';
+
+import type { JobProps } from './buildJob';
+import { Headline } from './components/Headline';
+import { JobLoader } from './components/JobLoader';
+import { calculateEarnings, SettlementCard } from './components/Settlement';
+
+export function JobCompleteScreen({ route }: RootScreenProps<'JobComplete'>): ReactNode {
+  const { t } = useTranslation('job');
+
+  return (
+    <JobLoader orderId={route.params.orderId} title={t('complete.title')}>
+      {job => <CompletedJob job={job} />}
+    </JobLoader>
+  );
+}
+
+function CompletedJob({ job }: JobProps): ReactNode {
+  const { t } = useTranslation(['job', 'common']);
+  const navigation = useAppNavigation();
+  // A vendor returns to the order's detail screen.
+  const closeScreen = (): void =>
+    job.parties.includes('vendor') ? navigation.goBack() : navigation.popToTop();
+
+  return (
+    <Screen
+      footer={
+        <Row gap="sm">
+          <Button
+            label={t('complete.openWallet')}
+            variant="secondary"
+            flex
+            onPress={() => navigation.popTo('Tabs', { screen: 'Wallet' })}
+          />
+          <Button label={t('common:actions.done')} flex onPress={closeScreen} />
+        </Row>
+      }
+    >
+      <Headline
+        artwork={<SuccessMark />}
+        title={t('complete.title')}
+        message={t('complete.message', {
+          name: getFirstName(job.customer),
+          reference: job.reference,
+        })}
+      />
+      <FadeInView>
+        <Hero>
+          <Row>
+            <Stack accessible gap="none" flex>
+              <Text variant="caption" color="onBrandSecondary">
+                {t('complete.earned')}
+              </Text>
+              <Text variant="metric" color="gold">
+                {formatKwacha(calculateEarnings(job))}
+              </Text>
+            </Stack>
+            <Illustration name="moneyBag" size={56} />
+          </Row>
+        </Hero>
+      </FadeInView>
+      <SettlementCard order={job} />
+    </Screen>
+  );
+}

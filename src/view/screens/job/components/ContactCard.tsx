@@ -1,0 +1,45 @@
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, IconButton, Row, Stack, Text } from '@/design-system';
+import type { PublicUser } from '@/shared/api';
+import { getFirstName, UserAvatar } from '@/view/elements';
+
+import { useExternalApps } from '../hooks/useExternalApps';
+
+interface ContactCardProps {
+  user: PublicUser;
+  description: string;
+  /** Adds the call button. */
+  phone?: string | null;
+}
+
+export function ContactCard({ user, description, phone }: ContactCardProps): ReactNode {
+  const { t } = useTranslation('job');
+  const { openDialer } = useExternalApps();
+
+  return (
+    <Card>
+      <Row>
+        <UserAvatar user={user} size={48} />
+        <Stack gap="xxs" flex>
+          <Text variant="title">{user.name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        </Stack>
+        {phone ? (
+          <IconButton
+            icon={Phone}
+            label={t('contact.call', { name: getFirstName(user) })}
+            variant="primary"
+            size={48}
+            round
+            onPress={() => openDialer(phone)}
+          />
+        ) : null}
+      </Row>
+    </Card>
+  );
+}

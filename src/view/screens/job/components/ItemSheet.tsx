@@ -1,0 +1,122 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row, Sheet } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import type { ItemMark } from '@/shared/api';
+import { formatAmount, formatKwacha, parseKwacha } from '@/shared/utils';
+import { FormAmountField } from '@/view/elements';
+
+import type { JobItem, JobProps } from '../buildJob';
+import { useMarkItem } from '../hooks/useMarkItem';
+import { useMaxCap } from '../hooks/useMaxCap';
+import { calculateItemBudget } from '../totals';
+
+interface ItemProps extends JobProps {
+  item: JobItem;
+}
+
+/** The Substitute and Missing buttons, for a parent row. */
+export function UnavailableButtons({
+  job,
+  item,
+  onDone,
+}: ItemProps & { onDone?: () => void }): ReactNode {
+  const { t } = useTranslation('job');
+  const navigation = useAppNavigation();
+  const markItem = useMarkItem(job.id, item);
+
+  function openSubstituteEditor(): void {
+    onDone?.();
+    navigation.navigate('SubstituteEditor', { orderId: job.id, itemId: item.id });
+  }
+
+  function markMissing(): void {
+    onDone?.();
+    markItem({ status: 'missing' });
+  }
+
+  return (
+    <>
+      <Button
+        label={t('item.substitute')}
+        variant="secondary"
+        size="medium"
+        flex
+        onPress={openSubstituteEditor}
+      />
+      <Button
+        label={t('item.missing')}
+        variant="secondary"
+        size="medium"
+        flex
+        onPress={markMissing}
+      />
+    </>
+  );
+}
+
+interface ItemSheetProps extends ItemProps {
+  /** Opens the keyboard and omits the other outcomes, for an item that was just found. */
+  priceOnly?: boolean;
+  onClose: () => void;
+}
+
+/** Sets or changes the outcome and price of one item. */
+export function ItemSheet({ job, item, priceOnly = false, onClose }: ItemSheetProps): ReactNode {
+  const { t } = useTranslation('job');
+  const markItem = useMarkItem(job.id, item);
+  const maxCapNgwee = useMaxCap();
+  const savedPriceNgwee = item.status === 'found' ? item.priceNgwee : null;
+  const { control, handleSubmit } = useForm({
+    defaultValues: { price: savedPriceNgwee === null ? '' : formatAmount(savedPriceNgwee) },
+  });
+
+  function saveMark(mark: ItemMark): void {
+    markItem(mark);
+    onClose();
+  }
+
+  const submitPrice = handleSubmit(({ price }) =>
+    saveMark({ status: 'found', priceNgwee: parseKwacha(price).value }),
+  );
+
+  return (
+    <Sheet
+      visible
+      title={item.name}
+      onClose={onClose}
+      footer={<Button label={t('item.saveFound')} icon={Check} onPress={submitPrice} />}
+    >
+      <FormAmountField
+        control={control}
+        name="price"
+        label={t('item.price')}
+        hint={t('item.priceHint', { amount: formatKwacha(calculateItemBudget(job, item)) })}
+        maxNgwee={maxCapNgwee}
+        optional
+        large
+        autoFocus={priceOnly}
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitPrice()}
+      />
+      {!priceOnly && (
+        <Row gap="sm">
+          <UnavailableButtons job={job} item={item} onDone={onClose} />
+          {item.status !== 'pending' && (
+            <Button
+              label={t('item.unmark')}
+              variant="secondary"
+              size="medium"
+              flex
+              onPress={() => saveMark({ status: 'pending' })}
+            />
+          )}
+        </Row>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import Flag from 'lucide-react-native/icons/flag';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAppNavigation } from '@/navigation';
+import { abandonJobAction, releaseDeliveryAction, releaseJobAction } from '@/shared/api/job';
+import { useAppDispatch } from '@/shared/redux';
+import { ReasonSheet } from '@/view/elements';
+
+import { findQueuedEntry, type JobProps } from '../buildJob';
+import { QueuedEntryBanner } from './QueueStatus';
+
+/** The ways to give up a job. A release removes the user from the order; abandoning does not. */
+const EXITS = {
+  releaseJob: { action: releaseJobAction, kind: 'release', icon: Undo },
+  releaseDelivery: { action: releaseDeliveryAction, kind: 'release', icon: Undo },
+  abandonShopping: { action: abandonJobAction, kind: 'abandon', icon: Flag },
+  abandonDelivery: { action: abandonJobAction, kind: 'abandon', icon: Flag },
+} as const;
+
+interface JobOptionsProps extends JobProps {
+  exit: keyof typeof EXITS;
+  /** Further `ListRow`s, shown first. */
+  children?: ReactNode;
+}
+
+export function ProblemReportRow({ job }: JobProps): ReactNode {
+  const { t } = useTranslation('job');
+  const navigation = useAppNavigation();
+
+  return (
+    <ListRow
+      icon={LifeBuoy}
+      tone="neutral"
+      title={t('reportProblem')}
+      subtitle={t('orderReference', { reference: job.reference })}
+      onPress={() => navigation.navigate('ProblemReport', { orderId: job.id })}
+    />
+  );
+}
+
+/** The secondary actions at the end of a job's screen. */
+export function JobOptions({ job, exit, children }: JobOptionsProps): ReactNode {
+  const { t } = useTranslation('job');
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { action, kind, icon } = EXITS[exit];
+  const entry = findQueuedEntry(job, action);
+
+  async function enqueueExit(reason: string): Promise<void> {
+    await dispatch(action.enqueue({ orderId: job.id, body: { reason } }));
+    setIsSheetVisible(false);
+    if (kind === 'release' && isOnline) {
+      navigation.popToTop();
+    }
+  }
+
+  return (
+    <>
+      <ListGroup>
+        {children}
+        <ProblemReportRow job={job} />
+        {!entry && job.abandonedAt === null && (
+          <ListRow
+            icon={icon}
+            tone="danger"
+            title={t(`${kind}.action`)}
+            subtitle={t(`${kind}.summary`)}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        )}
+      </ListGroup>
+      {entry && <QueuedEntryBanner entry={entry} />}
+      <ReasonSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t(`${kind}.title`)}
+        description={t(`${kind}.description`)}
+        reasons={Object.values(t(`exitReasons.${exit}`, { returnObjects: true }))}
+        confirmLabel={t(`${kind}.confirm`)}
+        onConfirm={enqueueExit}
+      />
+    </>
+  );
+}

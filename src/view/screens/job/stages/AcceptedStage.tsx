@@ -1,0 +1,78 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Divider, Hero, ListGroup, ListRow, Note } from '@/design-system';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { api } from '@/shared/api';
+import { releaseJobAction } from '@/shared/api/job';
+import { formatKwacha, formatTime } from '@/shared/utils';
+
+import { findQueuedEntry, type JobProps } from '../buildJob';
+import { ReadOnlyChecklist } from '../components/Checklist';
+import { HeroAmounts } from '../components/HeroAmounts';
+import { JobOptions } from '../components/JobOptions';
+import { JobScreen } from '../components/JobScreen';
+import { StoreRow } from '../components/StoreRow';
+import { calculateTotals } from '../totals';
+
+/** The shopper reads the list, then starts shopping or releases the job. */
+export function AcceptedStage({ job }: JobProps): ReactNode {
+  const { t } = useTranslation('job');
+  const { run: startShopping, errorMessage } = useOnlineAction(api.endpoints.startShopping);
+  const { capNgwee } = calculateTotals(job);
+
+  return (
+    <JobScreen
+      job={job}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          <Button
+            label={t('accepted.start')}
+            disabled={findQueuedEntry(job, releaseJobAction) !== undefined}
+            onPress={() => startShopping({ orderId: job.id })}
+          />
+        </>
+      }
+    >
+      <Hero>
+        <HeroAmounts
+          primary={{ label: t('youEarn'), amountNgwee: job.earningNgwee ?? 0 }}
+          secondary={{ label: t('budget.cap'), amountNgwee: capNgwee }}
+        />
+        <Divider color="onBrandBorder" />
+        {job.deadlineAt !== null && (
+          <Note
+            icon={Clock}
+            color="gold"
+            bold
+            text={t('accepted.deadline', { time: formatTime(job.deadlineAt) })}
+          />
+        )}
+      </Hero>
+      <ListGroup>
+        <StoreRow job={job} />
+        <ListRow
+          icon={Wallet}
+          tone="success"
+          title={t('accepted.ownMoney', { amount: formatKwacha(capNgwee) })}
+          subtitle={t('accepted.paidBack')}
+        />
+        <ListRow
+          icon={MapPin}
+          title={
+            job.neighbourhood
+              ? t('route.deliverToArea', { area: job.neighbourhood })
+              : t('route.deliverNearby')
+          }
+          subtitle={t('accepted.addressLater')}
+        />
+      </ListGroup>
+      <ReadOnlyChecklist job={job} />
+      <JobOptions job={job} exit="releaseJob" />
+    </JobScreen>
+  );
+}

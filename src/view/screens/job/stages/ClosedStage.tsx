@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, IconTile, ListGroup, SuccessMark } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import { formatDateTime } from '@/shared/utils';
+import { getFirstName } from '@/view/elements';
+
+import type { JobProps } from '../buildJob';
+import { ReadOnlyChecklist } from '../components/Checklist';
+import { Headline } from '../components/Headline';
+import { ProblemReportRow } from '../components/JobOptions';
+import { JobScreen } from '../components/JobScreen';
+import { ReceiptList } from '../components/ReceiptList';
+import { SettlementCard } from '../components/Settlement';
+
+/** How a delivered, cancelled or failed job ended, and what it paid. */
+export function ClosedStage({ job }: JobProps): ReactNode {
+  const { t } = useTranslation(['job', 'common']);
+  const navigation = useAppNavigation();
+  const name = getFirstName(job.customer);
+
+  return (
+    <JobScreen
+      job={job}
+      footer={<Button label={t('common:actions.done')} onPress={() => navigation.popToTop()} />}
+    >
+      {job.closeReason === null ? (
+        <Headline
+          artwork={<SuccessMark size={88} />}
+          title={t('closed.deliveredTitle', { name })}
+          message={formatDateTime(job.closedAt ?? job.createdAt)}
+        />
+      ) : (
+        <Headline
+          artwork={<IconTile illustration="noEntry" tone="danger" size={88} round />}
+          title={t(job.status === 'failed' ? 'closed.failedTitle' : 'closed.cancelledTitle')}
+          message={t(`closed.reasons.${job.closeReason}`, {
+            name,
+            defaultValue: t('closed.otherReason'),
+          })}
+        />
+      )}
+      {job.closeNote ? <Banner title={t('closed.note')} message={job.closeNote} /> : null}
+      <SettlementCard order={job} />
+      <ReceiptList job={job} />
+      {job.status !== 'cancelled' && <ReadOnlyChecklist job={job} />}
+      <ListGroup>
+        <ProblemReportRow job={job} />
+      </ListGroup>
+    </JobScreen>
+  );
+}

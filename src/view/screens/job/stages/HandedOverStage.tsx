@@ -1,0 +1,48 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Divider, Hero, ListGroup, Note, SuccessMark } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+
+import type { JobProps } from '../buildJob';
+import { ReadOnlyChecklist } from '../components/Checklist';
+import { ContactCard } from '../components/ContactCard';
+import { Headline } from '../components/Headline';
+import { HeroAmounts } from '../components/HeroAmounts';
+import { ProblemReportRow } from '../components/JobOptions';
+import { JobScreen } from '../components/JobScreen';
+import { ReceiptList } from '../components/ReceiptList';
+
+/** The shopper's part is done, and their money waits for the courier's delivery. */
+export function HandedOverStage({ job }: JobProps): ReactNode {
+  const { t } = useTranslation('job');
+  const navigation = useAppNavigation();
+
+  return (
+    <JobScreen
+      job={job}
+      footer={<Button label={t('findAnotherJob')} onPress={() => navigation.popToTop()} />}
+    >
+      <Headline
+        artwork={<SuccessMark size={88} />}
+        title={t('handedOver.title')}
+        message={t('handedOver.message')}
+      />
+      <Hero>
+        <HeroAmounts
+          primary={{ label: t('youEarn'), amountNgwee: job.earningNgwee ?? 0 }}
+          secondary={{ label: t('handedOver.paidBack'), amountNgwee: job.subtotalNgwee }}
+        />
+        <Divider color="onBrandBorder" />
+        <Note icon={Clock} color="gold" bold text={t('handedOver.paidOnDelivery')} />
+      </Hero>
+      {job.courier && <ContactCard user={job.courier} description={t('handedOver.courier')} />}
+      <ReceiptList job={job} />
+      <ReadOnlyChecklist job={job} />
+      <ListGroup>
+        <ProblemReportRow job={job} />
+      </ListGroup>
+    </JobScreen>
+  );
+}

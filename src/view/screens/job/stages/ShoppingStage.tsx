@@ -1,0 +1,64 @@
+import PackageX from 'lucide-react-native/icons/package-x';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import { reportNothingAvailableAction } from '@/shared/api/job';
+
+import { findQueuedEntry, type JobProps } from '../buildJob';
+import { DestinationRow } from '../components/AddressRow';
+import { BudgetHero, CapRaiseStatus } from '../components/BudgetSection';
+import { Checklist } from '../components/Checklist';
+import { CourierOfferCard } from '../components/CourierOfferCard';
+import { JobOptions } from '../components/JobOptions';
+import { JobScreen } from '../components/JobScreen';
+import { ReceiptList } from '../components/ReceiptList';
+import { ShoppingFooter } from '../components/ShoppingFooter';
+import { StoreRow } from '../components/StoreRow';
+import { useNothingAvailableReport } from '../hooks/useNothingAvailableReport';
+import { isPurchased } from '../totals';
+
+/** From the first checklist mark until the goods leave the shop. */
+export function ShoppingStage({ job }: JobProps): ReactNode {
+  const { t } = useTranslation('job');
+  const navigation = useAppNavigation();
+  const reportNothingAvailable = useNothingAvailableReport(job);
+  const hasPurchase = job.items.some(isPurchased);
+  const isBeforeReceipt =
+    job.receipts.length === 0 && !findQueuedEntry(job, reportNothingAvailableAction);
+
+  return (
+    <JobScreen job={job} footer={<ShoppingFooter job={job} />}>
+      <BudgetHero job={job} />
+      <CapRaiseStatus job={job} />
+      <ReceiptList job={job} editable />
+      <CourierOfferCard job={job} />
+      <Checklist job={job} />
+      <ListGroup>
+        <StoreRow job={job} />
+        <DestinationRow job={job} />
+      </ListGroup>
+      <JobOptions job={job} exit="abandonShopping">
+        {isBeforeReceipt && hasPurchase && (
+          <ListRow
+            icon={ReceiptText}
+            title={t('receipts.addEarly')}
+            subtitle={t('receipts.addEarlySummary')}
+            onPress={() => navigation.navigate('ReceiptUpload', { orderId: job.id })}
+          />
+        )}
+        {isBeforeReceipt && !hasPurchase && (
+          <ListRow
+            icon={PackageX}
+            tone="warning"
+            title={t('nothingAvailable.action')}
+            subtitle={t('nothingAvailable.summary')}
+            onPress={reportNothingAvailable}
+          />
+        )}
+      </JobOptions>
+    </JobScreen>
+  );
+}
