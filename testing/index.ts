@@ -3,5 +3,6 @@ export { setAppState } from './appState';
 export { createDeferred } from './deferred';
 export { createErrorResponse, fakeApi, FakeResponse, NETWORK_FAILURE } from './fakeApi';
 export { fakeSocket } from './fakeSocket';
+export { pressButton } from './pressButton';
 export { renderAppHook, renderElement, renderScreen } from './render';
 export { buildUser, killApp, startTestStore, TEST_TOKEN, type TestApp } from './testStore';

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Card, Divider, IconTile, Row, Stack, Text } from '@/design-system';
+import type { Order } from '@/shared/api';
+import type { OrderStatus } from '@/shared/api/orders';
+import { formatKwacha } from '@/shared/utils';
+import type { Artwork } from '@/view/elements';
+
+import { describeStatus } from './statusWording';
+
+const STOPPED_ARTWORK: Artwork = { illustration: 'noEntry', tone: 'danger' };
+const ARTWORK_BY_STATUS: Partial<Record<OrderStatus, Artwork>> = {
+  draft: { illustration: 'phonePrompt', tone: 'warning' },
+  delivered: { illustration: 'party', tone: 'success' },
+  expired: { illustration: 'hourglass', tone: 'neutral' },
+};
+
+/** The state of a draft or a closed order, with its reason and its refund. */
+export function OutcomeCard({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation('orders');
+  const { title, message } = describeStatus(order);
+  const refundNgwee = order.walletEntries
+    .filter(entry => entry.kind === 'refund')
+    .reduce((sum, entry) => sum + entry.amountNgwee, 0);
+
+  return (
+    <Card>
+      <Row>
+        <IconTile {...(ARTWORK_BY_STATUS[order.status] ?? STOPPED_ARTWORK)} size={64} />
+        <Stack gap="xxs" flex>
+          <Text role="heading" variant="headline" aria-live="polite">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </Stack>
+      </Row>
+      {order.closeNote ? (
+        <>
+          <Divider dashed />
+          <Stack gap="xxs">
+            <Text variant="caption" color="textSecondary">
+              {t('tracking.reason')}
+            </Text>
+            <Text>{order.closeNote}</Text>
+          </Stack>
+        </>
+      ) : null}
+      {refundNgwee > 0 && (
+        <Banner
+          tone="success"
+          title={t('tracking.refund.title')}
+          message={t('tracking.refund.message', { amount: formatKwacha(refundNgwee) })}
+        />
+      )}
+    </Card>
+  );
+}

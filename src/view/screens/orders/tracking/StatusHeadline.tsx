@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Stack, Text } from '@/design-system';
+import { useAgentPosition } from '@/hooks/useAgentPosition';
+import { useServerNow } from '@/hooks/useServerNow';
+import type { Order, Point, Position } from '@/shared/api';
+import { isInTransit } from '@/shared/api/orders';
+import {
+  formatDistance,
+  formatRelativeTime,
+  getDistanceMeters,
+  getSecondsUntil,
+} from '@/shared/utils';
+
+import { describeStatus } from './statusWording';
+
+/** Four missed position updates. */
+const STALE_POSITION_SECONDS = 120;
+
+/** What is happening to an active order. */
+export function StatusHeadline({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation('orders');
+  const position = useAgentPosition(order);
+  const { title, message } = describeStatus(order);
+  const isStalled = order.abandonedAt !== null || order.overdueAt !== null;
+
+  return (
+    <>
+      <Stack gap="xxs">
+        <Text role="heading" variant="headline" aria-live="polite">
+          {isStalled ? t('tracking.stalled.title') : title}
+        </Text>
+        {!isStalled && !(position && isInTransit(order)) && (
+          <Text color="textSecondary">{message}</Text>
+        )}
+        {position && order.destination && (
+          <PositionAge position={position} destination={order.destination} />
+        )}
+      </Stack>
+      {isStalled && (
+        <Banner
+          tone="warning"
+          message={t(order.abandonedAt ? 'tracking.stalled.abandoned' : 'tracking.stalled.overdue')}
+        />
+      )}
+    </>
+  );
+}
+
+function PositionAge({
+  position,
+  destination,
+}: {
+  position: Position;
+  destination: Point;
+}): ReactNode {
+  const { t } = useTranslation('orders');
+  const now = useServerNow(1000);
+  const isStale = -getSecondsUntil(position.recordedAt, now) > STALE_POSITION_SECONDS;
+
+  return (
+    <Text variant="caption" color={isStale ? 'warning' : 'textSecondary'}>
+      {t(isStale ? 'tracking.stalePosition' : 'tracking.position', {
+        distance: formatDistance(getDistanceMeters(position, destination)),
+        age: formatRelativeTime(position.recordedAt, now),
+      })}
+    </Text>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Order, PublicUser } from '@/shared/api';
+import { isInTransit } from '@/shared/api/orders';
+import { i18n } from '@/shared/i18n';
+import type { en } from '@/shared/i18n/en';
+import { formatDayAndTime, formatKwacha, formatTime } from '@/shared/utils';
+import { getFirstName } from '@/view/elements';
+
+type Situation = keyof typeof en.orders.tracking.situations;
+
+/** Returns whoever is shopping for the order or carrying it. */
+export function getAgent(order: Order): PublicUser | null {
+  return isInTransit(order) ? (order.courier ?? order.shopper ?? order.vendor) : order.shopper;
+}
+
+function getSituation(order: Order): Situation {
+  const { status } = order;
+  switch (status) {
+    case 'draft':
+      return order.payment?.status === 'pending' ? 'payment_pending' : status;
+    case 'posted':
+      return order.events.at(-1)?.action === 'release_job' ? 'reposted' : status;
+    case 'accepted':
+      return order.type === 'request' ? 'request_accepted' : 'order_accepted';
+    case 'receipt_uploaded':
+    case 'ready':
+      if (order.courier) {
+        return 'courier_assigned';
+      }
+      return order.offeredAt ? 'finding_courier' : status;
+    case 'handed_over':
+    case 'picked_up':
+      return 'delivering';
+    case 'rejected':
+    case 'cancelled':
+    case 'expired':
+    case 'failed':
+      return order.closeReason ?? 'closed_by_admin';
+    default:
+      return status;
+  }
+}
+
+/** Describes the order's state to its customer. */
+export function describeStatus(order: Order): { title: string; message: string } {
+  const situation = getSituation(order);
+  const agent = getAgent(order);
+  const values = {
+    name: agent && getFirstName(agent),
+    courier: order.courier && getFirstName(order.courier),
+    store: order.store?.name,
+    deadline: order.deadlineAt && formatTime(order.deadlineAt),
+    closedAt: order.closedAt && formatDayAndTime(order.closedAt),
+    subtotal: formatKwacha(order.subtotalNgwee),
+  };
+  return {
+    title: i18n.t(`orders:tracking.situations.${situation}.title`, values),
+    message: i18n.t(`orders:tracking.situations.${situation}.message`, values),
+  };
+}
