@@ -2,11 +2,11 @@
 // They load with the store, so that they apply before any of the feature's screens is opened.
 import '@/shared/api/accounts';
 import '@/shared/api/addresses';
+import '@/shared/api/chat/listeners';
 import '@/shared/api/job';
+import '@/shared/api/notifications/listeners';
 import '@/shared/api/offerAlerts';
 import '@/shared/api/offers';
-import '@/shared/api/chat/listeners';
-import '@/shared/api/notifications/listeners';
 import '@/shared/api/orders';
 import '@/shared/api/presence';
 import '@/shared/api/roles';

@@ -3,8 +3,8 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { chatSlice } from '@/shared/api/chat/chatSlice';
 import { baseApi } from '@/shared/api/core/baseApi';
 import { cachePersistConfig } from '@/shared/api/core/cacheStorage';
-import { locationSlice } from '@/shared/location/locationSlice';
 import { alertsSlice } from '@/shared/api/notifications/alertsSlice';
+import { locationSlice } from '@/shared/location/locationSlice';
 import { outboxSlice } from '@/shared/outbox/outboxSlice';
 
 import { connectionSlice } from './connectionSlice';

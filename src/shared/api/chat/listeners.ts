@@ -1,10 +1,12 @@
-import { api } from '@/shared/api';
+import { api, type ApiError } from '@/shared/api';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
+import type { AppThunk } from '@/shared/redux/types';
 import { onSocketEvent } from '@/shared/socket';
 
+import { evictOrder } from '../orders';
 import { draftChanged, selectIsThreadVisible, threadHidden } from './chatSlice';
 import { addReadMark } from './thread';
-import { fetchMissedPage, getThread, receiveMessage, updateThread } from './threadQuery';
+import { fetchMissedPage, getThread, receiveMessage, selectThread, updateThread } from './threadQuery';
 
 import './actions';
 
@@ -34,6 +36,27 @@ onSocketEvent('message:read', (mark, { dispatch, getState }) => {
 onSocketEvent('order:removed', ({ orderId }, { dispatch }) =>
   dispatch(draftChanged({ orderId, text: '' })),
 );
+
+/** Erases the thread of an order that the user lost while `order:removed` could not reach them. */
+function evictIfRemoved(orderId: string, error: ApiError | undefined): AppThunk {
+  return (dispatch, getState) => {
+    if (error?.code === 'order_not_found' && selectThread(getState(), orderId)) {
+      dispatch(evictOrder(orderId));
+    }
+  };
+}
+
+startAppListening({
+  matcher: getThread.matchRejected,
+  effect: ({ meta, payload }, { dispatch }) =>
+    dispatch(evictIfRemoved(meta.arg.originalArgs, payload)),
+});
+
+startAppListening({
+  matcher: api.endpoints.getOrder.matchRejected,
+  effect: ({ meta, payload }, { dispatch }) =>
+    dispatch(evictIfRemoved(meta.arg.originalArgs.orderId, payload)),
+});
 
 // The counts are not refetched for each message of the thread on screen, but once when it closes.
 startAppListening({

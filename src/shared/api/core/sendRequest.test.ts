@@ -55,8 +55,8 @@ test('is offline from a network failure until the next response', async () => {
   expect(selectIsOnline(store.getState())).toBe(true);
 });
 
-test("treats a captive portal's page as a network failure", async () => {
-  fakeApi.stub('GET /notes', new FakeResponse(200, '<h1>Buy a data bundle</h1>'));
+test.each([200, 401, 403])("treats a captive portal's %i as a network failure", async status => {
+  fakeApi.stub('GET /notes', new FakeResponse(status, '<h1>Buy a data bundle</h1>'));
   const { store } = await startTestStore({ user: null });
   jest.spyOn(FakeXMLHttpRequest.prototype, 'getAllResponseHeaders').mockReturnValueOnce('');
 

@@ -1,9 +1,11 @@
-import { api } from '@/shared/api';
+import { api, type Notification } from '@/shared/api';
 import { isCatchUpNeeded } from '@/shared/redux/connectionListeners';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
 import { signedOut } from '@/shared/redux/sessionSlice';
+import type { AppThunk } from '@/shared/redux/types';
 import { onSocketEvent } from '@/shared/socket';
 
+import { evictOrder } from '../orders';
 import {
   cancelAllAlerts,
   selectIsShownInVisibleThread,
@@ -15,6 +17,17 @@ import { alertsActions } from './alertsSlice';
 import './actions';
 
 const { listUnreadNotifications } = api.endpoints;
+
+/** A device that missed a `job_removed` notification also missed its `order:removed` event. */
+function evictLostJobs(unread: Notification[]): AppThunk {
+  return (dispatch, getState) => {
+    for (const { id, type, payload } of unread) {
+      if (type === 'job_removed' && payload.orderId && !getState().alerts.handledIds.includes(id)) {
+        dispatch(evictOrder(payload.orderId));
+      }
+    }
+  };
+}
 
 // A stored notification holds no text, so its alert takes the text from the preceding event.
 onSocketEvent('message:new', (message, { dispatch, getState }) => {
@@ -36,6 +49,7 @@ startAppListening({
   effect: async ({ payload, meta }, { dispatch, getState }) => {
     // The cache ignores the response to a request that a previous user made.
     if (listUnreadNotifications.select()(getState()).requestId === meta.requestId) {
+      dispatch(evictLostJobs(payload.items));
       await dispatch(showMissedAlerts(payload.items));
     }
   },

@@ -1,0 +1,63 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, createFakeServices, fakeApi, renderScreen } from '@testing';
+
+import {
+  buildNotification,
+  stubNotifications,
+} from '@/shared/api/notifications/notifications.fixtures';
+
+import { NotificationListScreen } from './NotificationListScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+const UPDATE_ROUTE = 'PATCH /notifications/settings';
+
+beforeEach(() => fakeApi.stub('GET /notifications/settings', { mutedTypes: [] }));
+
+test('marking all as read takes effect with no connection', async () => {
+  stubNotifications([buildNotification(), buildNotification({ id: 'older', read: true })]);
+  const { services } = await renderScreen(NotificationListScreen);
+  await screen.findByText('1 unread');
+  expect(screen.getAllByLabelText('Unread')).toHaveLength(1);
+  act(() => services.connectivity.setConnected(false));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Mark all as read' }));
+
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Unread')).toBeNull();
+});
+
+test('a switch mutes every type of its category', async () => {
+  const types = ['payment_succeeded', 'payment_failed', 'late_payment_refunded'];
+  fakeApi.stub(UPDATE_ROUTE, { mutedTypes: types });
+  await renderScreen(NotificationSettingsScreen);
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Payments' }));
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { types, isMuted: true } }]),
+  );
+  expect(screen.getByRole('switch', { name: 'Payments' })).not.toBeChecked();
+});
+
+test('a switch returns to its position if the server refuses the change', async () => {
+  fakeApi.stub(UPDATE_ROUTE, createErrorResponse(422, 'invalid_input'));
+  await renderScreen(NotificationSettingsScreen);
+  const toggle = await screen.findByRole('switch', { name: 'Payments' });
+
+  fireEvent.press(toggle);
+
+  expect(toggle).not.toBeChecked();
+  await waitFor(() => expect(toggle).toBeChecked());
+});
+
+test('a blocked permission leads to the system settings', async () => {
+  const services = createFakeServices();
+  services.notifier.setPermission('denied', 'blocked');
+  const openSettings = jest.spyOn(services.appLauncher, 'openNotificationSettings');
+  await renderScreen(NotificationSettingsScreen, { services });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
