@@ -30,10 +30,17 @@ def get_own_product(vendor_id: UUID, product_id: UUID) -> Product:
     return product
 
 
-def lock_own_product(vendor_id: UUID, product_id: UUID) -> Product:
+def lock_product(product_id: UUID) -> Product:
     """Also returns a deleted product."""
     product = lock_row(Product, product_id)
-    if product is None or product.store.vendor_id != vendor_id:
+    if product is None:
+        raise NotFoundError("product", product_id)
+    return product
+
+
+def lock_own_product(vendor_id: UUID, product_id: UUID) -> Product:
+    product = lock_product(product_id)
+    if product.store.vendor_id != vendor_id:
         raise NotFoundError("product", product_id)
     return product
 

@@ -1,10 +1,21 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
+from marshmallow import fields
 from sqlalchemy import select
 
-from tumako.catalogue.models import Product
+from tumako.catalogue.models import Product, Store
 from tumako.core.database import db
+from tumako.core.events import SocketEvent
+from tumako.core.schemas import ResponseSchema
+
+
+class StockChangeSchema(ResponseSchema):
+    store_id = fields.UUID()
+
+
+# Sent to the vendor when an order takes or returns stock.
+STOCK_CHANGED = SocketEvent("stock:changed", StockChangeSchema)
 
 
 def lock_products(product_ids: Iterable[UUID]) -> list[Product]:
@@ -21,9 +32,16 @@ def reserve_stock(quantities: Mapping[UUID, int]) -> bool:
         return False
     for product in products:
         product.stock -= quantities[product.id]
+    publish_stock_change(products[0].store)
     return True
 
 
 def restore_stock(quantities: Mapping[UUID, int]) -> None:
-    for product in lock_products(quantities):
+    products = lock_products(quantities)
+    for product in products:
         product.stock += quantities[product.id]
+    publish_stock_change(products[0].store)
+
+
+def publish_stock_change(store: Store) -> None:
+    STOCK_CHANGED.emit_to_users([store.vendor_id], {"store_id": store.id})

@@ -10,6 +10,7 @@ from tumako.catalogue.models import Product
 from tumako.core.context import get_settings
 from tumako.core.database import db
 from tumako.core.periods import calculate_trend, get_recent_period
+from tumako.core.queries import has_row
 from tumako.core.schemas import Payload
 from tumako.orders.enums import FailureResolution, OrderStatus
 from tumako.orders.models import Order, OrderItem
@@ -26,6 +27,7 @@ def build_sales_report(vendor_id: UUID, day_count: int) -> Payload:
     is_in_period = get_recent_period(day_count).build_filter(Order.closed_at)
     vendor = get_user(vendor_id)
     return {
+        "has_sales": has_row(is_own_sale),
         "revenue": calculate_trend(day_count, Order.closed_at, Order.subtotal_ngwee, is_own_sale),
         "top_products": list_top_products(is_own_sale & is_in_period),
         "rating_avg": vendor.rating_avg,

@@ -17,6 +17,9 @@ class TopProductSchema(ResponseSchema):
 
 
 class SalesReportSchema(ResponseSchema):
+    """hasSales is false until the first sale, in any period."""
+
+    has_sales = fields.Boolean()
     revenue = fields.Nested(TrendSchema)
     top_products = fields.List(fields.Nested(TopProductSchema))
     rating_avg = fields.Float(allow_none=True)
