@@ -21,3 +21,11 @@ export function useOutboxEntries<Payload>(
     shallowEqual,
   );
 }
+
+/** Returns the queued entries of every action on one resource, oldest first. */
+export function useQueueEntries(queueKey: string): OutboxEntry[] {
+  return useAppSelector(
+    state => selectOutboxEntries(state).filter(entry => entry.queueKey === queueKey),
+    shallowEqual,
+  );
+}

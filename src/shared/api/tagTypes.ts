@@ -4,6 +4,7 @@ import type { TagDescription } from '@reduxjs/toolkit/query/react';
 export const tagTypes = [
   'Address',
   'Chat',
+  'Inventory',
   'Notification',
   'Offer',
   'Order',

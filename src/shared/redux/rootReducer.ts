@@ -9,6 +9,7 @@ import { outboxSlice } from '@/shared/outbox/outboxSlice';
 
 import { connectionSlice } from './connectionSlice';
 import { deliveryAddressSlice } from './deliveryAddressSlice';
+import { orderAlertsSlice } from './orderAlertsSlice';
 import { pendingPaymentSlice } from './pendingPaymentSlice';
 import type { Persistence } from './Persistence';
 import { preferencesSlice } from './preferencesSlice';
@@ -27,6 +28,7 @@ export function createRootReducer(persistence: Persistence) {
     }),
     deliveryAddress: persistence.persistForAccount(deliveryAddressSlice, { version: 1 }),
     location: locationSlice.reducer,
+    orderAlerts: persistence.persistForAccount(orderAlertsSlice, { version: 1 }),
     outbox: persistence.persistForAccount(outboxSlice, { version: 1 }),
     pendingPayment: persistence.persistForAccount(pendingPaymentSlice, { version: 1 }),
     preferences: persistence.persistForDevice(preferencesSlice, { version: 1 }),

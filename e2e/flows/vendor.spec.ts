@@ -1,0 +1,148 @@
+import type { Page } from '@playwright/test';
+
+import {
+  arrangeCatalogueOrder,
+  createAccount,
+  createEarner,
+  createProduct,
+  createVendor,
+  dropNextResponse,
+  expect,
+  getDeviceActivity,
+  goOffline,
+  goOnline,
+  restartApp,
+  test,
+  type Account,
+} from '../support';
+import { fillProductForm, openOrderStage, openVendorOrder } from '../support/vendorSteps';
+
+const WITHOUT_BANNERS = { device: { isDoNotDisturbOn: true } };
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function confirmDelivery(page: Page, customer: Account, orderId: string): Promise<void> {
+  const { deliveryCode } = await customer.api.call('getOrder', { orderId });
+  await pressButton(page, 'Enter delivery code');
+  await page.getByRole('textbox', { name: 'Delivery code' }).fill(String(deliveryCode));
+  await pressButton(page, 'Confirm delivery');
+  await pressButton(page, 'Done');
+}
+
+test('a vendor is alerted to an order, prepares it and delivers it', async ({
+  openApp,
+  server,
+}) => {
+  const [customer, vendor] = await Promise.all([createAccount(server), createVendor(server)]);
+  const page = await openApp(vendor, WITHOUT_BANNERS);
+  await openOrderStage(page, 'New');
+  await pressButton(page, 'Turn on');
+
+  const { id: orderId, reference } = await arrangeCatalogueOrder('placed', { customer, vendor });
+  await expect(page.getByRole('tab', { name: 'Orders, 1' })).toBeVisible();
+  await expect
+    .poll(() => getDeviceActivity(page))
+    .toMatchObject({
+      foregroundTasks: ['orderAlerts'],
+      notifications: [{ id: `newOrders:${orderId}` }],
+    });
+
+  await pressButton(page, 'Accept');
+  await pressButton(page, 'Go to Preparing');
+  await pressButton(page, 'Start preparing');
+  await pressButton(page, 'Mark as ready');
+  await pressButton(page, 'Go to Ready');
+  await openVendorOrder(page, reference);
+  await pressButton(page, 'Deliver it myself');
+  await pressButton(page, 'Agree and continue');
+  await expect
+    .poll(async () => (await customer.api.call('getOrder', { orderId })).position)
+    .not.toBeNull();
+  await confirmDelivery(page, customer, orderId);
+
+  await expect(page.getByRole('heading', { name: 'Delivered' })).toBeVisible();
+  expect(await vendor.api.call('getWallet')).toMatchObject({ pendingNgwee: 11_920 });
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  const chart = page.getByRole('slider', { name: 'Revenue by day' });
+  await expect(chart).toHaveAttribute('aria-valuetext', /K100 from 1 order/);
+  await chart.click({ position: { x: 10, y: 60 } });
+  await expect(chart).toHaveAttribute('aria-valuetext', /K0 from 0 orders/);
+});
+
+test('a vendor finds a courier, who collects the order and delivers it', async ({
+  openApp,
+  server,
+}) => {
+  const [customer, vendor, courier] = await Promise.all([
+    createAccount(server),
+    createVendor(server),
+    createEarner(server, { role: 'courier' }),
+  ]);
+  const { id: orderId } = await arrangeCatalogueOrder('ready', { customer, vendor });
+  const vendorPage = await openApp(vendor, WITHOUT_BANNERS);
+  const courierPage = await openApp(courier, WITHOUT_BANNERS);
+  const offer = courierPage.getByTestId(`offer-${orderId}`);
+
+  await openOrderStage(vendorPage, 'Ready');
+  await pressButton(vendorPage, 'Arrange delivery');
+  await pressButton(vendorPage, 'Find a courier');
+  await expect(offer).toBeVisible();
+  await pressButton(vendorPage, 'Take the offer back');
+  await expect(offer).toBeHidden();
+  await pressButton(vendorPage, 'Find a courier');
+  await offer.getByRole('button', { name: /^Accept/ }).click();
+  await expect(vendorPage.getByRole('heading', { name: 'Courier is coming' })).toBeVisible();
+
+  const { courierCode } = await courier.api.call('getPresence');
+  await pressButton(vendorPage, 'Hand over to the courier');
+  await vendorPage.getByRole('textbox', { name: 'Courier code' }).fill(String(courierCode));
+  await pressButton(vendorPage, 'Add photo: Photo of the handover');
+  await pressButton(vendorPage, 'Take photo');
+  await pressButton(vendorPage, 'Use photo');
+  await pressButton(vendorPage, 'Confirm handover');
+  await expect(vendorPage.getByRole('heading', { name: 'On the way' })).toBeVisible();
+  await confirmDelivery(courierPage, customer, orderId);
+
+  await expect(vendorPage.getByRole('heading', { name: 'Delivered' })).toBeVisible();
+  expect(await vendor.api.call('getWallet')).toMatchObject({ pendingNgwee: 10_000 });
+  expect(await courier.api.call('getWallet')).toMatchObject({ pendingNgwee: 1920 });
+});
+
+test('offline catalogue edits survive a restart, a sale and a lost response', async ({
+  openApp,
+  server,
+}) => {
+  const [customer, vendor] = await Promise.all([createAccount(server), createVendor(server)]);
+  const { id: productId } = await createProduct(vendor, { stock: 10 });
+  const page = await openApp(vendor, WITHOUT_BANNERS);
+  await page.getByRole('tab', { name: 'Products' }).click();
+  const stock = page.getByTestId(`stock-${productId}`);
+  await expect(stock).toHaveText('10');
+
+  await goOffline(page);
+  await page.getByRole('button', { name: /^Pineapple/ }).click();
+  await page.getByRole('textbox', { name: 'In stock' }).fill('15');
+  await pressButton(page, 'Save changes');
+  await pressButton(page, 'Increase stock of Pineapple');
+  await pressButton(page, 'Add a product');
+  await fillProductForm(page, { name: 'Cherry tomatoes', price: '35', stock: '8' });
+  await pressButton(page, 'List product');
+  await expect(page.getByText('Not listed yet')).toBeVisible();
+  await arrangeCatalogueOrder('placed', { customer, vendor }, [{ productId, quantity: 3 }]);
+  await restartApp(page);
+  await page.getByRole('tab', { name: 'Products' }).click();
+  await expect(stock).toHaveText('16');
+
+  await dropNextResponse(page, `/vendor/products/${productId}`);
+  await goOnline(page);
+
+  await expect(page.getByRole('button', { name: /^Cherry tomatoes/ })).toBeVisible();
+  await expect(page.getByText(/^Waiting to be sent/)).toHaveCount(0);
+  await expect(stock).toHaveText('13');
+  await expect
+    .poll(() => vendor.api.call('getVendorProduct', { productId }))
+    .toMatchObject({ stock: 13 });
+});

@@ -1,0 +1,97 @@
+import { createErrorResponse, fakeApi, renderScreen } from '@testing';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { OrderAlertService } from './store/OrderAlertService';
+import { StoreSetupScreen } from './StoreSetupScreen';
+import { buildVendorStore, stubOwnStore, VENDOR_USER } from './vendor.fixtures';
+import { VendorDashboardScreen } from './VendorDashboardScreen';
+import { VendorOrdersScreen } from './VendorOrdersScreen';
+import { VendorProductsScreen } from './VendorProductsScreen';
+
+async function pressControl(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+function SettingsWithAlerts() {
+  return (
+    <>
+      <StoreSetupScreen />
+      <OrderAlertService />
+    </>
+  );
+}
+
+function renderSettings() {
+  stubOwnStore();
+  fakeApi.stub('PATCH /vendor/store', ({ body }) => {
+    const store = buildVendorStore(body);
+    stubOwnStore(store);
+    return { store };
+  });
+  return renderScreen(SettingsWithAlerts, { user: VENDOR_USER });
+}
+
+test.each([VendorDashboardScreen, VendorOrdersScreen, VendorProductsScreen])(
+  '%p leads a vendor without a store to Store Setup',
+  async TabScreen => {
+    stubOwnStore(null);
+    const { navigationActions } = await renderScreen(TabScreen, { user: VENDOR_USER });
+
+    await pressControl('button', 'Open your store');
+
+    expect(navigationActions).toMatchObject([{ payload: { name: 'StoreSetup' } }]);
+  },
+);
+
+test('a new store needs a name and a category', async () => {
+  stubOwnStore(null);
+  await renderScreen(StoreSetupScreen, { user: VENDOR_USER });
+
+  await pressControl('button', 'Open my store');
+
+  expect(screen.getByText('Enter your store’s name.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose what you sell.')).toBeOnTheScreen();
+});
+
+test('saves a preset with one day changed to close after midnight', async () => {
+  await renderSettings();
+  await pressControl('radio', 'Shop');
+  await pressControl('button', /^Friday/);
+  await fireEventAsync.changeText(screen.getByLabelText('Closes'), '1.30');
+  expect(screen.getByText('You close at 01:30 the next day.')).toBeOnTheScreen();
+  await pressControl('button', 'Done');
+
+  await pressControl('button', 'Save changes');
+
+  await screen.findByText('Store saved');
+  expect(fakeApi.getRequests('PATCH /vendor/store')[0]?.body).toEqual({
+    hours: expect.objectContaining({
+      thursday: { openingTime: '08:00', closingTime: '18:00' },
+      friday: { openingTime: '08:00', closingTime: '01:30' },
+      sunday: null,
+    }),
+  });
+});
+
+test('explains why a paused store cannot be reopened', async () => {
+  stubOwnStore(buildVendorStore({ status: 'paused' }));
+  fakeApi.stub('PATCH /vendor/store', createErrorResponse(403, 'deletion_requested'));
+  await renderScreen(StoreSetupScreen, { user: VENDOR_USER });
+
+  await pressControl('switch', 'Take orders');
+
+  expect(await screen.findByText(/You asked us to delete your data/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Take orders' })).not.toBeChecked();
+});
+
+test('background alerts run until the store is paused', async () => {
+  const { services } = await renderSettings();
+  const startService = jest.spyOn(services.foregroundService, 'start');
+  const stopService = jest.spyOn(services.foregroundService, 'stop');
+
+  await pressControl('switch', 'Background alerts');
+  expect(startService).toHaveBeenCalledWith('orderAlerts', expect.anything());
+  await pressControl('switch', 'Take orders');
+
+  await waitFor(() => expect(stopService).toHaveBeenCalledWith('orderAlerts'));
+});

@@ -1,0 +1,87 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Screen } from '@/design-system';
+import { useQueueEntries } from '@/hooks/useOutbox';
+import type { RootScreenProps } from '@/navigation';
+import { useGetOrderQuery } from '@/shared/api';
+import { formatDayAndTime } from '@/shared/utils';
+import { ChatButton, QueryView, StackHeader } from '@/view/elements';
+import { buildJob, type Job } from '@/view/screens/job/buildJob';
+
+import { QueueStatus } from './components/QueueStatus';
+import { CloseOrderSheet, type ClosingAction } from './orders/CloseOrderSheet';
+import { DispatchActions } from './orders/DispatchActions';
+import { OrderSections } from './orders/OrderSections';
+import { AnswerButtons, PreparationButton } from './orders/PreparationActions';
+
+export function VendorOrderDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'VendorOrderDetail'>): ReactNode {
+  const { t } = useTranslation('vendor');
+  const { orderId } = route.params;
+  const query = useGetOrderQuery({ orderId });
+  const entries = useQueueEntries(orderId);
+  const [closingAction, setClosingAction] = useState<ClosingAction>();
+  const job = query.currentData && buildJob(query.currentData, entries);
+
+  function renderActions(order: Job): ReactNode {
+    const { allowedActions } = order;
+    if (allowedActions.includes('accept_order')) {
+      return (
+        <AnswerButtons order={order} size="large" onReject={() => setClosingAction('reject')} />
+      );
+    }
+    if (allowedActions.includes('start_preparing') || allowedActions.includes('mark_ready')) {
+      return <PreparationButton order={order} size="large" />;
+    }
+    if (allowedActions.includes('hand_over')) {
+      return <DispatchActions job={order} />;
+    }
+    return (
+      allowedActions.includes('deliver') && (
+        <Button
+          label={t('detail.enterCode')}
+          icon={KeyRound}
+          onPress={() => navigation.navigate('DeliveryCode', { orderId })}
+        />
+      )
+    );
+  }
+  const actions = job && renderActions(job);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={job ? t('orders.reference', { reference: job.reference }) : t('detail.title')}
+          subtitle={job && `${job.customerName} · ${formatDayAndTime(job.createdAt)}`}
+          trailing={job && <ChatButton orderId={orderId} />}
+        />
+      }
+      footer={
+        actions && (
+          <>
+            <QueueStatus queueKey={orderId} />
+            {actions}
+          </>
+        )
+      }
+      onRefresh={query.refetch}
+    >
+      {!actions && <QueueStatus queueKey={orderId} />}
+      <QueryView query={{ ...query, currentData: job }}>
+        {order => <OrderSections job={order} onCancel={() => setClosingAction('cancel')} />}
+      </QueryView>
+      {job && closingAction && (
+        <CloseOrderSheet
+          order={job}
+          action={closingAction}
+          onClose={() => setClosingAction(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, ListGroup, ListRow, SectionHeader } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import { OrderItems, OrderPhotos, PartyCard } from '@/view/elements';
+import type { JobProps } from '@/view/screens/job/buildJob';
+import { DestinationRow } from '@/view/screens/job/components/AddressRow';
+import { ContactCard } from '@/view/screens/job/components/ContactCard';
+import { JobOptions, ProblemReportRow } from '@/view/screens/job/components/JobOptions';
+import { SettlementCard } from '@/view/screens/job/components/Settlement';
+
+import { EarningBill } from './EarningBill';
+import { OrderHeadline } from './OrderHeadline';
+import { getOrderPhase } from './orderPhase';
+
+export function OrderSections({ job, onCancel }: JobProps & { onCancel: () => void }): ReactNode {
+  const { t } = useTranslation(['vendor', 'job']);
+  const navigation = useAppNavigation();
+  const phase = getOrderPhase(job);
+  const isDelivering = phase === 'delivering';
+  const destination = job.destination && (
+    <ListGroup>
+      <DestinationRow job={job} />
+    </ListGroup>
+  );
+
+  return (
+    <>
+      <OrderHeadline order={job} />
+      {isDelivering && job.abandonedAt !== null && (
+        <Banner
+          tone="warning"
+          title={t('job:abandon.reportedTitle')}
+          message={t('detail.abandoned')}
+        />
+      )}
+      {isDelivering && destination}
+      {job.customerPhone && (
+        <ContactCard
+          user={job.customer}
+          description={t('job:contact.callAllowed')}
+          phone={job.customerPhone}
+        />
+      )}
+      <OrderItems order={job} />
+      <PartyCard order={job} partyRoles={['customer', 'courier']} />
+      {!isDelivering && destination}
+      <OrderPhotos order={job} />
+      {phase === 'undelivered' ? (
+        <SettlementCard order={job} />
+      ) : (
+        <>
+          <SectionHeader title={t('detail.bill')} />
+          <EarningBill order={job} />
+        </>
+      )}
+      {isDelivering ? (
+        <JobOptions job={job} exit="abandonDelivery" />
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon={ReceiptText}
+            title={t('detail.receipt')}
+            onPress={() => navigation.navigate('DigitalReceipt', { orderId: job.id })}
+          />
+          <ProblemReportRow job={job} />
+        </ListGroup>
+      )}
+      {phase !== 'placed' && job.allowedActions.includes('cancel') && (
+        <Button
+          label={t('orders.cancel.open')}
+          variant="dangerGhost"
+          size="medium"
+          onPress={onCancel}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { fakeApi, fakeSocket, renderScreen } from '@testing';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
+import type { Order } from '@/shared/api';
+import { buildPublicUser } from '@/shared/api/orders.fixtures';
+
+import { buildVendorOrder, stubOwnStore, VENDOR_USER } from '../vendor.fixtures';
+import { VendorOrderDetailScreen } from '../VendorOrderDetailScreen';
+import { VendorOrdersScreen } from '../VendorOrdersScreen';
+
+const pressButton = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
+
+function stubNewOrders(items: Order[]) {
+  fakeApi.stub('GET /vendor/orders', { items, nextCursor: null });
+  fakeApi.stub('GET /vendor/order-counts', { new: items.length, preparing: 0, ready: 0 });
+}
+
+async function renderDetail(overrides?: Partial<Order>) {
+  const order = buildVendorOrder(overrides);
+  fakeApi.stub('GET /orders/:id', order);
+  const app = await renderScreen(VendorOrderDetailScreen, {
+    user: VENDOR_USER,
+    params: { orderId: order.id },
+  });
+  await screen.findByText('Tomatoes');
+  return app;
+}
+
+test('a new order arrives with its count, its earning and its deadline', async () => {
+  stubOwnStore();
+  stubNewOrders([]);
+  await renderScreen(VendorOrdersScreen, { user: VENDOR_USER });
+  await screen.findByText('No new orders');
+  stubNewOrders([
+    buildVendorOrder({ deadlineAt: new Date(Date.now() + 55.5 * 60_000).toISOString() }),
+  ]);
+
+  await act(async () => fakeSocket.emitToApp('order:updated', { orderId: 'order-1' }));
+
+  expect(await screen.findByText('Answer within 56 minutes')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'New 1' })).toBeOnTheScreen();
+  expect(screen.getByText('K90')).toBeOnTheScreen();
+});
+
+test('shows the commission before the order is accepted', async () => {
+  await renderDetail();
+
+  expect(screen.getByText('\u2212K10')).toBeOnTheScreen();
+});
+
+test('rejecting needs a reason', async () => {
+  await renderDetail();
+  await pressButton('Reject');
+
+  await pressButton('Reject and refund');
+
+  expect(screen.getByText('Choose a reason or write your own.')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('POST /orders/:id/reject')).toEqual([]);
+});
+
+test('accepting is not queued without a connection', async () => {
+  const { services, store } = await renderDetail();
+  await act(async () => services.connectivity.setConnected(false));
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  expect(store.getState().outbox.entries).toEqual([]);
+});
+
+test('preparation steps are queued in order without a connection', async () => {
+  const { services, store } = await renderDetail({
+    status: 'accepted',
+    allowedActions: ['start_preparing'],
+  });
+  await act(async () => services.connectivity.setConnected(false));
+
+  await pressButton('Start preparing');
+  await pressButton('Mark as ready');
+
+  expect(store.getState().outbox.entries).toMatchObject([
+    { type: 'vendor/startPreparing' },
+    { type: 'vendor/markReady' },
+  ]);
+  expect(screen.getByRole('button', { name: 'Mark as ready' })).toBeDisabled();
+});
+
+test('taking a delivery back from its courier asks first', async () => {
+  await renderDetail({
+    status: 'ready',
+    courier: buildPublicUser({ name: 'Joseph T.' }),
+    allowedActions: ['withdraw_courier_offer', 'hand_over'],
+  });
+  const allowedActions: Order['allowedActions'] = [
+    'offer_to_couriers',
+    'start_delivery',
+    'hand_over',
+  ];
+  fakeApi.stub(
+    'DELETE /orders/:id/courier-offer',
+    buildVendorOrder({ status: 'ready', revision: 2, allowedActions }),
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Take the offer back' }));
+  await pressButton('Take it back');
+
+  expect(await screen.findByRole('button', { name: 'Deliver it myself' })).toBeOnTheScreen();
+});
