@@ -1,22 +1,18 @@
-"""Verifies that no money was lost or created."""
+"""Verifies that no money was lost or created. Each check is one query, so it reads one snapshot."""
 
-from datetime import timedelta
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import click
 from flask import Blueprint
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, Select, Subquery, case, func, select
 
 from tumako.core.database import db
-from tumako.core.tasks import register_periodic_task
-from tumako.notifications.alerts import alert_admin
-from tumako.notifications.models import AlertKind
-from tumako.orders.enums import FailureResolution, OrderStatus, OrderType
-from tumako.orders.models import Order
-from tumako.payments.models import Payment, TransferStatus
+from tumako.orders.enums import CapRaiseStatus, FailureResolution, OrderStatus, OrderType
+from tumako.orders.models import CapRaise, Order
+from tumako.payments.models import Payment, TransferStatus, Withdrawal
 from tumako.wallet.entries import AVAILABLE_AMOUNT
-from tumako.wallet.models import EntryKind, WalletTxn
+from tumako.wallet.models import ENTRY_STATUS_BY_TRANSFER_STATUS, EntryKind, WalletTxn
 
 blueprint = Blueprint("ledger", __name__)
 
@@ -26,6 +22,13 @@ IS_SETTLED = (Order.status == OrderStatus.DELIVERED) | (
 IS_HANDOVER = (Order.type == OrderType.REQUEST) & Order.courier_id.is_not(None)
 # From the fee rule, never as the remainder of the other amounts.
 PLATFORM_REVENUE = case((IS_SETTLED & ~IS_HANDOVER, Order.fee_ngwee - Order.earning_ngwee), else_=0)
+IS_OPEN_CAP_RAISE = (CapRaise.order_id == Order.id) & (CapRaise.status == CapRaiseStatus.OPEN)
+# What the platform holds for an order until it closes.
+HELD_AMOUNT = case(
+    (Order.closed_at.is_not(None), 0),
+    (Order.paid_at.is_(None), Order.paid_ngwee),
+    else_=Order.total_ngwee + func.coalesce(CapRaise.paid_ngwee, 0),
+)
 
 
 class Mismatch(NamedTuple):
@@ -34,22 +37,26 @@ class Mismatch(NamedTuple):
 
 
 def list_mismatches() -> list[Mismatch]:
-    return [*list_unbalanced_orders(), *list_negative_balances()]
+    return [
+        *list_unbalanced_orders(),
+        *list_unmatched_withdrawals(),
+        *list_unfunded_entries(),
+        *list_negative_balances(),
+    ]
+
+
+def fetch_mismatches(statement: Select[*tuple[Any, ...]], template: str) -> list[Mismatch]:
+    """The first column is the subject's id, and all of the columns fill `template`."""
+    return [Mismatch(row[0], template.format(*row)) for row in db.session.execute(statement)]
 
 
 def sum_entries(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
     return func.sum(WalletTxn.amount_ngwee).filter(*conditions)
 
 
-def list_unbalanced_orders() -> list[Mismatch]:
-    charges = (
-        select(Payment.order_id, func.sum(Payment.amount_ngwee).label("charged"))
-        .where(Payment.status == TransferStatus.SUCCESS)
-        .group_by(Payment.order_id)
-        .subquery()
-    )
+def sum_entries_by_order() -> Subquery:
     is_refund = WalletTxn.kind == EntryKind.REFUND
-    entries = (
+    return (
         select(
             WalletTxn.order_id,
             sum_entries(WalletTxn.kind == EntryKind.PAYMENT).label("debited"),
@@ -60,27 +67,68 @@ def list_unbalanced_orders() -> list[Mismatch]:
         .group_by(WalletTxn.order_id)
         .subquery()
     )
+
+
+def list_unbalanced_orders() -> list[Mismatch]:
+    charges = (
+        select(Payment.order_id, func.sum(Payment.amount_ngwee).label("charged"))
+        .where(Payment.status == TransferStatus.SUCCESS)
+        .group_by(Payment.order_id)
+        .subquery()
+    )
+    entries = sum_entries_by_order()
     paid = func.coalesce(charges.c.charged, 0) + func.coalesce(entries.c.debited, 0)
     refunded = func.coalesce(entries.c.refunded, 0)
     inflow = paid + Order.platform_expense_ngwee
-    outflow = func.coalesce(entries.c.distributed, 0) + PLATFORM_REVENUE
-    statement = (
+    outflow = func.coalesce(entries.c.distributed, 0) + PLATFORM_REVENUE + HELD_AMOUNT
+    return fetch_mismatches(
         select(Order.id, inflow, outflow, paid, refunded)
+        .select_from(Order)
         .outerjoin(charges, charges.c.order_id == Order.id)
         .outerjoin(entries, entries.c.order_id == Order.id)
-        .where((Order.closed_at.is_not(None) & (inflow != outflow)) | (refunded > paid))
+        .outerjoin(CapRaise, IS_OPEN_CAP_RAISE)
+        .where((inflow != outflow) | (refunded > paid)),
+        "Order {}: {} ngwee in, {} out or held; the customer paid {} and was refunded {}",
     )
-    template = "Order {}: {} ngwee in, {} out; the customer paid {} and was refunded {}"
-    return [Mismatch(row.id, template.format(*row)) for row in db.session.execute(statement)]
+
+
+def list_unmatched_withdrawals() -> list[Mismatch]:
+    is_matched = (
+        (WalletTxn.user_id == Withdrawal.user_id)
+        & (WalletTxn.kind == EntryKind.WITHDRAWAL)
+        & (WalletTxn.amount_ngwee == Withdrawal.amount_ngwee)
+        & (WalletTxn.status == case(ENTRY_STATUS_BY_TRANSFER_STATUS, value=Withdrawal.status))
+    )
+    return fetch_mismatches(
+        select(
+            Withdrawal.id,
+            Withdrawal.amount_ngwee,
+            Withdrawal.status,
+            WalletTxn.amount_ngwee,
+            WalletTxn.status,
+        )
+        .outerjoin_from(Withdrawal, WalletTxn)
+        .where(is_matched.is_not(True)),
+        "Withdrawal {} of {} ngwee is {}, but its wallet entry has amount {} and status {}",
+    )
+
+
+def list_unfunded_entries() -> list[Mismatch]:
+    return fetch_mismatches(
+        select(WalletTxn.user_id, WalletTxn.id, WalletTxn.amount_ngwee).where(
+            WalletTxn.order_id.is_(None),
+            WalletTxn.withdrawal_id.is_distinct_from(WalletTxn.source_id),
+        ),
+        "User {} has wallet entry {} of {} ngwee, which belongs to no order or withdrawal",
+    )
 
 
 def list_negative_balances() -> list[Mismatch]:
     balance = func.sum(AVAILABLE_AMOUNT)
-    statement = select(WalletTxn.user_id, balance).group_by(WalletTxn.user_id).having(balance < 0)
-    return [
-        Mismatch(user_id, f"User {user_id} has an available balance of {balance_ngwee} ngwee")
-        for user_id, balance_ngwee in db.session.execute(statement)
-    ]
+    return fetch_mismatches(
+        select(WalletTxn.user_id, balance).group_by(WalletTxn.user_id).having(balance < 0),
+        "User {} has an available balance of {} ngwee",
+    )
 
 
 @blueprint.cli.command("check")
@@ -90,9 +138,3 @@ def check_ledger() -> None:
     if mismatches:
         raise click.ClickException("\n".join(mismatch.message for mismatch in mismatches))
     click.echo("The ledger balances.")
-
-
-@register_periodic_task(timedelta(days=1))
-def alert_on_ledger_mismatches() -> None:
-    for subject_id, message in list_mismatches():
-        alert_admin(AlertKind.LEDGER_MISMATCH, subject_id, message)

@@ -15,7 +15,7 @@ from tumako.notifications.alerts import resolve_alerts
 from tumako.notifications.models import AlertKind
 from tumako.payments.models import Payment, Transfer, TransferStatus
 
-# Longer than one attempt's provider calls, so that two workers never hold the same transfer.
+# How long other workers leave a claimed transfer alone. It expires if its worker dies.
 ATTEMPT_LEASE = timedelta(minutes=2)
 MIN_POLL_DELAY = timedelta(seconds=3)
 MAX_POLL_DELAY = timedelta(minutes=5)

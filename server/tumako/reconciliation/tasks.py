@@ -1,11 +1,16 @@
 from datetime import timedelta
 
-from tumako.core.database import commit_transaction
+from sqlalchemy.dialects.postgresql import insert
+
+from tumako.core.database import commit_transaction, db
+from tumako.core.local_time import get_local_date
 from tumako.core.queries import lock_row
 from tumako.core.tasks import register_periodic_task
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind
+from tumako.orders.ledger import list_mismatches
 from tumako.payments.models import Payment, TransferStatus, Withdrawal
+from tumako.reconciliation.models import LedgerCheck
 from tumako.reconciliation.services import list_overdue_transfers
 
 OVERDUE_ALERT_KINDS = {Payment: AlertKind.PAYMENT_OVERDUE, Withdrawal: AlertKind.WITHDRAWAL_OVERDUE}
@@ -24,3 +29,18 @@ def alert_on_overdue_transfers() -> None:
             )
             alert_admin(OVERDUE_ALERT_KINDS[model], transfer.id, message)
         commit_transaction()
+
+
+@register_periodic_task(timedelta(minutes=1))
+def run_nightly_ledger_check() -> None:
+    """Check once a day, at the first run after midnight, however often beat was restarted."""
+    # The row commits with the alerts, so an interrupted check is repeated.
+    unchecked_day = db.session.scalar(
+        insert(LedgerCheck)
+        .values(day=get_local_date())
+        .on_conflict_do_nothing()
+        .returning(LedgerCheck.day)
+    )
+    if unchecked_day:
+        for subject_id, message in list_mismatches():
+            alert_admin(AlertKind.LEDGER_MISMATCH, subject_id, message)

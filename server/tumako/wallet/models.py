@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tumako.core.database import Entity
-from tumako.payments.models import Withdrawal
+from tumako.payments.models import TransferStatus, Withdrawal
 
 
 class EntryKind(StrEnum):
@@ -55,6 +55,11 @@ KIND_BY_REASON = {
     EntryReason.DISPUTE_REFUND: EntryKind.REFUND,
     EntryReason.ORDER_PAYMENT: EntryKind.PAYMENT,
     EntryReason.WITHDRAWAL: EntryKind.WITHDRAWAL,
+}
+ENTRY_STATUS_BY_TRANSFER_STATUS = {
+    TransferStatus.PENDING: EntryStatus.PENDING,
+    TransferStatus.SUCCESS: EntryStatus.PAID,
+    TransferStatus.FAILED: EntryStatus.FAILED,
 }
 
 

@@ -30,7 +30,7 @@ from tumako.payments.transfers import (
     run_attempt,
 )
 from tumako.wallet.entries import WALLET_UPDATED, get_available_balance
-from tumako.wallet.models import EntryStatus, WalletTxn
+from tumako.wallet.models import ENTRY_STATUS_BY_TRANSFER_STATUS, WalletTxn
 
 
 @register_periodic_task(timedelta(seconds=3))
@@ -96,7 +96,7 @@ def is_covered_by_balance(withdrawal: Withdrawal) -> bool:
 def apply_withdrawal_status(withdrawal: Withdrawal) -> None:
     is_paid = withdrawal.status == TransferStatus.SUCCESS
     entry = db.session.scalars(select(WalletTxn).filter_by(source_id=withdrawal.id)).one()
-    entry.status = EntryStatus.PAID if is_paid else EntryStatus.FAILED
+    entry.status = ENTRY_STATUS_BY_TRANSFER_STATUS[withdrawal.status]
     WALLET_UPDATED.emit_to_users([entry.user_id], entry)
     notify_user(
         entry.user_id,
