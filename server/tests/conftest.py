@@ -8,6 +8,7 @@ from dev.app import create_fake_gateways
 from dev.provisioning import create_database, delete_redis_keys, drop_database
 from dev.settings import DATABASE_URL, create_dev_settings
 from tests.fakes.clock import FakeClock
+from tests.fakes.faulty_provider import FakeFaultyProvider
 from tests.support.catalogue import create_store
 from tests.support.client import ApiClient
 from tests.support.database import delete_all_rows
@@ -18,6 +19,7 @@ from tumako.accounts.sessions import start_session
 from tumako.app import create_app
 from tumako.core.database import db
 from tumako.gateways.interfaces import ProviderName
+from tumako.orders.ledger import list_mismatches
 
 
 @pytest.fixture(scope="session")
@@ -40,6 +42,17 @@ def gateways(settings, clock):
 @pytest.fixture(scope="session")
 def provider(gateways):
     return gateways.mobile_money[ProviderName.MTN]
+
+
+@pytest.fixture
+def faulty_provider(isolate_test, gateways, monkeypatch):
+    """Replace both providers, and check after the test that the ledger balances."""
+    provider = FakeFaultyProvider()
+    for name in ProviderName:
+        monkeypatch.setitem(gateways.mobile_money, name, provider)
+    yield provider
+    assert not provider.was_called_in_transaction
+    assert list_mismatches() == []
 
 
 @pytest.fixture(scope="session")

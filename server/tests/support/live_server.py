@@ -31,14 +31,15 @@ def find_free_port():
 class LiveServer:
     """Shares the test's database and Redis, so events from the in-process app reach its sockets."""
 
-    def __init__(self, settings):
+    def __init__(self, settings, module_name="dev.serve"):
+        self.module_name = module_name
         self.port = find_free_port()
         self.url = f"http://127.0.0.1:{self.port}"
         self.environment = {"DATABASE_URL": settings.database_url, "API_PORT": str(self.port)}
 
     def start(self):
         self.process = subprocess.Popen(
-            [sys.executable, "-m", "dev.serve"],
+            [sys.executable, "-m", self.module_name],
             cwd=SERVER_DIRECTORY,
             env=os.environ | self.environment,
         )

@@ -1,0 +1,105 @@
+"""Shopping requests, from the draft to delivery or failure."""
+
+from contextlib import suppress
+from uuid import UUID
+
+from hypothesis import strategies as st
+from hypothesis.stateful import initialize, rule
+
+from tests.conservation.base import INDEXES, expect_status, select_item
+from tests.conservation.payment_rules import PaymentRules
+from tests.support import orders
+from tests.support.client import expect_success
+from tumako.core.database import run_in_transaction
+from tumako.core.errors import InvalidInputError
+from tumako.orders.cancellation import fail_order
+from tumako.orders.enums import ACTIVE_STATUSES, FailureResolution, OrderStatus
+from tumako.orders.models import HAS_BUSY_SHOPPER, Order
+
+
+class RequestRules(PaymentRules):
+    def __init__(self, *arguments):
+        super().__init__(*arguments)
+        self.shopper = orders.bring_online(self.create_client(), "shopper")
+        self.courier = orders.bring_online(self.create_client(), "courier")
+        self.clients += [self.shopper, self.courier]
+
+    def refresh_presence(self, client, role):
+        expect_success(client.put("/presence", {"role": role, **orders.PIN}))
+
+    def find_job(self):
+        """Return the shopper's job, after starting a posted request if they were free."""
+        for order_id in self.list_order_ids(HAS_BUSY_SHOPPER, Order.shopper_id.is_not(None)):
+            return orders.get_order(self.shopper, order_id)
+        for order_id in self.list_order_ids(Order.status == OrderStatus.POSTED):
+            self.refresh_presence(self.shopper, "shopper")
+            orders.run_action(self.shopper, order_id, "accept-request")
+            orders.run_action(self.shopper, order_id, "start-shopping")
+            orders.mark_all_found(self.shopper, order_id)
+            return orders.get_order(self.shopper, order_id)
+        return None
+
+    @initialize()
+    def post_first_requests(self):
+        for cap_ngwee in (40_000, 12_345):
+            self.order_shopping(cap_ngwee, use_wallet=False)
+
+    @rule(cap_ngwee=st.integers(2_000, 250_000), use_wallet=st.booleans())
+    def order_shopping(self, cap_ngwee, use_wallet):
+        response = self.customer.post("/requests", orders.REQUEST | {"budgetCapNgwee": cap_ngwee})
+        if order := expect_status(response, "deletion_requested"):
+            self.order_customers[order["id"]] = self.customer
+            self.post_payment(order["id"], useWallet=use_wallet)
+
+    @rule(increase_ngwee=st.integers(1, 50_000), use_wallet=st.booleans())
+    def raise_cap(self, increase_ngwee, use_wallet):
+        job = self.find_job()
+        if (
+            job
+            and "request_cap_raise" in job["allowedActions"]
+            and job["budgetCapNgwee"] <= 250_000
+        ):
+            body = {"newCapNgwee": job["budgetCapNgwee"] + increase_ngwee}
+            cap_raises = orders.run_action(self.shopper, job["id"], "cap-raises", body)["capRaises"]
+            (cap_raise_id,) = (each["id"] for each in cap_raises if each["status"] == "open")
+            self.post_payment(job["id"], capRaiseId=cap_raise_id, useWallet=use_wallet)
+
+    @rule(spent_percent=st.integers(1, 100), is_declared=st.booleans())
+    def add_receipt(self, spent_percent, is_declared):
+        job = self.find_job()
+        if job and "add_receipt" in job["allowedActions"]:
+            remaining_ngwee = job["budgetCapNgwee"] - job["subtotalNgwee"]
+            if amount_ngwee := remaining_ngwee * spent_percent // 100:
+                expect_success(
+                    orders.post_receipt(
+                        self.shopper, job["id"], amount_ngwee, isDeclared=is_declared
+                    )
+                )
+
+    @rule(
+        spent_percent=st.integers(1, 100),
+        ending=st.sampled_from(["deliver", "hand_over", "stay_in_transit"]),
+    )
+    def finish_shopping(self, spent_percent, ending):
+        self.add_receipt(spent_percent, is_declared=False)
+        job = self.find_job()
+        if job is None:
+            return
+        agent = self.shopper
+        if job["status"] == "receipt_uploaded" and ending == "hand_over":
+            agent = self.courier
+            self.refresh_presence(agent, "courier")
+            expect_success(
+                orders.post_handover(self.shopper, job["id"], orders.get_courier_code(agent))
+            )
+        elif job["status"] == "receipt_uploaded":
+            orders.run_action(self.shopper, job["id"], "start-delivery")
+        if ending != "stay_in_transit":
+            orders.deliver_order(agent, self.order_customers[job["id"]], job["id"])
+
+    @rule(index=INDEXES, resolution=st.sampled_from(FailureResolution))
+    def close_order_as_admin(self, index, resolution):
+        if order_ids := self.list_order_ids(Order.status.in_(ACTIVE_STATUSES)):
+            # Not every resolution applies in every status.
+            with suppress(InvalidInputError), run_in_transaction():
+                fail_order(UUID(select_item(order_ids, index)), resolution, "Reported by phone")

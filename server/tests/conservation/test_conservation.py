@@ -1,0 +1,52 @@
+"""Random histories in which no ngwee may be lost, created or paid twice.
+
+To cover another feature, subclass `MarketplaceState` in a module of its own and add the class to
+`MarketplaceMachine`. CONSERVATION_SEED and CONSERVATION_EXAMPLE_COUNT widen the search.
+"""
+
+import os
+
+import hypothesis
+from hypothesis.stateful import run_state_machine_as_test
+
+from dev.provisioning import delete_redis_keys
+from tests.conservation.provider_rules import ProviderRules
+from tests.conservation.request_rules import RequestRules
+from tests.conservation.withdrawal_rules import WithdrawalRules
+from tests.fakes.faulty_provider import FakeFaultyProvider
+from tests.support.database import delete_all_rows
+from tumako.gateways.interfaces import ProviderName
+
+SEED = int(os.environ.get("CONSERVATION_SEED", "260"))
+EXAMPLE_COUNT = int(os.environ.get("CONSERVATION_EXAMPLE_COUNT", "20"))
+
+
+class MarketplaceMachine(
+    RequestRules,
+    WithdrawalRules,
+    ProviderRules,
+):
+    pass
+
+
+def test_money_is_conserved_at_every_step(create_client, settings, gateways, clock, monkeypatch):
+    @hypothesis.seed(SEED)
+    def create_machine():
+        delete_all_rows()
+        delete_redis_keys(settings)
+        clock.reset()
+        provider = FakeFaultyProvider()
+        for name in ProviderName:
+            monkeypatch.setitem(gateways.mobile_money, name, provider)
+        return MarketplaceMachine(create_client, provider)
+
+    run_state_machine_as_test(
+        create_machine,
+        settings=hypothesis.settings(
+            max_examples=EXAMPLE_COUNT,
+            stateful_step_count=30,
+            deadline=None,
+            database=None,
+            suppress_health_check=list(hypothesis.HealthCheck),
+        ),
+    )

@@ -1,0 +1,106 @@
+"""Money that arrives after its order or cap raise stopped needing it."""
+
+import pytest
+
+from tests.fakes.faulty_provider import Fault
+from tests.support.money import (
+    advance_time,
+    count_notifications,
+    fund_wallet,
+    list_open_alert_kinds,
+    pay_order,
+)
+from tests.support.orders import (
+    create_draft_request,
+    create_shopping_request,
+    get_balances,
+    get_order,
+    run_action,
+)
+from tumako.gateways.interfaces import TransferOutcome
+
+
+@pytest.fixture
+def cap_raise(customer, shopper, faulty_provider):
+    """Return the ids of an order and of its open cap raise of K100."""
+    order_id = create_shopping_request(customer, shopper)
+    order = run_action(shopper, order_id, "cap-raises", {"newCapNgwee": 50_000})
+    return order_id, order["capRaises"][0]["id"]
+
+
+def test_success_after_the_draft_expired_goes_to_the_wallet_once(customer, faulty_provider):
+    faulty_provider.outcome = TransferOutcome.PENDING
+    order_id = pay_order(customer, create_draft_request(customer))["id"]
+    advance_time(minutes=30)
+
+    faulty_provider.complete_pending(TransferOutcome.SUCCESS)
+    advance_time(minutes=5)
+    advance_time(minutes=5)
+
+    assert get_order(customer, order_id)["status"] == "expired"
+    assert get_balances(customer) == (44_500, 0)
+    assert count_notifications(customer, "late_payment_refunded") == 1
+
+
+def test_cancellation_during_the_charge_sends_the_money_to_the_wallet(customer, faulty_provider):
+    order_id = create_draft_request(customer)
+    faulty_provider.call_hooks.append(lambda: run_action(customer, order_id, "cancel"))
+
+    assert pay_order(customer, order_id)["status"] == "cancelled"
+    assert get_balances(customer) == (44_500, 0)
+
+
+def test_unknown_charge_is_not_resent_once_its_order_has_closed(customer, faulty_provider):
+    faulty_provider.faults = {Fault.TIMEOUT_BEFORE_RECORDING}
+    order_id = pay_order(customer, create_draft_request(customer))["id"]
+    run_action(customer, order_id, "cancel")
+
+    faulty_provider.faults.clear()
+    advance_time(seconds=3)
+
+    assert get_order(customer, order_id)["payment"]["status"] == "failed"
+    assert faulty_provider.records == {}
+
+
+def test_success_after_a_recorded_failure_pays_the_order(customer, faulty_provider):
+    faulty_provider.outcome = TransferOutcome.FAILED
+    order_id = pay_order(customer, create_draft_request(customer))["id"]
+
+    faulty_provider.overwrite_outcomes(TransferOutcome.SUCCESS)
+    advance_time(minutes=1)
+
+    assert get_order(customer, order_id)["status"] == "posted"
+    assert list_open_alert_kinds() == []
+
+
+def test_success_after_a_retry_paid_the_order_goes_to_the_wallet(customer, faulty_provider):
+    faulty_provider.outcome = TransferOutcome.FAILED
+    order_id = pay_order(customer, create_draft_request(customer))["id"]
+    faulty_provider.outcome = TransferOutcome.SUCCESS
+    pay_order(customer, order_id)
+
+    faulty_provider.overwrite_outcomes(TransferOutcome.SUCCESS)
+    advance_time(minutes=1)
+
+    assert get_balances(customer) == (44_500, 0)
+
+
+def test_cap_rises_once_its_charge_succeeds(customer, cap_raise):
+    order_id, cap_raise_id = cap_raise
+
+    order = pay_order(customer, order_id, capRaiseId=cap_raise_id)
+
+    assert (order["budgetCapNgwee"], order["payment"]["amountNgwee"]) == (50_000, 10_000)
+
+
+def test_cap_raise_declined_during_its_charge_is_refunded(customer, cap_raise, faulty_provider):
+    order_id, cap_raise_id = cap_raise
+    fund_wallet(customer, 7_000)
+    faulty_provider.call_hooks.append(
+        lambda: run_action(customer, order_id, f"cap-raises/{cap_raise_id}/decline")
+    )
+
+    order = pay_order(customer, order_id, capRaiseId=cap_raise_id, useWallet=True)
+
+    assert order["budgetCapNgwee"] == 40_000
+    assert get_balances(customer) == (10_000, 0)
