@@ -82,7 +82,7 @@ export class TestServer {
   }
 
   /** Lasts until the end of the test. */
-  async setProviderMode(mode: 'succeed' | 'slow' | 'refuse'): Promise<void> {
+  async setProviderMode(mode: 'succeed' | 'slow' | 'refuse' | 'unresponsive'): Promise<void> {
     await this.api.sendRequest('PUT', '/dev/mobile-money', { mode });
   }
 

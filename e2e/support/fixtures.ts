@@ -8,6 +8,7 @@ import {
   type DeviceState,
 } from '../../dev/preview/PreviewHandle';
 import type { Account } from './accounts';
+import { DESKTOP_CONTEXT, signInToConsole } from './console';
 import { waitForAppStart } from './device';
 import { createPreviewServer, listenOnLoopback } from './previewServer';
 import { prepareForScreenshots } from './screenshots';
@@ -28,6 +29,8 @@ export type OpenApp = (account?: Account | null, options?: OpenAppOptions) => Pr
 
 interface TestFixtures {
   openApp: OpenApp;
+  /** The admin console in a desktop window, signed in. */
+  consolePage: Page;
   serverReset: void;
 }
 
@@ -91,6 +94,18 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     },
     { auto: true },
   ],
+
+  consolePage: async ({ browser, server }, provide) => {
+    const errors: string[] = [];
+    const page = await (await browser.newContext(DESKTOP_CONTEXT)).newPage();
+    collectErrors(page, errors);
+    await signInToConsole(page, server);
+
+    await provide(page);
+
+    await page.context().close();
+    expect(errors, 'errors in the console page').toEqual([]);
+  },
 
   openApp: async ({ browser, previewUrl, server }, provide) => {
     const pages: Page[] = [];

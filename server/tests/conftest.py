@@ -11,11 +11,13 @@ from tests.fakes.clock import FakeClock
 from tests.fakes.faulty_provider import FakeFaultyProvider
 from tests.support.catalogue import create_store
 from tests.support.client import ApiClient
+from tests.support.console import ADMIN_EMAIL, ADMIN_PASSWORD, ConsoleClient
 from tests.support.database import delete_all_rows
 from tests.support.factories import UserFactory
 from tests.support.live_server import LiveServer, SocketClient
 from tests.support.orders import bring_online
 from tumako.accounts.sessions import start_session
+from tumako.admin.accounts import create_admin
 from tumako.app import create_app
 from tumako.core.database import db
 from tumako.gateways.interfaces import ProviderName
@@ -121,6 +123,16 @@ def vendor(create_client):
 @pytest.fixture
 def stranger(create_client):
     return create_client(name="Kondwani Sakala")
+
+
+@pytest.fixture
+def console(app):
+    """A browser in which an admin is signed in."""
+    create_admin(ADMIN_EMAIL, "Misozi Daka", ADMIN_PASSWORD)
+    db.session.commit()
+    client = ConsoleClient(app)
+    client.sign_in()
+    return client
 
 
 @pytest.fixture(scope="session")

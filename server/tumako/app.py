@@ -9,6 +9,7 @@ from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules, import_string
 
+from tumako.admin.console import configure_console
 from tumako.core.context import Concurrency, get_now
 from tumako.core.database import db, run_in_transaction
 from tumako.core.encryption import create_cipher
@@ -46,6 +47,7 @@ def create_app(
     configure_logging(app, settings.log_level)
     configure_openapi(app)
     register_error_handlers(app)
+    configure_console(app, settings)
     register_features(app)
     app.after_request(add_standard_headers)
 

@@ -7,10 +7,12 @@ from dev.seed.accounts import seed_accounts
 from dev.seed.addresses import seed_addresses
 from dev.seed.catalogue import seed_catalogue
 from dev.seed.support import rewind_clock
+from dev.seed.verification import seed_verification
 from tumako.core.database import discard_after_commit_callbacks, run_in_transaction
 
 SEED_STEPS = [
     seed_accounts,
+    seed_verification,
     seed_addresses,
     seed_catalogue,
 ]

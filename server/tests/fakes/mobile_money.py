@@ -22,6 +22,8 @@ class ProviderMode(StrEnum):
     # Pending until SLOW_TRANSFER_DURATION has passed or the mode changes.
     SLOW = auto()
     REFUSE = auto()
+    # Pending until the mode changes.
+    UNRESPONSIVE = auto()
 
 
 class FakeMobileMoneyProvider:
@@ -85,7 +87,9 @@ class FakeMobileMoneyProvider:
         mode = self.get_mode()
         if mode == ProviderMode.REFUSE:
             self._redis.hsetnx(self._outcomes_key, reference.hex, TransferOutcome.FAILED)
-        elif mode == ProviderMode.SUCCEED or age >= SLOW_TRANSFER_DURATION:
+        elif mode == ProviderMode.SUCCEED or (
+            mode == ProviderMode.SLOW and age >= SLOW_TRANSFER_DURATION
+        ):
             self._redis.hsetnx(self._outcomes_key, reference.hex, TransferOutcome.SUCCESS)
         outcome = cast(str | None, self._redis.hget(self._outcomes_key, reference.hex))
         return TransferOutcome(outcome or TransferOutcome.PENDING)

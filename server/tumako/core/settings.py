@@ -21,6 +21,11 @@ class ProductRules(BaseSettings):
     sign_in_requests_per_ip_per_minute: int = 300
     session_lifetime: timedelta = timedelta(days=30)
 
+    admin_session_lifetime: timedelta = timedelta(hours=12)
+    # Failed console sign-ins, in Flask-Limiter's notation.
+    admin_sign_in_limit_per_email: str = "5 per 15 minutes"
+    admin_sign_in_limit_per_ip: str = "20 per 15 minutes"
+
     earner_min_age: int = 18
     reapply_delay_days: int = 30
     assessment_question_count: int = 10
@@ -81,6 +86,15 @@ class Settings(ProductRules):
     media_directory: Path
     support_phone: str
     support_email: str
+
+    # Alerts are emailed to the admins if mail_server is set.
+    mail_server: str | None = None
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: SecretStr = SecretStr("")
+    # Defaults to support_email.
+    mail_sender: str | None = None
 
     # A regular expression for origins, besides public_url, that may open a socket.
     extra_origin_pattern: str | None = None

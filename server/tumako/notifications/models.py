@@ -7,6 +7,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tumako.accounts.models import Role
+from tumako.core.context import get_now
 from tumako.core.database import Base, Entity
 
 
@@ -118,3 +119,5 @@ class AdminAlert(Entity):
     subject_id: Mapped[UUID]
     message: Mapped[str]
     resolved_at: Mapped[datetime | None]
+    # When to try emailing the alert next. Null once it has been sent.
+    email_due_at: Mapped[datetime | None] = mapped_column(default=get_now)

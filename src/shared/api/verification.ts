@@ -1,10 +1,4 @@
-import {
-  api,
-  invalidateAfterRunningQueries,
-  type Application,
-  type ApplicationInput,
-  type Verification,
-} from '@/shared/api';
+import { api, type Application, type ApplicationInput, type Verification } from '@/shared/api';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
 import type { AppThunk } from '@/shared/redux/types';
 import { onSocketEvent } from '@/shared/socket';
@@ -46,5 +40,5 @@ startAppListening({
 });
 
 onSocketEvent('account:updated', (_user, { dispatch }) =>
-  dispatch(invalidateAfterRunningQueries(['Verification'])),
+  dispatch(api.util.invalidateTags(['Verification'])),
 );

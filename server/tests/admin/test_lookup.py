@@ -1,0 +1,125 @@
+import pytest
+from markupsafe import escape
+
+from tests.support.catalogue import create_product, create_store, update_product
+from tests.support.database import count_queries, get_row
+from tests.support.factories import UserFactory
+from tests.support.orders import create_posted_request, get_order
+from tests.support.verification import submit_application
+from tumako.admin.formatting import format_kwacha
+from tumako.catalogue.models import Product
+from tumako.core.database import commit_transaction
+from tumako.notifications.alerts import alert_admin
+from tumako.notifications.models import AlertKind
+from tumako.payments.models import Payment
+
+MARKUP = '<b title="x">{{ 7 }}</b>'
+LIST_PATHS = ["/", "/alerts", "/applications", "/orders", "/users", "/products"]
+
+
+def create_records(client, text):
+    """Create one record of each kind that contains `text`, and return their console paths."""
+    create_store(client, name=text)
+    order_id = create_posted_request(client)
+    alert_admin(AlertKind.ORDER_OVERDUE, order_id, text)
+    commit_transaction()
+    return {
+        "user": f"/users/{client.user_id}",
+        "product": f"/products/{create_product(client, name=text, description=text)}",
+        "order": f"/orders/{order_id}",
+        "transfer": f"/transfers/{get_row(Payment, order_id=order_id).id}",
+        "application": f"/applications/{submit_application(client)}",
+    }
+
+
+def test_typed_text_stays_text_on_every_page(create_client, console):
+    paths = create_records(create_client(name=MARKUP), MARKUP)
+    console.post(f"{paths['product']}/hide", reason=MARKUP)
+    console.post(f"{paths['order']}/close", resolution="refund", note=MARKUP)
+    pages = [console.get_text(path) for path in LIST_PATHS]
+    console.post(f"{paths['application']}/reject", note=MARKUP)
+    pages += [console.get_text(path) for path in paths.values()]
+    pages += [console.get_text(path, q=MARKUP) for path in ("/transfers", "/audit-log")]
+
+    for page in pages:
+        assert str(escape(MARKUP)) in page
+        assert "<b " not in page
+
+
+def test_query_counts_do_not_grow_with_the_lists(create_client, console):
+    def open_lists():
+        for path in [*LIST_PATHS, "/audit-log", "/transfers?tab=payments"]:
+            console.get_text(path)
+
+    create_records(create_client(), "First")
+    expected_count = count_queries(open_lists)
+    for _ in range(3):
+        create_records(create_client(), "Another")
+
+    assert count_queries(open_lists) == expected_count
+
+
+@pytest.mark.parametrize("search_text", ["sakala", " Sakala  kond ", "097 555 0101", "975550101"])
+def test_a_user_is_found_by_name_or_typed_phone(customer, console, search_text):
+    UserFactory(name="Kondwani Sakala", phone="+260975550101")
+
+    page = console.get_text("/users", q=search_text)
+
+    assert "Kondwani Sakala" in page
+    assert "Chanda Mwansa" not in page
+
+
+@pytest.mark.parametrize("search_text", ["%", "_", "o'brien", "x\0y", "9" * 5000])
+def test_unusual_search_text_matches_nothing(customer, console, search_text):
+    assert "Nothing here matches" in console.get_text("/users", q=search_text)
+
+
+def test_a_role_tab_lists_only_its_users(customer, shopper, console):
+    page = console.get_text("/users", tab="shoppers")
+
+    assert "Mutale Banda" in page
+    assert "Chanda Mwansa" not in page
+
+
+def test_an_order_is_found_by_its_typed_reference(customer, console):
+    order_id, other_order_id = create_posted_request(customer), create_posted_request(customer)
+    reference = get_order(customer, order_id)["reference"]
+
+    page = console.get_text("/orders", q=f"order #{reference.lower()}")
+
+    assert order_id in page
+    assert other_order_id not in page
+
+
+def test_pages_cover_a_list_once_and_keep_the_search(console):
+    users = UserFactory.create_batch(26)
+
+    first_page, second_page = (console.get_text("/users", q="chanda", page=page) for page in (1, 2))
+
+    assert "q=chanda&amp;page=2" in first_page
+    assert all((str(user.id) in first_page) != (str(user.id) in second_page) for user in users)
+
+
+@pytest.mark.parametrize("page", ["0", "-1", "two", "9" * 30])
+def test_an_invalid_page_number_still_shows_the_list(customer, console, page):
+    assert "of 1" in console.get_text("/users", page=page, tab="unknown")
+
+
+def test_only_an_admin_restores_a_product_that_an_admin_hid(customer, console):
+    create_store(customer)
+    product_id = create_product(customer)
+
+    console.post(f"/products/{product_id}/hide", reason="Prescription-only medicine.")
+    update_product(customer, product_id, hidden=False)
+    assert not get_row(Product).is_listed
+
+    console.post(f"/products/{product_id}/restore")
+    assert get_row(Product).is_listed
+
+
+@pytest.mark.parametrize(
+    ("amount_ngwee", "expected_text"),
+    [(0, "K0"), (5, "K0.05"), (100_000, "K1,000"), (128_450, "K1,284.50")],
+)
+def test_amounts_are_formatted_as_in_the_app(amount_ngwee, expected_text):
+    assert format_kwacha(amount_ngwee) == expected_text
