@@ -11,7 +11,10 @@ import { arrangeOverdueWithdrawal, lockDeliveryCode } from '../support/incidents
 
 test.use({ isolatedServer: 'console' });
 
-test('a locked delivery code is reissued and the order delivered', async ({ server, consolePage }) => {
+test('a locked delivery code is reissued and the order delivered', async ({
+  server,
+  consolePage,
+}) => {
   const customer = await createAccount(server);
   const shopper = await createEarner(server);
   const order = await arrangeRequest('delivering', { customer, shopper });

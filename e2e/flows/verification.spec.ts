@@ -6,7 +6,11 @@ import {
   submitApplication,
 } from '../support/applicationSteps';
 
-test('a shopper applies and is approved in the console', async ({ server, openApp, consolePage }) => {
+test('a shopper applies and is approved in the console', async ({
+  server,
+  openApp,
+  consolePage,
+}) => {
   const applicant = await createAccount(server, { role: 'shopper' });
   const page = await openApp(applicant);
   await submitApplication(page, 'shopper');
@@ -22,7 +26,11 @@ test('a shopper applies and is approved in the console', async ({ server, openAp
   await expect(page.getByRole('switch')).toBeVisible();
 });
 
-test('a rejected courier reads the note and the date to reapply', async ({ server, openApp, consolePage }) => {
+test('a rejected courier reads the note and the date to reapply', async ({
+  server,
+  openApp,
+  consolePage,
+}) => {
   const applicant = await createAccount(server, { role: 'courier' });
   const page = await openApp(applicant);
   await submitApplication(page, 'courier');

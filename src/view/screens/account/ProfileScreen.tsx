@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -15,7 +16,7 @@ import { SignOutRow } from './components/SignOutRow';
 import { ThemeSection } from './components/ThemeSection';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactNode {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'common', 'verification']);
   const user = useCurrentUser();
   const role = useCurrentRole();
   if (!user || !role) {
@@ -26,6 +27,17 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactN
   return (
     <Screen header={<TabHeader icon={UserRound} title={t('profile.title')} subtitle={subtitle} />}>
       <IdentityCard user={user} />
+      {!user.verified && (
+        <ListGroup>
+          <ListRow
+            icon={BadgeCheck}
+            tone="success"
+            title={t('verification:profileRow.title')}
+            subtitle={t('verification:profileRow.subtitle')}
+            onPress={() => navigation.navigate('IdentityVerification')}
+          />
+        </ListGroup>
+      )}
       <RoleSection heldRoles={user.roles} />
       <ThemeSection />
       <ListGroup>
