@@ -6,6 +6,8 @@ from dev.routes import get_adjustable_clock
 from dev.seed.accounts import seed_accounts
 from dev.seed.addresses import seed_addresses
 from dev.seed.catalogue import seed_catalogue
+from dev.seed.earners import seed_earners
+from dev.seed.shopping_requests import seed_shopping_requests
 from dev.seed.support import rewind_clock
 from dev.seed.verification import seed_verification
 from tumako.core.database import discard_after_commit_callbacks, run_in_transaction
@@ -15,6 +17,8 @@ SEED_STEPS = [
     seed_verification,
     seed_addresses,
     seed_catalogue,
+    seed_earners,
+    seed_shopping_requests,
 ]
 
 

@@ -1,0 +1,130 @@
+"""Thirty days of delivered shopping requests, and three that wait for a shopper."""
+
+from datetime import timedelta
+from itertools import cycle
+from uuid import UUID
+
+from dev.seed.accounts import (
+    COURIER_PHONE,
+    CUSTOMER_PHONE,
+    SECOND_CUSTOMER_PHONE,
+    SECOND_SHOPPER_PHONE,
+    SHOPPER_PHONE,
+    create_account,
+    get_account,
+)
+from dev.seed.illustrations import Tint, store_illustration
+from dev.seed.payments import pay_by_mobile_money
+from dev.seed.shopping_lists import SHOPPING_LISTS, ShoppingList, store_receipt_photo
+from dev.seed.support import advance_clock, rewind_clock
+from tumako.accounts.models import Role
+from tumako.core.context import get_now
+from tumako.core.local_time import get_day_start, get_local_date
+from tumako.core.neighbourhoods import NEIGHBOURHOODS
+from tumako.media.models import MediaPurpose
+from tumako.notifications.services import mark_all_notifications_read
+from tumako.orders.access import list_party_ids
+from tumako.orders.couriers import hand_over_order
+from tumako.orders.delivery import deliver_order, start_delivery
+from tumako.orders.enums import ItemStatus
+from tumako.orders.jobs import accept_request, start_shopping
+from tumako.orders.models import Order
+from tumako.orders.receipts import add_receipt
+from tumako.orders.shopping import mark_item
+from tumako.orders.shopping_requests import create_request
+from tumako.presence.services import go_online, stop_sharing_location
+
+BAGS_ASSET = "1f6cd-fe0f"
+CHILENJE_CUSTOMER_PHONE = "+260971000701"
+KAMWALA_CUSTOMER_PHONE = "+260961000702"
+
+EXTRA_CUSTOMERS = {CHILENJE_CUSTOMER_PHONE: "Mwila Kunda", KAMWALA_CUSTOMER_PHONE: "Inonge Sitali"}
+# The address and the neighbourhood of each customer.
+DESTINATIONS = {
+    CUSTOMER_PHONE: ("Plot 1234, Chilimbulu Road, opposite the clinic", "Kabwata"),
+    SECOND_CUSTOMER_PHONE: ("Flat 6, Kabwata Estates, Burma Road", "Kabwata"),
+    CHILENJE_CUSTOMER_PHONE: ("House 18, Muramba Road, green gate", "Chilenje"),
+    KAMWALA_CUSTOMER_PHONE: ("Plot 77, Luanshya Road, behind the school", "Kamwala"),
+}
+
+
+def seed_shopping_requests() -> None:
+    for phone, name in EXTRA_CUSTOMERS.items():
+        create_account(phone, name, Role.CUSTOMER)
+    schedule = zip(
+        list_request_ages(),
+        cycle(DESTINATIONS),
+        cycle(SHOPPING_LISTS),
+        cycle([SHOPPER_PHONE] * 4 + [SECOND_SHOPPER_PHONE]),
+        cycle([False, True, False]),
+    )
+    for age, customer_phone, shopping_list, shopper_phone, is_handed_over in schedule:
+        rewind_clock(age)
+        order = post_request(customer_phone, shopping_list)
+        shopper_id = get_account(shopper_phone).id
+        buy_items(shopper_id, order, shopping_list)
+        deliver_request(shopper_id, order, is_handed_over)
+    for index, phone in enumerate([SECOND_CUSTOMER_PHONE, *EXTRA_CUSTOMERS]):
+        rewind_clock(timedelta())
+        post_request(phone, SHOPPING_LISTS[index])
+
+
+def list_request_ages() -> list[timedelta]:
+    """Return one age in the working hours of each past day, then three recent ones."""
+    rewind_clock(timedelta())
+    time_of_day = get_now() - get_day_start(get_local_date())
+    past_ages = [
+        time_of_day + timedelta(days=day_count, hours=-8, minutes=-(day_count * 137 % 540))
+        for day_count in range(30, 0, -1)
+    ]
+    return [*past_ages, *(timedelta(minutes=minute_count) for minute_count in (135, 90, 45))]
+
+
+def post_request(customer_phone: str, shopping_list: ShoppingList) -> Order:
+    address, neighbourhood = DESTINATIONS[customer_phone]
+    lat, lng = NEIGHBOURHOODS[neighbourhood]
+    order = create_request(
+        get_account(customer_phone).id,
+        store_type=shopping_list.store_type,
+        items=list(shopping_list.kwacha_by_item),
+        budget_cap_ngwee=shopping_list.cap_kwacha * 100,
+        address=address,
+        lat=lat,
+        lng=lng,
+        preferred_store=shopping_list.store_name,
+    )
+    pay_by_mobile_money(order)
+    return order
+
+
+def buy_items(shopper_id: UUID, order: Order, shopping_list: ShoppingList) -> None:
+    advance_clock(timedelta(minutes=2))
+    go_online(shopper_id, Role.SHOPPER, order.point)
+    accept_request(shopper_id, order.id)
+    advance_clock(timedelta(minutes=7))
+    start_shopping(shopper_id, order.id)
+    for item, kwacha in zip(order.items, shopping_list.kwacha_by_item.values(), strict=True):
+        mark_item(shopper_id, order.id, item.id, ItemStatus.FOUND, kwacha * 100)
+    advance_clock(timedelta(minutes=16))
+    photo_id = store_receipt_photo(shopper_id, shopping_list)
+    total_ngwee = shopping_list.total_kwacha * 100
+    add_receipt(shopper_id, order.id, photo_id, total_ngwee, shopping_list.is_declared)
+
+
+def deliver_request(shopper_id: UUID, order: Order, is_handed_over: bool) -> None:
+    advance_clock(timedelta(minutes=3))
+    agent_id = get_account(COURIER_PHONE).id if is_handed_over else shopper_id
+    if is_handed_over:
+        courier_code = str(go_online(agent_id, Role.COURIER, order.point).courier_code)
+        photo_id = store_illustration(
+            shopper_id, MediaPurpose.HANDOVER_PHOTO, BAGS_ASSET, Tint.VIOLET
+        )
+        hand_over_order(shopper_id, order.id, courier_code, photo_id)
+    else:
+        start_delivery(shopper_id, order.id)
+    advance_clock(timedelta(minutes=12))
+    deliver_order(agent_id, order.id, order.delivery_code)
+    for user_id in {shopper_id, agent_id}:
+        stop_sharing_location(user_id)
+    for user_id in list_party_ids(order):
+        mark_all_notifications_read(user_id, get_now())
