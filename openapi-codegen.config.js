@@ -39,6 +39,8 @@ module.exports = {
   outputFile: './src/shared/api/generated.ts',
   exportName: 'api',
   encodePathParams: true,
+  // A read whose argument is too structured for a query string.
+  endpointOverrides: [{ pattern: 'quoteCart', type: 'query' }],
   hooks: { queries: true, lazyQueries: false, mutations: false },
   mergeReadWriteOnly: true,
   prettierConfigFile: '.prettierrc.js',

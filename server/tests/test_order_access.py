@@ -36,6 +36,8 @@ SUBSTITUTE = {"name": "500 g chisense", "priceNgwee": 17_000}
 
 ROUTE_BODIES = {
     "GET /orders/{order_id}": None,
+    "GET /orders/{order_id}/review": None,
+    "POST /orders/{order_id}/review": {"stars": 5},
     "POST /orders/{order_id}/abandon": REASON,
     "POST /orders/{order_id}/accept": None,
     "POST /orders/{order_id}/accept-delivery": None,

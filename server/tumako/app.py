@@ -25,6 +25,8 @@ from tumako.gateways.interfaces import Gateways
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 THREAD_CONCURRENCY = Concurrency()
+# At the default similarity threshold of 0.6, search would miss two swapped letters.
+POSTGRESQL_OPTIONS = "-c jit=off -c timezone=UTC -c pg_trgm.word_similarity_threshold=0.35"
 
 
 class TransactionalApp(APIFlask):
@@ -80,7 +82,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             "hide_parameters": True,
             # A prepared statement's generic plan ignores partial indexes, and JIT compilation
             # costs more than these queries do.
-            "connect_args": {"prepare_threshold": None, "options": "-c jit=off -c timezone=UTC"},
+            "connect_args": {"prepare_threshold": None, "options": POSTGRESQL_OPTIONS},
         },
     }
 

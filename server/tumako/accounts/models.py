@@ -27,7 +27,26 @@ def format_public_name(name: str | None) -> str:
     return f"{first_name} {other_names[-1][0].upper()}." if other_names else first_name
 
 
-class User(Entity):
+def calculate_rating_avg(rating_sum: int, rating_count: int) -> float | None:
+    return round(rating_sum / rating_count, 1) if rating_count else None
+
+
+class RatingMixin:
+    """Running totals of the reviews that a user or a store has received."""
+
+    rating_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    rating_sum: Mapped[int] = mapped_column(default=0, server_default="0")
+
+    @property
+    def rating_avg(self) -> float | None:
+        return calculate_rating_avg(self.rating_sum, self.rating_count)
+
+    def add_rating(self, stars: int) -> None:
+        self.rating_count += 1
+        self.rating_sum += stars
+
+
+class User(RatingMixin, Entity):
     __tablename__ = "users"
 
     # Null once the account is deleted.
@@ -39,8 +58,6 @@ class User(Entity):
     verified: Mapped[bool] = mapped_column(default=False)
     dob: Mapped[date | None]
     photo_url: Mapped[str | None]
-    rating_count: Mapped[int] = mapped_column(default=0)
-    rating_sum: Mapped[int] = mapped_column(default=0)
     completed_job_count: Mapped[int] = mapped_column(default=0)
     location_consent_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
@@ -50,10 +67,6 @@ class User(Entity):
     @property
     def public_name(self) -> str:
         return format_public_name(self.name)
-
-    @property
-    def rating_avg(self) -> float | None:
-        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None
 
 
 class SignInChallenge(Base):

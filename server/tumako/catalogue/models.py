@@ -18,7 +18,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
-from tumako.accounts.models import User
+from tumako.accounts.models import RatingMixin, User
 from tumako.catalogue.hours import OpeningStatus, WeeklyHours, calculate_opening_status
 from tumako.catalogue.search_text import fold_text
 from tumako.core.context import get_now
@@ -59,8 +59,8 @@ def create_search_indexes(table_name: str) -> tuple[Index, Index]:
     )
 
 
-class Store(Entity):
-    """A store's rating and verified badge are its vendor's."""
+class Store(RatingMixin, Entity):
+    """The rating counts reviews of the store's orders. The verified badge is the vendor's."""
 
     __tablename__ = "stores"
     __table_args__ = (
@@ -94,6 +94,10 @@ class Store(Entity):
     @property
     def point(self) -> Point:
         return Point(self.lat, self.lng)
+
+    @property
+    def verified(self) -> bool:
+        return self.vendor.verified
 
     @property
     def neighbourhood(self) -> str | None:

@@ -5,6 +5,7 @@ from marshmallow import fields
 from sqlalchemy import select
 
 from tumako.catalogue.models import Product, Store
+from tumako.core.context import get_settings
 from tumako.core.database import db
 from tumako.core.events import SocketEvent
 from tumako.core.schemas import ResponseSchema
@@ -16,6 +17,10 @@ class StockChangeSchema(ResponseSchema):
 
 # Sent to the vendor when an order takes or returns stock.
 STOCK_CHANGED = SocketEvent("stock:changed", StockChangeSchema)
+
+
+def is_low_stock(stock: int) -> bool:
+    return 0 < stock <= get_settings().low_stock_threshold
 
 
 def lock_products(product_ids: Iterable[UUID]) -> list[Product]:

@@ -42,7 +42,10 @@ class ProductRules(BaseSettings):
     delivery_fee_per_kilometer_ngwee: int = 400
     delivery_max_distance_meters: int = 15_000
     earner_fee_share_percent: int = 80
+    catalogue_order_max_ngwee: int = 20_000_000
     low_stock_threshold: int = 5
+    # The product feed draws on this many of the nearest stores.
+    feed_store_count: int = 50
 
     credit_hold_duration: timedelta = timedelta(hours=24)
     withdrawal_min_ngwee: int = 2_000

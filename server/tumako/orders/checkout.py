@@ -3,12 +3,12 @@
 from uuid import UUID
 
 from tumako.accounts.services import ensure_can_trade, lock_user
-from tumako.catalogue.stock import lock_products
 from tumako.core.errors import ConflictError, InvalidInputError
 from tumako.core.queries import insert_row
 from tumako.core.tasks import enqueue_task
 from tumako.gateways.interfaces import ProviderName
 from tumako.orders.cap_raises import get_open_cap_raise
+from tumako.orders.catalogue_orders import ensure_draft_available
 from tumako.orders.charges import Payable, complete_payable, process_charge
 from tumako.orders.enums import OrderAction, OrderType
 from tumako.orders.models import Order
@@ -35,7 +35,7 @@ def pay_order(
         if any(payment.status == TransferStatus.PENDING for payment in order.payments):
             raise ConflictError("payment_pending", f"Order {order_id} has a pending payment")
         if order.type == OrderType.CATALOGUE:
-            lock_products(order.product_quantities)
+            ensure_draft_available(order)
         customer = lock_user(customer_id)
         if action == OrderAction.PAY:
             ensure_can_trade(customer)

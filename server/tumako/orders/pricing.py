@@ -1,6 +1,5 @@
 """Fees and shares. A share is rounded down, and the remainder stays with whoever funds it."""
 
-import math
 from uuid import UUID
 
 from tumako.core.context import get_settings
@@ -12,12 +11,6 @@ def calculate_request_fee(item_count: int) -> int:
     settings = get_settings()
     extra_count = max(0, item_count - settings.request_included_item_count)
     return settings.request_base_fee_ngwee + extra_count * settings.request_extra_item_fee_ngwee
-
-
-def calculate_delivery_fee(distance_meters: float) -> int:
-    settings = get_settings()
-    kilometers = math.ceil(distance_meters / 1000)
-    return settings.delivery_base_fee_ngwee + kilometers * settings.delivery_fee_per_kilometer_ngwee
 
 
 def calculate_fee_share(fee_ngwee: int) -> int:

@@ -1,0 +1,72 @@
+"""Drives catalogue orders through the API. `quantities` maps product ids to quantities."""
+
+from tests.support.catalogue import create_product
+from tests.support.client import expect_success
+from tests.support.orders import (
+    ADDRESS,
+    MOBILE_MONEY,
+    PIN,
+    deliver_order,
+    get_courier_code,
+    get_order,
+    post_handover,
+    run_action,
+)
+from tumako.catalogue.stores import get_own_store
+
+VENDOR_STEPS = {
+    "placed": "accept",
+    "accepted": "start-preparing",
+    "preparing": "mark-ready",
+    "ready": "start-delivery",
+}
+
+
+def build_cart(vendor, quantities):
+    lines = [{"productId": key, "quantity": quantity} for key, quantity in quantities.items()]
+    return {"storeId": str(get_own_store(vendor.user_id).id), "lines": lines, **PIN}
+
+
+def get_quote(customer, cart):
+    return expect_success(customer.post("/cart/quote", cart))
+
+
+def build_checkout(customer, vendor, quantities):
+    """Return the body for POST /orders, with the total that the server quotes now."""
+    cart = build_cart(vendor, quantities)
+    total_ngwee = get_quote(customer, cart)["totalNgwee"]
+    return cart | {"address": ADDRESS, "expectedTotalNgwee": total_ngwee}
+
+
+def create_catalogue_order(customer, vendor, status="placed", quantities=None, courier=None):
+    """The default order is 2 units of a new K50 product: K100 and a K24 fee."""
+    checkout = build_checkout(customer, vendor, quantities or {create_product(vendor): 2})
+    order_id = expect_success(customer.post("/orders", checkout))["id"]
+    advance_catalogue_order(customer, vendor, order_id, status, courier)
+    return order_id
+
+
+def advance_catalogue_order(customer, vendor, order_id, status, courier=None):
+    """Without a `courier`, the vendor delivers."""
+    while (current_status := get_order(customer, order_id)["status"]) != status:
+        if current_status == "draft":
+            run_action(customer, order_id, "payments", MOBILE_MONEY)
+            assert get_order(customer, order_id)["status"] == "placed"
+        elif status == "rejected":
+            run_action(vendor, order_id, "reject", {"reason": "Out of stock"})
+        elif status == "cancelled":
+            run_action(customer, order_id, "cancel", {})
+        elif current_status == "ready" and courier:
+            expect_success(post_handover(vendor, order_id, get_courier_code(courier)))
+        elif current_status == "picked_up":
+            deliver_order(courier or vendor, customer, order_id)
+        else:
+            run_action(vendor, order_id, VENDOR_STEPS[current_status])
+
+
+def get_nearby(client, path, **query):
+    return expect_success(client.get(path, query_string=PIN | query))
+
+
+def list_names(client, path, **query):
+    return [item["name"] for item in get_nearby(client, path, **query)["items"]]
