@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackNavigationOptions, StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
+import type { StoreSummary } from '@/shared/api';
 import type { Role } from '@/shared/redux/sessionSlice';
 
 export type TabParamList = {
@@ -81,14 +82,15 @@ export type RootStackParamList = {
   DigitalReceipt: OrderParams;
 
   // customer
-  Search: undefined;
+  Search: { category?: StoreSummary['category']; resultType?: 'products' | 'stores' } | undefined;
   StoreDetail: { storeId: string };
   ProductDetail: { productId: string };
   Checkout: undefined;
 
   // reviews
-  ReviewEditor: OrderParams;
-  ReviewList: { userId: string };
+  ReviewEditor: OrderParams & { stars?: number };
+  /** `role: 'vendor'` lists a store's reviews. `name` is the header's subtitle. */
+  ReviewList: { userId: string; role?: Role; name?: string };
 
   // vendor
   StoreSetup: undefined;

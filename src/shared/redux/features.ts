@@ -2,6 +2,7 @@
 // They load with the store, so that they apply before any of the feature's screens is opened.
 import '@/shared/api/accounts';
 import '@/shared/api/addresses';
+import '@/shared/api/catalogue';
 import '@/shared/api/chat/listeners';
 import '@/shared/api/job';
 import '@/shared/api/notifications/listeners';
@@ -9,6 +10,7 @@ import '@/shared/api/offerAlerts';
 import '@/shared/api/offers';
 import '@/shared/api/orders';
 import '@/shared/api/presence';
+import '@/shared/api/reviews';
 import '@/shared/api/roles';
 import '@/shared/api/vendorOrders';
 import '@/shared/api/vendorProducts';

@@ -7,6 +7,8 @@ import { alertsSlice } from '@/shared/api/notifications/alertsSlice';
 import { locationSlice } from '@/shared/location/locationSlice';
 import { outboxSlice } from '@/shared/outbox/outboxSlice';
 
+import { browsingSlice } from './browsingSlice';
+import { cartSlice } from './cartSlice';
 import { connectionSlice } from './connectionSlice';
 import { deliveryAddressSlice } from './deliveryAddressSlice';
 import { orderAlertsSlice } from './orderAlertsSlice';
@@ -22,6 +24,8 @@ export function createRootReducer(persistence: Persistence) {
     alerts: persistence.persistForAccount(alertsSlice, { version: 1, blacklist: ['previews'] }),
     api: persistence.persistForAccount(baseApi, cachePersistConfig),
     chat: persistence.persistForAccount(chatSlice, { version: 1, whitelist: ['drafts'] }),
+    browsing: persistence.persistForAccount(browsingSlice, { version: 1 }),
+    cart: persistence.persistForAccount(cartSlice, { version: 1 }),
     connection: persistence.persistForDevice(connectionSlice, {
       version: 1,
       whitelist: ['clockOffsetMs'],

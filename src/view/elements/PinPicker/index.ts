@@ -1,2 +1,3 @@
 export { PinPicker } from './PinPicker';
+export { useDevicePin } from './useDevicePin';
 export { validatePin } from './validatePin';

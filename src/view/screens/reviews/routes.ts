@@ -1,5 +1,11 @@
 import type { FeatureRoutes } from '@/navigation';
 
 export const reviewsRoutes: FeatureRoutes = {
-  stackScreens: [],
+  stackScreens: [
+    {
+      name: 'ReviewEditor',
+      getComponent: () => require('./ReviewEditorScreen').ReviewEditorScreen,
+    },
+    { name: 'ReviewList', getComponent: () => require('./ReviewListScreen').ReviewListScreen },
+  ],
 };

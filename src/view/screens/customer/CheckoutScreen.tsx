@@ -1,0 +1,129 @@
+import { useIsFocused } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Card,
+  Divider,
+  Note,
+  Row,
+  Screen,
+  SkeletonList,
+  Stack,
+  Text,
+} from '@/design-system';
+import { useDeliveryAddress } from '@/hooks/useDeliveryAddress';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import type { RootScreenProps } from '@/navigation';
+import { api } from '@/shared/api';
+import { useAppDispatch, useAppSelector } from '@/shared/redux';
+import { cartDraftChanged } from '@/shared/redux/cartSlice';
+import { formatKwacha } from '@/shared/utils';
+import {
+  DeliveryAddressCard,
+  formatItemName,
+  QueryError,
+  StackHeader,
+  Thumbnail,
+} from '@/view/elements';
+
+import { CartBill } from './cart/CartBill';
+import { CartItemNotes } from './cart/CartItemRow';
+import { CartWarnings } from './cart/CartWarnings';
+import { DeliveryMap } from './cart/DeliveryMap';
+import { useCartQuote } from './cart/useCartQuote';
+import { TotalFooter } from './components/TotalFooter';
+
+export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): ReactNode {
+  const { t } = useTranslation('customer');
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const { store, items, draftOrderId } = useAppSelector(state => state.cart);
+  const { address } = useDeliveryAddress();
+  const { request, quote, isCurrent, error, refresh } = useCartQuote();
+  const createOrder = useOnlineAction(api.endpoints.createOrder);
+
+  useEffect(() => {
+    if (store === null && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, navigation, store]);
+
+  async function submitOrder(expectedTotalNgwee: number): Promise<void> {
+    if (address === null || request === null) {
+      navigation.navigate('AddressPicker');
+      return;
+    }
+    const result = await createOrder.run({
+      body: {
+        ...request,
+        address: address.address,
+        expectedTotalNgwee,
+        previousOrderId: draftOrderId,
+      },
+    });
+    if (result.ok) {
+      dispatch(cartDraftChanged(result.data.id));
+      navigation.replace('Payment', { orderId: result.data.id });
+    } else if (result.error?.status === 409) {
+      await refresh();
+    }
+  }
+
+  return (
+    <Screen
+      onRefresh={refresh}
+      header={<StackHeader title={t('checkout.title')} subtitle={store?.name} />}
+      footer={
+        quote && (
+          <>
+            {createOrder.errorMessage && (
+              <Banner tone="danger" message={createOrder.errorMessage} />
+            )}
+            <TotalFooter
+              caption={t('bill.total')}
+              amountNgwee={quote.totalNgwee}
+              isStale={!isCurrent}
+              action={{
+                label: t(address ? 'checkout.submit' : 'checkout.addAddress'),
+                loading: !isCurrent,
+                disabled: address !== null && !quote.isAvailable,
+                onPress: () => submitOrder(quote.totalNgwee),
+              }}
+            />
+          </>
+        )
+      }
+    >
+      {quote && <CartWarnings quote={quote} />}
+      {address && <DeliveryMap address={address} />}
+      <DeliveryAddressCard />
+      {quote && (
+        <Card>
+          {items.map(item => {
+            const line = quote.lines.find(({ productId }) => productId === item.productId);
+            return (
+              <Row key={item.productId}>
+                <Thumbnail url={item.photoUrl} size={36} />
+                <Stack gap="xxs" flex>
+                  <Text>{formatItemName(item)}</Text>
+                  {(line?.problem || line?.hasPriceChanged) && (
+                    <CartItemNotes item={item} line={line} />
+                  )}
+                </Stack>
+                {line && <Text variant="label">{formatKwacha(line.totalNgwee)}</Text>}
+              </Row>
+            );
+          })}
+          <Divider />
+          <CartBill quote={quote} isStale={!isCurrent} />
+        </Card>
+      )}
+      {!quote && error !== undefined && <QueryError error={error} onRetry={refresh} />}
+      {!quote && error === undefined && <SkeletonList rowCount={3} />}
+      <Note icon={ShieldCheck} color="success" text={t('checkout.refundNote')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen, SearchField, SectionHeader, SkeletonList } from '@/design-system';
+import { usePagedList } from '@/hooks/usePagedList';
+import type { RootScreenProps } from '@/navigation';
+import { useGetStoreQuery } from '@/shared/api';
+import { productSearchPages, storeProductPages } from '@/shared/api/catalogue';
+import { useAppSelector } from '@/shared/redux';
+import { QueryError, StackHeader } from '@/view/elements';
+
+import { CartFooter } from './components/CartFooter';
+import { ProductGrid } from './components/ProductGrid';
+import { formatStoreStatus } from './components/StoreCard';
+import { useBrowsingPin } from './hooks/useBrowsingPin';
+import { NoResults } from './search/SearchResults';
+import { useSearchText } from './search/useSearchText';
+import { StoreOverview } from './store/StoreOverview';
+
+const MIN_SEARCHABLE_PRODUCT_COUNT = 9;
+
+export function StoreDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'StoreDetail'>): ReactNode {
+  const { storeId } = route.params;
+  const { t } = useTranslation('customer');
+  const pin = useBrowsingPin();
+  const { query, field } = useSearchText();
+  const storeQuery = useGetStoreQuery(pin ? { storeId, ...pin } : skipToken);
+  const products = usePagedList(storeProductPages, { storeId });
+  const matches = usePagedList(
+    productSearchPages,
+    pin && query ? { ...pin, storeId, query } : skipToken,
+  );
+  const hasCart = useAppSelector(state => state.cart.store?.id === storeId);
+  const store = storeQuery.currentData;
+  const list = query ? matches : products;
+  const refresh = (): unknown => Promise.all([list.refresh(), storeQuery.refetch()]);
+
+  if (store === undefined) {
+    return (
+      <Screen header={<StackHeader title={t('store.title')} />}>
+        {storeQuery.isError ? (
+          <QueryError error={storeQuery.error} onRetry={refresh} />
+        ) : (
+          <SkeletonList heroHeight={170} rowCount={4} />
+        )}
+      </Screen>
+    );
+  }
+  // Search covers only stores that are active and deliver to the pin.
+  const isSearchable =
+    store.status === 'active' &&
+    store.feeNgwee !== null &&
+    (products.items?.length ?? 0) >= MIN_SEARCHABLE_PRODUCT_COUNT;
+
+  return (
+    <Screen
+      scroll={false}
+      header={<StackHeader title={store.name} subtitle={formatStoreStatus(store)} />}
+      footer={hasCart && <CartFooter />}
+    >
+      <ProductGrid
+        isStoreHidden
+        list={{ ...list, refresh }}
+        header={
+          <>
+            {isSearchable && <SearchField {...field} label={t('store.search')} />}
+            {query === '' && (
+              <>
+                <StoreOverview store={store} />
+                <SectionHeader title={t('store.products')} />
+              </>
+            )}
+          </>
+        }
+        empty={
+          query ? (
+            <NoResults query={query} />
+          ) : (
+            <EmptyState
+              illustration="parcel"
+              title={t('store.emptyTitle')}
+              message={t('store.emptyMessage')}
+              action={{
+                label: t('store.otherStores'),
+                onPress: () => navigation.navigate('Search', { resultType: 'stores' }),
+              }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash from 'lucide-react-native/icons/trash';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton, Note, Row, spacing, Stack, Stepper, Text, Touchable } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import type { QuotedLine } from '@/shared/api';
+import { useAppDispatch } from '@/shared/redux';
+import { cartQuantityChanged, MAX_LINE_QUANTITY, type CartItem } from '@/shared/redux/cartSlice';
+import { formatKwacha } from '@/shared/utils';
+import { Thumbnail } from '@/view/elements';
+
+interface CartItemRowProps {
+  item: CartItem;
+  /** Undefined until the cart has a quote. */
+  line: QuotedLine | undefined;
+}
+
+/** What has changed about the item since it was added: its stock, its price or both. */
+export function CartItemNotes({ item, line }: CartItemRowProps): ReactNode {
+  const { t } = useTranslation('customer');
+
+  if (line === undefined) {
+    return null;
+  }
+  if (line.stock === 0) {
+    const text = t(line.problem === 'product_removed' ? 'product.removedTitle' : 'product.soldOut');
+    return <Note bold color="danger" icon={CircleAlert} text={text} />;
+  }
+  const hasRisen = (line.priceNgwee ?? 0) > item.priceNgwee;
+  const price = formatKwacha(item.priceNgwee);
+
+  return (
+    <>
+      {line.hasPriceChanged && (
+        <Note
+          bold
+          color={hasRisen ? 'warning' : 'success'}
+          icon={hasRisen ? TrendingUp : TrendingDown}
+          text={t(hasRisen ? 'cart.priceRose' : 'cart.priceFell', { price })}
+        />
+      )}
+      {(line.isLowStock || item.quantity >= line.stock) && (
+        <Note
+          bold
+          color={item.quantity > line.stock ? 'danger' : 'warning'}
+          icon={CircleAlert}
+          text={t('product.onlyLeft', { count: line.stock })}
+        />
+      )}
+    </>
+  );
+}
+
+export function CartItemRow({ item, line }: CartItemRowProps): ReactNode {
+  const { productId, name, quantity } = item;
+  const { t } = useTranslation('customer');
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const priceNgwee = line?.priceNgwee ?? item.priceNgwee;
+  const isUnavailable = line?.stock === 0;
+  const changeQuantity = (value: number): unknown =>
+    dispatch(cartQuantityChanged({ productId, quantity: value }));
+
+  return (
+    <Stack gap="sm" style={styles.row}>
+      <Row gap="sm">
+        <Touchable
+          style={styles.link}
+          onPress={() => navigation.navigate('ProductDetail', { productId })}
+        >
+          <Thumbnail url={item.photoUrl} size={60} />
+          <Stack gap="none" flex>
+            <Text variant="label" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {t('cart.each', { price: formatKwacha(priceNgwee) })}
+            </Text>
+            <Text
+              variant="title"
+              color={isUnavailable ? 'textTertiary' : 'text'}
+              strikethrough={isUnavailable}
+            >
+              {formatKwacha(priceNgwee * quantity)}
+            </Text>
+          </Stack>
+        </Touchable>
+        {isUnavailable ? (
+          <IconButton
+            icon={Trash}
+            label={t('cart.removeItem', { name })}
+            variant="danger"
+            size={36}
+            onPress={() => changeQuantity(0)}
+          />
+        ) : (
+          <Stepper
+            label={name}
+            value={quantity}
+            max={Math.min(line?.stock ?? Infinity, MAX_LINE_QUANTITY)}
+            onChange={changeQuantity}
+          />
+        )}
+      </Row>
+      <CartItemNotes item={item} line={line} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,85 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, IconButton, Row, Stepper, Text } from '@/design-system';
+import { useCartControls } from '@/hooks/useCart';
+import { useAppNavigation } from '@/navigation';
+import type { ProductSummary } from '@/shared/api';
+import { formatKwacha, formatOpeningStatus } from '@/shared/utils';
+import { ProductCard } from '@/view/elements';
+
+const BUTTON_SIZE = 36;
+
+interface BuyableProductCardProps {
+  product: ProductSummary;
+  /** Leaves out the store's name and hours, where the screen already shows them. */
+  isStoreHidden?: boolean;
+}
+
+function AvailabilityBadge({ product, isStoreHidden }: BuyableProductCardProps): ReactNode {
+  const { t } = useTranslation('customer');
+
+  if (product.stock === 0) {
+    return <Badge label={t('product.soldOut')} tone="danger" />;
+  }
+  if (product.storeOpensAt && !isStoreHidden) {
+    const status = { isOpen: false, opensAt: product.storeOpensAt, closesAt: null };
+    return <Badge label={formatOpeningStatus(status)} tone="neutral" />;
+  }
+  return product.isLowStock ? (
+    <Badge label={t('product.stockLeft', { count: product.stock })} tone="gold" />
+  ) : null;
+}
+
+/** A product with an Add button, which becomes a stepper once the product is in the cart. */
+export const BuyableProductCard = memo(function BuyableProductCardContent({
+  product,
+  isStoreHidden = false,
+}: BuyableProductCardProps): ReactNode {
+  const { t } = useTranslation('customer');
+  const navigation = useAppNavigation();
+  const cart = useCartControls(product, { id: product.storeId, name: product.storeName });
+  const price = formatKwacha(product.priceNgwee);
+  const storeName = isStoreHidden ? undefined : product.storeName;
+  const isInCart = cart.quantity > 0;
+
+  return (
+    <ProductCard
+      product={product}
+      caption={isInCart ? t('cart.each', { price }) : storeName}
+      badge={<AvailabilityBadge product={product} isStoreHidden={isStoreHidden} />}
+      onPress={() => navigation.push('ProductDetail', { productId: product.id })}
+    >
+      {isInCart ? (
+        <Stepper
+          label={product.name}
+          value={cart.quantity}
+          max={cart.maxQuantity}
+          size={BUTTON_SIZE}
+          onChange={cart.changeQuantity}
+        />
+      ) : (
+        <Row gap="xs" justify="space-between" wrap style={styles.priceRow}>
+          <Text variant="heading" color={product.stock > 0 ? 'text' : 'textTertiary'}>
+            {price}
+          </Text>
+          {product.stock > 0 && (
+            <IconButton
+              icon={Plus}
+              label={t('product.add', { name: product.name })}
+              variant="primary"
+              size={BUTTON_SIZE}
+              onPress={cart.addToCart}
+            />
+          )}
+        </Row>
+      )}
+    </ProductCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  priceRow: { minHeight: BUTTON_SIZE, alignContent: 'center' },
+});

@@ -1,0 +1,31 @@
+import { useCallback, type ReactNode } from 'react';
+
+import type { ProductSummary } from '@/shared/api';
+import { PagedListView, type PagedListResult } from '@/view/elements';
+
+import { BuyableProductCard } from './BuyableProductCard';
+
+interface ProductGridProps {
+  list: PagedListResult<ProductSummary>;
+  empty: ReactNode;
+  header?: ReactNode;
+  isStoreHidden?: boolean;
+}
+
+export function ProductGrid({ isStoreHidden, ...listProps }: ProductGridProps): ReactNode {
+  const renderProduct = useCallback(
+    ({ item }: { item: ProductSummary }) => (
+      <BuyableProductCard product={item} isStoreHidden={isStoreHidden} />
+    ),
+    [isStoreHidden],
+  );
+
+  return (
+    <PagedListView
+      {...listProps}
+      numColumns={2}
+      keyExtractor={product => product.id}
+      renderItem={renderProduct}
+    />
+  );
+}

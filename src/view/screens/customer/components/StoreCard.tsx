@@ -1,0 +1,99 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Row, Stack, Text } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
+import type { StoreSummary } from '@/shared/api';
+import { i18n } from '@/shared/i18n';
+import { formatDistance, formatOpeningStatus } from '@/shared/utils';
+import { StoreLogo } from '@/view/elements';
+
+interface StoreCardProps {
+  store: StoreSummary & { distanceMeters?: number };
+  /** A third line, such as the category and the delivery fee. */
+  description?: string;
+  /** As wide as its content, with the short opening status, for a sideways row. */
+  compact?: boolean;
+  /** Replaces the chevron. */
+  actionLabel?: string;
+}
+
+export function isTakingOrders(store: StoreSummary): boolean {
+  return store.status === 'active' && store.openingStatus.isOpen;
+}
+
+/** "Open until 18:00", "Closed until 08:00" or "Not taking orders". */
+export function formatStoreStatus(store: StoreSummary): string {
+  return store.status === 'paused'
+    ? i18n.t('customer:store.paused')
+    : formatOpeningStatus(store.openingStatus);
+}
+
+/** Opens the store's page when pressed. */
+export function StoreCard({
+  store,
+  description,
+  compact = false,
+  actionLabel,
+}: StoreCardProps): ReactNode {
+  const { t } = useTranslation(['customer', 'common']);
+  const navigation = useAppNavigation();
+  const isOpen = isTakingOrders(store);
+  const rating = store.ratingAvg?.toFixed(1) ?? t('store.unrated');
+  const distance = store.distanceMeters === undefined ? [] : [formatDistance(store.distanceMeters)];
+
+  return (
+    <Card
+      padding={compact ? 'sm' : 'md'}
+      style={compact && styles.compact}
+      onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
+    >
+      <Row>
+        <StoreLogo store={store} size={description ? 56 : 48} />
+        <Stack gap="xxs" style={styles.text}>
+          <Row gap="xs">
+            <Text variant={compact ? 'label' : 'title'} numberOfLines={1}>
+              {store.name}
+            </Text>
+            {store.verified && (
+              <View accessible role="img" aria-label={t('common:verified')}>
+                <Icon icon={BadgeCheck} size={16} color="success" />
+              </View>
+            )}
+          </Row>
+          <Row gap="xs">
+            <Icon icon={Star} size={12} color="star" filled />
+            <Text variant="caption" color="textSecondary" numberOfLines={compact ? 1 : 2}>
+              {[rating, ...distance, ''].join(' · ')}
+              <Text variant="captionBold" color={isOpen ? 'success' : 'danger'}>
+                {compact ? t(isOpen ? 'store.open' : 'store.closed') : formatStoreStatus(store)}
+              </Text>
+            </Text>
+          </Row>
+          {description ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {description}
+            </Text>
+          ) : null}
+        </Stack>
+        {actionLabel ? (
+          <Text variant="labelSmall" color="accent" style={styles.action}>
+            {actionLabel}
+          </Text>
+        ) : (
+          !compact && <Icon icon={ChevronRight} color="textSecondary" />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { minWidth: 212, maxWidth: 280, paddingRight: 14 },
+  text: { flexGrow: 1, flexShrink: 1 },
+  action: { flexShrink: 0 },
+});

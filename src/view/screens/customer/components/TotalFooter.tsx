@@ -1,0 +1,41 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, Stack, Text, type ButtonProps } from '@/design-system';
+import { formatKwacha } from '@/shared/utils';
+
+interface TotalFooterProps {
+  caption: string;
+  amountNgwee: number;
+  /** Greys out an amount that is being recalculated. */
+  isStale?: boolean;
+  action: ButtonProps;
+}
+
+/** An amount beside the screen's main action. */
+export function TotalFooter({
+  caption,
+  amountNgwee,
+  isStale,
+  action,
+}: TotalFooterProps): ReactNode {
+  return (
+    <Row wrap>
+      <Stack accessible gap="none" style={styles.amount}>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+        <Text variant="headline" color={isStale ? 'textTertiary' : 'text'}>
+          {formatKwacha(amountNgwee)}
+        </Text>
+      </Stack>
+      <Button trailingIcon={ArrowRight} {...action} style={styles.button} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { minWidth: 96 },
+  button: { flexGrow: 1 },
+});

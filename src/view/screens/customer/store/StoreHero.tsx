@@ -1,0 +1,83 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Divider, Hero, Icon, Row, Stack, Text, Touchable } from '@/design-system';
+import type { StoreDetail } from '@/shared/api';
+import { formatDistance, formatKwacha } from '@/shared/utils';
+import { StoreLogo } from '@/view/elements';
+
+interface FigureProps {
+  value: string;
+  caption: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function Figure({ value, caption, leading, trailing }: FigureProps): ReactNode {
+  return (
+    <Stack gap="none">
+      <Row gap="xs">
+        {leading}
+        <Text variant="heading" color="onBrand">
+          {value}
+        </Text>
+      </Row>
+      <Row gap="xxs">
+        <Text variant="caption" color="onBrandSecondary">
+          {caption}
+        </Text>
+        {trailing}
+      </Row>
+    </Stack>
+  );
+}
+
+interface StoreHeroProps {
+  store: StoreDetail;
+  onOpenReviews: () => void;
+}
+
+export function StoreHero({ store, onOpenReviews }: StoreHeroProps): ReactNode {
+  const { t } = useTranslation(['customer', 'common', 'reviews']);
+  const category = t(`common:storeCategories.${store.category}`);
+
+  return (
+    <Hero>
+      <Row>
+        <StoreLogo store={store} size={64} />
+        <Stack gap="xs" flex>
+          <Text variant="headline" color="onBrand">
+            {store.name}
+          </Text>
+          <Text color="onBrandSecondary">
+            {store.neighbourhood ? `${category} · ${store.neighbourhood}` : category}
+          </Text>
+          {store.verified && <Badge label={t('common:verified')} tone="gold" icon={BadgeCheck} />}
+        </Stack>
+      </Row>
+      <Divider color="onBrandBorder" />
+      <Row justify="space-between" wrap>
+        <Touchable onPress={onOpenReviews} hitSlop={8}>
+          <Figure
+            value={store.ratingAvg?.toFixed(1) ?? t('store.unrated')}
+            caption={
+              store.ratingCount
+                ? t('reviews:list.ratingCount', { count: store.ratingCount })
+                : t('store.noRatings')
+            }
+            leading={<Icon icon={Star} size={16} color="gold" filled />}
+            trailing={<Icon icon={ChevronRight} size={14} color="onBrandSecondary" />}
+          />
+        </Touchable>
+        <Figure value={formatDistance(store.distanceMeters)} caption={t('store.distance')} />
+        <Figure
+          value={store.feeNgwee === null ? t('store.tooFar') : formatKwacha(store.feeNgwee)}
+          caption={t('store.delivery')}
+        />
+      </Row>
+    </Hero>
+  );
+}
