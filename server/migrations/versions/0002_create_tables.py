@@ -34,6 +34,7 @@ def upgrade() -> None:
         sa.Column("subject_id", sa.Uuid(), nullable=False),
         sa.Column("message", sa.Text(), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_admin_alerts")),
     )
     op.create_index(
@@ -42,6 +43,22 @@ def upgrade() -> None:
         ["subject_id", "kind"],
         unique=True,
         postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "admins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("disabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_admins")),
+        sa.UniqueConstraint("email", name=op.f("uq_admins_email")),
+    )
+    op.create_table(
+        "ledger_checks",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("day", name=op.f("pk_ledger_checks")),
     )
     op.create_table(
         "sign_in_challenges",
@@ -94,14 +111,83 @@ def upgrade() -> None:
         sa.Column("verified", sa.Boolean(), nullable=False),
         sa.Column("dob", sa.Date(), nullable=True),
         sa.Column("photo_url", sa.Text(), nullable=True),
-        sa.Column("rating_count", sa.Integer(), nullable=False),
-        sa.Column("rating_sum", sa.Integer(), nullable=False),
         sa.Column("completed_job_count", sa.Integer(), nullable=False),
         sa.Column("location_consent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawals_blocked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("rating_sum", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("neighbourhood", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_addresses_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_addresses")),
+    )
+    op.create_table(
+        "admin_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["admin_id"], ["admins.id"], name=op.f("fk_admin_sessions_admin_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_admin_sessions")),
+    )
+    op.create_index(
+        op.f("ix_admin_sessions_admin_id"), "admin_sessions", ["admin_id"], unique=False
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signed_in",
+                "signed_out",
+                "viewed_application",
+                "viewed_identity_photo",
+                "approved_application",
+                "rejected_application",
+                "resolved_alert",
+                "closed_order",
+                "reissued_delivery_code",
+                "requeried_transfer",
+                "settled_transfer",
+                "corrected_withdrawal",
+                "unblocked_withdrawals",
+                "hid_product",
+                "restored_product",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["admin_id"], ["admins.id"], name=op.f("fk_audit_entries_admin_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
     )
     op.create_table(
         "idempotency_records",
@@ -161,6 +247,63 @@ def upgrade() -> None:
         postgresql_where=sa.text("attached_at IS NULL"),
     )
     op.create_table(
+        "muted_notification_types",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "payment_succeeded",
+                "payment_failed",
+                "late_payment_refunded",
+                "order_received",
+                "order_accepted",
+                "order_rejected",
+                "order_preparing",
+                "order_ready",
+                "order_on_the_way",
+                "order_delivered",
+                "order_cancelled",
+                "order_expired",
+                "order_failed",
+                "order_reposted",
+                "job_removed",
+                "shopping_started",
+                "receipt_added",
+                "substitute_proposed",
+                "substitute_approved",
+                "substitute_declined",
+                "cap_raise_requested",
+                "cap_raise_paid",
+                "cap_raise_declined",
+                "courier_assigned",
+                "courier_released",
+                "delivery_code_locked",
+                "delivery_code_reissued",
+                "earning_credited",
+                "commission_credited",
+                "credit_available",
+                "withdrawal_paid",
+                "withdrawal_failed",
+                "presence_expired",
+                "application_approved",
+                "application_rejected",
+                "message_received",
+                "review_received",
+                "product_blocked",
+                "dispute_opened",
+                "dispute_resolved",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_muted_notification_types_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "type", name=op.f("pk_muted_notification_types")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -205,6 +348,7 @@ def upgrade() -> None:
                 "application_rejected",
                 "message_received",
                 "review_received",
+                "product_blocked",
                 "dispute_opened",
                 "dispute_resolved",
                 name="notificationtype",
@@ -231,8 +375,38 @@ def upgrade() -> None:
             "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
         sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("sms_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sms_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id", "thread_id", name=op.f("uq_notifications_user_id_thread_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_push_due_at"),
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_sms_due_at"),
+        "notifications",
+        ["sms_due_at"],
+        unique=False,
+        postgresql_where=sa.text("sms_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -240,6 +414,119 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "shopper_presences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "customer",
+                "vendor",
+                "promoter",
+                "shopper",
+                "courier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("courier_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_shopper_presences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_shopper_presences")),
+        sa.UniqueConstraint("courier_code", name=op.f("uq_shopper_presences_courier_code")),
+    )
+    op.create_index(
+        "ix_shopper_presences_offline_position",
+        "shopper_presences",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT online AND lat IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_shopper_presences_online",
+        "shopper_presences",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("online"),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_last_used_at"), "user_sessions", ["last_used_at"], unique=False
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("mtn", "airtel", name="providername", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("msisdn", sa.Text(), nullable=False),
+        sa.Column("amount_ngwee", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "success", "failed", name="transferstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_ref", sa.Text(), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "insufficient_funds",
+                "declined",
+                "prompt_expired",
+                "number_not_registered",
+                "limit_exceeded",
+                "provider_error",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "provider_status",
+            sa.Enum(
+                "pending", "success", "failed", name="transferstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("contradicted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settlement_note", sa.Text(), nullable=True),
+        sa.CheckConstraint("amount_ngwee > 0", name=op.f("ck_withdrawals_amount_positive")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+    )
+    op.create_index(
+        op.f("ix_withdrawals_next_attempt_at"), "withdrawals", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_withdrawals_user_id"), "withdrawals", ["user_id"], unique=False)
     op.create_table(
         "shopper_applications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -270,64 +557,61 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column("nrc_number", sa.LargeBinary(), nullable=True),
+        sa.Column("nrc_digest", sa.LargeBinary(), nullable=True),
+        sa.Column("nrc_front_id", sa.Uuid(), nullable=True),
+        sa.Column("nrc_back_id", sa.Uuid(), nullable=True),
+        sa.Column("selfie_id", sa.Uuid(), nullable=True),
+        sa.Column("quiz_score", sa.Integer(), nullable=True),
+        sa.Column("review_note", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["nrc_back_id"],
+            ["media.id"],
+            name=op.f("fk_shopper_applications_nrc_back_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["nrc_front_id"],
+            ["media.id"],
+            name=op.f("fk_shopper_applications_nrc_front_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["selfie_id"],
+            ["media.id"],
+            name=op.f("fk_shopper_applications_selfie_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_shopper_applications_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shopper_applications")),
     )
     op.create_index(
+        op.f("ix_shopper_applications_nrc_digest"),
+        "shopper_applications",
+        ["nrc_digest"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_shopper_applications_status_submitted_at"),
+        "shopper_applications",
+        ["status", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_shopper_applications_user_id"), "shopper_applications", ["user_id"], unique=False
     )
-    op.create_table(
-        "shopper_presences",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "role",
-            sa.Enum(
-                "customer",
-                "vendor",
-                "promoter",
-                "shopper",
-                "courier",
-                name="role",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("online", sa.Boolean(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
-        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("courier_code", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_shopper_presences_user_id")
-        ),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_shopper_presences")),
-        sa.UniqueConstraint("courier_code", name=op.f("uq_shopper_presences_courier_code")),
-    )
     op.create_index(
-        "ix_shopper_presences_online",
-        "shopper_presences",
-        ["lat", "lng"],
-        unique=False,
-        postgresql_where=sa.text("online"),
+        "uq_shopper_applications_open",
+        "shopper_applications",
+        ["user_id", "purpose"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('draft', 'submitted')"),
     )
-    op.create_table(
-        "user_sessions",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
-    )
-    op.create_index(
-        op.f("ix_user_sessions_last_used_at"), "user_sessions", ["last_used_at"], unique=False
-    )
-    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
@@ -393,12 +677,87 @@ def upgrade() -> None:
             sa.Enum("active", "paused", name="storestatus", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed("to_tsvector('simple', search_name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("rating_sum", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["logo_id"], ["media.id"], name=op.f("fk_stores_logo_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(["vendor_id"], ["users.id"], name=op.f("fk_stores_vendor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
         sa.UniqueConstraint("vendor_id", name=op.f("uq_stores_vendor_id")),
+    )
+    op.create_index(
+        "ix_stores_active_pin",
+        "stores",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(op.f("ix_stores_logo_id"), "stores", ["logo_id"], unique=False)
+    op.create_index(
+        "ix_stores_search_name",
+        "stores",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_stores_search_vector", "stores", ["search_vector"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
+        "assessment_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("is_passed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "missed_topics",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "receipts",
+                    "substitutes",
+                    "budget_cap",
+                    "medicine",
+                    "safety",
+                    "delivery_code",
+                    name="assessmenttopic",
+                    native_enum=False,
+                    length=40,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["shopper_applications.id"],
+            name=op.f("fk_assessment_attempts_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessment_attempts")),
+    )
+    op.create_index(
+        op.f("ix_assessment_attempts_application_id"),
+        "assessment_attempts",
+        ["application_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_assessment_attempts_open",
+        "assessment_attempts",
+        ["application_id"],
+        unique=True,
+        postgresql_where=sa.text("finished_at IS NULL"),
     )
     op.create_table(
         "orders",
@@ -410,6 +769,7 @@ def upgrade() -> None:
             sa.Enum("catalogue", "request", name="ordertype", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -551,6 +911,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_orders_vendor_id_closed_at"), "orders", ["vendor_id", "closed_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_orders_vendor_id_created_at_id"),
         "orders",
         ["vendor_id", "created_at", "id"],
@@ -584,10 +947,44 @@ def upgrade() -> None:
         sa.Column("stock", sa.Integer(), nullable=False),
         sa.Column("commission_pct", sa.Numeric(precision=4, scale=2), nullable=False),
         sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("block_reason", sa.Text(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column("search_description", sa.Text(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "setweight(to_tsvector('simple', search_name), 'A') || to_tsvector('simple', search_description)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint("stock >= 0", name=op.f("ck_products_stock_not_negative")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_products_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        "ix_products_search_name",
+        "products",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_products_search_vector",
+        "products",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_products_store_feed",
+        "products",
+        ["store_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
         "cap_raises",
@@ -622,6 +1019,73 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'open'"),
     )
+    op.create_table(
+        "chat_members",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "customer",
+                "vendor",
+                "promoter",
+                "shopper",
+                "courier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("first_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_chat_members_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_members_user_id")),
+        sa.PrimaryKeyConstraint("order_id", "user_id", name=op.f("pk_chat_members")),
+    )
+    op.create_index(
+        "ix_chat_members_unread",
+        "chat_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender_role",
+            sa.Enum(
+                "customer",
+                "vendor",
+                "promoter",
+                "shopper",
+                "courier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.LargeBinary(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_messages_order_id")),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["media.id"], name=op.f("fk_messages_photo_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("order_id", "sequence", name=op.f("uq_messages_order_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_photo_id"), "messages", ["photo_id"], unique=False)
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
     op.create_table(
         "order_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -756,6 +1220,48 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_receipts_order_id"), "receipts", ["order_id"], unique=False)
     op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("rater_id", sa.Uuid(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_role",
+            sa.Enum(
+                "customer",
+                "vendor",
+                "promoter",
+                "shopper",
+                "courier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "rater_id <> target_user_id", name=op.f("ck_reviews_rater_is_not_target")
+        ),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_reviews_stars_in_range")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_reviews_order_id")),
+        sa.ForeignKeyConstraint(["rater_id"], ["users.id"], name=op.f("fk_reviews_rater_id")),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"], ["users.id"], name=op.f("fk_reviews_target_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("order_id", "rater_id", name=op.f("uq_reviews_order_id_rater_id")),
+    )
+    op.create_index(op.f("ix_reviews_rater_id"), "reviews", ["rater_id"], unique=False)
+    op.create_index(
+        op.f("ix_reviews_target_user_id_created_at_id"),
+        "reviews",
+        ["target_user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "wallet_txns",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -815,9 +1321,13 @@ def upgrade() -> None:
         sa.Column("order_reference", sa.Text(), nullable=True),
         sa.Column("available_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_held", sa.Boolean(), nullable=False),
+        sa.Column("withdrawal_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint("amount_ngwee >= 0", name=op.f("ck_wallet_txns_amount_not_negative")),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_wallet_txns_order_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_txns_user_id")),
+        sa.ForeignKeyConstraint(
+            ["withdrawal_id"], ["withdrawals.id"], name=op.f("fk_wallet_txns_withdrawal_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_txns")),
         sa.UniqueConstraint(
             "source_id", "user_id", "reason", name=op.f("uq_wallet_txns_source_id_user_id_reason")
@@ -882,8 +1392,19 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "provider_status",
+            sa.Enum(
+                "pending", "success", "failed", name="transferstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("contradicted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settlement_note", sa.Text(), nullable=True),
         sa.CheckConstraint("amount_ngwee > 0", name=op.f("ck_payments_amount_positive")),
         sa.ForeignKeyConstraint(
             ["cap_raise_id"], ["cap_raises.id"], name=op.f("fk_payments_cap_raise_id")
@@ -927,17 +1448,41 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.drop_table("wallet_txns")
+    op.drop_index(op.f("ix_reviews_target_user_id_created_at_id"), table_name="reviews")
+    op.drop_index(op.f("ix_reviews_rater_id"), table_name="reviews")
+    op.drop_table("reviews")
     op.drop_index(op.f("ix_receipts_order_id"), table_name="receipts")
     op.drop_table("receipts")
     op.drop_index(op.f("ix_order_items_order_id"), table_name="order_items")
     op.drop_table("order_items")
     op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
     op.drop_table("order_events")
+    op.drop_index(op.f("ix_messages_sender_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_photo_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(
+        "ix_chat_members_unread",
+        table_name="chat_members",
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.drop_table("chat_members")
     op.drop_index(
         "uq_cap_raises_open", table_name="cap_raises", postgresql_where=sa.text("status = 'open'")
     )
     op.drop_index(op.f("ix_cap_raises_order_id"), table_name="cap_raises")
     op.drop_table("cap_raises")
+    op.drop_index(
+        "ix_products_store_feed",
+        table_name="products",
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
+    op.drop_index(
+        "ix_products_search_name",
+        table_name="products",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
     op.drop_table("products")
     op.drop_index(
         "uq_orders_busy_shopper",
@@ -952,6 +1497,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("abandoned_at IS NULL AND closed_at IS NULL"),
     )
     op.drop_index(op.f("ix_orders_vendor_id_created_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_vendor_id_closed_at"), table_name="orders")
     op.drop_index(op.f("ix_orders_shopper_id_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_reference"), table_name="orders")
     op.drop_index(
@@ -968,11 +1514,43 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_customer_id_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_courier_id_created_at_id"), table_name="orders")
     op.drop_table("orders")
+    op.drop_index(
+        "uq_assessment_attempts_open",
+        table_name="assessment_attempts",
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_assessment_attempts_application_id"), table_name="assessment_attempts")
+    op.drop_table("assessment_attempts")
+    op.drop_index("ix_stores_search_vector", table_name="stores", postgresql_using="gin")
+    op.drop_index(
+        "ix_stores_search_name",
+        table_name="stores",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_stores_logo_id"), table_name="stores")
+    op.drop_index(
+        "ix_stores_active_pin", table_name="stores", postgresql_where=sa.text("status = 'active'")
+    )
     op.drop_table("stores")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_connected_at"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        "uq_shopper_applications_open",
+        table_name="shopper_applications",
+        postgresql_where=sa.text("status IN ('draft', 'submitted')"),
+    )
+    op.drop_index(op.f("ix_shopper_applications_user_id"), table_name="shopper_applications")
+    op.drop_index(
+        op.f("ix_shopper_applications_status_submitted_at"), table_name="shopper_applications"
+    )
+    op.drop_index(op.f("ix_shopper_applications_nrc_digest"), table_name="shopper_applications")
+    op.drop_table("shopper_applications")
+    op.drop_index(op.f("ix_withdrawals_user_id"), table_name="withdrawals")
+    op.drop_index(op.f("ix_withdrawals_next_attempt_at"), table_name="withdrawals")
+    op.drop_table("withdrawals")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_last_used_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
@@ -981,11 +1559,28 @@ def downgrade() -> None:
         table_name="shopper_presences",
         postgresql_where=sa.text("online"),
     )
+    op.drop_index(
+        "ix_shopper_presences_offline_position",
+        table_name="shopper_presences",
+        postgresql_where=sa.text("NOT online AND lat IS NOT NULL"),
+    )
     op.drop_table("shopper_presences")
-    op.drop_index(op.f("ix_shopper_applications_user_id"), table_name="shopper_applications")
-    op.drop_table("shopper_applications")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
+    )
+    op.drop_index(
+        op.f("ix_notifications_sms_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("sms_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_push_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
     op.drop_table("notifications")
+    op.drop_table("muted_notification_types")
     op.drop_index(
         "ix_media_unattached", table_name="media", postgresql_where=sa.text("attached_at IS NULL")
     )
@@ -993,9 +1588,17 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_created_at"), table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_index(op.f("ix_admin_sessions_admin_id"), table_name="admin_sessions")
+    op.drop_table("admin_sessions")
+    op.drop_table("addresses")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_challenges_expires_at"), table_name="sign_in_challenges")
     op.drop_table("sign_in_challenges")
+    op.drop_table("ledger_checks")
+    op.drop_table("admins")
     op.drop_index(
         "uq_admin_alerts_open",
         table_name="admin_alerts",

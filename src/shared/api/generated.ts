@@ -1,6 +1,28 @@
 import { baseApi as api } from './core/baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>({
+      query: () => ({ url: `/addresses` }),
+    }),
+    deleteAddress: build.mutation<DeleteAddressApiResponse, DeleteAddressApiArg>({
+      query: queryArg => ({
+        url: `/addresses/${encodeURIComponent(String(queryArg.addressId))}`,
+        method: 'DELETE',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    saveAddress: build.mutation<SaveAddressApiResponse, SaveAddressApiArg>({
+      query: queryArg => ({
+        url: `/addresses/${encodeURIComponent(String(queryArg.addressId))}`,
+        method: 'PUT',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
       query: queryArg => ({
         url: `/auth/request-code`,
@@ -30,6 +52,19 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    quoteCart: build.query<QuoteCartApiResponse, QuoteCartApiArg>({
+      query: queryArg => ({
+        url: `/cart/quote`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listUnreadThreads: build.query<ListUnreadThreadsApiResponse, ListUnreadThreadsApiArg>({
+      query: () => ({ url: `/chat/unread` }),
+    }),
     getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
       query: () => ({ url: `/config` }),
     }),
@@ -44,6 +79,18 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/me`,
         method: 'PATCH',
         body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    withdrawLocationConsent: build.mutation<
+      WithdrawLocationConsentApiResponse,
+      WithdrawLocationConsentApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/location-consent`,
+        method: 'DELETE',
         headers: {
           'Idempotency-Key': queryArg['Idempotency-Key'],
         },
@@ -76,6 +123,66 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      query: queryArg => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    markNotificationsRead: build.mutation<
+      MarkNotificationsReadApiResponse,
+      MarkNotificationsReadApiArg
+    >({
+      query: queryArg => ({
+        url: `/notifications/read`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    markAllNotificationsRead: build.mutation<
+      MarkAllNotificationsReadApiResponse,
+      MarkAllNotificationsReadApiArg
+    >({
+      query: queryArg => ({
+        url: `/notifications/read-all`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getNotificationSettings: build.query<
+      GetNotificationSettingsApiResponse,
+      GetNotificationSettingsApiArg
+    >({
+      query: () => ({ url: `/notifications/settings` }),
+    }),
+    updateNotificationSettings: build.mutation<
+      UpdateNotificationSettingsApiResponse,
+      UpdateNotificationSettingsApiArg
+    >({
+      query: queryArg => ({
+        url: `/notifications/settings`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listUnreadNotifications: build.query<
+      ListUnreadNotificationsApiResponse,
+      ListUnreadNotificationsApiArg
+    >({
+      query: () => ({ url: `/notifications/unread` }),
+    }),
     listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
       query: queryArg => ({
         url: `/offers`,
@@ -95,6 +202,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
       query: queryArg => ({ url: `/orders/${encodeURIComponent(String(queryArg.orderId))}` }),
     }),
@@ -103,6 +220,15 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/abandon`,
         method: 'POST',
         body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    acceptOrder: build.mutation<AcceptOrderApiResponse, AcceptOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/accept`,
+        method: 'POST',
         headers: {
           'Idempotency-Key': queryArg['Idempotency-Key'],
         },
@@ -214,6 +340,11 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getDigitalReceipt: build.query<GetDigitalReceiptApiResponse, GetDigitalReceiptApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/digital-receipt`,
+      }),
+    }),
     handOverOrder: build.mutation<HandOverOrderApiResponse, HandOverOrderApiArg>({
       query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/handover`,
@@ -251,6 +382,53 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
         headers: {
           'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    markReady: build.mutation<MarkReadyApiResponse, MarkReadyApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/mark-ready`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/messages`,
+        params: {
+          cursor: queryArg.cursor,
+          after: queryArg.after,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/messages`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    markMessagesRead: build.mutation<MarkMessagesReadApiResponse, MarkMessagesReadApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/messages/read`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getMessagePhoto: build.query<GetMessagePhotoApiResponse, GetMessagePhotoApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/messages/${encodeURIComponent(String(queryArg.messageId))}/photo`,
+        params: {
+          size: queryArg.size,
         },
       }),
     }),
@@ -303,6 +481,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    rejectOrder: build.mutation<RejectOrderApiResponse, RejectOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/reject`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     releaseJob: build.mutation<ReleaseJobApiResponse, ReleaseJobApiArg>({
       query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/release`,
@@ -323,9 +511,33 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getReviewState: build.query<GetReviewStateApiResponse, GetReviewStateApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/review`,
+      }),
+    }),
+    createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/review`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     startDelivery: build.mutation<StartDeliveryApiResponse, StartDeliveryApiArg>({
       query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/start-delivery`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    startPreparing: build.mutation<StartPreparingApiResponse, StartPreparingApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/start-preparing`,
         method: 'POST',
         headers: {
           'Idempotency-Key': queryArg['Idempotency-Key'],
@@ -373,6 +585,35 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+      query: queryArg => ({
+        url: `/products`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          category: queryArg.category,
+        },
+      }),
+    }),
+    searchProducts: build.query<SearchProductsApiResponse, SearchProductsApiArg>({
+      query: queryArg => ({
+        url: `/products/search`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          category: queryArg.category,
+          query: queryArg.query,
+          storeId: queryArg.storeId,
+        },
+      }),
+    }),
+    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+      query: queryArg => ({ url: `/products/${encodeURIComponent(String(queryArg.productId))}` }),
+    }),
     createRequest: build.mutation<CreateRequestApiResponse, CreateRequestApiArg>({
       query: queryArg => ({
         url: `/requests`,
@@ -404,6 +645,168 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listStores: build.query<ListStoresApiResponse, ListStoresApiArg>({
+      query: queryArg => ({
+        url: `/stores`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          category: queryArg.category,
+          query: queryArg.query,
+        },
+      }),
+    }),
+    getStore: build.query<GetStoreApiResponse, GetStoreApiArg>({
+      query: queryArg => ({
+        url: `/stores/${encodeURIComponent(String(queryArg.storeId))}`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+        },
+      }),
+    }),
+    listStoreProducts: build.query<ListStoreProductsApiResponse, ListStoreProductsApiArg>({
+      query: queryArg => ({
+        url: `/stores/${encodeURIComponent(String(queryArg.storeId))}/products`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
+      query: queryArg => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/reviews`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          role: queryArg.role,
+        },
+      }),
+    }),
+    getVendorOrderCounts: build.query<GetVendorOrderCountsApiResponse, GetVendorOrderCountsApiArg>({
+      query: () => ({ url: `/vendor/order-counts` }),
+    }),
+    listVendorOrders: build.query<ListVendorOrdersApiResponse, ListVendorOrdersApiArg>({
+      query: queryArg => ({
+        url: `/vendor/orders`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          stage: queryArg.stage,
+        },
+      }),
+    }),
+    listVendorProducts: build.query<ListVendorProductsApiResponse, ListVendorProductsApiArg>({
+      query: queryArg => ({
+        url: `/vendor/products`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          inventoryFilter: queryArg.inventoryFilter,
+          query: queryArg.query,
+        },
+      }),
+    }),
+    createProduct: build.mutation<CreateProductApiResponse, CreateProductApiArg>({
+      query: queryArg => ({
+        url: `/vendor/products`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    deleteProduct: build.mutation<DeleteProductApiResponse, DeleteProductApiArg>({
+      query: queryArg => ({
+        url: `/vendor/products/${encodeURIComponent(String(queryArg.productId))}`,
+        method: 'DELETE',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getVendorProduct: build.query<GetVendorProductApiResponse, GetVendorProductApiArg>({
+      query: queryArg => ({
+        url: `/vendor/products/${encodeURIComponent(String(queryArg.productId))}`,
+      }),
+    }),
+    updateProduct: build.mutation<UpdateProductApiResponse, UpdateProductApiArg>({
+      query: queryArg => ({
+        url: `/vendor/products/${encodeURIComponent(String(queryArg.productId))}`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getSalesReport: build.query<GetSalesReportApiResponse, GetSalesReportApiArg>({
+      query: queryArg => ({
+        url: `/vendor/sales`,
+        params: {
+          dayCount: queryArg.dayCount,
+        },
+      }),
+    }),
+    getVendorStore: build.query<GetVendorStoreApiResponse, GetVendorStoreApiArg>({
+      query: () => ({ url: `/vendor/store` }),
+    }),
+    updateStore: build.mutation<UpdateStoreApiResponse, UpdateStoreApiArg>({
+      query: queryArg => ({
+        url: `/vendor/store`,
+        method: 'PATCH',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    createStore: build.mutation<CreateStoreApiResponse, CreateStoreApiArg>({
+      query: queryArg => ({
+        url: `/vendor/store`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getVerification: build.query<GetVerificationApiResponse, GetVerificationApiArg>({
+      query: () => ({ url: `/verification` }),
+    }),
+    submitApplication: build.mutation<SubmitApplicationApiResponse, SubmitApplicationApiArg>({
+      query: queryArg => ({
+        url: `/verification/applications`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    startAssessment: build.mutation<StartAssessmentApiResponse, StartAssessmentApiArg>({
+      query: queryArg => ({
+        url: `/verification/assessments`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    submitAssessment: build.mutation<SubmitAssessmentApiResponse, SubmitAssessmentApiArg>({
+      query: queryArg => ({
+        url: `/verification/assessments/${encodeURIComponent(String(queryArg.attemptId))}/answers`,
+        method: 'PUT',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     getWallet: build.query<GetWalletApiResponse, GetWalletApiArg>({
       query: () => ({ url: `/wallet` }),
     }),
@@ -420,10 +823,41 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getWalletTransaction: build.query<GetWalletTransactionApiResponse, GetWalletTransactionApiArg>({
+      query: queryArg => ({
+        url: `/wallet/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
+      }),
+    }),
+    requestWithdrawal: build.mutation<RequestWithdrawalApiResponse, RequestWithdrawalApiArg>({
+      query: queryArg => ({
+        url: `/wallet/withdrawals`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getWorkSummary: build.query<GetWorkSummaryApiResponse, GetWorkSummaryApiArg>({
+      query: () => ({ url: `/work-summary` }),
+    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type ListAddressesApiResponse = /** status 200 Successful response */ AddressList;
+export type ListAddressesApiArg = void;
+export type DeleteAddressApiResponse = unknown;
+export type DeleteAddressApiArg = {
+  addressId: string;
+  'Idempotency-Key'?: string;
+};
+export type SaveAddressApiResponse = /** status 200 Successful response */ Address;
+export type SaveAddressApiArg = {
+  addressId: string;
+  'Idempotency-Key'?: string;
+  body: AddressDetails;
+};
 export type RequestCodeApiResponse = /** status 200 Successful response */ CodeSent;
 export type RequestCodeApiArg = {
   'Idempotency-Key'?: string;
@@ -438,6 +872,13 @@ export type VerifyCodeApiArg = {
   'Idempotency-Key'?: string;
   body: CodeVerification;
 };
+export type QuoteCartApiResponse = /** status 200 Successful response */ CartQuote;
+export type QuoteCartApiArg = {
+  'Idempotency-Key'?: string;
+  body: Cart;
+};
+export type ListUnreadThreadsApiResponse = /** status 200 Successful response */ UnreadThreadList;
+export type ListUnreadThreadsApiArg = void;
 export type GetConfigApiResponse = /** status 200 Successful response */ ServerConfig;
 export type GetConfigApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful response */ Health;
@@ -448,6 +889,10 @@ export type UpdateMeApiResponse = /** status 200 Successful response */ User;
 export type UpdateMeApiArg = {
   'Idempotency-Key'?: string;
   body: UserUpdate;
+};
+export type WithdrawLocationConsentApiResponse = /** status 200 Successful response */ User;
+export type WithdrawLocationConsentApiArg = {
+  'Idempotency-Key'?: string;
 };
 export type GiveLocationConsentApiResponse = /** status 200 Successful response */ User;
 export type GiveLocationConsentApiArg = {
@@ -463,6 +908,33 @@ export type GetMediaApiArg = {
   mediaId: string;
   size?: 'full' | 'thumbnail';
 };
+export type ListNotificationsApiResponse = /** status 200 Successful response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  'Idempotency-Key'?: string;
+  body: NotificationIds;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = {
+  'Idempotency-Key'?: string;
+  body: NotificationCutoff;
+};
+export type GetNotificationSettingsApiResponse =
+  /** status 200 Successful response */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingsApiResponse =
+  /** status 200 Successful response */ NotificationSettings;
+export type UpdateNotificationSettingsApiArg = {
+  'Idempotency-Key'?: string;
+  body: NotificationSettingsInput;
+};
+export type ListUnreadNotificationsApiResponse =
+  /** status 200 Successful response */ UnreadNotifications;
+export type ListUnreadNotificationsApiArg = void;
 export type ListOffersApiResponse = /** status 200 Successful response */ OfferList;
 export type ListOffersApiArg = {
   role: 'shopper' | 'courier';
@@ -474,6 +946,11 @@ export type ListOrdersApiArg = {
   role?: 'customer' | 'shopper' | 'courier';
   isOpen?: boolean;
 };
+export type CreateOrderApiResponse = /** status 200 Successful response */ Order;
+export type CreateOrderApiArg = {
+  'Idempotency-Key'?: string;
+  body: NewOrder;
+};
 export type GetOrderApiResponse = /** status 200 Successful response */ Order;
 export type GetOrderApiArg = {
   orderId: string;
@@ -483,6 +960,11 @@ export type AbandonJobApiArg = {
   orderId: string;
   'Idempotency-Key'?: string;
   body: Reason;
+};
+export type AcceptOrderApiResponse = /** status 200 Successful response */ Order;
+export type AcceptOrderApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
 };
 export type AcceptDeliveryApiResponse = /** status 200 Successful response */ Order;
 export type AcceptDeliveryApiArg = {
@@ -545,6 +1027,10 @@ export type ReissueDeliveryCodeApiArg = {
   orderId: string;
   'Idempotency-Key'?: string;
 };
+export type GetDigitalReceiptApiResponse = /** status 200 Successful response */ DigitalReceipt;
+export type GetDigitalReceiptApiArg = {
+  orderId: string;
+};
 export type HandOverOrderApiResponse = /** status 200 Successful response */ Order;
 export type HandOverOrderApiArg = {
   orderId: string;
@@ -571,6 +1057,36 @@ export type AnswerSubstituteApiArg = {
   itemId: string;
   'Idempotency-Key'?: string;
   body: SubstituteAnswer;
+};
+export type MarkReadyApiResponse = /** status 200 Successful response */ Order;
+export type MarkReadyApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
+};
+export type ListMessagesApiResponse = /** status 200 Successful response */ MessagePage;
+export type ListMessagesApiArg = {
+  orderId: string;
+  cursor?: number;
+  after?: number;
+  limit?: number;
+};
+export type SendMessageApiResponse = /** status 201 Successful response */ Message;
+export type SendMessageApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
+  body: MessageInput;
+};
+export type MarkMessagesReadApiResponse = unknown;
+export type MarkMessagesReadApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
+  body: ReadMarkInput;
+};
+export type GetMessagePhotoApiResponse = /** status 200 Successful response */ Blob;
+export type GetMessagePhotoApiArg = {
+  orderId: string;
+  messageId: string;
+  size?: 'full' | 'thumbnail';
 };
 export type ReportNothingAvailableApiResponse = /** status 200 Successful response */ Order;
 export type ReportNothingAvailableApiArg = {
@@ -601,6 +1117,12 @@ export type RemoveReceiptApiArg = {
   receiptId: string;
   'Idempotency-Key'?: string;
 };
+export type RejectOrderApiResponse = /** status 200 Successful response */ Order;
+export type RejectOrderApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
+  body: Reason;
+};
 export type ReleaseJobApiResponse = unknown;
 export type ReleaseJobApiArg = {
   orderId: string;
@@ -613,8 +1135,23 @@ export type ReleaseDeliveryApiArg = {
   'Idempotency-Key'?: string;
   body: Reason;
 };
+export type GetReviewStateApiResponse = /** status 200 Successful response */ ReviewState;
+export type GetReviewStateApiArg = {
+  orderId: string;
+};
+export type CreateReviewApiResponse = /** status 201 Successful response */ Review;
+export type CreateReviewApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
+  body: NewReview;
+};
 export type StartDeliveryApiResponse = /** status 200 Successful response */ Order;
 export type StartDeliveryApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
+};
+export type StartPreparingApiResponse = /** status 200 Successful response */ Order;
+export type StartPreparingApiArg = {
   orderId: string;
   'Idempotency-Key'?: string;
 };
@@ -639,6 +1176,48 @@ export type UpdatePositionApiArg = {
   'Idempotency-Key'?: string;
   body: PositionUpdate;
 };
+export type ListProductsApiResponse = /** status 200 Successful response */ ProductPage;
+export type ListProductsApiArg = {
+  cursor?: string;
+  limit?: number;
+  lat: number;
+  lng: number;
+  category?:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+};
+export type SearchProductsApiResponse = /** status 200 Successful response */ ProductPage;
+export type SearchProductsApiArg = {
+  cursor?: string;
+  limit?: number;
+  lat: number;
+  lng: number;
+  category?:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  query: string;
+  storeId?: string;
+};
+export type GetProductApiResponse = /** status 200 Successful response */ ProductDetail;
+export type GetProductApiArg = {
+  productId: string;
+};
 export type CreateRequestApiResponse = /** status 200 Successful response */ Order;
 export type CreateRequestApiArg = {
   'Idempotency-Key'?: string;
@@ -655,6 +1234,113 @@ export type QuoteRequestApiArg = {
   itemCount: number;
   budgetCapNgwee: number;
 };
+export type ListStoresApiResponse = /** status 200 Successful response */ NearbyStorePage;
+export type ListStoresApiArg = {
+  cursor?: string;
+  limit?: number;
+  lat: number;
+  lng: number;
+  category?:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  query?: string;
+};
+export type GetStoreApiResponse = /** status 200 Successful response */ StoreDetail;
+export type GetStoreApiArg = {
+  storeId: string;
+  lat: number;
+  lng: number;
+};
+export type ListStoreProductsApiResponse = /** status 200 Successful response */ ProductPage;
+export type ListStoreProductsApiArg = {
+  storeId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListReviewsApiResponse = /** status 200 Successful response */ ReviewPage;
+export type ListReviewsApiArg = {
+  userId: string;
+  cursor?: string;
+  limit?: number;
+  role?: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
+};
+export type GetVendorOrderCountsApiResponse =
+  /** status 200 Successful response */ VendorOrderCounts;
+export type GetVendorOrderCountsApiArg = void;
+export type ListVendorOrdersApiResponse = /** status 200 Successful response */ VendorOrderPage;
+export type ListVendorOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  stage: 'new' | 'preparing' | 'ready' | 'done';
+};
+export type ListVendorProductsApiResponse = /** status 200 Successful response */ VendorProductPage;
+export type ListVendorProductsApiArg = {
+  cursor?: string;
+  limit?: number;
+  inventoryFilter?: 'all' | 'low_stock' | 'sold_out' | 'hidden';
+  query?: string;
+};
+export type CreateProductApiResponse = /** status 201 Successful response */ VendorProduct;
+export type CreateProductApiArg = {
+  'Idempotency-Key'?: string;
+  body: NewProduct;
+};
+export type DeleteProductApiResponse = unknown;
+export type DeleteProductApiArg = {
+  productId: string;
+  'Idempotency-Key'?: string;
+};
+export type GetVendorProductApiResponse = /** status 200 Successful response */ VendorProduct;
+export type GetVendorProductApiArg = {
+  productId: string;
+};
+export type UpdateProductApiResponse = /** status 200 Successful response */ VendorProduct;
+export type UpdateProductApiArg = {
+  productId: string;
+  'Idempotency-Key'?: string;
+  body: ProductChanges;
+};
+export type GetSalesReportApiResponse = /** status 200 Successful response */ SalesReport;
+export type GetSalesReportApiArg = {
+  dayCount: 7 | 30;
+};
+export type GetVendorStoreApiResponse = /** status 200 Successful response */ OwnStore;
+export type GetVendorStoreApiArg = void;
+export type UpdateStoreApiResponse = /** status 200 Successful response */ OwnStore;
+export type UpdateStoreApiArg = {
+  'Idempotency-Key'?: string;
+  body: StoreChanges;
+};
+export type CreateStoreApiResponse = /** status 201 Successful response */ OwnStore;
+export type CreateStoreApiArg = {
+  'Idempotency-Key'?: string;
+  body: NewStore;
+};
+export type GetVerificationApiResponse = /** status 200 Successful response */ Verification;
+export type GetVerificationApiArg = void;
+export type SubmitApplicationApiResponse = /** status 201 Successful response */ Verification;
+export type SubmitApplicationApiArg = {
+  'Idempotency-Key'?: string;
+  body: ApplicationInput;
+};
+export type StartAssessmentApiResponse = /** status 200 Successful response */ AssessmentAttempt;
+export type StartAssessmentApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type SubmitAssessmentApiResponse = /** status 200 Successful response */ AssessmentResult;
+export type SubmitAssessmentApiArg = {
+  attemptId: string;
+  'Idempotency-Key'?: string;
+  body: AssessmentAnswers;
+};
 export type GetWalletApiResponse = /** status 200 Successful response */ Wallet;
 export type GetWalletApiArg = void;
 export type ListWalletTransactionsApiResponse = /** status 200 Successful response */ WalletTxnPage;
@@ -663,9 +1349,28 @@ export type ListWalletTransactionsApiArg = {
   limit?: number;
   kind?: 'credit' | 'refund' | 'payment' | 'withdrawal';
 };
-export type CodeSent = {
-  phone: string;
-  resendAfterSeconds: number;
+export type GetWalletTransactionApiResponse = /** status 200 Successful response */ WalletTxn;
+export type GetWalletTransactionApiArg = {
+  transactionId: string;
+};
+export type RequestWithdrawalApiResponse = /** status 200 Successful response */ WalletTxn;
+export type RequestWithdrawalApiArg = {
+  'Idempotency-Key'?: string;
+  body: NewWithdrawal;
+};
+export type GetWorkSummaryApiResponse = /** status 200 Successful response */ WorkSummary;
+export type GetWorkSummaryApiArg = void;
+export type Address = {
+  address: string;
+  id: string;
+  label: string;
+  lat: number;
+  lng: number;
+  neighbourhood: string | null;
+};
+export type AddressList = {
+  items: Address[];
+  maxAddressCount: number;
 };
 export type HttpError = {
   code: string;
@@ -676,6 +1381,16 @@ export type HttpError = {
     [key: string]: string[];
   };
   message: string;
+};
+export type AddressDetails = {
+  address: string;
+  label: string;
+  lat: number;
+  lng: number;
+};
+export type CodeSent = {
+  phone: string;
+  resendAfterSeconds: number;
 };
 export type CodeRequest = {
   phone: string;
@@ -705,6 +1420,76 @@ export type CodeVerification = {
   code: string;
   phone: string;
 };
+export type QuotedLine = {
+  hasPriceChanged: boolean;
+  isLowStock: boolean;
+  priceNgwee: number | null;
+  problem:
+    | ('product_removed' | 'product_sold_out' | 'insufficient_stock' | null)
+    | ('product_removed' | 'product_sold_out' | 'insufficient_stock' | null);
+  productId: string;
+  stock: number;
+  totalNgwee: number;
+};
+export type OpeningStatus = {
+  closesAt: string | null;
+  isOpen: boolean;
+  opensAt: string | null;
+};
+export type StoreSummary = {
+  category:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  id: string;
+  logoUrl: string | null;
+  name: string;
+  openingStatus: OpeningStatus;
+  ratingAvg: number | null;
+  ratingCount: number;
+  status: 'active' | 'paused';
+  vendorId: string;
+  verified: boolean;
+};
+export type CartQuote = {
+  distanceMeters: number;
+  feeNgwee: number | null;
+  isAvailable: boolean;
+  lines: QuotedLine[];
+  store: StoreSummary;
+  storeProblem:
+    | ('store_paused' | 'store_too_far' | 'store_closed' | null)
+    | ('store_paused' | 'store_too_far' | 'store_closed' | null);
+  subtotalNgwee: number;
+  totalNgwee: number;
+};
+export type CartLine = {
+  productId: string;
+  quantity: number;
+  seenPriceNgwee?: number;
+};
+export type Cart = {
+  lat: number;
+  lines: CartLine[];
+  lng: number;
+  storeId: string;
+};
+export type UnreadThread = {
+  lastSequence: number;
+  orderId: string;
+  role: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
+  unreadCount: number;
+};
+export type UnreadThreadList = {
+  items: UnreadThread[];
+};
 export type Neighbourhood = {
   lat: number;
   lng: number;
@@ -729,15 +1514,36 @@ export type LocationUpdate = {
   orderId: string;
   recordedAt: string;
 };
+export type Message = {
+  clientId: string | null;
+  id: string;
+  imageUrl: string | null;
+  orderId: string;
+  senderId: string;
+  senderName: string;
+  senderRole: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
+  sentAt: string;
+  sequence: number;
+  text: string | null;
+};
+export type ReadMark = {
+  firstSequence: number;
+  orderId: string;
+  readSequence: number;
+  userId: string;
+};
 export type NotificationPayload = {
   amountNgwee?: number;
+  messageCount?: number;
   orderId?: string;
   orderReference?: string;
+  productId?: string;
   transactionId?: string;
 };
 export type Notification = {
   createdAt: string;
   id: string;
+  isMuted: boolean;
   payload: NotificationPayload;
   read: boolean;
   role:
@@ -781,6 +1587,7 @@ export type Notification = {
     | 'application_rejected'
     | 'message_received'
     | 'review_received'
+    | 'product_blocked'
     | 'dispute_opened'
     | 'dispute_resolved';
 };
@@ -793,7 +1600,7 @@ export type Offer = {
   offeredAt: string;
   orderId: string;
   orderType: 'catalogue' | 'request';
-  role: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
+  role: 'shopper' | 'courier';
   storeType:
     ('supermarket' | 'pharmacy' | 'market' | null) | ('supermarket' | 'pharmacy' | 'market' | null);
   tripDistanceMeters: number | null;
@@ -803,6 +1610,7 @@ export type OrderId = {
 };
 export type Presence = {
   courierCode: string | null;
+  expiredAt: string | null;
   online: boolean;
   role:
     | ('customer' | 'vendor' | 'promoter' | 'shopper' | 'courier' | null)
@@ -829,6 +1637,39 @@ export type StatusChange = {
     | 'expired'
     | 'failed';
 };
+export type StockChange = {
+  storeId: string;
+};
+export type Typing = {
+  orderId: string;
+  userId: string;
+};
+export type Withdrawal = {
+  completedAt: string | null;
+  externalRef: string | null;
+  failureReason:
+    | (
+        | 'insufficient_funds'
+        | 'declined'
+        | 'prompt_expired'
+        | 'number_not_registered'
+        | 'limit_exceeded'
+        | 'provider_error'
+        | null
+      )
+    | (
+        | 'insufficient_funds'
+        | 'declined'
+        | 'prompt_expired'
+        | 'number_not_registered'
+        | 'limit_exceeded'
+        | 'provider_error'
+        | null
+      );
+  id: string;
+  msisdn: string;
+  provider: 'mtn' | 'airtel';
+};
 export type WalletTxn = {
   amountNgwee: number;
   availableAt: string | null;
@@ -854,10 +1695,13 @@ export type WalletTxn = {
     | 'order_payment'
     | 'withdrawal';
   status: 'pending' | 'available' | 'paid' | 'failed';
+  withdrawal: Withdrawal | null;
 };
 export type SocketEvents = {
   'account:updated': User;
   'location:update': LocationUpdate;
+  'message:new': Message;
+  'message:read': ReadMark;
   'notification:new': Notification;
   'offer:new': Offer;
   'offer:removed': OrderId;
@@ -865,6 +1709,8 @@ export type SocketEvents = {
   'order:updated': OrderId;
   'presence:changed': Presence;
   'status:changed': StatusChange;
+  'stock:changed': StockChange;
+  typing: Typing;
   'wallet:updated': WalletTxn;
 };
 export type Health = {
@@ -892,8 +1738,113 @@ export type MediaUpload = {
     | 'chat_photo'
     | 'dispute_photo';
 };
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type NotificationIds = {
+  ids: string[];
+};
+export type NotificationCutoff = {
+  newestCreatedAt: string;
+};
+export type NotificationSettings = {
+  mutedTypes: (
+    | 'payment_succeeded'
+    | 'payment_failed'
+    | 'late_payment_refunded'
+    | 'order_received'
+    | 'order_accepted'
+    | 'order_rejected'
+    | 'order_preparing'
+    | 'order_ready'
+    | 'order_on_the_way'
+    | 'order_delivered'
+    | 'order_cancelled'
+    | 'order_expired'
+    | 'order_failed'
+    | 'order_reposted'
+    | 'job_removed'
+    | 'shopping_started'
+    | 'receipt_added'
+    | 'substitute_proposed'
+    | 'substitute_approved'
+    | 'substitute_declined'
+    | 'cap_raise_requested'
+    | 'cap_raise_paid'
+    | 'cap_raise_declined'
+    | 'courier_assigned'
+    | 'courier_released'
+    | 'delivery_code_locked'
+    | 'delivery_code_reissued'
+    | 'earning_credited'
+    | 'commission_credited'
+    | 'credit_available'
+    | 'withdrawal_paid'
+    | 'withdrawal_failed'
+    | 'presence_expired'
+    | 'application_approved'
+    | 'application_rejected'
+    | 'message_received'
+    | 'review_received'
+    | 'product_blocked'
+    | 'dispute_opened'
+    | 'dispute_resolved'
+  )[];
+};
+export type NotificationSettingsInput = {
+  isMuted: boolean;
+  types: (
+    | 'payment_succeeded'
+    | 'payment_failed'
+    | 'late_payment_refunded'
+    | 'order_received'
+    | 'order_accepted'
+    | 'order_rejected'
+    | 'order_preparing'
+    | 'order_ready'
+    | 'order_on_the_way'
+    | 'order_delivered'
+    | 'order_cancelled'
+    | 'order_expired'
+    | 'order_failed'
+    | 'order_reposted'
+    | 'job_removed'
+    | 'shopping_started'
+    | 'receipt_added'
+    | 'substitute_proposed'
+    | 'substitute_approved'
+    | 'substitute_declined'
+    | 'cap_raise_requested'
+    | 'cap_raise_paid'
+    | 'cap_raise_declined'
+    | 'courier_assigned'
+    | 'courier_released'
+    | 'delivery_code_locked'
+    | 'delivery_code_reissued'
+    | 'earning_credited'
+    | 'commission_credited'
+    | 'credit_available'
+    | 'withdrawal_paid'
+    | 'withdrawal_failed'
+    | 'presence_expired'
+    | 'application_approved'
+    | 'application_rejected'
+    | 'message_received'
+    | 'review_received'
+    | 'product_blocked'
+    | 'dispute_opened'
+    | 'dispute_resolved'
+  )[];
+};
+export type UnreadNotifications = {
+  items: Notification[];
+  unreadCount: number;
+};
 export type OfferList = {
+  hasMore: boolean;
   items: Offer[];
+  radiusMeters: number;
 };
 export type ItemPreview = {
   name: string;
@@ -1183,6 +2134,7 @@ export type Order = {
   receipts: Receipt[];
   reference: string;
   refundNgwee: number;
+  revision: number;
   shopper: PublicUser | null;
   status:
     | 'draft'
@@ -1210,6 +2162,15 @@ export type Order = {
   vendor: PublicUser | null;
   walletEntries: WalletTxn[];
 };
+export type NewOrder = {
+  address: string;
+  expectedTotalNgwee: number;
+  lat: number;
+  lines: CartLine[];
+  lng: number;
+  previousOrderId?: string | null;
+  storeId: string;
+};
 export type Reason = {
   reason: string;
 };
@@ -1226,6 +2187,34 @@ export type NewCapRaise = {
 export type DeliveryConfirmation = {
   code: string;
 };
+export type ReceiptOrder = {
+  budgetCapNgwee: number | null;
+  feeNgwee: number;
+  items: OrderItem[];
+  reference: string;
+  store: OrderStore | null;
+  storeType:
+    ('supermarket' | 'pharmacy' | 'market' | null) | ('supermarket' | 'pharmacy' | 'market' | null);
+  subtotalNgwee: number;
+  type: 'catalogue' | 'request';
+};
+export type ReceiptPayment = {
+  amountNgwee: number;
+  externalRef: string | null;
+  id: string;
+  msisdn: string | null;
+  paidAt: string;
+  provider: ('mtn' | 'airtel' | null) | ('mtn' | 'airtel' | null);
+};
+export type DigitalReceipt = {
+  netPaidNgwee: number;
+  order: ReceiptOrder;
+  paidAt: string;
+  payments: ReceiptPayment[];
+  refunds: WalletTxn[];
+  state: 'open' | 'completed' | 'refunded';
+  totalNgwee: number;
+};
 export type Handover = {
   courierCode: string;
   photoId: string;
@@ -1235,6 +2224,7 @@ export type ItemMark = {
   status: 'found' | 'missing' | 'pending';
 };
 export type SubstituteProposal = {
+  keepPhoto?: boolean;
   name: string;
   photoId?: string;
   priceNgwee: number;
@@ -1242,6 +2232,22 @@ export type SubstituteProposal = {
 export type SubstituteAnswer = {
   isApproved: boolean;
   proposedAt: string;
+};
+export type MessagePage = {
+  firstSequence: number;
+  items: Message[];
+  lastSequence: number;
+  nextCursor: string | null;
+  readMarks: ReadMark[];
+  readOnlyAt: string | null;
+};
+export type MessageInput = {
+  clientId?: string;
+  photoId?: string;
+  text?: string;
+};
+export type ReadMarkInput = {
+  sequence: number;
 };
 export type PaymentRequest = {
   capRaiseId?: string;
@@ -1253,6 +2259,40 @@ export type NewReceipt = {
   amountNgwee: number;
   isDeclared?: boolean;
   photoId: string;
+};
+export type Review = {
+  createdAt: string;
+  id: string;
+  raterName: string;
+  stars: number;
+  text: string | null;
+};
+export type ReviewTarget = {
+  role: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
+  user: PublicUser;
+};
+export type ReviewState = {
+  refusal:
+    | (
+        | 'review_before_delivery'
+        | 'review_without_target'
+        | 'review_of_self'
+        | 'review_exists'
+        | null
+      )
+    | (
+        | 'review_before_delivery'
+        | 'review_without_target'
+        | 'review_of_self'
+        | 'review_exists'
+        | null
+      );
+  review: Review | null;
+  target: ReviewTarget | null;
+};
+export type NewReview = {
+  stars: number;
+  text?: string;
 };
 export type GoOnline = {
   lat: number;
@@ -1266,6 +2306,31 @@ export type PositionUpdate = {
   lat: number;
   lng: number;
   recordedAt: string;
+};
+export type ProductSummary = {
+  id: string;
+  isLowStock: boolean;
+  name: string;
+  photoUrl: string;
+  priceNgwee: number;
+  stock: number;
+  storeId: string;
+  storeName: string;
+  storeOpensAt: string | null;
+};
+export type ProductPage = {
+  items: ProductSummary[];
+  nextCursor: string | null;
+};
+export type ProductDetail = {
+  description: string;
+  id: string;
+  isLowStock: boolean;
+  name: string;
+  photoUrls: string[];
+  priceNgwee: number;
+  stock: number;
+  store: StoreSummary;
 };
 export type ShoppingRequest = {
   address: string;
@@ -1283,27 +2348,418 @@ export type RequestQuote = {
   feeNgwee: number;
   totalNgwee: number;
 };
+export type NearbyStore = {
+  category:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  distanceMeters: number;
+  feeNgwee: number | null;
+  id: string;
+  logoUrl: string | null;
+  name: string;
+  openingStatus: OpeningStatus;
+  ratingAvg: number | null;
+  ratingCount: number;
+  status: 'active' | 'paused';
+  vendorId: string;
+  verified: boolean;
+};
+export type NearbyStorePage = {
+  items: NearbyStore[];
+  nextCursor: string | null;
+};
+export type DayHours = {
+  closingTime: string;
+  openingTime: string;
+};
+export type WeeklyHours = {
+  friday: DayHours | null;
+  monday: DayHours | null;
+  saturday: DayHours | null;
+  sunday: DayHours | null;
+  thursday: DayHours | null;
+  tuesday: DayHours | null;
+  wednesday: DayHours | null;
+};
+export type StoreDetail = {
+  category:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  distanceMeters: number;
+  feeNgwee: number | null;
+  hours: WeeklyHours | null;
+  id: string;
+  logoUrl: string | null;
+  name: string;
+  neighbourhood: string | null;
+  openingStatus: OpeningStatus;
+  ratingAvg: number | null;
+  ratingCount: number;
+  status: 'active' | 'paused';
+  vendorId: string;
+  verified: boolean;
+};
+export type ReviewPage = {
+  items: Review[];
+  nextCursor: string | null;
+  ratingAvg: number | null;
+  ratingCount: number;
+  starCounts: number[];
+};
+export type VendorOrderCounts = {
+  new: number;
+  preparing: number;
+  ready: number;
+};
+export type VendorOrder = {
+  allowedActions: (
+    | 'pay'
+    | 'confirm_payment'
+    | 'expire'
+    | 'cancel'
+    | 'accept_request'
+    | 'release_job'
+    | 'start_shopping'
+    | 'mark_item'
+    | 'answer_substitute'
+    | 'request_cap_raise'
+    | 'withdraw_cap_raise'
+    | 'pay_cap_raise'
+    | 'decline_cap_raise'
+    | 'add_receipt'
+    | 'remove_receipt'
+    | 'report_nothing_available'
+    | 'accept_order'
+    | 'reject_order'
+    | 'start_preparing'
+    | 'mark_ready'
+    | 'offer_to_couriers'
+    | 'withdraw_courier_offer'
+    | 'accept_delivery'
+    | 'release_delivery'
+    | 'hand_over'
+    | 'start_delivery'
+    | 'deliver'
+    | 'reissue_delivery_code'
+    | 'set_call_permission'
+    | 'abandon_job'
+    | 'fail'
+  )[];
+  closedAt: string | null;
+  createdAt: string;
+  customerName: string;
+  deadlineAt: string | null;
+  destination: Destination | null;
+  earningNgwee: number | null;
+  id: string;
+  itemCount: number;
+  neighbourhood: string | null;
+  offeredAt: string | null;
+  previewItems: ItemPreview[];
+  reference: string;
+  refundNgwee: number;
+  status:
+    | 'draft'
+    | 'posted'
+    | 'placed'
+    | 'accepted'
+    | 'shopping'
+    | 'receipt_uploaded'
+    | 'preparing'
+    | 'ready'
+    | 'delivering'
+    | 'handed_over'
+    | 'picked_up'
+    | 'delivered'
+    | 'rejected'
+    | 'cancelled'
+    | 'expired'
+    | 'failed';
+  store: OrderStore | null;
+  storeType:
+    ('supermarket' | 'pharmacy' | 'market' | null) | ('supermarket' | 'pharmacy' | 'market' | null);
+  totalNgwee: number;
+  type: 'catalogue' | 'request';
+};
+export type VendorOrderPage = {
+  items: VendorOrder[];
+  nextCursor: string | null;
+};
+export type InventoryCounts = {
+  all: number;
+  hidden: number;
+  lowStock: number;
+  soldOut: number;
+};
+export type VendorProduct = {
+  blockReason: string | null;
+  commissionPct: number;
+  description: string;
+  hidden: boolean;
+  id: string;
+  name: string;
+  photoIds: string[];
+  photoUrls: string[];
+  priceNgwee: number;
+  stock: number;
+};
+export type VendorProductPage = {
+  counts: InventoryCounts;
+  items: VendorProduct[];
+  lowStockThreshold: number;
+  nextCursor: string | null;
+};
+export type NewProduct = {
+  commissionPct?: number;
+  description?: string;
+  hidden?: boolean;
+  name: string;
+  photoIds: string[];
+  priceNgwee: number;
+  stock: number;
+};
+export type ProductChanges = {
+  commissionPct?: number;
+  description?: string;
+  hidden?: boolean;
+  name?: string;
+  photoIds?: string[];
+  priceNgwee?: number;
+  stockDelta?: number;
+};
+export type DailyTotal = {
+  amountNgwee: number;
+  day: string;
+  orderCount: number;
+};
+export type Trend = {
+  amountNgwee: number;
+  days: DailyTotal[];
+  orderCount: number;
+  previousAmountNgwee: number;
+};
+export type TopProduct = {
+  id: string;
+  isDeleted: boolean;
+  lowStockCount: number | null;
+  name: string;
+  photoUrl: string;
+  revenueNgwee: number;
+  soldCount: number;
+};
+export type SalesReport = {
+  hasSales: boolean;
+  ratingAvg: number | null;
+  ratingCount: number;
+  revenue: Trend;
+  topProducts: TopProduct[];
+};
+export type VendorStore = {
+  category:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  hours: WeeklyHours | null;
+  id: string;
+  lat: number;
+  lng: number;
+  logoUrl: string | null;
+  name: string;
+  openingStatus: OpeningStatus;
+  status: 'active' | 'paused';
+};
+export type OwnStore = {
+  store: VendorStore | null;
+};
+export type StoreChanges = {
+  category?:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  hours?: WeeklyHours | null;
+  lat?: number;
+  lng?: number;
+  logoId?: string | null;
+  name?: string;
+  status?: 'active' | 'paused';
+};
+export type NewStore = {
+  category:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  hours?: WeeklyHours | null;
+  lat: number;
+  lng: number;
+  logoId?: string | null;
+  name: string;
+};
+export type AssessmentProgress = {
+  passScore: number;
+  passedScore: number | null;
+  questionCount: number;
+  remainingAttemptCount: number;
+};
+export type Application = {
+  canApply: boolean;
+  id: string;
+  reapplyAt: string | null;
+  reviewNote: string | null;
+  reviewedAt: string | null;
+  status: 'draft' | 'submitted' | 'approved' | 'rejected';
+  submittedAt: string | null;
+};
+export type Verification = {
+  assessment: AssessmentProgress;
+  badge: Application | null;
+  courier: Application | null;
+  isIdentityRequired: boolean;
+  isUnderAge: boolean;
+  minimumAge: number;
+  shopper: Application | null;
+};
+export type Identity = {
+  dob: string;
+  nrcBackId: string;
+  nrcFrontId: string;
+  nrcNumber: string;
+  selfieId: string;
+};
+export type ApplicationInput = {
+  hasAndroidPhone?: boolean;
+  identity?: Identity;
+  purpose: 'shopper' | 'courier' | 'badge';
+};
+export type AssessmentQuestion = {
+  options: string[];
+  text: string;
+  topic: 'receipts' | 'substitutes' | 'budget_cap' | 'medicine' | 'safety' | 'delivery_code';
+};
+export type AssessmentAttempt = {
+  id: string;
+  questions: AssessmentQuestion[];
+};
+export type AssessmentResult = {
+  isPassed: boolean;
+  missedTopics: (
+    'receipts' | 'substitutes' | 'budget_cap' | 'medicine' | 'safety' | 'delivery_code'
+  )[];
+  score: number;
+  verification: Verification;
+};
+export type AssessmentAnswers = {
+  optionIndexes: number[];
+};
+export type WithdrawalLimits = {
+  dailyMaxNgwee: number;
+  isBlocked: boolean;
+  minNgwee: number;
+  remainingTodayNgwee: number;
+};
 export type Wallet = {
   availableNgwee: number;
   nextCredit: WalletTxn | null;
   pendingNgwee: number;
+  withdrawalLimits: WithdrawalLimits;
 };
 export type WalletTxnPage = {
   items: WalletTxn[];
   nextCursor: string | null;
 };
+export type NewWithdrawal = {
+  amountNgwee: number;
+  phone: string;
+  provider: 'mtn' | 'airtel';
+};
+export type ActiveJob = {
+  order: OrderSummary;
+  role: 'shopper' | 'courier';
+};
+export type DailyTotals = {
+  earnedNgwee: number;
+  jobCount: number;
+};
+export type WorkSummary = {
+  activeJob: ActiveJob | null;
+  courier: DailyTotals | null;
+  hasTrackedOrder: boolean;
+  shopper: DailyTotals | null;
+};
 export const {
+  useListAddressesQuery,
+  useQuoteCartQuery,
+  useListUnreadThreadsQuery,
   useGetConfigQuery,
   useGetHealthQuery,
   useGetMeQuery,
   useGetMediaQuery,
+  useListNotificationsQuery,
+  useGetNotificationSettingsQuery,
+  useListUnreadNotificationsQuery,
   useListOffersQuery,
   useListOrdersQuery,
   useGetOrderQuery,
+  useGetDigitalReceiptQuery,
+  useListMessagesQuery,
+  useGetMessagePhotoQuery,
   useGetOrderPhotoQuery,
+  useGetReviewStateQuery,
   useGetPresenceQuery,
+  useListProductsQuery,
+  useSearchProductsQuery,
+  useGetProductQuery,
   useGetShopperAvailabilityQuery,
   useQuoteRequestQuery,
+  useListStoresQuery,
+  useGetStoreQuery,
+  useListStoreProductsQuery,
+  useListReviewsQuery,
+  useGetVendorOrderCountsQuery,
+  useListVendorOrdersQuery,
+  useListVendorProductsQuery,
+  useGetVendorProductQuery,
+  useGetSalesReportQuery,
+  useGetVendorStoreQuery,
+  useGetVerificationQuery,
   useGetWalletQuery,
   useListWalletTransactionsQuery,
+  useGetWalletTransactionQuery,
+  useGetWorkSummaryQuery,
 } = injectedRtkApi;
