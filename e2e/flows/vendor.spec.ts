@@ -17,8 +17,6 @@ import {
 } from '../support';
 import { fillProductForm, openOrderStage, openVendorOrder } from '../support/vendorSteps';
 
-const WITHOUT_BANNERS = { device: { isDoNotDisturbOn: true } };
-
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -36,7 +34,7 @@ test('a vendor is alerted to an order, prepares it and delivers it', async ({
   server,
 }) => {
   const [customer, vendor] = await Promise.all([createAccount(server), createVendor(server)]);
-  const page = await openApp(vendor, WITHOUT_BANNERS);
+  const page = await openApp(vendor);
   await openOrderStage(page, 'New');
   await pressButton(page, 'Turn on');
 
@@ -82,8 +80,8 @@ test('a vendor finds a courier, who collects the order and delivers it', async (
     createEarner(server, { role: 'courier' }),
   ]);
   const { id: orderId } = await arrangeCatalogueOrder('ready', { customer, vendor });
-  const vendorPage = await openApp(vendor, WITHOUT_BANNERS);
-  const courierPage = await openApp(courier, WITHOUT_BANNERS);
+  const vendorPage = await openApp(vendor);
+  const courierPage = await openApp(courier);
   const offer = courierPage.getByTestId(`offer-${orderId}`);
 
   await openOrderStage(vendorPage, 'Ready');
@@ -117,7 +115,7 @@ test('offline catalogue edits survive a restart, a sale and a lost response', as
 }) => {
   const [customer, vendor] = await Promise.all([createAccount(server), createVendor(server)]);
   const { id: productId } = await createProduct(vendor, { stock: 10 });
-  const page = await openApp(vendor, WITHOUT_BANNERS);
+  const page = await openApp(vendor);
   await page.getByRole('tab', { name: 'Products' }).click();
   const stock = page.getByTestId(`stock-${productId}`);
   await expect(stock).toHaveText('10');

@@ -123,7 +123,7 @@ test('vendor-orders', async ({ openApp, server }) => {
 test('vendor-order-detail', async ({ openApp, server }) => {
   const parties = { customer: await createAccount(server), vendor: await createVendor(server) };
   const order = await arrangeCatalogueOrder('ready', parties);
-  const page = await openApp(parties.vendor, { device: { isDoNotDisturbOn: true } });
+  const page = await openApp(parties.vendor);
   await openOrderStage(page, 'Ready');
   await openVendorOrder(page);
   await expect(page.getByRole('heading', { name: 'Ready to go' })).toBeVisible();

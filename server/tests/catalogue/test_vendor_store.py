@@ -13,7 +13,7 @@ NEW_STORE = {"name": "Kabwata Fresh", "category": "fresh_produce", **PIN}
 
 
 def build_daily_hours(opening_time, closing_time):
-    return dict.fromkeys(WEEKDAYS, {"openingTime": opening_time, "closingTime": closing_time})
+    return {day: {"openingTime": opening_time, "closingTime": closing_time} for day in WEEKDAYS}
 
 
 def get_store(vendor):

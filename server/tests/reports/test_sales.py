@@ -4,6 +4,7 @@ from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.catalogue import create_product, create_store, delete_product, update_product
 from tests.support.client import expect_success, get_error
 from tests.support.database import count_queries
+from tests.support.orders import run_action
 
 
 def get_report(vendor, day_count=7):
@@ -85,6 +86,18 @@ def test_deleted_product_stays_in_the_report(vendor, customer):
     (product,) = get_report(vendor)["topProducts"]
 
     assert (product["isDeleted"], product["lowStockCount"]) == (True, None)
+
+
+def test_rating_counts_only_reviews_of_the_store(vendor, stranger):
+    create_store(stranger)
+    sale_id = create_catalogue_order(stranger, vendor, "delivered")
+    purchase_id = create_catalogue_order(vendor, stranger, "delivered")
+    run_action(stranger, sale_id, "review", {"stars": 4})
+    run_action(stranger, purchase_id, "review", {"stars": 1})
+
+    report = get_report(vendor)
+
+    assert (report["ratingAvg"], report["ratingCount"]) == (4, 1)
 
 
 def test_query_count_does_not_grow_with_sales(vendor, customer):

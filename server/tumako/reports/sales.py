@@ -5,8 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, RowMapping, case, func, select
 
-from tumako.accounts.services import get_user
 from tumako.catalogue.models import Product
+from tumako.catalogue.stores import get_own_store
 from tumako.core.context import get_settings
 from tumako.core.database import db
 from tumako.core.periods import calculate_trend, get_recent_period
@@ -25,13 +25,13 @@ IS_SALE = (Order.status == OrderStatus.DELIVERED) | (
 def build_sales_report(vendor_id: UUID, day_count: int) -> Payload:
     is_own_sale = (Order.vendor_id == vendor_id) & IS_SALE
     is_in_period = get_recent_period(day_count).build_filter(Order.closed_at)
-    vendor = get_user(vendor_id)
+    store = get_own_store(vendor_id)
     return {
         "has_sales": has_row(is_own_sale),
         "revenue": calculate_trend(day_count, Order.closed_at, Order.subtotal_ngwee, is_own_sale),
         "top_products": list_top_products(is_own_sale & is_in_period),
-        "rating_avg": vendor.rating_avg,
-        "rating_count": vendor.rating_count,
+        "rating_avg": store.rating_avg,
+        "rating_count": store.rating_count,
     }
 
 
