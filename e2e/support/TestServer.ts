@@ -6,7 +6,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiClient } from './ApiClient';
 import { getTestDatabase, TEMPLATE_DATABASE } from './environment';
 import { listenOnLoopback } from './previewServer';
-import { hasExited, runDatabaseCommand, startPythonModule, stopProcess } from './processes';
+import {
+  hasExited,
+  runDatabaseCommand,
+  runFlaskCommand,
+  startPythonModule,
+  stopProcess,
+} from './processes';
 
 const HEALTH_POLL_INTERVAL_MS = 200;
 const WORKER_COMMAND =
@@ -93,6 +99,11 @@ export class TestServer {
       `/dev/sms?${new URLSearchParams({ phone })}`,
     );
     return messages.map(message => message.text);
+  }
+
+  /** Resolves to the output of `flask ledger check`. Rejects if it finds a mismatch. */
+  checkLedger(): Promise<string> {
+    return runFlaskCommand(this.databaseUrl, 'ledger', 'check');
   }
 
   private startProcess(command: string): ChildProcess {

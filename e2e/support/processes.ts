@@ -21,6 +21,13 @@ export async function runDatabaseCommand(databaseUrl: string, ...command: string
   await runCommand(PYTHON_PATH, ['-m', 'dev.database', ...command], options);
 }
 
+/** Runs a `flask` command on the database at `databaseUrl`, and resolves to its output. */
+export async function runFlaskCommand(databaseUrl: string, ...command: string[]): Promise<string> {
+  const options = getPythonOptions({ DATABASE_URL: databaseUrl });
+  const flaskArguments = ['-m', 'flask', '--app', 'dev.app:create_dev_app', ...command];
+  return (await runCommand(PYTHON_PATH, flaskArguments, options)).stdout;
+}
+
 export function startPythonModule(
   command: string[],
   environment: Environment,

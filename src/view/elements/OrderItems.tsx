@@ -11,7 +11,7 @@ import { formatKwacha } from '@/shared/utils';
 
 import { Thumbnail } from './Thumbnail';
 
-const ITEM_APPEARANCES = {
+export const ITEM_APPEARANCES = {
   pending: { icon: CircleDashed, tone: 'neutral' },
   found: { icon: Check, tone: 'success' },
   missing: { icon: X, tone: 'danger' },

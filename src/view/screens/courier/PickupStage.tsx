@@ -56,7 +56,6 @@ export function PickupStage({ job }: JobProps): ReactNode {
       </ListGroup>
       {pickup && (
         <RouteMap
-          job={job}
           target={{ id: 'pickup', kind: 'store', coordinates: pickup, label: pickupTitle }}
         />
       )}

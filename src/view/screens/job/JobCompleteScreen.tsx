@@ -14,7 +14,7 @@ import {
 } from '@/design-system';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { formatKwacha } from '@/shared/utils';
-import { getFirstName } from '@/view/elements';
+import { getFirstName, ReviewPrompt } from '@/view/elements';
 
 import type { JobProps } from './buildJob';
 import { Headline } from './components/Headline';
@@ -71,11 +71,12 @@ function CompletedJob({ job }: JobProps): ReactNode {
                 {formatKwacha(calculateEarnings(job))}
               </Text>
             </Stack>
-            <Illustration name="moneyBag" size={56} />
+            <Illustration name="party" size={56} />
           </Row>
         </Hero>
       </FadeInView>
       <SettlementCard order={job} />
+      <ReviewPrompt order={job} />
     </Screen>
   );
 }

@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconButton, Row, Stack, Text } from '@/design-system';
 import type { PublicUser } from '@/shared/api';
-import { getFirstName, UserAvatar } from '@/view/elements';
+import { ChatButton, getFirstName, UserAvatar } from '@/view/elements';
 
 import { useExternalApps } from '../hooks/useExternalApps';
 
 interface ContactCardProps {
+  orderId: string;
   user: PublicUser;
   description: string;
-  /** Adds the call button. */
+  /** Replaces the chat button with a call button. */
   phone?: string | null;
 }
 
-export function ContactCard({ user, description, phone }: ContactCardProps): ReactNode {
+export function ContactCard({ orderId, user, description, phone }: ContactCardProps): ReactNode {
   const { t } = useTranslation('job');
   const { openDialer } = useExternalApps();
 
@@ -38,7 +39,9 @@ export function ContactCard({ user, description, phone }: ContactCardProps): Rea
             round
             onPress={() => openDialer(phone)}
           />
-        ) : null}
+        ) : (
+          <ChatButton orderId={orderId} variant="primary" size={48} round />
+        )}
       </Row>
     </Card>
   );

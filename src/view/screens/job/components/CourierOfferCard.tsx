@@ -55,7 +55,7 @@ export function CourierOfferCard({ job }: JobProps): ReactNode {
       : { label: t('courierOffer.withdraw'), onPress: withdrawOffer };
 
   return (
-    <Card highlighted={state !== 'available'}>
+    <Card>
       <Row>
         {job.courier ? (
           <UserAvatar user={job.courier} size={48} />

@@ -1,26 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Repeat from 'lucide-react-native/icons/repeat-2';
-import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { ListRow, Text } from '@/design-system';
 import { formatKwacha } from '@/shared/utils';
+import { ITEM_APPEARANCES } from '@/view/elements';
 
 import type { JobItem } from '../buildJob';
 import { isPurchased } from '../totals';
-
-const STATUS_TILES = {
-  pending: { icon: Circle, tone: 'neutral' },
-  found: { icon: Check, tone: 'success' },
-  missing: { icon: X, tone: 'danger' },
-  substitute_proposed: { icon: Hourglass, tone: 'warning' },
-  substituted: { icon: Repeat, tone: 'warning' },
-  substitute_declined: { icon: X, tone: 'danger' },
-} as const;
 
 interface ItemRowProps {
   item: JobItem;
@@ -35,9 +22,11 @@ function ItemRowContent({ item, onSelect }: ItemRowProps): ReactNode {
 
   return (
     <ListRow
-      {...STATUS_TILES[item.status]}
+      {...ITEM_APPEARANCES[item.status]}
       title={item.status === 'substituted' && substituteName ? substituteName : name}
-      subtitle={item.isQueued ? t('queue.waitingSuffix', { status }) : status}
+      subtitle={
+        item.isQueued ? t('queue.waitingSuffix', { status }) : item.status !== 'pending' && status
+      }
       trailing={price && <Text variant="label">{price}</Text>}
       onPress={onSelect && (() => onSelect(item.id))}
     />

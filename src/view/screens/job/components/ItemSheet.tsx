@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Sheet } from '@/design-system';
+import { Button, durations, Row, Sheet } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { ItemMark } from '@/shared/api';
 import { formatAmount, formatKwacha, parseKwacha } from '@/shared/utils';
@@ -33,9 +33,11 @@ export function UnavailableButtons({
     navigation.navigate('SubstituteEditor', { orderId: job.id, itemId: item.id });
   }
 
-  function markMissing(): void {
+  // Stays pending while the next item appears, so that a double tap does not mark that one too.
+  function markMissing(): Promise<void> {
     onDone?.();
     markItem({ status: 'missing' });
+    return new Promise(resolve => setTimeout(resolve, durations.entrance));
   }
 
   return (

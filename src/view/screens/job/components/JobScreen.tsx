@@ -10,7 +10,6 @@ import {
   ChatButton,
   getFirstName,
   getOrderStatusLabel,
-  getOrderTitle,
   LocationProblemBanner,
   StackHeader,
 } from '@/view/elements';
@@ -33,9 +32,8 @@ export function JobScreen({ job, statusLabel, footer, children }: JobScreenProps
   const isOpen = job.closedAt === null;
   const name = getFirstName(job.customer);
   const status = statusLabel ?? getOrderStatusLabel(job.status);
-  const title = job.parties.includes('courier')
-    ? t('header.courierTitle', { name })
-    : t('header.shopperTitle', { name, storeType: getOrderTitle(job) });
+  const jobKind = job.storeType && job.parties.includes('shopper') ? job.storeType : 'delivery';
+  const title = t(`header.title.${jobKind}`, { name });
   const subtitle = isOpen
     ? t('header.openSubtitle', { status, amount: formatKwacha(job.earningNgwee ?? 0) })
     : t('header.closedSubtitle', { status, reference: job.reference });

@@ -3,26 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, createThemedStyles, radii, spacing, useTheme } from '@/design-system';
-import { useAgentPosition } from '@/hooks/useAgentPosition';
-import { useOrderRoom } from '@/hooks/useOrderRoom';
 import { useDeviceServices, type MapMarker } from '@/services';
+import { useAppSelector } from '@/shared/redux';
 import { formatDistance, getDistanceMeters } from '@/shared/utils';
 
-import type { JobProps } from '../buildJob';
-
-interface RouteMapProps extends JobProps {
-  target: MapMarker;
-}
-
-/** The point to reach. For the delivery agent, also their position and the distance left. */
-export function RouteMap({ job, target }: RouteMapProps): ReactNode {
+/** The point to reach, the user's last shared position and the distance between them. */
+export function RouteMap({ target }: { target: MapMarker }): ReactNode {
   const { t } = useTranslation('job');
   const styles = useStyles();
   const colorScheme = useTheme().name;
   const { map } = useDeviceServices();
-  useOrderRoom(job.id);
-  const agentPosition = useAgentPosition(job);
-  const position = job.parties.includes('delivery_agent') ? agentPosition : null;
+  const position = useAppSelector(state => state.location.sharedPosition);
   if (!map.isAvailable) {
     return null;
   }

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillRow, Card, Divider, durations, FadeInView } from '@/design-system';
-import { useServerNow } from '@/hooks/useServerNow';
 import type { Order, WalletTxn } from '@/shared/api';
-import { formatDayAndTime, formatKwacha, formatSignedKwacha } from '@/shared/utils';
+import { formatDateTime, formatKwacha, formatSignedKwacha } from '@/shared/utils';
 
 import { sumAmounts } from '../totals';
 
@@ -14,7 +13,6 @@ const REIMBURSEMENT_REASONS = [
   'declared_reimbursement',
   'lost_goods_compensation',
 ] as const;
-const MINUTE_MS = 60_000;
 
 /** Returns the order's wallet entries that have one of `reasons`, in the order of `reasons`. */
 function listEntries<Reason extends WalletTxn['reason']>(
@@ -35,7 +33,6 @@ export function calculateEarnings(order: Order): number {
 /** Itemises what a closed order paid into the reader's wallet, and when each part is available. */
 export function SettlementCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('job');
-  const now = useServerNow(MINUTE_MS);
   const entries = listEntries(order, [...EARNING_REASONS, ...REIMBURSEMENT_REASONS]);
   if (entries.length === 0) {
     return null;
@@ -47,7 +44,7 @@ export function SettlementCard({ order }: { order: Order }): ReactNode {
     }
     return isHeld
       ? t('settlement.held')
-      : t('settlement.pending', { time: formatDayAndTime(availableAt, now) });
+      : t('settlement.pending', { time: formatDateTime(availableAt) });
   }
 
   return (

@@ -36,6 +36,8 @@ export function useReceiptForm(job: Job): ReceiptForm {
   const [isDeclared, setIsDeclared] = useState(false);
   const [photo, setPhoto] = useState<LocalImage | null>(null);
   const { control, handleSubmit, trigger, formState } = useForm({
+    // The keyboard would cover the options shown for a total above the cap.
+    shouldFocusError: false,
     defaultValues: {
       amount: itemsNgwee > receiptsNgwee ? formatAmount(itemsNgwee - receiptsNgwee) : '',
     },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconTile, ListGroup, SuccessMark } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { formatDateTime } from '@/shared/utils';
-import { getFirstName } from '@/view/elements';
+import { getFirstName, ReviewPrompt } from '@/view/elements';
 
 import type { JobProps } from '../buildJob';
 import { ReadOnlyChecklist } from '../components/Checklist';
@@ -43,6 +43,7 @@ export function ClosedStage({ job }: JobProps): ReactNode {
       )}
       {job.closeNote ? <Banner title={t('closed.note')} message={job.closeNote} /> : null}
       <SettlementCard order={job} />
+      <ReviewPrompt order={job} />
       <ReceiptList job={job} />
       {job.status !== 'cancelled' && <ReadOnlyChecklist job={job} />}
       <ListGroup>

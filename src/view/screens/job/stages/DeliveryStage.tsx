@@ -61,7 +61,6 @@ export function DeliveryStage({ job }: JobProps): ReactNode {
             />
           </Hero>
           <RouteMap
-            job={job}
             target={{
               id: 'destination',
               kind: 'destination',
@@ -72,6 +71,7 @@ export function DeliveryStage({ job }: JobProps): ReactNode {
         </>
       )}
       <ContactCard
+        orderId={job.id}
         user={job.customer}
         description={t(customerPhone ? 'contact.callAllowed' : 'contact.chatOnly')}
         phone={customerPhone}

@@ -37,7 +37,9 @@ export function HandedOverStage({ job }: JobProps): ReactNode {
         <Divider color="onBrandBorder" />
         <Note icon={Clock} color="gold" bold text={t('handedOver.paidOnDelivery')} />
       </Hero>
-      {job.courier && <ContactCard user={job.courier} description={t('handedOver.courier')} />}
+      {job.courier && (
+        <ContactCard orderId={job.id} user={job.courier} description={t('handedOver.courier')} />
+      )}
       <ReceiptList job={job} />
       <ReadOnlyChecklist job={job} />
       <ListGroup>

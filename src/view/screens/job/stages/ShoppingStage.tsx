@@ -18,13 +18,14 @@ import { ReceiptList } from '../components/ReceiptList';
 import { ShoppingFooter } from '../components/ShoppingFooter';
 import { StoreRow } from '../components/StoreRow';
 import { useNothingAvailableReport } from '../hooks/useNothingAvailableReport';
-import { isPurchased } from '../totals';
+import { countItems, isPurchased } from '../totals';
 
 /** From the first checklist mark until the goods leave the shop. */
 export function ShoppingStage({ job }: JobProps): ReactNode {
   const { t } = useTranslation('job');
   const navigation = useAppNavigation();
   const reportNothingAvailable = useNothingAvailableReport(job);
+  const isListDone = countItems(job, 'pending') === 0;
   const hasPurchase = job.items.some(isPurchased);
   const isBeforeReceipt =
     job.receipts.length === 0 && !findQueuedEntry(job, reportNothingAvailableAction);
@@ -33,9 +34,10 @@ export function ShoppingStage({ job }: JobProps): ReactNode {
     <JobScreen job={job} footer={<ShoppingFooter job={job} />}>
       <BudgetHero job={job} />
       <CapRaiseStatus job={job} />
-      <ReceiptList job={job} editable />
+      {isListDone && <ReceiptList job={job} editable />}
       <CourierOfferCard job={job} />
       <Checklist job={job} />
+      {!isListDone && <ReceiptList job={job} editable />}
       <ListGroup>
         <StoreRow job={job} />
         <DestinationRow job={job} />
