@@ -43,23 +43,3 @@ export function refetchActiveQueries(): AppThunk<Promise<void>> {
     dispatch(onOnline());
   };
 }
-
-/**
- * Invalidates `tags` once the queries that provide them have settled. RTK Query does not refetch a
- * running query, although its response may predate the change.
- */
-export function invalidateAfterRunningQueries(tags: CacheTag[]): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const state = getState();
-    const affectedKeys = baseApi.util
-      .selectInvalidatedBy(state, tags)
-      .map(entry => entry.queryCacheKey);
-    // A query provides no tags until its first response.
-    const runningQueries = dispatch(baseApi.util.getRunningQueriesThunk()).filter(
-      ({ queryCacheKey }) =>
-        affectedKeys.includes(queryCacheKey) || !(queryCacheKey in state.api.provided.keys),
-    );
-    await Promise.all(runningQueries);
-    dispatch(baseApi.util.invalidateTags(tags));
-  };
-}
