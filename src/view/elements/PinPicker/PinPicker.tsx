@@ -26,7 +26,7 @@ import { getDistanceMeters } from '@/shared/utils';
 
 import { QueryView } from '../QueryView';
 import { PinArrows } from './PinArrows';
-import { useDevicePin, type LocationProblem } from './useDevicePin';
+import { useDevicePin, type PinProblem } from './useDevicePin';
 
 const MAX_NEIGHBOURHOOD_DISTANCE_METERS = 12_000;
 
@@ -100,7 +100,7 @@ export function PinPicker({ value, onChange, error }: PinPickerProps): ReactNode
           onPress={() => setIsSheetVisible(true)}
         />
       </Row>
-      {problem && <LocationProblemBanner problem={problem} />}
+      {problem && <PinProblemBanner problem={problem} />}
       <Sheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -129,10 +129,10 @@ export function PinPicker({ value, onChange, error }: PinPickerProps): ReactNode
   );
 }
 
-function LocationProblemBanner({ problem }: { problem: LocationProblem }): ReactNode {
+function PinProblemBanner({ problem }: { problem: PinProblem }): ReactNode {
   const { t } = useTranslation(['addresses', 'common']);
   const { appLauncher } = useDeviceServices();
-  const settingsPages: Partial<Record<LocationProblem, () => Promise<void>>> = {
+  const settingsPages: Partial<Record<PinProblem, () => Promise<void>>> = {
     permission_denied: () => appLauncher.openAppSettings(),
     gps_off: () => appLauncher.openLocationSettings(),
   };

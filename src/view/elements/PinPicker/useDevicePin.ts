@@ -11,7 +11,7 @@ import { isInZambia } from './validatePin';
 
 const MAX_ACCURATE_FIX_METERS = 150;
 
-export type LocationProblem = LocationErrorCode | 'approximate' | 'outside_zambia';
+export type PinProblem = LocationErrorCode | 'approximate' | 'outside_zambia';
 
 interface DevicePin {
   /** Requests the permission if needed, and moves the pin to the device's position. */
@@ -19,7 +19,7 @@ interface DevicePin {
   /** Moves the pin, and discards any position that is still being read. */
   movePin: (pin: Coordinates) => void;
   isLocating: boolean;
-  problem: LocationProblem | null;
+  problem: PinProblem | null;
 }
 
 /** Without a `pin`, reads the position on mount if that needs no permission prompt. */
@@ -29,7 +29,7 @@ export function useDevicePin(
 ): DevicePin {
   const { location } = useDeviceServices();
   const [isLocating, setIsLocating] = useState(false);
-  const [problem, setProblem] = useState<LocationProblem | null>(null);
+  const [problem, setProblem] = useState<PinProblem | null>(null);
   const isPinMoved = useRef(false);
 
   async function readPosition(): Promise<void> {

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -16,7 +17,7 @@ import { SignOutRow } from './components/SignOutRow';
 import { ThemeSection } from './components/ThemeSection';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactNode {
-  const { t } = useTranslation(['account', 'common', 'verification']);
+  const { t } = useTranslation(['account', 'addresses', 'common', 'verification']);
   const user = useCurrentUser();
   const role = useCurrentRole();
   if (!user || !role) {
@@ -29,6 +30,13 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactN
       <IdentityCard user={user} />
       {!user.verified && (
         <ListGroup>
+          {role === 'customer' && (
+            <ListRow
+              icon={MapPin}
+              title={t('addresses:list.title')}
+              onPress={() => navigation.navigate('AddressList')}
+            />
+          )}
           <ListRow
             icon={BadgeCheck}
             tone="success"

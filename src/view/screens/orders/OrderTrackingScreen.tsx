@@ -40,7 +40,7 @@ export function OrderTrackingScreen({ route }: RootScreenProps<'OrderTracking'>)
   return (
     <Screen
       // Closing the order scrolls back to the top, where its outcome is.
-      key={order?.closedAt}
+      key={order?.closedAt ?? 'open'}
       header={
         <StackHeader
           title={

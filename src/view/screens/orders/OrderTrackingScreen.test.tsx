@@ -1,0 +1,250 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import type { Order, WalletTxn } from '@/shared/api';
+import {
+  buildCapRaise,
+  buildOrder,
+  buildOrderItem,
+  buildPublicUser,
+} from '@/shared/api/orders.fixtures';
+import {
+  createErrorResponse,
+  createFakeServices,
+  fakeApi,
+  fakeSocket,
+  killApp,
+  NETWORK_FAILURE,
+  pressButton,
+  renderScreen,
+} from '@testing';
+
+import { OrderTrackingScreen } from './OrderTrackingScreen';
+
+const params = { orderId: 'order-1' };
+const getTimestamp = (offsetSeconds: number) =>
+  new Date(Date.now() + offsetSeconds * 1000).toISOString();
+
+const DELIVERING_ORDER = buildOrder({
+  status: 'delivering',
+  shopper: buildPublicUser(),
+  deliveryCode: '4827',
+  allowedActions: ['reissue_delivery_code', 'set_call_permission'],
+  position: { lat: -15.408, lng: 28.3087, recordedAt: getTimestamp(-600) },
+});
+const PROPOSED_ITEM = buildOrderItem({
+  status: 'substitute_proposed',
+  substituteName: '500 g chisense',
+  priceNgwee: 17_000,
+  substituteProposedAt: getTimestamp(0),
+  substituteDeadlineAt: getTimestamp(600),
+});
+const SHOPPING_ORDER = buildOrder({
+  status: 'shopping',
+  shopper: buildPublicUser(),
+  items: [PROPOSED_ITEM],
+  capRaises: [buildCapRaise()],
+  allowedActions: ['answer_substitute', 'pay_cap_raise', 'decline_cap_raise'],
+});
+const REFUNDED: Partial<Order> = {
+  revision: 2,
+  closedAt: getTimestamp(0),
+  walletEntries: [{ kind: 'refund', amountNgwee: 44_500 } as WalletTxn],
+};
+
+function renderOrder(order: Order, services = createFakeServices()) {
+  fakeApi.stub('GET /orders/:id', order);
+  return renderScreen(OrderTrackingScreen, { params, services });
+}
+
+async function emitPosition(lat: number, ageSeconds: number) {
+  const position = { ...params, lat, lng: 28.3087, recordedAt: getTimestamp(-ageSeconds) };
+  await act(async () => fakeSocket.emitToApp('location:update', position));
+}
+
+test('marks an old position as stale', async () => {
+  await renderOrder(DELIVERING_ORDER);
+
+  expect(await screen.findByText(/^Last seen 3.0 km away · \d+ min ago/)).toBeOnTheScreen();
+});
+
+test('moves the marker to the newest position and ignores a late one', async () => {
+  await renderOrder(DELIVERING_ORDER);
+  await screen.findByText('Mutale is on the way');
+
+  await emitPosition(-15.427, 0);
+  await emitPosition(-15.41, 30);
+
+  expect(screen.getByTestId('map-marker-agent')).toHaveAccessibilityValue({
+    text: '-15.427,28.3087',
+  });
+  expect(screen.getByText(/^0.9 km away · updated/)).toBeOnTheScreen();
+});
+
+test('shows the distance in a build without a map', async () => {
+  const services = createFakeServices();
+  services.map.isAvailable = false;
+
+  await renderOrder(DELIVERING_ORDER, services);
+
+  expect(await screen.findByText(/3.0 km away/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('marker-map')).toBeNull();
+});
+
+test('shows the delivery code after a restart without a connection', async () => {
+  const app = await renderOrder(DELIVERING_ORDER);
+  await screen.findByText('Mutale is on the way');
+  const services = await killApp(app);
+  fakeApi.stub('GET /orders/:id', NETWORK_FAILURE);
+
+  await renderScreen(OrderTrackingScreen, { params, services });
+
+  expect(await screen.findByLabelText('Delivery code: 4 8 2 7')).toBeOnTheScreen();
+});
+
+test('replaces a locked delivery code', async () => {
+  fakeApi.stub('POST /orders/:id/delivery-code', {
+    ...DELIVERING_ORDER,
+    deliveryCode: '9051',
+    revision: 2,
+  });
+  await renderOrder({ ...DELIVERING_ORDER, isDeliveryCodeLocked: true });
+  await screen.findByText('Your delivery code is locked');
+
+  await pressButton('Get a new code');
+
+  expect(await screen.findByLabelText('Delivery code: 9 0 5 1')).toBeOnTheScreen();
+});
+
+test('shows a queued call permission as waiting', async () => {
+  fakeApi.stub('PUT /orders/:id/call-permission', NETWORK_FAILURE);
+  await renderOrder(DELIVERING_ORDER);
+
+  await fireEventAsync.press(await screen.findByRole('switch', { checked: false }));
+
+  expect(await screen.findByText('Your change is waiting to be sent')).toBeOnTheScreen();
+  expect(screen.getByRole('switch')).toBeChecked();
+});
+
+test('approves the proposal that is on screen', async () => {
+  const route = 'POST /orders/:id/items/:itemId/substitute/answer';
+  const items = [{ ...PROPOSED_ITEM, status: 'substituted' }];
+  fakeApi.stub(route, { ...SHOPPING_ORDER, items, revision: 2 });
+  await renderOrder(SHOPPING_ORDER);
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
+  expect(fakeApi.getRequests(route)[0]?.body).toEqual({
+    isApproved: true,
+    proposedAt: PROPOSED_ITEM.substituteProposedAt,
+  });
+});
+
+test('shows why an answer to a substitute was refused', async () => {
+  fakeApi.stub(
+    'POST /orders/:id/items/:itemId/substitute/answer',
+    createErrorResponse(409, 'substitute_changed'),
+  );
+  await renderOrder(SHOPPING_ORDER);
+
+  await pressButton('No, skip it');
+
+  expect(await screen.findByText(/This substitute was already/)).toBeOnTheScreen();
+});
+
+test('opens the payment of a cap raise', async () => {
+  const { navigationActions } = await renderOrder(SHOPPING_ORDER);
+
+  await pressButton('Pay K60');
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'Payment', params: { ...params, capRaiseId: 'cap-raise-1' } } },
+  ]);
+});
+
+test('labels a declared receipt and opens its photo', async () => {
+  const receipt = {
+    id: 'receipt-1',
+    imageUrl: '/photo',
+    amountNgwee: 34_500,
+    isDeclared: true,
+    createdAt: getTimestamp(0),
+  };
+  const { navigationActions } = await renderOrder({ ...DELIVERING_ORDER, receipts: [receipt] });
+
+  await pressButton(/Declared by the shopper/);
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'PhotoViewer', params: { url: '/photo' } } },
+  ]);
+});
+
+test('cancels after a confirmation and shows the refund', async () => {
+  const route = 'POST /orders/:id/cancel';
+  fakeApi.stub(
+    route,
+    buildOrder({ ...REFUNDED, status: 'cancelled', closeReason: 'customer_cancelled' }),
+  );
+  await renderOrder(buildOrder({ allowedActions: ['cancel'] }));
+
+  await pressButton('Cancel order');
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Wrong address' }));
+  await pressButton('Yes, cancel order');
+
+  expect(await screen.findByText('Refund succeeded')).toBeOnTheScreen();
+  expect(fakeApi.getRequests(route)[0]?.body).toEqual({ reason: 'Wrong address' });
+});
+
+test('keeps the typed reason when the cancellation fails', async () => {
+  fakeApi.stub('POST /orders/:id/cancel', NETWORK_FAILURE);
+  await renderOrder(buildOrder({ allowedActions: ['cancel'] }));
+  await pressButton('Cancel order');
+  await fireEventAsync.changeText(screen.getByLabelText('In your own words'), 'Going out');
+
+  await pressButton('Yes, cancel order');
+
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Going out')).toBeOnTheScreen();
+});
+
+test('explains why a started request cannot be cancelled', async () => {
+  await renderOrder(SHOPPING_ORDER);
+
+  expect(await screen.findByText(/Shopping has started/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
+});
+
+test('shows the reason and the refund of a rejected catalogue order', async () => {
+  await renderOrder(
+    buildOrder({
+      ...REFUNDED,
+      type: 'catalogue',
+      status: 'rejected',
+      storeType: null,
+      store: { id: 'store-1', name: 'Kabwata Fresh', logoUrl: null, lat: -15.43, lng: 28.3 },
+      closeReason: 'vendor_rejected',
+      closeNote: 'Out of stock',
+    }),
+  );
+
+  expect(await screen.findByText('Kabwata Fresh couldn’t take it.')).toBeOnTheScreen();
+  expect(screen.getByText('Out of stock')).toBeOnTheScreen();
+  expect(screen.getByText('K445 is back in your wallet.')).toBeOnTheScreen();
+});
+
+test('removes the marker when the agent abandons the delivery', async () => {
+  await renderOrder(DELIVERING_ORDER);
+  await screen.findByText('Mutale is on the way');
+  await emitPosition(-15.427, 0);
+  fakeApi.stub('GET /orders/:id', {
+    ...DELIVERING_ORDER,
+    revision: 2,
+    position: null,
+    abandonedAt: getTimestamp(0),
+  });
+
+  await act(async () => fakeSocket.emitToApp('order:updated', params));
+
+  await waitFor(() => expect(screen.queryByTestId('map-marker-agent')).toBeNull());
+  expect(screen.getByText('Your order is held up')).toBeOnTheScreen();
+});
