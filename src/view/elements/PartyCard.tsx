@@ -59,7 +59,7 @@ function PartyRow({ user, partyRole, children }: PartyRowProps): ReactNode {
     <Row style={styles.row}>
       <Touchable
         accessibilityHint={t('tracking.party.openReviews')}
-        onPress={() => navigation.navigate('ReviewList', { userId: user.id })}
+        onPress={() => navigation.navigate('ReviewList', { userId: user.id, name: user.name })}
         style={styles.profile}
       >
         <UserAvatar user={user} size={44} />

@@ -9,6 +9,7 @@ import {
   OrderItems,
   OrderPhotos,
   PartyCard,
+  ReviewPrompt,
   SubstituteCard,
 } from '@/view/elements';
 
@@ -35,6 +36,7 @@ export function TrackingContent({ order }: { order: Order }): ReactNode {
       ))}
       {openCapRaise && <CapRaiseCard order={order} capRaise={openCapRaise} />}
       {isInTransit(order) && <DeliveryCodeHero order={order} />}
+      <ReviewPrompt order={order} />
       <PartyCard order={order} partyRoles={['courier', 'shopper', 'vendor']} />
       {isShopping && <OrderItems order={order} />}
       {order.paidAt !== null && (
