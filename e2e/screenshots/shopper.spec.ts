@@ -30,6 +30,10 @@ test('shopper home', async ({ openApp, server }) => {
   // Cancels the seeded requests, whose age depends on when the template was built.
   await server.advanceClock(3600);
   const customer = await createAccount(server, { role: 'customer' });
+  const shopper = await signIn(server, SEED_PHONES.shopper);
+  await shopper.api.call('goOnline', { body: { role: 'shopper', ...POSITION } });
+  await arrangeRequest('delivered', { customer, shopper });
+  await shopper.api.call('goOffline', {});
   await arrangeRequest(
     'posted',
     { customer },
@@ -48,7 +52,7 @@ test('shopper home', async ({ openApp, server }) => {
     { ...KAMWALA, storeType: 'pharmacy', items: ['Panado', 'ORS sachets'], budgetCapNgwee: 15_000 },
   );
   await server.advanceClock(120);
-  const page = await openApp(await signIn(server, SEED_PHONES.shopper), {
+  const page = await openApp(shopper, {
     device: { position: POSITION, locationPermission: 'denied' },
   });
 

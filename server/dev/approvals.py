@@ -1,7 +1,5 @@
 """Approves the caller as a shopper or courier without an application review."""
 
-from uuid import UUID
-
 from marshmallow import fields
 from marshmallow.validate import OneOf
 
@@ -19,12 +17,9 @@ class ApprovalSchema(RequestSchema):
     role = fields.String(required=True, validate=OneOf(["shopper", "courier"]))
 
 
-def approve_earner(user_id: UUID, purpose: ApplicationPurpose) -> None:
-    approve_application(insert_row(ShopperApplication(user_id=user_id, purpose=purpose)))
-
-
 @blueprint.post("/dev/approvals")
 @blueprint.input(ApprovalSchema)
 def approve_caller(json_data: Payload) -> Payload:
-    approve_earner(get_caller_id(), ApplicationPurpose(json_data["role"]))
+    purpose = ApplicationPurpose(json_data["role"])
+    approve_application(insert_row(ShopperApplication(user_id=get_caller_id(), purpose=purpose)))
     return json_data

@@ -54,9 +54,6 @@ export function useLocationSharing(): () => Promise<boolean> {
       confirmLabel: t(`problem.${problem}.action`),
       icon: MapPinOff,
     });
-    if (isConfirmed) {
-      await dispatch(resolveLocationProblem(problem));
-    }
-    return selectLocationProblem(getState()) === null;
+    return isConfirmed && dispatch(resolveLocationProblem(problem));
   };
 }

@@ -15,7 +15,7 @@ from tumako.media.models import MediaPurpose
 from tumako.media.services import store_image
 from tumako.verification.applications import Identity, submit_application
 from tumako.verification.assessment import mark_attempt, start_attempt
-from tumako.verification.models import ApplicationPurpose
+from tumako.verification.models import ApplicationPurpose, ShopperApplication
 
 ADMIN_EMAIL = "admin@tumako.example"
 ADMIN_PASSWORD = "development-only-password"
@@ -41,12 +41,15 @@ def seed_verification() -> None:
     for index, (name, role, dob, nrc_number, portrait_asset) in enumerate(APPLICANTS):
         rewind_clock(timedelta(hours=20 - 6 * index))
         user = create_account(f"+26097100090{index}", name, role)
-        if role == Role.SHOPPER:
-            attempt = start_attempt(user.id)
-            answers = [question["correct_index"] for question in attempt.questions]
-            mark_attempt(user.id, attempt.id, answers)
-        identity = build_identity(user, dob, nrc_number, portrait_asset)
-        submit_application(user.id, PURPOSES_BY_ROLE[role], identity, has_android_phone=True)
+        submit_sample_application(user, role, build_identity(user, dob, nrc_number, portrait_asset))
+
+
+def submit_sample_application(user: User, role: Role, identity: Identity) -> ShopperApplication:
+    if role == Role.SHOPPER:
+        attempt = start_attempt(user.id)
+        answers = [question["correct_index"] for question in attempt.questions]
+        mark_attempt(user.id, attempt.id, answers)
+    return submit_application(user.id, PURPOSES_BY_ROLE[role], identity, has_android_phone=True)
 
 
 def build_identity(user: User, dob: date, nrc_number: str, portrait_asset: str) -> Identity:

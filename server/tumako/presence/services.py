@@ -75,7 +75,9 @@ def lock_or_create_presence(locked_user: User, initial_role: Role) -> ShopperPre
 
 
 def store_position(presence: ShopperPresence, point: Point, recorded_at: datetime) -> bool:
-    """Store `point` on a locked `presence`. Return False if a newer position arrived first."""
+    """Store `point` on a locked `presence`. Return False if it is stale or superseded."""
+    if recorded_at <= get_stale_cutoff():
+        return False
     presence.updated_at = get_now()
     # A phone whose clock runs ahead must not block its own later positions.
     recorded_at = min(recorded_at, presence.updated_at)

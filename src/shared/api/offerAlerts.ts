@@ -5,14 +5,14 @@ import { api, type Offer } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
 import { sessionRestored } from '@/shared/redux/sessionSlice';
-import type { AppThunk } from '@/shared/redux/types';
+import type { AppThunk, RootState } from '@/shared/redux/types';
 import { onSocketEvent } from '@/shared/socket';
 import { formatDistance, formatKwacha } from '@/shared/utils';
 
 import { selectAvailableRole } from './offers';
 
-/** The `offeredAt` of each order announced since the user became available. */
-const announcedOffers = new Map<string, string>();
+/** The offers received since the user became available. */
+const offeredAtByOrderId = new Map<string, string>();
 
 function getAlertId(orderId: string): string {
   return `offer:${orderId}`;
@@ -36,20 +36,25 @@ function buildAlert(offer: Offer): LocalNotification {
   };
 }
 
+/** Records `offers` as known, and returns those that were not. */
+function recordOffers(offers: Offer[], state: RootState): Offer[] {
+  const role = selectAvailableRole(state);
+  // GPS jitter at the edge of the radius brings one offer into range repeatedly.
+  const newOffers = offers.filter(
+    offer => offer.role === role && offeredAtByOrderId.get(offer.orderId) !== offer.offeredAt,
+  );
+  newOffers.forEach(offer => offeredAtByOrderId.set(offer.orderId, offer.offeredAt));
+  return newOffers;
+}
+
 function showAlert(offer: Offer): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { services }) => {
-    // GPS jitter at the edge of the radius brings one offer into range repeatedly.
-    const isAnnounced = announcedOffers.get(offer.orderId) === offer.offeredAt;
-    if (selectAvailableRole(getState()) === offer.role && !isAnnounced) {
-      announcedOffers.set(offer.orderId, offer.offeredAt);
-      await services.notifier.showNotification(buildAlert(offer));
-    }
-  };
+  return (_dispatch, _getState, { services }) =>
+    services.notifier.showNotification(buildAlert(offer));
 }
 
 function cancelAlerts(isObsolete: (orderId: string) => boolean): AppThunk {
   return (_dispatch, _getState, { services }) =>
-    [...announcedOffers.keys()]
+    [...offeredAtByOrderId.keys()]
       .filter(isObsolete)
       .forEach(orderId => services.notifier.cancelNotification(getAlertId(orderId)));
 }
@@ -64,17 +69,24 @@ function subscribeToAlertPresses(): AppThunk {
   };
 }
 
-onSocketEvent('offer:new', (offer, { dispatch }) => dispatch(showAlert(offer)));
+onSocketEvent('offer:new', (offer, { dispatch, getState }) =>
+  Promise.all(recordOffers([offer], getState()).map(newOffer => dispatch(showAlert(newOffer)))),
+);
 
 onSocketEvent('offer:removed', (removal, { dispatch }) =>
   dispatch(cancelAlerts(orderId => orderId === removal.orderId)),
 );
 
-// A removal is missed while the socket is down.
+// Events are missed while the socket is down.
 startAppListening({
   matcher: api.endpoints.listOffers.matchFulfilled,
-  effect: ({ payload }, { dispatch }) =>
-    dispatch(cancelAlerts(orderId => payload.items.every(offer => offer.orderId !== orderId))),
+  effect: async ({ payload: { items } }, { dispatch, getState }) => {
+    dispatch(cancelAlerts(orderId => items.every(offer => offer.orderId !== orderId)));
+    const [nearestNewOffer] = recordOffers(items, getState());
+    if (nearestNewOffer && !getState().connection.isForeground) {
+      await dispatch(showAlert(nearestNewOffer));
+    }
+  },
 });
 
 startAppListening({
@@ -82,7 +94,7 @@ startAppListening({
     selectAvailableRole(state) !== selectAvailableRole(previousState),
   effect: (_action, { dispatch }) => {
     dispatch(cancelAlerts(() => true));
-    announcedOffers.clear();
+    offeredAtByOrderId.clear();
   },
 });
 

@@ -15,7 +15,11 @@ const REFETCH_INTERVAL_MS = 5 * 60_000;
 
 const { listOffers } = api.endpoints;
 
-api.enhanceEndpoints({ endpoints: { listOffers: { providesTags: ['Offer'] } } });
+api.enhanceEndpoints({
+  endpoints: {
+    listOffers: { providesTags: (_feed, _error, { role }) => [{ type: 'Offer', id: role }] },
+  },
+});
 
 /** Returns the role in which the user can accept an offer: online, and without a job. */
 export function selectAvailableRole(state: RootState): WorkRole | null {
@@ -64,11 +68,20 @@ export function removeOffer(orderId: string): AppThunk<Promise<void>> {
 onSocketEvent('offer:new', (offer, { dispatch }) => dispatch(addOffer(offer)));
 onSocketEvent('offer:removed', ({ orderId }, { dispatch }) => dispatch(removeOffer(orderId)));
 
-// No events arrive while the user is offline or busy, so the cached feed would go out of date.
+// The feed stays subscribed without a screen, so that a reconnection finds the missed offers.
 startAppListening({
   predicate: (_action, state, previousState) =>
-    selectAvailableRole(previousState) !== null && selectAvailableRole(state) === null,
-  effect: (_action, { dispatch }) => dispatch(evictQueries(['Offer'])),
+    selectAvailableRole(state) !== selectAvailableRole(previousState),
+  effect: async (_action, { condition, dispatch, getState }) => {
+    const role = selectAvailableRole(getState());
+    if (role !== null) {
+      const subscription = dispatch(listOffers.initiate({ role }, { forceRefetch: true }));
+      await condition((_nextAction, state) => selectAvailableRole(state) !== role);
+      subscription.unsubscribe();
+      // No events arrive while the user is offline or busy, so the feed would go out of date.
+      dispatch(evictQueries([{ type: 'Offer', id: role }]));
+    }
+  },
 });
 
 // Events keep the feed's members current. Only their distances need a request after a move.

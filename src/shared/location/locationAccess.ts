@@ -1,7 +1,13 @@
 import { LocationError, type Position } from '@/services';
 import type { AppThunk } from '@/shared/redux/types';
 
-import { fixFailed, fixReceived, permissionRead, type LocationProblem } from './locationSlice';
+import {
+  fixFailed,
+  fixReceived,
+  permissionRead,
+  selectLocationProblem,
+  type LocationProblem,
+} from './locationSlice';
 
 /** A cold GPS start on an inexpensive phone takes longer than the service's default. */
 const FIX_TIMEOUT_MS = 30_000;
@@ -32,18 +38,18 @@ export function requestPosition(): AppThunk<Promise<Position | null>> {
   };
 }
 
-/** Opens the prompt or the settings page in which the user can resolve `problem`. */
-export function resolveLocationProblem(problem: LocationProblem): AppThunk<Promise<void>> {
+/** Opens the prompt or the settings page for `problem`. Resolves to true if it is resolved. */
+export function resolveLocationProblem(problem: LocationProblem): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
-    if (problem === 'gps_off') {
+    // The quick settings panel switches the GPS on without the app being resumed.
+    const position = await dispatch(requestPosition());
+    const isUnchanged = selectLocationProblem(getState()) === problem;
+    if (isUnchanged && problem === 'gps_off') {
       await services.appLauncher.openLocationSettings();
-      return;
-    }
-    await dispatch(requestPosition());
-    // After repeated refusals Android answers without showing its prompt.
-    const { permission } = getState().location;
-    if (permission === problem && permission !== 'denied') {
+    } else if (isUnchanged && (problem === 'blocked' || problem === 'approximate')) {
+      // After repeated refusals Android answers without showing its prompt.
       await services.appLauncher.openAppSettings();
     }
+    return position !== null;
   };
 }

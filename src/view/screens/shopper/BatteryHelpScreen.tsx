@@ -1,5 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,11 +15,11 @@ import {
   SegmentedControl,
   Text,
 } from '@/design-system';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useDeviceServices } from '@/services';
 import { StackHeader } from '@/view/elements';
 
 import { IntroductionHero } from './components/IntroductionHero';
-import { useSystemSetting } from './hooks/useSystemSetting';
 
 const STEPS_BY_BRAND = {
   tecno: ['optimization', 'batteryLab', 'autoStart', 'lockInRecents'],
@@ -36,10 +36,17 @@ export function BatteryHelpScreen(): ReactNode {
   const { t } = useTranslation('shopper');
   const styles = useStyles();
   const { appLauncher, powerManager } = useDeviceServices();
-  const isOptimized = useSystemSetting(powerManager.isBatteryOptimizationEnabled);
+  const isForeground = useIsForeground();
+  const [isOptimized, setIsOptimized] = useState(true);
   const [brand, setBrand] = useState(
     BRANDS.find(name => powerManager.brand.includes(name)) ?? 'other',
   );
+
+  useEffect(() => {
+    if (isForeground) {
+      powerManager.isBatteryOptimizationEnabled().then(setIsOptimized);
+    }
+  }, [isForeground, powerManager]);
 
   return (
     <Screen
@@ -78,7 +85,7 @@ export function BatteryHelpScreen(): ReactNode {
             subtitle={t(`battery.steps.${step}.message`)}
             trailing={
               step === 'optimization' &&
-              isOptimized === false && <Badge tone="success" label={t('battery.done')} />
+              !isOptimized && <Badge tone="success" label={t('battery.done')} />
             }
           />
         ))}

@@ -6,7 +6,7 @@ import { Badge } from '@/design-system';
 import { useOrderUnreadCount } from '@/hooks/useUnreadMessages';
 import type { OrderSummary } from '@/shared/api';
 import type { WorkRole } from '@/shared/api/presence';
-import { getFirstName, getOrderTitle, OrderCard } from '@/view/elements';
+import { OrderCard } from '@/view/elements';
 
 import { useOpenJob } from '../hooks/useOpenJob';
 
@@ -20,12 +20,10 @@ export function JobCard({ role, order, children }: JobCardProps): ReactNode {
   const { t } = useTranslation('shopper');
   const openJob = useOpenJob(role);
   const unreadCount = useOrderUnreadCount(order.id);
-  const name = getFirstName({ name: order.customerName });
 
   return (
     <OrderCard
       order={order}
-      title={t('jobs.cardTitle', { title: getOrderTitle(order), name })}
       amount="earning"
       badge={
         unreadCount > 0 && (

@@ -15,6 +15,7 @@ import {
   type ColorName,
 } from '@/design-system';
 import { useIsForeground } from '@/hooks/useIsForeground';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { DailyTotals } from '@/shared/api';
 import { selectHasLocationConsent, selectWorkSummary, type WorkRole } from '@/shared/api/presence';
@@ -98,7 +99,7 @@ function OnlineStatus({ updatedAt }: Pick<PresenceHeroProps, 'updatedAt'>): Reac
   const now = useServerNow(useIsForeground() ? 1000 : 60_000);
   const acknowledgedAt = useAppSelector(state => state.location.sharedPosition?.sharedAt ?? 0);
   const sharedAt = Math.max(acknowledgedAt, new Date(updatedAt ?? 0).getTime());
-  const isStale = now.getTime() - sharedAt > STALE_POSITION_AGE_MS;
+  const isStale = !useIsOnline() || now.getTime() - sharedAt > STALE_POSITION_AGE_MS;
 
   return (
     <Status

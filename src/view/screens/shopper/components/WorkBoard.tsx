@@ -5,28 +5,22 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  Note,
-  SectionHeader,
-} from '@/design-system';
+import { Banner, Button, ListGroup, ListRow, Note, SectionHeader } from '@/design-system';
+import { usePermission } from '@/hooks/usePermission';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useAppNavigation } from '@/navigation';
 import { useDeviceServices } from '@/services';
 import type { ActiveJob, DailyTotals, Presence } from '@/shared/api';
 import { selectHasLocationConsent, type WorkRole } from '@/shared/api/presence';
 import { useAppSelector } from '@/shared/redux';
-import { formatDayAndTime } from '@/shared/utils';
-import { LocationProblemBanner } from '@/view/elements';
+import { formatRelativeTime } from '@/shared/utils';
+import { getFirstName, LocationProblemBanner } from '@/view/elements';
 
 import { useOnlineSwitch } from '../hooks/useOnlineSwitch';
 import { useOpenJob } from '../hooks/useOpenJob';
-import { useSystemSetting } from '../hooks/useSystemSetting';
 import { JobCard } from './JobCard';
 import { OfferFeed } from './OfferFeed';
+import { OfflinePrompt } from './OfflinePrompt';
 import { PresenceHero } from './PresenceHero';
 
 interface WorkBoardProps {
@@ -41,8 +35,8 @@ export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps)
   const { t } = useTranslation('shopper');
   const hasConsent = useAppSelector(selectHasLocationConsent);
   const onlineSwitch = useOnlineSwitch(role);
-  const { isOnline, isConnecting, goOnline } = onlineSwitch;
-  const isCodeNeeded = role === 'courier' && (isOnline || activeJob !== null);
+  const { isOnline } = onlineSwitch;
+  const isIdle = !isOnline && activeJob === null;
 
   return (
     <>
@@ -50,22 +44,15 @@ export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps)
         role={role}
         onlineSwitch={onlineSwitch}
         updatedAt={presence.updatedAt}
-        courierCode={isCodeNeeded ? presence.courierCode : null}
+        courierCode={role === 'courier' && !isIdle ? presence.courierCode : null}
         totals={totals}
       />
-      <LocationProblemBanner />
+      {!isIdle && <LocationProblemBanner />}
       {presence.expiredAt && <ExpiryBanner expiredAt={presence.expiredAt} />}
       {isOnline && <AlertPermissionBanner />}
       {activeJob && <ActiveJobSection {...activeJob} />}
       {!activeJob && isOnline && <OfferFeed role={role} />}
-      {!activeJob && !isOnline && (
-        <EmptyState
-          illustration="moon"
-          title={t('offline.title')}
-          message={t(`${role}.offlineMessage`)}
-          action={{ label: t('offline.action'), loading: isConnecting, onPress: goOnline }}
-        />
-      )}
+      {isIdle && <OfflinePrompt role={role} onlineSwitch={onlineSwitch} />}
       {hasConsent && <SettingsLinks />}
     </>
   );
@@ -74,11 +61,12 @@ export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps)
 function ExpiryBanner({ expiredAt }: { expiredAt: string }): ReactNode {
   const { t } = useTranslation('shopper');
   const navigation = useAppNavigation();
+  const now = useServerNow();
 
   return (
     <Banner
-      title={t('expired.title')}
-      message={t('expired.message', { time: formatDayAndTime(expiredAt) })}
+      title={t('expired.title', { age: formatRelativeTime(expiredAt, now) })}
+      message={t('expired.message')}
       action={{ label: t('expired.action'), onPress: () => navigation.navigate('BatteryHelp') }}
     />
   );
@@ -87,7 +75,7 @@ function ExpiryBanner({ expiredAt }: { expiredAt: string }): ReactNode {
 function AlertPermissionBanner(): ReactNode {
   const { t } = useTranslation('shopper');
   const { appLauncher, notifier } = useDeviceServices();
-  const permission = useSystemSetting(notifier.getPermission);
+  const { permission } = usePermission(notifier);
 
   return permission && permission !== 'granted' ? (
     <Banner
@@ -109,7 +97,9 @@ function ActiveJobSection({ role, order }: ActiveJob): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('activeJob.title')} />
+      <SectionHeader
+        title={t('activeJob.title', { name: getFirstName({ name: order.customerName }) })}
+      />
       <JobCard role={role} order={order}>
         <Button
           label={t('activeJob.action')}

@@ -1,0 +1,157 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createErrorResponse,
+  fakeApi,
+  fakeSocket,
+  killApp,
+  NETWORK_FAILURE,
+  pressButton,
+  renderScreen,
+} from '@testing';
+
+import { buildOrder } from '@/shared/api/orders.fixtures';
+import {
+  buildOffer,
+  buildPresence,
+  expirePresence,
+  SHOPPER,
+  stubOffers,
+  stubPresenceApi,
+  stubWorkSummary,
+  WITH_JOB,
+} from '@/shared/api/presence.fixtures';
+
+import { CourierHomeScreen, ShopperHomeScreen } from './HomeScreens';
+
+const ACCEPT_ROUTE = 'POST /orders/:id/accept-request';
+
+function renderHome() {
+  return renderScreen(ShopperHomeScreen, { user: SHOPPER });
+}
+
+beforeEach(() => {
+  stubPresenceApi();
+  stubOffers([buildOffer()]);
+});
+
+test('shows today’s totals, and each offer’s payout and cap', async () => {
+  await renderHome();
+
+  expect(await screen.findByTestId('offer-order-1')).toHaveTextContent(/K36.*Spend up to K400/);
+  expect(screen.getByLabelText('Earned today: K112')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Jobs today: 3')).toBeOnTheScreen();
+});
+
+test('shows the age of the last position that the server received', async () => {
+  stubPresenceApi({ updatedAt: new Date(Date.now() - 245_000).toISOString() });
+  fakeApi.stub('PUT /presence/position', createErrorResponse(500, 'internal_server_error'));
+
+  await renderHome();
+
+  expect(await screen.findByText('Weak signal. Last shared 4 min ago')).toBeOnTheScreen();
+});
+
+test('opens the job after accepting', async () => {
+  fakeApi.stub(ACCEPT_ROUTE, buildOrder());
+  const { navigationActions } = await renderHome();
+
+  await pressButton(/^Accept/);
+
+  await waitFor(() =>
+    expect(navigationActions).toMatchObject([
+      { payload: { name: 'ActiveJob', params: { orderId: 'order-1' } } },
+    ]),
+  );
+});
+
+test('explains a lost race and removes the offer', async () => {
+  fakeApi.stub(ACCEPT_ROUTE, () => {
+    stubOffers([]);
+    return createErrorResponse(409, 'offer_unavailable');
+  });
+  await renderHome();
+
+  await pressButton(/^Accept/);
+
+  expect(await screen.findByText(/^Just missed it/)).toBeOnTheScreen();
+  expect(await screen.findByText('No requests right now')).toBeOnTheScreen();
+});
+
+test('keeps the offer when accepting gets no response', async () => {
+  fakeApi.stub(ACCEPT_ROUTE, NETWORK_FAILURE);
+  await renderHome();
+
+  await pressButton(/^Accept/);
+
+  expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  expect(screen.getByTestId('offer-order-1')).toBeOnTheScreen();
+});
+
+test('resumes the active job after a restart without a connection', async () => {
+  stubWorkSummary(WITH_JOB);
+  const app = await renderHome();
+  await screen.findByRole('button', { name: 'Continue job' });
+  const services = await killApp(app);
+  services.connectivity.setConnected(false);
+
+  const { navigationActions } = await renderScreen(ShopperHomeScreen, { services });
+  await pressButton('Continue job');
+
+  expect(navigationActions).toMatchObject([{ payload: { params: { orderId: 'job-1' } } }]);
+});
+
+test('explains being set offline, and links to the battery help', async () => {
+  const { navigationActions } = await renderHome();
+  await screen.findByText('You’re online');
+
+  await expirePresence();
+  await pressButton('Stop this happening');
+
+  expect(screen.getByText(/sent no location for 10 minutes/)).toBeOnTheScreen();
+  expect(navigationActions).toMatchObject([{ payload: { name: 'BatteryHelp' } }]);
+});
+
+test('shows the application until the shopper is approved', async () => {
+  stubWorkSummary({ shopper: null });
+  fakeApi.stub('GET /verification', { shopper: null });
+  await renderHome();
+  await screen.findByRole('button', { name: 'Apply now' });
+  expect(screen.queryByRole('switch')).toBeNull();
+
+  stubWorkSummary();
+  await fakeSocket.emitToApp('account:updated', SHOPPER);
+
+  expect(await screen.findByRole('switch', { name: 'Online' })).toBeOnTheScreen();
+});
+
+describe('courier', () => {
+  beforeEach(() => stubPresenceApi({ role: 'courier', courierCode: '048213' }));
+
+  test('sees the new code after each use', async () => {
+    await renderScreen(CourierHomeScreen, { user: SHOPPER });
+    await screen.findByLabelText('Your courier code: 0 4 8 2 1 3');
+    fakeApi.stub('GET /presence', NETWORK_FAILURE);
+
+    await fakeSocket.emitToApp(
+      'presence:changed',
+      buildPresence({ role: 'courier', courierCode: '771905' }),
+    );
+
+    expect(await screen.findByLabelText('Your courier code: 7 7 1 9 0 5')).toBeOnTheScreen();
+  });
+
+  test('sees both legs of a delivery and accepts it', async () => {
+    stubOffers([buildOffer({ role: 'courier', orderType: 'catalogue', tripDistanceMeters: 3400 })]);
+    fakeApi.stub('POST /orders/:id/accept-delivery', buildOrder());
+    const { navigationActions } = await renderScreen(CourierHomeScreen, { user: SHOPPER });
+    expect(await screen.findByTestId('offer-order-1')).toHaveTextContent(
+      /Collect 1.2 km away.*Then 3.4 km to Kabwata/,
+    );
+
+    await pressButton(/^Accept/);
+
+    await waitFor(() =>
+      expect(navigationActions).toMatchObject([{ payload: { name: 'CourierJob' } }]),
+    );
+  });
+});

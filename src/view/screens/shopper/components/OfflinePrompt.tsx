@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/design-system';
+import type { WorkRole } from '@/shared/api/presence';
+import { resolveLocationProblem } from '@/shared/location/locationAccess';
+import { selectLocationProblem } from '@/shared/location/locationSlice';
+import { useAppDispatch, useAppSelector } from '@/shared/redux';
+
+import type { OnlineSwitch } from '../hooks/useOnlineSwitch';
+
+interface OfflinePromptProps {
+  role: WorkRole;
+  onlineSwitch: OnlineSwitch;
+}
+
+/** Invites the user to go online, or explains why their last attempt failed. */
+export function OfflinePrompt({ role, onlineSwitch }: OfflinePromptProps): ReactNode {
+  const { t } = useTranslation('shopper');
+  const dispatch = useAppDispatch();
+  const problem = useAppSelector(selectLocationProblem);
+  const { isConnecting, goOnline } = onlineSwitch;
+
+  return problem ? (
+    <EmptyState
+      illustration="pin"
+      tone="warning"
+      title={t(`problem.${problem}.title`)}
+      message={t(`problem.${problem}.message`)}
+      action={{
+        label: t(`problem.${problem}.action`),
+        loading: isConnecting,
+        onPress: async () => (await dispatch(resolveLocationProblem(problem))) && goOnline(),
+      }}
+    />
+  ) : (
+    <EmptyState
+      illustration="moon"
+      title={t('offline.title')}
+      message={t(`${role}.offlineMessage`)}
+      action={{ label: t('offline.action'), loading: isConnecting, onPress: goOnline }}
+    />
+  );
+}
