@@ -1,0 +1,97 @@
+from functools import partial
+
+import pytest
+
+from tests.support.client import get_error, run_concurrently
+from tests.support.jobs import REASON
+from tests.support.live_server import wait_until
+from tests.support.orders import (
+    create_accepted_request,
+    create_posted_request,
+    get_order,
+    post_action,
+    run_action,
+)
+
+
+@pytest.fixture
+def order_id(customer, shopper):
+    return create_accepted_request(customer, shopper)
+
+
+def list_pushed_order_ids(socket):
+    return [offer["orderId"] for offer in socket.list_payloads("offer:new")]
+
+
+def test_another_shopper_can_accept_a_released_job(shopper, other_shopper, order_id):
+    post_action(shopper, order_id, "release", REASON)
+
+    assert run_action(other_shopper, order_id, "accept-request")["status"] == "accepted"
+
+
+def test_shopper_loses_access_to_a_released_job(shopper, order_id):
+    post_action(shopper, order_id, "release", REASON)
+
+    assert get_error(shopper.get(f"/orders/{order_id}")) == (404, "order_not_found")
+
+
+def test_released_job_is_pushed_once_and_only_to_other_shoppers(
+    customer, shopper, other_shopper, order_id, connect_socket
+):
+    sockets = [connect_socket(shopper), connect_socket(other_shopper)]
+
+    post_action(shopper, order_id, "release", REASON)
+
+    # Events arrive in order, so a later offer shows that no earlier one is still in flight.
+    later_order_id = create_posted_request(customer)
+    wait_until(lambda: all(later_order_id in list_pushed_order_ids(socket) for socket in sockets))
+    assert list(map(list_pushed_order_ids, sockets)) == [
+        [later_order_id],
+        [order_id, later_order_id],
+    ]
+
+
+def test_release_needs_a_reason(shopper, order_id):
+    response = post_action(shopper, order_id, "release", {"reason": "  "})
+
+    assert list(response.json["fields"]) == ["reason"]
+
+
+def test_customer_does_not_see_the_reason(customer, shopper, order_id):
+    post_action(shopper, order_id, "release", REASON)
+
+    order = get_order(customer, order_id)
+
+    assert order["status"] == "posted"
+    assert REASON["reason"] not in str(order)
+
+
+def test_replayed_release_leaves_the_next_shopper_assigned(shopper, other_shopper, order_id):
+    post_action(shopper, order_id, "release", REASON, idempotency_key="key")
+    run_action(other_shopper, order_id, "accept-request")
+
+    response = post_action(shopper, order_id, "release", REASON, idempotency_key="key")
+
+    assert response.status_code == 204
+    assert get_order(other_shopper, order_id)["status"] == "accepted"
+
+
+def test_job_cannot_be_released_once_shopping(shopper, order_id):
+    run_action(shopper, order_id, "start-shopping")
+
+    assert get_error(post_action(shopper, order_id, "release", REASON)) == (
+        409,
+        "action_not_allowed",
+    )
+
+
+def test_start_racing_a_cancellation_has_one_winner(customer, shopper, order_id):
+    start, cancellation = run_concurrently(
+        [
+            partial(post_action, shopper, order_id, "start-shopping"),
+            partial(post_action, customer, order_id, "cancel"),
+        ]
+    )
+
+    outcome = (start.status_code, cancellation.status_code, get_order(customer, order_id)["status"])
+    assert outcome in [(200, 409, "shopping"), (409, 200, "cancelled")]
