@@ -39,6 +39,7 @@ export function OrderSections({ job, onCancel }: JobProps & { onCancel: () => vo
       {isDelivering && destination}
       {job.customerPhone && (
         <ContactCard
+          orderId={job.id}
           user={job.customer}
           description={t('job:contact.callAllowed')}
           phone={job.customerPhone}
