@@ -6,7 +6,9 @@ from dev.routes import get_adjustable_clock
 from dev.seed.accounts import seed_accounts
 from dev.seed.addresses import seed_addresses
 from dev.seed.catalogue import seed_catalogue
+from dev.seed.catalogue_orders import seed_catalogue_orders
 from dev.seed.earners import seed_earners
+from dev.seed.reviews import seed_reviews
 from dev.seed.shopping_requests import seed_shopping_requests
 from dev.seed.support import rewind_clock
 from dev.seed.verification import seed_verification
@@ -18,7 +20,9 @@ SEED_STEPS = [
     seed_addresses,
     seed_catalogue,
     seed_earners,
+    seed_catalogue_orders,
     seed_shopping_requests,
+    seed_reviews,
 ]
 
 

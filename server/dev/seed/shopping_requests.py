@@ -5,7 +5,6 @@ from itertools import cycle
 from uuid import UUID
 
 from dev.seed.accounts import (
-    COURIER_PHONE,
     CUSTOMER_PHONE,
     SECOND_CUSTOMER_PHONE,
     SECOND_SHOPPER_PHONE,
@@ -13,7 +12,7 @@ from dev.seed.accounts import (
     create_account,
     get_account,
 )
-from dev.seed.illustrations import Tint, store_illustration
+from dev.seed.deliveries import deliver_packed_order
 from dev.seed.payments import pay_by_mobile_money
 from dev.seed.shopping_lists import SHOPPING_LISTS, ShoppingList, store_receipt_photo
 from dev.seed.support import advance_clock, rewind_clock
@@ -21,20 +20,14 @@ from tumako.accounts.models import Role
 from tumako.core.context import get_now
 from tumako.core.local_time import get_day_start, get_local_date
 from tumako.core.neighbourhoods import NEIGHBOURHOODS
-from tumako.media.models import MediaPurpose
-from tumako.notifications.services import mark_all_notifications_read
-from tumako.orders.access import list_party_ids
-from tumako.orders.couriers import hand_over_order
-from tumako.orders.delivery import deliver_order, start_delivery
 from tumako.orders.enums import ItemStatus
 from tumako.orders.jobs import accept_request, start_shopping
 from tumako.orders.models import Order
 from tumako.orders.receipts import add_receipt
 from tumako.orders.shopping import mark_item
 from tumako.orders.shopping_requests import create_request
-from tumako.presence.services import go_online, stop_sharing_location
+from tumako.presence.services import go_online
 
-BAGS_ASSET = "1f6cd-fe0f"
 CHILENJE_CUSTOMER_PHONE = "+260971000701"
 KAMWALA_CUSTOMER_PHONE = "+260961000702"
 
@@ -63,7 +56,7 @@ def seed_shopping_requests() -> None:
         order = post_request(customer_phone, shopping_list)
         shopper_id = get_account(shopper_phone).id
         buy_items(shopper_id, order, shopping_list)
-        deliver_request(shopper_id, order, is_handed_over)
+        deliver_packed_order(shopper_id, order, is_handed_over)
     for index, phone in enumerate([SECOND_CUSTOMER_PHONE, *EXTRA_CUSTOMERS]):
         rewind_clock(timedelta())
         post_request(phone, SHOPPING_LISTS[index])
@@ -109,22 +102,3 @@ def buy_items(shopper_id: UUID, order: Order, shopping_list: ShoppingList) -> No
     photo_id = store_receipt_photo(shopper_id, shopping_list)
     total_ngwee = shopping_list.total_kwacha * 100
     add_receipt(shopper_id, order.id, photo_id, total_ngwee, shopping_list.is_declared)
-
-
-def deliver_request(shopper_id: UUID, order: Order, is_handed_over: bool) -> None:
-    advance_clock(timedelta(minutes=3))
-    agent_id = get_account(COURIER_PHONE).id if is_handed_over else shopper_id
-    if is_handed_over:
-        courier_code = str(go_online(agent_id, Role.COURIER, order.point).courier_code)
-        photo_id = store_illustration(
-            shopper_id, MediaPurpose.HANDOVER_PHOTO, BAGS_ASSET, Tint.VIOLET
-        )
-        hand_over_order(shopper_id, order.id, courier_code, photo_id)
-    else:
-        start_delivery(shopper_id, order.id)
-    advance_clock(timedelta(minutes=12))
-    deliver_order(agent_id, order.id, order.delivery_code)
-    for user_id in {shopper_id, agent_id}:
-        stop_sharing_location(user_id)
-    for user_id in list_party_ids(order):
-        mark_all_notifications_read(user_id, get_now())

@@ -5,7 +5,7 @@ import pytest
 from tests.support.catalogue import create_store
 from tests.support.catalogue_orders import create_catalogue_order, get_nearby
 from tests.support.client import expect_success, get_error, run_concurrently
-from tests.support.database import get_row
+from tests.support.database import count_queries, get_row
 from tests.support.orders import create_delivered_request, post_action
 from tumako.notifications.models import Notification
 
@@ -139,3 +139,13 @@ def test_first_page_has_the_newest_review_and_the_totals_of_all(customer, vendor
 
     assert [(item["raterName"], item["text"]) for item in page["items"]] == [("Chanda M.", "Late")]
     assert (page["ratingAvg"], page["ratingCount"], page["starCounts"]) == (4.3, 3, [0, 0, 1, 0, 2])
+
+
+def test_list_query_count_does_not_grow_with_the_reviews(create_client, vendor):
+    query_counts = []
+    for _ in range(3):
+        rater = create_client()
+        expect_success(post_review(rater, create_catalogue_order(rater, vendor, "delivered")))
+        query_counts.append(count_queries(lambda: list_reviews(vendor, vendor)))
+
+    assert len(set(query_counts)) == 1

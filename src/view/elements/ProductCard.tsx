@@ -22,6 +22,8 @@ interface ProductCardProps {
   /** A `Badge`, shown over the photo. */
   badge?: ReactNode;
   onPress: () => void;
+  /** The accessible name of the pressable area. Defaults to its text. */
+  label?: string;
   /** The card's bottom rows, outside its pressable area: a price, a button. */
   children?: ReactNode;
 }
@@ -32,13 +34,14 @@ export function ProductCard({
   caption,
   badge,
   onPress,
+  label,
   children,
 }: ProductCardProps): ReactNode {
   const styles = useStyles();
 
   return (
     <Card padding="none" gap="xxs" style={styles.card}>
-      <Touchable onPress={onPress} style={styles.link}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.link}>
         <View style={styles.frame}>
           <RemoteImage
             url={product.photoUrl}

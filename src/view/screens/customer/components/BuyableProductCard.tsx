@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Badge, IconButton, Row, Stepper, Text } from '@/design-system';
 import { useCartControls } from '@/hooks/useCart';
 import { useAppNavigation } from '@/navigation';
 import type { ProductSummary } from '@/shared/api';
+import { i18n } from '@/shared/i18n';
 import { formatKwacha, formatOpeningStatus } from '@/shared/utils';
 import { ProductCard } from '@/view/elements';
 
@@ -18,19 +19,20 @@ interface BuyableProductCardProps {
   isStoreHidden?: boolean;
 }
 
-function AvailabilityBadge({ product, isStoreHidden }: BuyableProductCardProps): ReactNode {
-  const { t } = useTranslation('customer');
-
+function getAvailabilityBadge(
+  product: ProductSummary,
+  isStoreHidden: boolean,
+): ComponentProps<typeof Badge> | null {
   if (product.stock === 0) {
-    return <Badge label={t('product.soldOut')} tone="danger" />;
+    return { label: i18n.t('customer:product.soldOut'), tone: 'danger' };
   }
   if (product.storeOpensAt && !isStoreHidden) {
     const status = { isOpen: false, opensAt: product.storeOpensAt, closesAt: null };
-    return <Badge label={formatOpeningStatus(status)} tone="neutral" />;
+    return { label: formatOpeningStatus(status), tone: 'neutral' };
   }
-  return product.isLowStock ? (
-    <Badge label={t('product.stockLeft', { count: product.stock })} tone="gold" />
-  ) : null;
+  return product.isLowStock
+    ? { label: i18n.t('customer:product.stockLeft', { count: product.stock }), tone: 'gold' }
+    : null;
 }
 
 /** A product with an Add button, which becomes a stepper once the product is in the cart. */
@@ -43,13 +45,15 @@ export const BuyableProductCard = memo(function BuyableProductCardContent({
   const cart = useCartControls(product, { id: product.storeId, name: product.storeName });
   const price = formatKwacha(product.priceNgwee);
   const storeName = isStoreHidden ? undefined : product.storeName;
+  const badge = getAvailabilityBadge(product, isStoreHidden);
   const isInCart = cart.quantity > 0;
 
   return (
     <ProductCard
       product={product}
       caption={isInCart ? t('cart.each', { price }) : storeName}
-      badge={<AvailabilityBadge product={product} isStoreHidden={isStoreHidden} />}
+      badge={badge && <Badge {...badge} />}
+      label={[product.name, price, storeName, badge?.label].filter(Boolean).join(', ')}
       onPress={() => navigation.push('ProductDetail', { productId: product.id })}
     >
       {isInCart ? (
