@@ -6,9 +6,9 @@ from tests.support.database import count_queries, get_row
 from tests.support.factories import UserFactory
 from tests.support.orders import create_posted_request, get_order
 from tests.support.verification import submit_application
-from tumako.admin.formatting import format_kwacha
 from tumako.catalogue.models import Product
 from tumako.core.database import commit_transaction
+from tumako.core.money import format_kwacha
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind
 from tumako.payments.models import Payment

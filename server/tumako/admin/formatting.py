@@ -6,6 +6,7 @@ import phonenumbers
 
 from tumako.core.context import get_now
 from tumako.core.local_time import LUSAKA
+from tumako.core.money import format_kwacha
 
 # Identifiers whose label is not simply their words.
 LABELS = {
@@ -38,13 +39,6 @@ def get_tone(identifier: str) -> str:
         (tone for tone, identifiers in IDENTIFIERS_BY_TONE.items() if identifier in identifiers),
         "info",
     )
-
-
-def format_kwacha(amount_ngwee: int) -> str:
-    """Return K1,284.50, or K50 for a whole amount."""
-    kwacha, ngwee = divmod(abs(amount_ngwee), 100)
-    sign = "\N{MINUS SIGN}" if amount_ngwee < 0 else ""
-    return f"{sign}K{kwacha:,}.{ngwee:02}".removesuffix(".00")
 
 
 def format_date(day: date) -> str:

@@ -1,6 +1,6 @@
 """Paged, searchable tables, driven by the query parameters `tab`, `q` and `page`."""
 
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Callable, Collection, Mapping
 from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
@@ -31,7 +31,7 @@ class Listing:
     tab: str | None
 
 
-def get_tab(tabs: Iterable[str]) -> str | None:
+def get_tab(tabs: Collection[str]) -> str | None:
     """Return the requested tab, or else the first."""
     tab = request.args.get("tab")
     return tab if tab in tabs else next(iter(tabs), None)

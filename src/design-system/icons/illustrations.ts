@@ -59,7 +59,7 @@ export const illustrations = {
   scroll: require('@lobehub/fluent-emoji-3d/assets/1f4dc.webp'),
   search: require('@lobehub/fluent-emoji-3d/assets/1f50d.webp'),
   seedling: require('@lobehub/fluent-emoji-3d/assets/1f331.webp'),
-  selfie: require('@lobehub/fluent-emoji-3d/assets/1f933.webp'),
+  selfie: require('@lobehub/fluent-emoji-3d/assets/1f9d1-1f3fe.webp'),
   shield: require('@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp'),
   soap: require('@lobehub/fluent-emoji-3d/assets/1f9fc.webp'),
   star: require('@lobehub/fluent-emoji-3d/assets/2b50.webp'),

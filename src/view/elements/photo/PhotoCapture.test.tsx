@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { PermissionStatus } from '@/services';
-import { createFakeServices, renderElement, setAppState } from '@testing';
+import { createFakeServices, pressButton, renderElement, setAppState } from '@testing';
 
 import type { PhotoFrame } from './FrameGuide';
 import { PhotoCapture } from './PhotoCapture';
@@ -16,10 +16,6 @@ async function renderCapture(permission: PermissionStatus = 'granted', frame: Ph
     services,
   });
   return { services, ...handlers };
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test('yields a photo only once it is confirmed', async () => {

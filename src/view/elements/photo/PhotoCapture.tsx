@@ -175,5 +175,5 @@ function CaptureModal({
 const useStyles = createThemedStyles(({ colors }) => ({
   window: { flex: 1, backgroundColor: colors.black },
   content: { padding: spacing.lg },
-  preview: { flex: 1, borderRadius: radii.floating, backgroundColor: colors.card },
+  preview: { flex: 1, borderRadius: radii.floating },
 }));

@@ -1,36 +1,16 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useIsForeground } from '@/hooks/useIsForeground';
-import { useDeviceServices, type PermissionStatus } from '@/services';
+import { usePermission } from '@/hooks/usePermission';
+import { useDeviceServices } from '@/services';
 
-interface CameraPermission {
-  /** Null until the first request has been answered. */
-  permission: PermissionStatus | null;
-  requestPermission: () => Promise<void>;
-}
-
-/** Requests the camera permission on mount, and detects a grant made in the system settings. */
-export function useCameraPermission(): CameraPermission {
-  const { camera } = useDeviceServices();
-  const isForeground = useIsForeground();
-  const [permission, setPermission] = useState<PermissionStatus | null>(null);
-  const isRefused = permission === 'denied' || permission === 'blocked';
-
-  const requestPermission = useCallback(
-    () => camera.requestPermission().then(setPermission),
-    [camera],
-  );
+/** Requests the camera permission on mount. `permission` is null until that has been answered. */
+export function useCameraPermission(): ReturnType<typeof usePermission> {
+  const { permission, requestPermission } = usePermission(useDeviceServices().camera);
+  const [isAnswered, setIsAnswered] = useState(false);
 
   useEffect(() => {
-    requestPermission();
+    requestPermission().then(() => setIsAnswered(true));
   }, [requestPermission]);
 
-  useEffect(() => {
-    if (isForeground && isRefused) {
-      // Android reads a blocked permission as denied, so only a grant replaces the known status.
-      camera.getPermission().then(status => status === 'granted' && setPermission(status));
-    }
-  }, [camera, isForeground, isRefused]);
-
-  return { permission, requestPermission };
+  return { permission: isAnswered ? permission : null, requestPermission };
 }

@@ -1,5 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
 import type { Verification } from '@/shared/api';
 import { buildVerification } from '@/shared/api/verification.fixtures';
 import { createFakeServices, fakeApi, renderScreen } from '@testing';
@@ -35,8 +33,4 @@ export async function renderApplication(
   await services.secureStore.setItem(DRAFT_KEY, JSON.stringify({ purpose, ...draft }));
   fakeApi.stub('GET /verification', verification);
   return renderScreen(SCREENS[purpose], { services });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }

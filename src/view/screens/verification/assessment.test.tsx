@@ -2,9 +2,9 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { AssessmentAttempt, AssessmentResult } from '@/shared/api';
 import { buildVerification } from '@/shared/api/verification.fixtures';
-import { fakeApi, killApp, NETWORK_FAILURE, renderScreen } from '@testing';
+import { fakeApi, killApp, NETWORK_FAILURE, pressButton, renderScreen } from '@testing';
 
-import { DETAILS, pressButton, renderApplication } from './application.fixtures';
+import { DETAILS, renderApplication } from './application.fixtures';
 import { ShopperApplicationScreen } from './ApplicationScreens';
 
 const ANSWERS_ROUTE = 'PUT /verification/assessments/:id/answers';

@@ -2,10 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef, openScreen } from '@/navigation';
 import { buildVerification } from '@/shared/api/verification.fixtures';
-import { fakeApi } from '@testing';
+import { fakeApi, pressButton } from '@testing';
 import { renderApp } from '@testing/renderApp';
-
-import { pressButton } from './application.fixtures';
 
 // The stack animates on timers, which would update state outside `act`.
 jest.useFakeTimers();

@@ -1,10 +1,10 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { signedOut } from '@/shared/redux/sessionSlice';
-import { createErrorResponse, fakeApi, killApp, renderScreen } from '@testing';
+import { createErrorResponse, fakeApi, killApp, pressButton, renderScreen } from '@testing';
 
-import { DETAILS, pressButton, renderApplication } from './application.fixtures';
+import { DETAILS, renderApplication } from './application.fixtures';
 import { ShopperApplicationScreen } from './ApplicationScreens';
 import { DRAFT_KEY } from './hooks/useApplicationDraft';
 
@@ -112,7 +112,8 @@ test('keeps no copy of an uploaded photo', async () => {
     expect.stringContaining('cache/resized-'),
     expect.stringContaining('documents/upload-'),
   ]);
-  expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe('none');
+  const tile = within(screen.getByRole('button', { name: 'Change photo: Selfie' }));
+  expect(tile.UNSAFE_getByType(Image).props.cachePolicy).toBe('none');
 });
 
 test('uploads a photo that was taken offline after a restart', async () => {

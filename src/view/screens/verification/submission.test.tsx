@@ -6,9 +6,16 @@ import {
   buildVerification,
   REJECTED_APPLICATION,
 } from '@/shared/api/verification.fixtures';
-import { buildUser, fakeApi, FakeResponse, fakeSocket, NETWORK_FAILURE } from '@testing';
+import {
+  buildUser,
+  fakeApi,
+  FakeResponse,
+  fakeSocket,
+  NETWORK_FAILURE,
+  pressButton,
+} from '@testing';
 
-import { DETAILS, pressButton, renderApplication, UPLOADED_PHOTOS } from './application.fixtures';
+import { DETAILS, renderApplication, UPLOADED_PHOTOS } from './application.fixtures';
 import { DRAFT_KEY } from './hooks/useApplicationDraft';
 
 const SUBMIT_ROUTE = 'POST /verification/applications';
