@@ -24,7 +24,7 @@ from tumako.orders.offers import (
 )
 from tumako.orders.schemas.offers import OfferSchema
 from tumako.presence.models import ShopperPresence
-from tumako.presence.services import build_online_filter
+from tumako.presence.services import IS_ONLINE
 
 OFFER_NEW = SocketEvent("offer:new", OfferSchema)
 OFFER_REMOVED = SocketEvent("offer:removed", OrderIdSchema)
@@ -34,7 +34,8 @@ def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float | N
     radius_meters = get_settings().offer_radius_meters
     columns = (ShopperPresence.lat, ShopperPresence.lng)
     return select(ShopperPresence.user_id, *columns).where(
-        build_online_filter(role),
+        IS_ONLINE,
+        ShopperPresence.role == role,
         build_bounding_box_filter(*columns, center, radius_meters),
         build_distance_expression(*columns, center) <= radius_meters,
     )
@@ -73,8 +74,9 @@ def close_offer(order: Order) -> None:
 def publish_range_crossings(presence: ShopperPresence, previous_point: Point, point: Point) -> None:
     """Tell an online user about the offers that their move brought into range or out of it."""
     user_id = presence.user_id
-    for order, is_in_range in list_range_crossings(user_id, presence.role, previous_point, point):
-        if is_in_range:
+    crossings = list_range_crossings(user_id, presence.role, previous_point, point)
+    for order_id, is_in_range in crossings:
+        if not is_in_range:
+            OFFER_REMOVED.emit_to_users([user_id], {"order_id": order_id})
+        elif (order := db.session.get_one(Order, order_id)).offered_at:
             OFFER_NEW.emit_to_users([user_id], build_offer_at(order, point))
-        else:
-            OFFER_REMOVED.emit_to_users([user_id], {"order_id": order.id})

@@ -16,6 +16,7 @@ from sqlalchemy import (
     func,
     select,
 )
+from sqlalchemy.orm import load_only
 
 from tumako.accounts.models import Role
 from tumako.core.context import get_settings
@@ -95,6 +96,22 @@ def build_availability_filter(user_id: UUID | SQLColumnExpression[UUID]) -> Colu
     )
 
 
+SELECT_OFFERS = select(Order).options(
+    load_only(
+        Order.type,
+        Order.store_type,
+        Order.neighbourhood,
+        Order.lat,
+        Order.lng,
+        Order.pickup_lat,
+        Order.pickup_lng,
+        Order.item_count,
+        Order.budget_cap_ngwee,
+        Order.fee_ngwee,
+        Order.earning_ngwee,
+        Order.offered_at,
+    )
+)
 USER_ID = bindparam("user_id", type_=Uuid())
 IS_OFFERED_TO_USER = and_(
     Order.offered_at.is_not(None),
@@ -119,17 +136,20 @@ class OfferStatements:
             lat, lng, bindparam("previous_lat"), bindparam("previous_lng")
         )
         radius = bindparam("radius_meters", type_=Integer())
-        offers_in_box = select(Order).where(
+        is_offered_in_box = and_(
             IS_OFFERED_TO_USER,
             lat.between(bindparam("south"), bindparam("north")),
             lng.between(bindparam("west"), bindparam("east")),
             *conditions,
         )
+        is_in_range = distance <= radius
         self.select_nearest = (
-            offers_in_box.where(distance <= radius).order_by(distance).limit(MAX_OFFER_COUNT + 1)
+            SELECT_OFFERS.where(is_offered_in_box, is_in_range)
+            .order_by(distance)
+            .limit(MAX_OFFER_COUNT + 1)
         )
-        self.select_crossing = offers_in_box.add_columns(distance <= radius).where(
-            (distance <= radius) != (previous_distance <= radius)
+        self.select_crossing = select(Order.id, is_in_range).where(
+            is_offered_in_box, is_in_range != (previous_distance <= radius)
         )
 
 
@@ -157,10 +177,10 @@ def list_offers(user_id: UUID, role: Role) -> OfferList:
 
 def list_range_crossings(
     user_id: UUID, role: Role, previous_point: Point, point: Point
-) -> list[tuple[Order, bool]]:
-    """Return each offer that a move brought into range (True) or out of it (False)."""
+) -> list[tuple[UUID, bool]]:
+    """Return the id of each offer that a move brought into range (True) or out of it (False)."""
     moved_meters = calculate_distance_meters(previous_point, point)
     parameters = build_search_parameters(user_id, point, margin_meters=moved_meters)
     parameters |= {"previous_lat": previous_point.lat, "previous_lng": previous_point.lng}
-    rows = db.session.execute(STATEMENTS_BY_ROLE[role].select_crossing, parameters)
-    return [(order, is_in_range) for order, is_in_range in rows]
+    rows = db.session.connection().execute(STATEMENTS_BY_ROLE[role].select_crossing, parameters)
+    return [(order_id, is_in_range) for order_id, is_in_range in rows]

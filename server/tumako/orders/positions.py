@@ -1,13 +1,14 @@
 """Live positions, shared only with the parties of the order that the user is working on."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from marshmallow import fields
 from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
+    Uuid,
     and_,
     bindparam,
     exists,
@@ -21,9 +22,8 @@ from tumako.accounts.services import get_user, lock_user
 from tumako.core.database import db
 from tumako.core.events import SocketEvent
 from tumako.core.geo import Point
-from tumako.core.queries import lock_row
 from tumako.core.tasks import register_periodic_task
-from tumako.orders.enums import OrderStatus
+from tumako.orders.enums import IN_TRANSIT_STATUSES, OrderStatus
 from tumako.orders.events import OrderIdSchema, get_order_room
 from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
 from tumako.orders.offer_events import publish_range_crossings
@@ -31,6 +31,7 @@ from tumako.presence.models import ShopperPresence
 from tumako.presence.services import (
     ensure_location_consent,
     lock_or_create_presence,
+    lock_presence,
     store_position,
 )
 
@@ -42,6 +43,11 @@ class LocationUpdateSchema(OrderIdSchema):
 
 
 LOCATION_UPDATE = SocketEvent("location:update", LocationUpdateSchema)
+
+
+class TrackedOrder(NamedTuple):
+    id: UUID
+    is_position_visible: bool
 
 
 def get_tracked_user_id(order: Order) -> UUID | None:
@@ -72,16 +78,22 @@ def build_tracking_filter(user_id: SQLColumnExpression[UUID]) -> ColumnElement[b
     )
 
 
-SELECT_TRACKED_ORDERS = select(Order).where(build_tracking_filter(bindparam("user_id")))
+USER_ID = bindparam("user_id", type_=Uuid())
+# A courier's position becomes visible at the pickup.
+IS_POSITION_VISIBLE = Order.courier_id.is_distinct_from(USER_ID) | Order.status.in_(
+    IN_TRANSIT_STATUSES
+)
+SELECT_TRACKED_ORDERS = select(Order.id, IS_POSITION_VISIBLE).where(build_tracking_filter(USER_ID))
 
 
-def list_tracked_orders(user_id: UUID) -> Sequence[Order]:
-    return db.session.scalars(SELECT_TRACKED_ORDERS, {"user_id": user_id}).all()
+def list_tracked_orders(user_id: UUID) -> list[TrackedOrder]:
+    rows = db.session.connection().execute(SELECT_TRACKED_ORDERS, {"user_id": user_id})
+    return [TrackedOrder._make(row) for row in rows]
 
 
 def update_position(user_id: UUID, lat: float, lng: float, recorded_at: datetime) -> bool:
     """Store and broadcast a position. Return False, storing nothing, when nobody needs it."""
-    presence = lock_row(ShopperPresence, user_id)
+    presence = lock_presence(user_id)
     orders = list_tracked_orders(user_id)
     if not orders and not (presence and presence.online):
         return False
@@ -98,11 +110,10 @@ def update_position(user_id: UUID, lat: float, lng: float, recorded_at: datetime
     return True
 
 
-def publish_position(presence: ShopperPresence, orders: Sequence[Order]) -> None:
+def publish_position(presence: ShopperPresence, orders: list[TrackedOrder]) -> None:
     position = {"lat": presence.lat, "lng": presence.lng, "recorded_at": presence.recorded_at}
     for order in orders:
-        # A courier's position becomes visible at the pickup.
-        if get_tracked_user_id(order) == presence.user_id:
+        if order.is_position_visible:
             room = get_order_room(order.id)
             LOCATION_UPDATE.emit_to_room(room, {"order_id": order.id, **position})
 

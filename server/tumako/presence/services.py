@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import bindparam, select
 
 from tumako.accounts.models import Role, User
 from tumako.accounts.services import ACCOUNT_UPDATED, ensure_can_trade, lock_user
@@ -12,12 +12,33 @@ from tumako.core.database import db
 from tumako.core.errors import ConflictError, ForbiddenError
 from tumako.core.events import SocketEvent
 from tumako.core.geo import Point
-from tumako.core.queries import has_row, insert_row, lock_row
+from tumako.core.queries import has_row, insert_row
 from tumako.presence.models import ShopperPresence
 from tumako.presence.schemas import PresenceSchema
 from tumako.verification.approvals import ensure_approved
 
 PRESENCE_CHANGED = SocketEvent("presence:changed", PresenceSchema)
+
+
+def get_stale_cutoff() -> datetime:
+    return get_now() - get_settings().presence_timeout
+
+
+# Built once, because every position update or feed request runs one of them.
+LOCK_PRESENCE = (
+    select(ShopperPresence)
+    .filter_by(user_id=bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+IS_ONLINE = ShopperPresence.online & (
+    ShopperPresence.updated_at > bindparam("stale_cutoff", callable_=get_stale_cutoff)
+)
+SELECT_ONLINE_POINT = (
+    select(ShopperPresence.lat, ShopperPresence.lng)
+    .filter_by(user_id=bindparam("user_id"), role=bindparam("role"))
+    .where(IS_ONLINE)
+)
 
 
 def go_online(user_id: UUID, role: Role, point: Point) -> ShopperPresence:
@@ -37,7 +58,7 @@ def go_online(user_id: UUID, role: Role, point: Point) -> ShopperPresence:
 
 
 def go_offline(user_id: UUID, expired_at: datetime | None = None) -> ShopperPresence | None:
-    presence = lock_row(ShopperPresence, user_id)
+    presence = lock_presence(user_id)
     if presence and presence.online:
         presence.online = False
         presence.expired_at = expired_at
@@ -68,8 +89,12 @@ def ensure_location_consent(user: User) -> None:
         )
 
 
+def lock_presence(user_id: UUID) -> ShopperPresence | None:
+    return db.session.scalar(LOCK_PRESENCE, {"user_id": user_id})
+
+
 def lock_or_create_presence(locked_user: User, initial_role: Role) -> ShopperPresence:
-    return lock_row(ShopperPresence, locked_user.id) or insert_row(
+    return lock_presence(locked_user.id) or insert_row(
         ShopperPresence(user_id=locked_user.id, role=initial_role, updated_at=get_now())
     )
 
@@ -88,24 +113,10 @@ def store_position(presence: ShopperPresence, point: Point, recorded_at: datetim
     return True
 
 
-def get_stale_cutoff() -> datetime:
-    return get_now() - get_settings().presence_timeout
-
-
-def build_online_filter(role: Role) -> ColumnElement[bool]:
-    return and_(
-        ShopperPresence.online,
-        ShopperPresence.role == role,
-        ShopperPresence.updated_at > get_stale_cutoff(),
-    )
-
-
 def get_online_point(user_id: UUID, role: Role) -> Point:
     """Return the last position of a user who is online in `role`."""
-    statement = select(ShopperPresence.lat, ShopperPresence.lng).where(
-        ShopperPresence.user_id == user_id, build_online_filter(role)
-    )
-    coordinates = db.session.execute(statement).first()
+    parameters = {"user_id": user_id, "role": role}
+    coordinates = db.session.execute(SELECT_ONLINE_POINT, parameters).first()
     if coordinates is None:
         raise ConflictError("not_online", f"User {user_id} is not online as a {role}")
     return Point._make(coordinates)
