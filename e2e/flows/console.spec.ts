@@ -2,17 +2,18 @@ import {
   arrangeRequest,
   createAccount,
   createEarner,
-  deliverOrder,
   expect,
   openConsoleSection,
   test,
 } from '../support';
 import { arrangeOverdueWithdrawal, lockDeliveryCode } from '../support/incidents';
+import { enterDeliveryCode, pressButton } from '../support/jobSteps';
 
 test.use({ isolatedServer: 'console' });
 
 test('a locked delivery code is reissued and the order delivered', async ({
   server,
+  openApp,
   consolePage,
 }) => {
   const customer = await createAccount(server);
@@ -25,7 +26,12 @@ test('a locked delivery code is reissued and the order delivered', async ({
   await consolePage.getByRole('button', { name: 'Issue a new delivery code' }).click();
   await expect(consolePage.getByText('A new delivery code is in')).toBeVisible();
 
-  expect((await deliverOrder(shopper, customer, order.id)).status).toBe('delivered');
+  const { deliveryCode } = await customer.api.call('getOrder', { orderId: order.id });
+  const page = await openApp(shopper);
+  await pressButton(page, 'Continue job');
+  await pressButton(page, 'Enter delivery code');
+  await enterDeliveryCode(page, String(deliveryCode));
+  await expect(page.getByRole('heading', { name: 'Job complete' })).toBeVisible();
   await consolePage.reload();
   await expect(consolePage.getByRole('row', { name: 'Shopping earning' })).toContainText('+K36');
 });

@@ -6,6 +6,9 @@ import { expect, type Page } from '@playwright/test';
 import type { Account } from './accounts';
 import { openConsoleSection } from './console';
 import { SERVER_DIRECTORY } from './environment';
+import { pressButton, takePhoto } from './jobSteps';
+
+export { pressButton };
 
 const QUESTION_COUNT = 10;
 const PHOTO_LABELS = ['Front of NRC', 'Back of NRC', 'Selfie'];
@@ -19,10 +22,6 @@ const questionBank: { text: string; correct_option: string }[] = JSON.parse(
   readFileSync(path.join(SERVER_DIRECTORY, 'tumako/verification/questions.json'), 'utf8'),
 );
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function enterIdentityDetails(page: Page, dob = ADULT_DOB): Promise<void> {
   await page.getByLabel('NRC number').fill('123456781');
   await page.getByRole('button', { name: 'Date of birth' }).click();
@@ -32,9 +31,7 @@ export async function enterIdentityDetails(page: Page, dob = ADULT_DOB): Promise
 
 export async function takeIdentityPhotos(page: Page): Promise<void> {
   for (const label of PHOTO_LABELS) {
-    await pressButton(page, `Add photo: ${label}`);
-    await pressButton(page, 'Take photo');
-    await pressButton(page, 'Use photo');
+    await takePhoto(page, label);
   }
   await expect(page.getByText('Uploaded', { exact: true })).toHaveCount(PHOTO_LABELS.length);
 }
