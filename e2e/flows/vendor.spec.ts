@@ -15,17 +15,13 @@ import {
   test,
   type Account,
 } from '../support';
+import { confirmHandover, enterDeliveryCode, pressButton } from '../support/jobSteps';
 import { fillProductForm, openOrderStage, openVendorOrder } from '../support/vendorSteps';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function confirmDelivery(page: Page, customer: Account, orderId: string): Promise<void> {
   const { deliveryCode } = await customer.api.call('getOrder', { orderId });
   await pressButton(page, 'Enter delivery code');
-  await page.getByRole('textbox', { name: 'Delivery code' }).fill(String(deliveryCode));
-  await pressButton(page, 'Confirm delivery');
+  await enterDeliveryCode(page, String(deliveryCode));
   await pressButton(page, 'Done');
 }
 
@@ -96,11 +92,7 @@ test('a vendor finds a courier, who collects the order and delivers it', async (
 
   const { courierCode } = await courier.api.call('getPresence');
   await pressButton(vendorPage, 'Hand over to the courier');
-  await vendorPage.getByRole('textbox', { name: 'Courier code' }).fill(String(courierCode));
-  await pressButton(vendorPage, 'Add photo: Photo of the handover');
-  await pressButton(vendorPage, 'Take photo');
-  await pressButton(vendorPage, 'Use photo');
-  await pressButton(vendorPage, 'Confirm handover');
+  await confirmHandover(vendorPage, String(courierCode));
   await expect(vendorPage.getByRole('heading', { name: 'On the way' })).toBeVisible();
   await confirmDelivery(courierPage, customer, orderId);
 

@@ -84,6 +84,9 @@ test('vendor-products', async ({ openApp, server }) => {
   const productRow = page.getByRole('button', { name: /^Tomatoes/ });
   await expect(productRow).toBeVisible();
   await captureScreen(page, 'vendor-products');
+  await page.getByRole('button', { name: /^Avocados/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'vendor-products', 'low-stock');
+  await page.getByRole('radio', { name: 'All' }).scrollIntoViewIfNeeded();
 
   await productRow.click();
   await expect(page.getByText('3 of 6')).toBeVisible();

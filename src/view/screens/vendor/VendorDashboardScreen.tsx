@@ -19,6 +19,7 @@ import {
   type DayCount,
 } from '@/view/elements';
 
+import { RecentReviews } from './dashboard/RecentReviews';
 import { TopProducts } from './dashboard/TopProducts';
 import { PausedBanner } from './store/PausedBanner';
 import { StoreGate } from './store/StoreGate';
@@ -100,6 +101,7 @@ function ReportDetails({ report }: { report: SalesReport }): ReactNode {
   const { t } = useTranslation('vendor');
   const navigation = useAppNavigation();
   const userId = useCurrentUser()?.id ?? '';
+  const openReviews = (): void => navigation.navigate('ReviewList', { userId, role: 'vendor' });
 
   return (
     <>
@@ -114,10 +116,11 @@ function ReportDetails({ report }: { report: SalesReport }): ReactNode {
           tone="warning"
           value={report.ratingAvg?.toFixed(1) ?? t('dashboard.unrated')}
           label={t('dashboard.ratings', { count: report.ratingCount })}
-          onPress={() => navigation.navigate('ReviewList', { userId })}
+          onPress={openReviews}
         />
       </Row>
       {report.topProducts.length > 0 && <TopProducts products={report.topProducts} />}
+      <RecentReviews userId={userId} onSeeAll={openReviews} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -33,6 +34,7 @@ export function useQueuedSave({ hasUnsavedChanges, onAccepted }: QueuedSaveOptio
   const { t } = useTranslation('vendor');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const [entryId, setEntryId] = useState<string>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const entry = useAppSelector(state =>
@@ -62,11 +64,12 @@ export function useQueuedSave({ hasUnsavedChanges, onAccepted }: QueuedSaveOptio
     setEntryId(undefined);
   });
 
+  // Leaving while unfocused would close the screen above, such as an order opened from an alert.
   useEffect(() => {
-    if (entryId !== undefined) {
+    if (entryId !== undefined && isFocused) {
       followEntry();
     }
-  }, [entryId, entry?.status, hasNetwork]);
+  }, [entryId, entry?.status, hasNetwork, isFocused]);
 
   async function submit(enqueueEntry: AppThunk<Promise<string>>): Promise<void> {
     Keyboard.dismiss();

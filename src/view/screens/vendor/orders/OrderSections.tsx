@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ListGroup, ListRow, SectionHeader } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
-import { OrderItems, OrderPhotos, PartyCard } from '@/view/elements';
+import {
+  LocationProblemBanner,
+  OrderItems,
+  OrderPhotos,
+  PartyCard,
+  ReviewPrompt,
+} from '@/view/elements';
 import type { JobProps } from '@/view/screens/job/buildJob';
 import { DestinationRow } from '@/view/screens/job/components/AddressRow';
 import { ContactCard } from '@/view/screens/job/components/ContactCard';
@@ -36,6 +42,8 @@ export function OrderSections({ job, onCancel }: JobProps & { onCancel: () => vo
           message={t('detail.abandoned')}
         />
       )}
+      {phase === 'delivered' && <ReviewPrompt order={job} />}
+      {isDelivering && <LocationProblemBanner />}
       {isDelivering && destination}
       {job.customerPhone && (
         <ContactCard

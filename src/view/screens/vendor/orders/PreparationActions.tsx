@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, showToast, type ButtonProps } from '@/design-system';
@@ -22,10 +22,13 @@ export function AnswerButtons({
 }: ActionProps & { onReject: () => void }): ReactNode {
   const { t } = useTranslation('vendor');
   const { run } = useOnlineAction(api.endpoints.acceptOrder);
+  // A list keeps showing the placed order until it has refetched.
+  const [isAccepted, setIsAccepted] = useState(false);
 
   async function acceptOrder(): Promise<void> {
     const { ok, error } = await run({ orderId: order.id });
     if (ok) {
+      setIsAccepted(true);
       showToast(t('orders.accepted', { reference: order.reference }), 'success');
     } else if (error) {
       showToast(translateError(error), 'danger');
@@ -39,9 +42,16 @@ export function AnswerButtons({
         variant="secondary"
         size={size}
         flex
+        disabled={isAccepted}
         onPress={onReject}
       />
-      <Button label={t('orders.accept')} size={size} flex onPress={acceptOrder} />
+      <Button
+        label={t('orders.accept')}
+        size={size}
+        flex
+        disabled={isAccepted}
+        onPress={acceptOrder}
+      />
     </Row>
   );
 }

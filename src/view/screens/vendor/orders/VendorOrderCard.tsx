@@ -66,7 +66,7 @@ function OrderTicket({ order, storePin }: Omit<VendorOrderCardProps, 'onReject'>
   const { t } = useTranslation(['vendor', 'orders']);
   const unreadCount = useOrderUnreadCount(order.id);
   const phase = getOrderPhase(order);
-  const isVoid = phase === 'undelivered';
+  const isVoid = order.refundNgwee === order.totalNgwee;
   const remainingCount = order.previewItems.reduce(
     (count, item) => count - item.quantity,
     order.itemCount,

@@ -101,12 +101,13 @@ export function PhotoGrid({ photos, onChange, uploadProgress, error }: PhotoGrid
           </>
         )}
       </View>
-      {selectedIndex === null || isSaving ? (
+      {!isSaving && selectedIndex === null && (
         <FieldMessage
           error={error}
           hint={t(photos.length > 0 ? 'photos.editHint' : 'photos.captureHint')}
         />
-      ) : (
+      )}
+      {!isSaving && selectedIndex !== null && (
         <Row gap="sm">
           <Text variant="labelSmall" flex>
             {t('photos.photo', { photoNumber: selectedIndex + 1 })}

@@ -32,7 +32,7 @@ import { PRODUCT_LIMITS } from './productInput';
 import { useQueuedProduct } from './useQueuedProduct';
 
 const THUMBNAIL_SIZE = 64;
-const STEPPER_WIDTH = 112;
+const STEPPER_WIDTH = 120;
 const MARK_TONES: Record<ProductMark, Tone> = {
   hidden: 'neutral',
   lowStock: 'warning',

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChipRow, FieldMessage, SectionHeader, showToast } from '@/design-system';
+import { Card, FieldMessage, SectionHeader, showToast } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { Coordinates } from '@/services';
 import type { NewStore, VendorStore, WeeklyHours } from '@/shared/api';
@@ -14,8 +14,6 @@ import {
   FormTextField,
   PinPicker,
   StackHeader,
-  STORE_CATEGORIES,
-  STORE_CATEGORY_ARTWORK,
   validatePin,
   type StoreCategory,
 } from '@/view/elements';
@@ -23,6 +21,7 @@ import {
 import { QueuedFormScreen } from '../components/QueuedFormScreen';
 import { useQueuedSave } from '../hooks/useQueuedSave';
 import { pickChanges } from '../pickChanges';
+import { CategoryPicker } from './CategoryPicker';
 import { HoursEditor } from './HoursEditor';
 import { LogoPicker } from './LogoPicker';
 import { StoreSwitches } from './StoreSwitches';
@@ -66,7 +65,7 @@ function enqueueStore(
 
 /** Opens a store if `store` is null, and otherwise edits it. */
 export function StoreForm({ store }: { store: VendorStore | null }): ReactNode {
-  const { t } = useTranslation(['vendor', 'common']);
+  const { t } = useTranslation('vendor');
   const navigation = useAppNavigation();
   const [original] = useState(store);
   const { control, formState, handleSubmit } = useForm({
@@ -147,17 +146,7 @@ export function StoreForm({ store }: { store: VendorStore | null }): ReactNode {
       </Card>
 
       <SectionHeader title={t('setup.category')} />
-      <ChipRow
-        label={t('setup.category')}
-        options={STORE_CATEGORIES.map(value => ({
-          value,
-          label: t(`common:storeCategories.${value}`),
-          illustration: STORE_CATEGORY_ARTWORK[value].illustration,
-        }))}
-        value={category.value}
-        onChange={category.onChange}
-        wrap
-      />
+      <CategoryPicker value={category.value} onChange={category.onChange} />
       <FieldMessage error={errors.category?.message} />
 
       <SectionHeader title={t('setup.pin')} />

@@ -1,8 +1,9 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen } from '@/design-system';
+import { Button, EmptyState, Screen } from '@/design-system';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { useAppNavigation } from '@/navigation';
 import type { VendorStore } from '@/shared/api';
@@ -32,6 +33,17 @@ export function StoreGate({ title, children }: StoreGateProps): ReactNode {
   return (
     <Screen
       header={<TabHeader icon={Store} title={title} subtitle={t('invitation.subtitle')} />}
+      footer={
+        store === null &&
+        !creation && (
+          <Button
+            label={t('invitation.start')}
+            trailingIcon={ArrowRight}
+            size="medium"
+            onPress={() => navigation.navigate('StoreSetup')}
+          />
+        )
+      }
       onRefresh={query.refetch}
     >
       {creation ? (

@@ -1,9 +1,7 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Hero,
   IconTile,
   Illustration,
@@ -13,7 +11,6 @@ import {
   Stack,
   Text,
 } from '@/design-system';
-import { useAppNavigation } from '@/navigation';
 
 const STEPS = [
   { name: 'store', illustration: 'pin', tone: 'danger' },
@@ -23,7 +20,6 @@ const STEPS = [
 
 export function StoreInvitation(): ReactNode {
   const { t } = useTranslation('vendor');
-  const navigation = useAppNavigation();
 
   return (
     <>
@@ -48,11 +44,6 @@ export function StoreInvitation(): ReactNode {
           />
         ))}
       </ListGroup>
-      <Button
-        label={t('invitation.start')}
-        trailingIcon={ArrowRight}
-        onPress={() => navigation.navigate('StoreSetup')}
-      />
     </>
   );
 }
