@@ -2,6 +2,7 @@ import { api, createPagedQuery, type ListVendorOrdersApiArg, type Order } from '
 import { i18n } from '@/shared/i18n';
 import { defineOutboxAction } from '@/shared/outbox';
 import type { StoreApi } from '@/shared/redux/types';
+import { onSocketEvent } from '@/shared/socket';
 
 import { cacheOrder } from './orders';
 
@@ -22,6 +23,12 @@ api.enhanceEndpoints({
 export const vendorOrderPages = createPagedQuery(api.endpoints.listVendorOrders, () => [
   'OrderList',
 ]);
+
+onSocketEvent('notification:new', ({ type }, { dispatch }) => {
+  if (type === 'review_received') {
+    dispatch(api.util.invalidateTags(['Review']));
+  }
+});
 
 /** Also updates the order's row, whose button would otherwise revert until the list refetches. */
 function cachePreparedOrder(order: Order, _target: unknown, { dispatch }: StoreApi): void {

@@ -133,7 +133,7 @@ function BarLabel({ centerX, chartWidth, ...textProps }: BarLabelProps): ReactNo
       {...textProps}
       align="center"
       maxFontSizeMultiplier={1.15}
-      style={[styles.label, { [edge]: 0, minWidth }, textProps.style]}
+      style={[styles.label, styles[edge], { minWidth }]}
     />
   );
 }
@@ -143,4 +143,6 @@ const styles = StyleSheet.create({
   content: { pointerEvents: 'none' },
   labelRow: { height: LABEL_ROW_HEIGHT, zIndex: 1 },
   label: { position: 'absolute', bottom: 1 },
+  left: { left: 0 },
+  right: { right: 0 },
 });
