@@ -1,5 +1,7 @@
 """Approves the caller as a shopper or courier without an application review."""
 
+from uuid import UUID
+
 from marshmallow import fields
 from marshmallow.validate import OneOf
 
@@ -17,9 +19,12 @@ class ApprovalSchema(RequestSchema):
     role = fields.String(required=True, validate=OneOf(["shopper", "courier"]))
 
 
+def approve_earner(user_id: UUID, purpose: ApplicationPurpose) -> None:
+    approve_application(insert_row(ShopperApplication(user_id=user_id, purpose=purpose)))
+
+
 @blueprint.post("/dev/approvals")
 @blueprint.input(ApprovalSchema)
 def approve_caller(json_data: Payload) -> Payload:
-    purpose = ApplicationPurpose(json_data["role"])
-    approve_application(insert_row(ShopperApplication(user_id=get_caller_id(), purpose=purpose)))
+    approve_earner(get_caller_id(), ApplicationPurpose(json_data["role"]))
     return json_data
