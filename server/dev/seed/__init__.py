@@ -12,6 +12,7 @@ from dev.seed.reviews import seed_reviews
 from dev.seed.shopping_requests import seed_shopping_requests
 from dev.seed.support import rewind_clock
 from dev.seed.verification import seed_verification
+from dev.seed.wallets import seed_wallets
 from tumako.core.database import discard_after_commit_callbacks, run_in_transaction
 
 SEED_STEPS = [
@@ -23,6 +24,8 @@ SEED_STEPS = [
     seed_catalogue_orders,
     seed_shopping_requests,
     seed_reviews,
+    # Keep this step last.
+    seed_wallets,
 ]
 
 

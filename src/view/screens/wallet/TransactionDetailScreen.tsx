@@ -55,7 +55,11 @@ function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
             <Text role="heading" variant="title" align="center">
               {getEntryTitle(entry)}
             </Text>
-            <Text variant="metric" strikethrough={state === 'failed'}>
+            <Text
+              variant="metric"
+              color={state === 'failed' ? 'textTertiary' : 'text'}
+              strikethrough={state === 'failed'}
+            >
               {formatEntryAmount(entry)}
             </Text>
           </Stack>

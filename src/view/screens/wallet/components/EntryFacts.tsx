@@ -53,7 +53,9 @@ export function EntryFacts({ entry }: { entry: WalletTxn }): ReactNode {
       <Row>
         <Stack gap="xxs" flex>
           <Text color="textSecondary">{t('reference')}</Text>
-          <Text variant="caption">{reference}</Text>
+          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+            {reference}
+          </Text>
         </Stack>
         <IconButton icon={Copy} label={t('copyReference')} onPress={copyReference} />
       </Row>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
+  BillRow,
   Button,
   Card,
-  Note,
   ProgressBar,
   requestConfirmation,
   Screen,
@@ -96,7 +96,7 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
         <SubmitFooter
           label={typedNgwee ? t('submitAmount', { amount: formatKwacha(typedNgwee) }) : t('submit')}
           disabled={isBlocked}
-          errorMessage={request.errorMessage}
+          errorMessage={isOutcomeUnknown ? t('outcomeUnknown') : request.errorMessage}
           offlineNote={t('offlineNote')}
           onPress={submitWithdrawal}
         />
@@ -118,7 +118,6 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
           control={form.control}
           name="amount"
           label={t('amountLabel')}
-          hint={t('available', { amount: formatKwacha(availableNgwee) })}
           validate={text =>
             isOutcomeUnknown
               ? undefined
@@ -137,13 +136,12 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
           }
         />
         <Stack gap="sm">
-          <ProgressBar label={t('dailyLimit')} progress={remainingTodayNgwee / dailyMaxNgwee} />
-          <Note
-            text={t('remainingToday', {
-              remaining: formatKwacha(remainingTodayNgwee),
-              limit: formatKwacha(dailyMaxNgwee),
-            })}
+          <BillRow label={t('available')} value={formatKwacha(availableNgwee)} />
+          <BillRow
+            label={t('dailyLimit', { limit: formatKwacha(dailyMaxNgwee) })}
+            value={t('remainingToday', { amount: formatKwacha(remainingTodayNgwee) })}
           />
+          <ProgressBar label={t('limitUsed')} progress={1 - remainingTodayNgwee / dailyMaxNgwee} />
         </Stack>
       </Card>
       <SectionHeader title={t('sendTo')} />

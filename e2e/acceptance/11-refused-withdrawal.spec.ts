@@ -1,0 +1,27 @@
+import { arrangeRequest, createAccount, expect, test } from '../support';
+import {
+  confirmWithdrawal,
+  getAvailableBalance,
+  openWallet,
+  submitWithdrawal,
+} from '../support/walletSteps';
+
+test('a refused withdrawal shows as failed and restores the balance', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await createAccount(server);
+  await arrangeRequest('cancelled', { customer });
+  const page = await openApp(customer);
+  await openWallet(page);
+  await server.setProviderMode('slow');
+  await submitWithdrawal(page, '200');
+  await confirmWithdrawal(page);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(getAvailableBalance(page)).toHaveText('K245');
+
+  await server.setProviderMode('refuse');
+
+  await expect(page.getByRole('button', { name: /To Airtel Money/ })).toContainText('Failed');
+  await expect(getAvailableBalance(page)).toHaveText('K445');
+});

@@ -1,0 +1,34 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import type { WalletTxn } from '@/shared/api';
+import { fakeApi, renderScreen } from '@testing';
+
+import { TransactionDetailScreen } from './TransactionDetailScreen';
+import { buildEntry, buildWithdrawalEntry } from './wallet.fixtures';
+
+function renderDetail(entry: WalletTxn) {
+  fakeApi.stub('GET /wallet/transactions/:id', entry);
+  return renderScreen(TransactionDetailScreen, { params: { transactionId: entry.id } });
+}
+
+test('promises no date for a credit that a dispute holds', async () => {
+  await renderDetail(buildEntry({ isHeld: true }));
+
+  expect(await screen.findByText(/A problem was reported on this order/)).toBeOnTheScreen();
+  expect(screen.queryByText('Becomes available')).not.toBeOnTheScreen();
+});
+
+test('does not link a promoter to the buyer’s receipt', async () => {
+  await renderDetail(buildEntry({ reason: 'commission' }));
+
+  expect(await screen.findByText(/Someone ordered through your link/)).toBeOnTheScreen();
+  expect(screen.queryByText('View receipt')).not.toBeOnTheScreen();
+});
+
+test('copies the reference that the provider was given', async () => {
+  const { services } = await renderDetail(buildWithdrawalEntry('paid'));
+
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Copy reference' }));
+
+  expect(services.clipboard.history).toEqual(['withdrawal-1']);
+});
