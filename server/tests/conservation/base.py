@@ -5,6 +5,7 @@ from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, invariant
 from sqlalchemy import select
 
+from tests.fakes.faulty_provider import Fault
 from tests.support.database import list_rows
 from tumako.core.database import db
 from tumako.gateways.interfaces import TransferOutcome
@@ -13,6 +14,13 @@ from tumako.payments.models import Payment, TransferStatus, Withdrawal
 
 # A rule draws an index, and `select_item` applies it to whatever exists when the rule runs.
 INDEXES = st.integers(0, 5)
+FINAL_OUTCOMES = [TransferOutcome.SUCCESS, TransferOutcome.FAILED]
+# An outcome and a set of faults. Each rule that starts a transfer draws its own, because Hypothesis
+# disables a random subset of the rules in each example.
+PROVIDER_BEHAVIOURS = st.tuples(
+    st.sampled_from([*FINAL_OUTCOMES, TransferOutcome.PENDING]),
+    st.frozensets(st.sampled_from(Fault), max_size=2),
+)
 
 
 def select_item(items, index):
@@ -37,6 +45,9 @@ class MarketplaceState(RuleBasedStateMachine):
         self.clients = [self.customer]
         # Each order's customer, by order id in order of creation.
         self.order_customers = {}
+
+    def set_provider_behaviour(self, behaviour):
+        self.provider.outcome, self.provider.faults = behaviour
 
     def list_order_ids(self, *conditions):
         """Return the ids of the matching orders, newest first."""

@@ -3,22 +3,29 @@
 from hypothesis import strategies as st
 from hypothesis.stateful import rule
 
-from tests.conservation.base import INDEXES, MarketplaceState, expect_status, select_item
+from tests.conservation.base import (
+    INDEXES,
+    PROVIDER_BEHAVIOURS,
+    MarketplaceState,
+    expect_status,
+    select_item,
+)
 from tests.support.orders import MOBILE_MONEY, post_action
 from tumako.orders.enums import OrderStatus
 from tumako.orders.models import Order
 
 
 class PaymentRules(MarketplaceState):
-    def post_payment(self, order_id, **fields):
+    def post_payment(self, order_id, behaviour, **fields):
+        self.set_provider_behaviour(behaviour)
         customer = self.order_customers[order_id]
         response = post_action(customer, order_id, "payments", MOBILE_MONEY | fields)
         assert response.status_code in (200, 403, 409), response.text
 
-    @rule(index=INDEXES, use_wallet=st.booleans())
-    def retry_payment(self, index, use_wallet):
+    @rule(index=INDEXES, use_wallet=st.booleans(), behaviour=PROVIDER_BEHAVIOURS)
+    def retry_payment(self, index, use_wallet, behaviour):
         if order_ids := self.list_order_ids(Order.status == OrderStatus.DRAFT):
-            self.post_payment(select_item(order_ids, index), useWallet=use_wallet)
+            self.post_payment(select_item(order_ids, index), behaviour, useWallet=use_wallet)
 
     @rule(index=INDEXES)
     def cancel_order(self, index):

@@ -5,8 +5,14 @@ from contextlib import suppress
 from hypothesis import strategies as st
 from hypothesis.stateful import rule
 
-from tests.conservation.base import INDEXES, MarketplaceState, expect_status, select_item
-from tests.fakes.faulty_provider import Fault
+from tests.conservation.base import (
+    FINAL_OUTCOMES,
+    INDEXES,
+    PROVIDER_BEHAVIOURS,
+    MarketplaceState,
+    expect_status,
+    select_item,
+)
 from tests.support.money import advance_time
 from tumako.core.database import run_in_transaction
 from tumako.core.errors import ConflictError
@@ -14,18 +20,8 @@ from tumako.gateways.interfaces import TransferOutcome
 from tumako.payments.models import TransferStatus
 from tumako.reconciliation.services import settle_transfer
 
-FINAL_OUTCOMES = [TransferOutcome.SUCCESS, TransferOutcome.FAILED]
-
 
 class ProviderRules(MarketplaceState):
-    @rule(
-        outcome=st.sampled_from([TransferOutcome.PENDING, *FINAL_OUTCOMES]),
-        faults=st.sets(st.sampled_from(Fault), max_size=2),
-    )
-    def change_provider_behaviour(self, outcome, faults):
-        self.provider.outcome = outcome
-        self.provider.faults = faults
-
     @rule(outcome=st.sampled_from(FINAL_OUTCOMES))
     def complete_pending_transfers(self, outcome):
         self.provider.complete_pending(outcome)
@@ -36,8 +32,9 @@ class ProviderRules(MarketplaceState):
             body = {"externalId": str(select_item(transfers[::-1], index).id)}
             expect_status(self.customer.post("/callbacks/mtn", body), "rate_limited")
 
-    @rule(seconds=st.sampled_from([3, 120, 31 * 60, 25 * 3600]))
-    def advance_clock(self, seconds):
+    @rule(seconds=st.sampled_from([3, 120, 31 * 60, 25 * 3600]), behaviour=PROVIDER_BEHAVIOURS)
+    def advance_clock(self, seconds, behaviour):
+        self.set_provider_behaviour(behaviour)
         advance_time(seconds=seconds)
 
     @rule(index=INDEXES, is_paid=st.booleans())
@@ -50,7 +47,7 @@ class ProviderRules(MarketplaceState):
 
     def teardown(self):
         """Once the provider recovers, each transfer agrees with it or has been flagged."""
-        self.change_provider_behaviour(TransferOutcome.SUCCESS, set())
+        self.set_provider_behaviour((TransferOutcome.SUCCESS, frozenset()))
         self.provider.complete_pending(TransferOutcome.SUCCESS)
         advance_time(days=7)
 

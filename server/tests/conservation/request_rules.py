@@ -6,7 +6,7 @@ from uuid import UUID
 from hypothesis import strategies as st
 from hypothesis.stateful import initialize, rule
 
-from tests.conservation.base import INDEXES, expect_status, select_item
+from tests.conservation.base import INDEXES, PROVIDER_BEHAVIOURS, expect_status, select_item
 from tests.conservation.payment_rules import PaymentRules
 from tests.support import orders
 from tests.support.client import expect_success
@@ -42,17 +42,26 @@ class RequestRules(PaymentRules):
     @initialize()
     def post_first_requests(self):
         for cap_ngwee in (40_000, 12_345):
-            self.order_shopping(cap_ngwee, use_wallet=False)
+            order_id = orders.create_posted_request(self.customer, budgetCapNgwee=cap_ngwee)
+            self.order_customers[order_id] = self.customer
 
-    @rule(cap_ngwee=st.integers(2_000, 250_000), use_wallet=st.booleans())
-    def order_shopping(self, cap_ngwee, use_wallet):
+    @rule(
+        cap_ngwee=st.integers(2_000, 250_000),
+        use_wallet=st.booleans(),
+        behaviour=PROVIDER_BEHAVIOURS,
+    )
+    def order_shopping(self, cap_ngwee, use_wallet, behaviour):
         response = self.customer.post("/requests", orders.REQUEST | {"budgetCapNgwee": cap_ngwee})
         if order := expect_status(response, "deletion_requested"):
             self.order_customers[order["id"]] = self.customer
-            self.post_payment(order["id"], useWallet=use_wallet)
+            self.post_payment(order["id"], behaviour, useWallet=use_wallet)
 
-    @rule(increase_ngwee=st.integers(1, 50_000), use_wallet=st.booleans())
-    def raise_cap(self, increase_ngwee, use_wallet):
+    @rule(
+        increase_ngwee=st.integers(1, 50_000),
+        use_wallet=st.booleans(),
+        behaviour=PROVIDER_BEHAVIOURS,
+    )
+    def raise_cap(self, increase_ngwee, use_wallet, behaviour):
         job = self.find_job()
         if (
             job
@@ -62,7 +71,7 @@ class RequestRules(PaymentRules):
             body = {"newCapNgwee": job["budgetCapNgwee"] + increase_ngwee}
             cap_raises = orders.run_action(self.shopper, job["id"], "cap-raises", body)["capRaises"]
             (cap_raise_id,) = (each["id"] for each in cap_raises if each["status"] == "open")
-            self.post_payment(job["id"], capRaiseId=cap_raise_id, useWallet=use_wallet)
+            self.post_payment(job["id"], behaviour, capRaiseId=cap_raise_id, useWallet=use_wallet)
 
     @rule(spent_percent=st.integers(1, 100), is_declared=st.booleans())
     def add_receipt(self, spent_percent, is_declared):
@@ -78,10 +87,11 @@ class RequestRules(PaymentRules):
 
     @rule(
         spent_percent=st.integers(1, 100),
+        is_declared=st.booleans(),
         ending=st.sampled_from(["deliver", "hand_over", "stay_in_transit"]),
     )
-    def finish_shopping(self, spent_percent, ending):
-        self.add_receipt(spent_percent, is_declared=False)
+    def finish_shopping(self, spent_percent, is_declared, ending):
+        self.add_receipt(spent_percent, is_declared)
         job = self.find_job()
         if job is None:
             return

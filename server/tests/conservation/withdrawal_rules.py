@@ -3,7 +3,13 @@ from collections import Counter
 from hypothesis import strategies as st
 from hypothesis.stateful import initialize, invariant, rule
 
-from tests.conservation.base import INDEXES, MarketplaceState, expect_status, select_item
+from tests.conservation.base import (
+    INDEXES,
+    PROVIDER_BEHAVIOURS,
+    MarketplaceState,
+    expect_status,
+    select_item,
+)
 from tests.support.database import list_rows
 from tests.support.money import fund_wallet, post_withdrawal
 from tests.support.orders import get_balances
@@ -17,8 +23,13 @@ class WithdrawalRules(MarketplaceState):
         for amount_ngwee in amounts_ngwee:
             fund_wallet(self.customer, amount_ngwee)
 
-    @rule(index=INDEXES, balance_percent=st.sampled_from([50, 20, 80, 100, 101]))
-    def withdraw_funds(self, index, balance_percent):
+    @rule(
+        index=INDEXES,
+        balance_percent=st.sampled_from([50, 20, 80, 100, 101]),
+        behaviour=PROVIDER_BEHAVIOURS,
+    )
+    def withdraw_funds(self, index, balance_percent, behaviour):
+        self.set_provider_behaviour(behaviour)
         balances = [(client, get_balances(client)[0]) for client in self.clients]
         if funded_clients := [(client, balance) for client, balance in balances if balance >= 100]:
             client, balance_ngwee = select_item(funded_clients, index)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import ColumnElement, bindparam, case, func, select
 
 from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
@@ -29,6 +29,22 @@ AVAILABLE_AMOUNT = case(
     else_=-WalletTxn.amount_ngwee,
 )
 IS_PENDING_CREDIT = (WalletTxn.kind == EntryKind.CREDIT) & (WalletTxn.status == EntryStatus.PENDING)
+
+
+def sum_user_entries(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
+    """Sum the matching entries of the user in the bound parameter `user_id`."""
+    total = func.coalesce(func.sum(WalletTxn.amount_ngwee), 0)
+    is_own = WalletTxn.user_id == bindparam("user_id")
+    return select(total).where(is_own, *conditions).correlate(None).scalar_subquery()
+
+
+# The sum of AVAILABLE_AMOUNT, written as index ranges so that no condition is evaluated per row.
+AVAILABLE_BALANCE = (
+    sum_user_entries(WalletTxn.status == EntryStatus.AVAILABLE)
+    - sum_user_entries(WalletTxn.status == EntryStatus.PAID)
+    - sum_user_entries(WalletTxn.status == EntryStatus.PENDING, WalletTxn.kind != EntryKind.CREDIT)
+)
+PENDING_BALANCE = sum_user_entries(IS_PENDING_CREDIT)
 
 
 @dataclass(frozen=True)
@@ -62,12 +78,4 @@ def add_entry(
 
 
 def get_available_balance(user_id: UUID) -> int:
-    statement = select(func.sum(AVAILABLE_AMOUNT)).where(WalletTxn.user_id == user_id)
-    return db.session.scalar(statement) or 0
-
-
-def get_pending_balance(user_id: UUID) -> int:
-    statement = select(func.sum(WalletTxn.amount_ngwee)).where(
-        WalletTxn.user_id == user_id, IS_PENDING_CREDIT
-    )
-    return db.session.scalar(statement) or 0
+    return db.session.execute(select(AVAILABLE_BALANCE), {"user_id": user_id}).scalar_one()

@@ -1,15 +1,24 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from tumako.core.database import db
 from tumako.core.errors import NotFoundError
 from tumako.core.paging import Cursor, Page, fetch_page
-from tumako.wallet.entries import IS_PENDING_CREDIT, get_available_balance, get_pending_balance
+from tumako.wallet.entries import AVAILABLE_BALANCE, IS_PENDING_CREDIT, PENDING_BALANCE
 from tumako.wallet.models import EntryKind, WalletTxn
 from tumako.wallet.withdrawals import WithdrawalLimits, get_withdrawal_limits
+
+# One statement, so that a credit that is being released counts in exactly one of the balances.
+SELECT_BALANCES = select(AVAILABLE_BALANCE, PENDING_BALANCE)
+SELECT_NEXT_CREDIT = (
+    select(WalletTxn)
+    .where(WalletTxn.user_id == bindparam("user_id"), IS_PENDING_CREDIT, ~WalletTxn.is_held)
+    .order_by(WalletTxn.available_at)
+    .limit(1)
+)
 
 
 @dataclass(frozen=True)
@@ -21,18 +30,10 @@ class Wallet:
 
 
 def get_wallet(user_id: UUID) -> Wallet:
-    next_credit = db.session.scalar(
-        select(WalletTxn)
-        .where(WalletTxn.user_id == user_id, IS_PENDING_CREDIT, ~WalletTxn.is_held)
-        .order_by(WalletTxn.available_at)
-        .limit(1)
-    )
-    return Wallet(
-        get_available_balance(user_id),
-        get_pending_balance(user_id),
-        next_credit,
-        get_withdrawal_limits(user_id),
-    )
+    parameters = {"user_id": user_id}
+    available_ngwee, pending_ngwee = db.session.execute(SELECT_BALANCES, parameters).one()
+    next_credit = db.session.scalar(SELECT_NEXT_CREDIT, parameters) if pending_ngwee else None
+    return Wallet(available_ngwee, pending_ngwee, next_credit, get_withdrawal_limits(user_id))
 
 
 def get_entry(user_id: UUID, entry_id: UUID) -> WalletTxn:

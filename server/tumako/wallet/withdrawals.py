@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from tumako.accounts.models import User
 from tumako.accounts.services import ensure_not_suspended, lock_user
@@ -19,6 +19,15 @@ from tumako.wallet.entries import EntrySource, add_entry, get_available_balance
 from tumako.wallet.models import EntryReason, WalletTxn
 from tumako.wallet.payouts import process_payout
 
+WITHDRAWN_TODAY = select(func.coalesce(func.sum(Withdrawal.amount_ngwee), 0)).where(
+    Withdrawal.user_id == User.id,
+    Withdrawal.status != TransferStatus.FAILED,
+    Withdrawal.created_at >= bindparam("day_start"),
+)
+SELECT_LIMIT_STATE = select(User.withdrawals_blocked_at, WITHDRAWN_TODAY.scalar_subquery()).where(
+    User.id == bindparam("user_id")
+)
+
 
 @dataclass(frozen=True)
 class WithdrawalLimits:
@@ -29,16 +38,8 @@ class WithdrawalLimits:
 
 
 def get_withdrawal_limits(user_id: UUID) -> WithdrawalLimits:
-    withdrawn_today = select(func.coalesce(func.sum(Withdrawal.amount_ngwee), 0)).where(
-        Withdrawal.user_id == user_id,
-        Withdrawal.status != TransferStatus.FAILED,
-        Withdrawal.created_at >= get_day_start(get_local_date()),
-    )
-    blocked_at, withdrawn_ngwee = db.session.execute(
-        select(User.withdrawals_blocked_at, withdrawn_today.scalar_subquery()).where(
-            User.id == user_id
-        )
-    ).one()
+    parameters = {"user_id": user_id, "day_start": get_day_start(get_local_date())}
+    blocked_at, withdrawn_ngwee = db.session.execute(SELECT_LIMIT_STATE, parameters).one()
     settings = get_settings()
     return WithdrawalLimits(
         min_ngwee=settings.withdrawal_min_ngwee,
