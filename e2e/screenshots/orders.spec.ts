@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Order } from '@/shared/api/generated';
 
+import { createDeferred } from '../../testing/deferred';
 import {
   advanceCatalogueOrder,
   advanceRequest,
@@ -19,10 +20,7 @@ import {
   test,
   updateDevice,
 } from '../support';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { buildWrongCode, pressButton } from '../support/jobSteps';
 
 function openOrderList(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Orders' }).click();
@@ -117,7 +115,7 @@ test('order tracking and order list', async ({ openApp, server }) => {
   const [tomatoes, onions, kapenta] = order.items.map(item => ({ orderId, itemId: item.id }));
   const page = await openApp(customer);
 
-  const orderResponse = Promise.withResolvers<void>();
+  const orderResponse = createDeferred();
   await page.route(`**/orders/${orderId}`, route =>
     orderResponse.promise.then(() => route.fallback()),
   );
@@ -154,7 +152,7 @@ test('order tracking and order list', async ({ openApp, server }) => {
   await captureTracking(page, 'Mutale is on the way', 'offline');
   await goOnline(page);
 
-  const code = order.deliveryCode === '0000' ? '1111' : '0000';
+  const code = buildWrongCode(order.deliveryCode);
   for (let attempt = 0; attempt < 5; attempt += 1) {
     await expect(shopper.api.call('deliverOrder', { orderId, body: { code } })).rejects.toThrow(
       '409',
