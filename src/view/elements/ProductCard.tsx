@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
-    aspectRatio: 1.2,
+    aspectRatio: 1.3,
     borderRadius: radii.tile,
     backgroundColor: colors.inset,
   },

@@ -39,6 +39,7 @@ export function CustomerHomeScreen({ navigation }: TabScreenProps<'CustomerHome'
   const products = usePagedList(productPages, pin ?? skipToken);
   const stores = useListStoresQuery(pin ? { ...pin, limit: STORE_COUNT } : skipToken);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isFeedUnavailable = products.items ? products.items.length === 0 : !!products.error;
   const areaTitle = area ? (area.name ?? t('area.device')) : t('area.default');
 
   const openSheet = (): void => setIsSheetVisible(true);
@@ -66,18 +67,20 @@ export function CustomerHomeScreen({ navigation }: TabScreenProps<'CustomerHome'
             {pin && !address && <AreaPrompt onChoose={openSheet} />}
             <ShopperHero />
             <OpenOrders />
-            <HorizontalScroll aria-label={t('home.categories')}>
-              {STORE_CATEGORIES.map(category => (
-                <CategoryTile
-                  key={category}
-                  category={category}
-                  size={56}
-                  onPress={() => navigation.navigate('Search', { category })}
-                />
-              ))}
-            </HorizontalScroll>
+            {!isFeedUnavailable && (
+              <HorizontalScroll aria-label={t('home.categories')}>
+                {STORE_CATEGORIES.map(category => (
+                  <CategoryTile
+                    key={category}
+                    category={category}
+                    size={56}
+                    onPress={() => navigation.navigate('Search', { category })}
+                  />
+                ))}
+              </HorizontalScroll>
+            )}
             <NearbyStores stores={stores.currentData?.items ?? (stores.isError ? [] : undefined)} />
-            {products.items?.length ? <SectionHeader title={t('home.products')} /> : null}
+            {!isFeedUnavailable && <SectionHeader title={t('home.products')} />}
           </>
         }
         empty={

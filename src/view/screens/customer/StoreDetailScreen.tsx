@@ -18,8 +18,6 @@ import { NoResults } from './search/SearchResults';
 import { useSearchText } from './search/useSearchText';
 import { StoreOverview } from './store/StoreOverview';
 
-const MIN_SEARCHABLE_PRODUCT_COUNT = 9;
-
 export function StoreDetailScreen({
   navigation,
   route,
@@ -51,10 +49,7 @@ export function StoreDetailScreen({
     );
   }
   // Search covers only stores that are active and deliver to the pin.
-  const isSearchable =
-    store.status === 'active' &&
-    store.feeNgwee !== null &&
-    (products.items?.length ?? 0) >= MIN_SEARCHABLE_PRODUCT_COUNT;
+  const isSearchable = store.status === 'active' && store.feeNgwee !== null;
 
   return (
     <Screen

@@ -46,12 +46,13 @@ export const BuyableProductCard = memo(function BuyableProductCardContent({
   const price = formatKwacha(product.priceNgwee);
   const storeName = isStoreHidden ? undefined : product.storeName;
   const badge = getAvailabilityBadge(product, isStoreHidden);
+  const stockLabel = product.stock > 0 && t('product.inStock');
   const isInCart = cart.quantity > 0;
 
   return (
     <ProductCard
       product={product}
-      caption={isInCart ? t('cart.each', { price }) : storeName}
+      caption={isInCart ? t('cart.each', { price }) : (storeName ?? stockLabel)}
       badge={badge && <Badge {...badge} />}
       label={[product.name, price, storeName, badge?.label].filter(Boolean).join(', ')}
       onPress={() => navigation.push('ProductDetail', { productId: product.id })}

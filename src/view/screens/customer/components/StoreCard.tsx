@@ -7,15 +7,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Row, Stack, Text } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
-import type { StoreSummary } from '@/shared/api';
+import type { NearbyStore, StoreSummary } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
-import { formatDistance, formatOpeningStatus } from '@/shared/utils';
+import { formatDistance, formatKwacha, formatOpeningStatus } from '@/shared/utils';
 import { StoreLogo } from '@/view/elements';
 
 interface StoreCardProps {
-  store: StoreSummary & { distanceMeters?: number };
-  /** A third line, such as the category and the delivery fee. */
-  description?: string;
+  store: StoreSummary & Partial<NearbyStore>;
   /** As wide as its content, with the short opening status, for a sideways row. */
   compact?: boolean;
   /** Replaces the chevron. */
@@ -34,17 +32,24 @@ export function formatStoreStatus(store: StoreSummary): string {
 }
 
 /** Opens the store's page when pressed. */
-export function StoreCard({
-  store,
-  description,
-  compact = false,
-  actionLabel,
-}: StoreCardProps): ReactNode {
+export function StoreCard({ store, compact = false, actionLabel }: StoreCardProps): ReactNode {
   const { t } = useTranslation(['customer', 'common']);
   const navigation = useAppNavigation();
   const isOpen = isTakingOrders(store);
-  const rating = store.ratingAvg?.toFixed(1) ?? t('store.unrated');
-  const distance = store.distanceMeters === undefined ? [] : [formatDistance(store.distanceMeters)];
+  const fee = !compact && store.feeNgwee ? formatKwacha(store.feeNgwee) : undefined;
+  const facts = [
+    store.ratingAvg?.toFixed(1) ?? t('store.unrated'),
+    store.distanceMeters !== undefined && formatDistance(store.distanceMeters),
+    fee && t('store.deliveryFee', { fee }),
+  ];
+  const status = (
+    <>
+      {' · '}
+      <Text variant="captionBold" color={isOpen ? 'success' : 'danger'}>
+        {compact ? t(isOpen ? 'store.open' : 'store.closed') : formatStoreStatus(store)}
+      </Text>
+    </>
+  );
 
   return (
     <Card
@@ -53,7 +58,7 @@ export function StoreCard({
       onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
     >
       <Row>
-        <StoreLogo store={store} size={description ? 56 : 48} />
+        <StoreLogo store={store} size={fee ? 56 : 48} />
         <Stack gap="xxs" style={styles.text}>
           <Row gap="xs">
             <Text variant={compact ? 'label' : 'title'} numberOfLines={1}>
@@ -68,15 +73,14 @@ export function StoreCard({
           <Row gap="xs">
             <Icon icon={Star} size={12} color="star" filled />
             <Text variant="caption" color="textSecondary" numberOfLines={compact ? 1 : 2}>
-              {[rating, ...distance, ''].join(' · ')}
-              <Text variant="captionBold" color={isOpen ? 'success' : 'danger'}>
-                {compact ? t(isOpen ? 'store.open' : 'store.closed') : formatStoreStatus(store)}
-              </Text>
+              {facts.filter(Boolean).join(' · ')}
+              {!fee && status}
             </Text>
           </Row>
-          {description ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {description}
+          {fee ? (
+            <Text variant="caption" color="textSecondary">
+              {t(`common:storeCategories.${store.category}`)}
+              {status}
             </Text>
           ) : null}
         </Stack>

@@ -22,7 +22,6 @@ export function OpenOrders(): ReactNode {
   return (
     <Stack gap="sm">
       <Card
-        highlighted
         padding="md"
         onPress={() => navigation.navigate('OrderTracking', { orderId: order.id })}
       >

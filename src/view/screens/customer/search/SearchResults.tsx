@@ -2,19 +2,18 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, HorizontalScroll } from '@/design-system';
+import { EmptyState } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useAppNavigation } from '@/navigation';
 import type { Coordinates } from '@/services';
 import { useListStoresQuery } from '@/shared/api';
 import { productPages, productSearchPages, storePages } from '@/shared/api/catalogue';
-import { formatKwacha } from '@/shared/utils';
 import { PagedListView, type StoreCategory } from '@/view/elements';
 
 import { ProductGrid } from '../components/ProductGrid';
 import { StoreCard } from '../components/StoreCard';
 
-const MATCHING_STORE_COUNT = 4;
+const MATCHING_STORE_COUNT = 2;
 
 export interface SearchFilter extends Coordinates {
   /** Empty to list everything nearby. */
@@ -38,7 +37,6 @@ export function NoResults({ query }: { query: string }): ReactNode {
 
 /** Matching products, under any stores whose name matches. */
 export function ProductResults({ filter }: { filter: SearchFilter }): ReactNode {
-  const { t } = useTranslation('customer');
   const { query, ...scope } = filter;
   const feed = usePagedList(productPages, query ? skipToken : scope);
   const matches = usePagedList(productSearchPages, query ? filter : skipToken);
@@ -50,37 +48,20 @@ export function ProductResults({ filter }: { filter: SearchFilter }): ReactNode 
   return (
     <ProductGrid
       list={query ? matches : feed}
-      header={
-        stores.length > 0 && (
-          <HorizontalScroll aria-label={t('search.stores')}>
-            {stores.map(store => (
-              <StoreCard key={store.id} store={store} compact />
-            ))}
-          </HorizontalScroll>
-        )
-      }
+      header={stores.length > 0 && stores.map(store => <StoreCard key={store.id} store={store} />)}
       empty={stores.length === 0 && <NoResults query={query} />}
     />
   );
 }
 
 export function StoreResults({ filter }: { filter: SearchFilter }): ReactNode {
-  const { t } = useTranslation(['customer', 'common']);
   const list = usePagedList(storePages, filter);
 
   return (
     <PagedListView
       list={list}
       keyExtractor={store => store.id}
-      renderItem={({ item: store }) => (
-        <StoreCard
-          store={store}
-          description={[
-            t(`common:storeCategories.${store.category}`),
-            t('store.deliveryFee', { fee: formatKwacha(store.feeNgwee ?? 0) }),
-          ].join(' · ')}
-        />
-      )}
+      renderItem={({ item }) => <StoreCard store={item} />}
       empty={<NoResults query={filter.query} />}
     />
   );
