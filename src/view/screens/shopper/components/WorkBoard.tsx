@@ -32,7 +32,6 @@ interface WorkBoardProps {
 
 /** The home of an approved shopper or courier. */
 export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps): ReactNode {
-  const { t } = useTranslation('shopper');
   const hasConsent = useAppSelector(selectHasLocationConsent);
   const onlineSwitch = useOnlineSwitch(role);
   const { isOnline } = onlineSwitch;
