@@ -1348,9 +1348,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_wallet_txns_user_id_kind_status"),
+        op.f("ix_wallet_txns_user_id_kind_created_at_id"),
         "wallet_txns",
-        ["user_id", "kind", "status"],
+        ["user_id", "kind", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wallet_txns_user_id_status_kind"),
+        "wallet_txns",
+        ["user_id", "status", "kind"],
         unique=False,
         postgresql_include=["amount_ngwee"],
     )
@@ -1436,10 +1442,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_next_attempt_at"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(
-        op.f("ix_wallet_txns_user_id_kind_status"),
+        op.f("ix_wallet_txns_user_id_status_kind"),
         table_name="wallet_txns",
         postgresql_include=["amount_ngwee"],
     )
+    op.drop_index(op.f("ix_wallet_txns_user_id_kind_created_at_id"), table_name="wallet_txns")
     op.drop_index(op.f("ix_wallet_txns_user_id_created_at_id"), table_name="wallet_txns")
     op.drop_index(op.f("ix_wallet_txns_order_id"), table_name="wallet_txns")
     op.drop_index(
