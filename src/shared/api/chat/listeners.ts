@@ -6,7 +6,13 @@ import { onSocketEvent } from '@/shared/socket';
 import { evictOrder } from '../orders';
 import { draftChanged, selectIsThreadVisible, threadHidden } from './chatSlice';
 import { addReadMark } from './thread';
-import { fetchMissedPage, getThread, receiveMessage, selectThread, updateThread } from './threadQuery';
+import {
+  fetchMissedPage,
+  getThread,
+  receiveMessage,
+  selectThread,
+  updateThread,
+} from './threadQuery';
 
 import './actions';
 

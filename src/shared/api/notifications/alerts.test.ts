@@ -33,7 +33,10 @@ test("the wording follows the recipient's role", () => {
     role => getNotificationText(buildNotification({ type: 'order_cancelled', role })).body,
   );
 
-  expect(bodies).toEqual(['Anything you paid is back in your wallet.', 'You can stop working on it.']);
+  expect(bodies).toEqual([
+    'Anything you paid is back in your wallet.',
+    'You can stop working on it.',
+  ]);
 });
 
 test("a vendor's new order alerts on a high-importance channel", async () => {

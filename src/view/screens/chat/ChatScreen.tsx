@@ -1,8 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, Note, Screen } from '@/design-system';
+import { EmptyState, Note, Screen, spacing } from '@/design-system';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { useServerNow } from '@/hooks/useServerNow';
@@ -54,16 +55,17 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): Reac
     );
   }
 
-  function renderContent(): ReactNode {
-    if (thread === undefined && entries.length === 0) {
+  function renderPlaceholder(): ReactNode {
+    if (thread === undefined) {
       return error ? <QueryError error={error} onRetry={refetch} /> : <ChatSkeleton />;
     }
-    if (rows.length === 0) {
-      const message = t(lockReason ? 'empty.lockedMessage' : 'empty.message');
-      return <EmptyState illustration="chat" title={t('empty.title')} message={message} />;
-    }
-    const olderCursor = thread ? getOlderCursor(thread) : null;
-    return <MessageList orderId={orderId} rows={rows} olderCursor={olderCursor} />;
+    const message = t(lockReason ? 'empty.lockedMessage' : 'empty.message');
+    return (
+      <>
+        <Note icon={Lock} text={t('privacyNote')} centered />
+        <EmptyState illustration="chat" title={t('empty.title')} message={message} />
+      </>
+    );
   }
 
   return (
@@ -78,9 +80,22 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): Reac
         )
       }
     >
-      <Note icon={Lock} text={t('privacyNote')} centered />
-      {renderContent()}
+      {(thread ? rows : entries).length > 0 ? (
+        <MessageList
+          orderId={orderId}
+          rows={rows}
+          olderCursor={thread ? getOlderCursor(thread) : null}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+          {renderPlaceholder()}
+        </ScrollView>
+      )}
       {order && !lockReason && <QuickReplies order={order} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, paddingBottom: spacing.sm },
+});

@@ -47,7 +47,11 @@ test("after a gap only the user's own messages are shown", () => {
 test('a sender whom the header does not name is named once per run', () => {
   const courier = { senderId: 'courier-1', senderName: 'Joseph T.' };
 
-  const rows = buildThreadRows([buildMessage(1), buildMessage(2, courier), buildMessage(3, courier)]);
+  const rows = buildThreadRows([
+    buildMessage(1),
+    buildMessage(2, courier),
+    buildMessage(3, courier),
+  ]);
 
   const names = rows.flatMap(row => ('content' in row ? [row.content.sender?.senderName] : []));
   expect(names).toEqual([undefined, 'Joseph T.', undefined]);
@@ -59,5 +63,8 @@ test("a late joiner's read mark does not cover messages from before they joined"
 
   const rows = buildThreadRows(messages, { readMarks: [mark] });
 
-  expect(rows.flatMap(row => ('content' in row ? row.content.status : []))).toEqual(['sent', 'read']);
+  expect(rows.flatMap(row => ('content' in row ? row.content.status : []))).toEqual([
+    'sent',
+    'read',
+  ]);
 });

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput as NativeTextInput } from 'react-native';
 
 import {
   createThemedStyles,
@@ -32,6 +33,7 @@ export const Composer = memo(({ orderId }: { orderId: string }): ReactNode => {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   // Text sent while a photo is being resized would overtake it.
   const [isStoringPhoto, setIsStoringPhoto] = useState(false);
+  const inputRef = useRef<NativeTextInput>(null);
   const typingEmittedAt = useRef(0);
   // The server counts code points.
   const length = [...draft.trim()].length;
@@ -66,6 +68,7 @@ export const Composer = memo(({ orderId }: { orderId: string }): ReactNode => {
           onPress={() => setIsCameraOpen(true)}
         />
         <TextInput
+          ref={inputRef}
           aria-label={t('composer.placeholder')}
           placeholder={t('composer.placeholder')}
           value={draft}
@@ -79,8 +82,8 @@ export const Composer = memo(({ orderId }: { orderId: string }): ReactNode => {
           variant="primary"
           size={sizes.touchTarget}
           round
-          disabled={length === 0 || excessLength > 0 || isStoringPhoto}
-          onPress={() => dispatch(sendDraft(orderId))}
+          disabled={excessLength > 0 || isStoringPhoto}
+          onPress={() => (length > 0 ? dispatch(sendDraft(orderId)) : inputRef.current?.focus())}
         />
       </Row>
       <PhotoCapture

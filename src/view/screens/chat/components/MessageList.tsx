@@ -1,10 +1,21 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
-import { Button, IconButton, Row, spacing, usePendingAction } from '@/design-system';
+import {
+  Button,
+  IconButton,
+  Note,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Stack,
+  usePendingAction,
+} from '@/design-system';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { sendMessageAction } from '@/shared/api/chat/actions';
@@ -90,8 +101,12 @@ export function MessageList({ orderId, rows, olderCursor }: MessageListProps): R
         tabIndex={0}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          olderCursor === null ? null : (
-            <Row justify="center" style={styles.header}>
+          <Row justify="center" style={styles.header}>
+            {olderCursor === null ? (
+              <Stack flex>
+                <Note icon={Lock} text={t('privacyNote')} centered />
+              </Stack>
+            ) : (
               <Button
                 label={t('loadOlder')}
                 variant="ghost"
@@ -99,8 +114,8 @@ export function MessageList({ orderId, rows, olderCursor }: MessageListProps): R
                 loading={isLoadingOlder}
                 onPress={loadOlder}
               />
-            </Row>
-          )
+            )}
+          </Row>
         }
         ListFooterComponent={<TypingBubble orderId={orderId} />}
       />
@@ -120,9 +135,10 @@ export function MessageList({ orderId, rows, olderCursor }: MessageListProps): R
 }
 
 const styles = StyleSheet.create({
-  // The list extends over the screen's margins, so that it does not clip the cards' shadows.
-  container: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
+  // The list extends over the screen's margins and behind the header's rounded corners.
+  container: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md - radii.floating },
   content: { paddingHorizontal: spacing.lg },
-  header: { paddingVertical: spacing.sm },
+  // One height for both contents, so that the rows stay in place when the last page loads.
+  header: { minHeight: sizes.touchTarget, marginTop: radii.floating },
   scrollButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
 });
