@@ -31,8 +31,6 @@ export interface DeviceState {
   locationPermission: PermissionSetting | 'approximate';
   cameraPermission: PermissionSetting;
   notificationPermission: PermissionSetting;
-  /** Hides the banners of notifications and SMS, which cover the header for some seconds. */
-  isDoNotDisturbOn: boolean;
 }
 
 /** What the app has handed to the system since the page loaded, oldest first. */

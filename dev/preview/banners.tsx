@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import type { FakeServices } from '../fakes';
 import { Emitter } from '../fakes/Emitter';
-import { loadDeviceState } from './deviceState';
 
 const BANNER_DURATION_MS = 6000;
 const SMS_BANNER_DURATION_MS = 12_000;
@@ -25,12 +24,6 @@ interface SmsMessage {
 
 const bannerEvents = new Emitter<Banner>();
 
-function showAlertBanner(banner: Banner): void {
-  if (!loadDeviceState().isDoNotDisturbOn) {
-    bannerEvents.emit(banner);
-  }
-}
-
 /** The first response only sets `knownIds`, so messages from before the page load stay hidden. */
 async function pollSms(apiUrl: string, knownIds?: Set<string>): Promise<void> {
   let nextKnownIds = knownIds;
@@ -38,7 +31,7 @@ async function pollSms(apiUrl: string, knownIds?: Set<string>): Promise<void> {
     const { data } = await axios.get<{ messages: SmsMessage[] }>(`${apiUrl}/dev/sms`);
     const message = knownIds && data.messages.find(({ id }) => !knownIds.has(id));
     if (message && !document.hidden) {
-      showAlertBanner({
+      bannerEvents.emit({
         source: `SMS to ${message.phone}`,
         body: message.text,
         durationMs: SMS_BANNER_DURATION_MS,
@@ -54,7 +47,7 @@ async function pollSms(apiUrl: string, knownIds?: Set<string>): Promise<void> {
 /** Shows what a phone would show outside the app: SMS, notifications, sharing and other apps. */
 export function connectBanners(fakes: FakeServices, apiUrl: string): void {
   fakes.notifier.displayEvents.subscribe(({ id, title, body }) =>
-    showAlertBanner({
+    bannerEvents.emit({
       source: 'Tumako',
       title,
       body,

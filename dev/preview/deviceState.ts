@@ -11,7 +11,6 @@ const DEFAULT_STATE: DeviceState = {
   locationPermission: 'granted',
   cameraPermission: 'granted',
   notificationPermission: 'granted',
-  isDoNotDisturbOn: false,
 };
 
 export function loadDeviceState(): DeviceState {

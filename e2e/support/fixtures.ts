@@ -117,7 +117,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       collectErrors(page, errors);
       await prepareForScreenshots(page);
       await page.addInitScript(initializeStorage, {
-        [DEVICE_STORAGE_KEY]: JSON.stringify({ isDoNotDisturbOn: true, ...device }),
+        [DEVICE_STORAGE_KEY]: JSON.stringify(device),
         ...(account && { [TOKEN_STORAGE_KEY]: account.token }),
       });
       await page.goto(

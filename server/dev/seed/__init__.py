@@ -7,6 +7,7 @@ from dev.seed.accounts import seed_accounts
 from dev.seed.addresses import seed_addresses
 from dev.seed.catalogue import seed_catalogue
 from dev.seed.catalogue_orders import seed_catalogue_orders
+from dev.seed.chat import seed_chats
 from dev.seed.earners import seed_earners
 from dev.seed.reviews import seed_reviews
 from dev.seed.shopping_requests import seed_shopping_requests
@@ -24,6 +25,7 @@ SEED_STEPS = [
     seed_catalogue_orders,
     seed_shopping_requests,
     seed_reviews,
+    seed_chats,
     # Keep this step last.
     seed_wallets,
 ]

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.chat import get_message_page, get_unread_counts, list_texts, mark_read, send_text
 from tests.support.client import get_error, run_concurrently
+from tests.support.database import count_queries
 from tests.support.orders import create_delivered_request, create_posted_request, post_action
 
 
@@ -47,6 +48,17 @@ def test_history_pages_backwards_by_cursor(customer, order_id):
     assert list_texts(customer, order_id, limit=3) == ["c", "d", "e"]
     assert list_texts(customer, order_id, limit=3, cursor=cursor) == ["a", "b"]
     assert get_message_page(customer, order_id, limit=3, cursor=cursor)["nextCursor"] is None
+
+
+def test_the_query_count_of_a_page_does_not_grow_with_the_thread(customer, shopper, order_id):
+    read_page = partial(get_message_page, customer, order_id)
+    send_text(customer, order_id)
+    expected_query_count = count_queries(read_page)
+
+    for sender in [shopper, customer] * 3:
+        send_text(sender, order_id)
+
+    assert count_queries(read_page) == expected_query_count
 
 
 def test_missed_messages_page_forwards_from_a_sequence(customer, order_id):

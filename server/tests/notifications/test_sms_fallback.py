@@ -2,8 +2,15 @@ from unittest.mock import Mock
 
 import pytest
 
+from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success
-from tests.support.orders import create_delivering_request, deliver_order, get_order
+from tests.support.orders import (
+    create_delivering_request,
+    create_shopping_request,
+    deliver_order,
+    get_order,
+    run_action,
+)
 from tumako.gateways.interfaces import SmsDeliveryError
 from tumako.notifications.sms import SMS_TEMPLATES, send_due_sms
 
@@ -38,6 +45,31 @@ def test_an_urgent_notification_is_texted_once_after_3_minutes_unread(
         customer.phone,
         f"Tumako: order {reference} is on its way. Open the app for your delivery code.",
     )
+
+
+@pytest.mark.parametrize(("status", "expected_count"), [("placed", 1), ("accepted", 0)])
+def test_a_vendor_is_texted_only_about_an_unanswered_order(
+    customer, vendor, send_sms, run_task_after, status, expected_count
+):
+    create_catalogue_order(customer, vendor, status)
+
+    run_task_after(minutes=3)
+
+    assert [call.args[0] for call in send_sms.call_args_list] == [vendor.phone] * expected_count
+
+
+@pytest.mark.parametrize(("is_withdrawn", "expected_count"), [(False, 1), (True, 0)])
+def test_a_customer_is_texted_only_about_an_open_cap_raise(
+    customer, shopper, send_sms, run_task_after, is_withdrawn, expected_count
+):
+    order_id = create_shopping_request(customer, shopper)
+    (cap_raise,) = run_action(shopper, order_id, "cap-raises", {"newCapNgwee": 50_000})["capRaises"]
+    if is_withdrawn:
+        expect_success(shopper.delete(f"/orders/{order_id}/cap-raises/{cap_raise['id']}"))
+
+    run_task_after(minutes=3)
+
+    assert [call.args[0] for call in send_sms.call_args_list] == [customer.phone] * expected_count
 
 
 def test_a_read_notification_is_not_texted(customer, shopper, send_sms, run_task_after):

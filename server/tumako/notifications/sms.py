@@ -33,8 +33,6 @@ OBSOLETE_SMS_TYPES = {
     NotificationType.ORDER_ACCEPTED: [NotificationType.ORDER_RECEIVED],
     NotificationType.ORDER_REJECTED: [NotificationType.ORDER_RECEIVED],
     NotificationType.CAP_RAISE_PAID: [NotificationType.CAP_RAISE_REQUESTED],
-    NotificationType.CAP_RAISE_DECLINED: [NotificationType.CAP_RAISE_REQUESTED],
-    NotificationType.ORDER_ON_THE_WAY: [NotificationType.CAP_RAISE_REQUESTED],
     NotificationType.ORDER_DELIVERED: list(SMS_TEMPLATES),
     NotificationType.ORDER_CANCELLED: list(SMS_TEMPLATES),
     NotificationType.ORDER_FAILED: list(SMS_TEMPLATES),

@@ -7,6 +7,7 @@ from uuid import UUID
 from tumako.accounts.models import Role
 from tumako.notifications.models import NotificationType
 from tumako.notifications.services import notify_user
+from tumako.notifications.sms import cancel_sms
 from tumako.orders.enums import CapRaiseStatus, FailureResolution, OrderStatus, OrderType
 from tumako.orders.models import CapRaise, Order
 from tumako.orders.notifications import notify_party
@@ -99,6 +100,7 @@ def pay_shares(order: Order, shares: list[Share]) -> None:
 def close_unpaid_cap_raise(order: Order, cap_raise: CapRaise, status: CapRaiseStatus) -> None:
     """End an open cap raise, and refund the part that the wallet already paid."""
     cap_raise.status = status
+    cancel_sms(order.id, NotificationType.CAP_RAISE_REQUESTED)
     if cap_raise.paid_ngwee:
         source = build_entry_source(order, cap_raise.id)
         add_entry(order.customer_id, EntryReason.CAP_RAISE_REFUND, cap_raise.paid_ngwee, source)

@@ -1,4 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -17,7 +18,7 @@ import { SignOutRow } from './components/SignOutRow';
 import { ThemeSection } from './components/ThemeSection';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactNode {
-  const { t } = useTranslation(['account', 'addresses', 'common', 'verification']);
+  const { t } = useTranslation(['account', 'addresses', 'common', 'notifications', 'verification']);
   const user = useCurrentUser();
   const role = useCurrentRole();
   if (!user || !role) {
@@ -30,13 +31,6 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactN
       <IdentityCard user={user} />
       {!user.verified && (
         <ListGroup>
-          {role === 'customer' && (
-            <ListRow
-              icon={MapPin}
-              title={t('addresses:list.title')}
-              onPress={() => navigation.navigate('AddressList')}
-            />
-          )}
           <ListRow
             icon={BadgeCheck}
             tone="success"
@@ -49,6 +43,18 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactN
       <RoleSection heldRoles={user.roles} />
       <ThemeSection />
       <ListGroup>
+        {role === 'customer' && (
+          <ListRow
+            icon={MapPin}
+            title={t('addresses:list.title')}
+            onPress={() => navigation.navigate('AddressList')}
+          />
+        )}
+        <ListRow
+          icon={Bell}
+          title={t('notifications:settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         <ListRow
           icon={FileText}
           title={t('terms.title')}

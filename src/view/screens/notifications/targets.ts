@@ -31,7 +31,7 @@ function findTypeTarget(
         ? { name: role === 'courier' ? 'CourierApplication' : 'ShopperApplication' }
         : { name: 'IdentityVerification' };
     case 'review_received':
-      return { name: 'ReviewList', params: { userId } };
+      return { name: 'ReviewList', params: { userId, role: role ?? undefined } };
     case 'product_blocked':
       return { name: 'ProductEditor', params: { productId } };
     default:
