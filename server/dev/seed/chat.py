@@ -65,6 +65,7 @@ def seed_chats() -> None:
 
 
 def send_script(order: Order, script: Script, now: datetime) -> None:
+    sent_at = order.created_at
     for event in order.events:
         is_in_transit = event.status in IN_TRANSIT_STATUSES
         # The courier is a party by now, and would be sent the lines from before they joined.
@@ -74,7 +75,8 @@ def send_script(order: Order, script: Script, now: datetime) -> None:
         assert earner_id
         lines = script.get(OrderStatus.DELIVERING if is_in_transit else event.status, [])
         for index, text in enumerate(lines):
-            rewind_clock(max(now - event.created_at - index * LINE_INTERVAL, timedelta()))
+            sent_at = min(max(sent_at + LINE_INTERVAL, event.created_at), now)
+            rewind_clock(now - sent_at)
             send_line(order.customer_id if index % 2 else earner_id, order.id, text)
 
 

@@ -47,9 +47,9 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]  # python-socketio has
             self.server.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
     def _read_subscription(self) -> Iterator[bytes]:
-        with self._redis.pubsub() as subscription:  # type: ignore[no-untyped-call]
+        with self._redis.pubsub() as subscription:
             subscription.subscribe(self.channel)
-            for message in subscription.listen():
+            for message in subscription.listen():  # type: ignore[no-untyped-call]
                 if message["type"] == "message":
                     yield message["data"]
                 elif self._subscribed.is_set():

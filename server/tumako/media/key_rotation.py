@@ -1,6 +1,6 @@
 """`flask encryption rotate`: re-encrypts every stored secret with the first of ENCRYPTION_KEYS."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -8,7 +8,7 @@ from uuid import UUID
 import click
 from cryptography.fernet import InvalidToken
 from flask import Blueprint
-from sqlalchemy import Column, Row, select, tuple_, update
+from sqlalchemy import Column, select, tuple_, update
 
 from tumako.core.database import Base, db, run_in_transaction
 from tumako.core.encryption import EncryptedText
@@ -55,7 +55,7 @@ def iterate_rotations() -> Iterator[Rotation]:
             yield f"media {media_id} {size}", partial(reencrypt_file, media_id, size)
 
 
-def reencrypt_value(column: Column[Any], primary_key: Row[Any]) -> None:
+def reencrypt_value(column: Column[Any], primary_key: Sequence[Any]) -> None:
     is_row = tuple_(*column.table.primary_key) == tuple(primary_key)
     text = db.session.scalar(select(column).where(is_row).with_for_update(key_share=True))
     db.session.execute(update(column.table).where(is_row).values({column: text}))
