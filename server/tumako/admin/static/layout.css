@@ -75,7 +75,9 @@
   .shell { grid-template-columns: 1fr; gap: 4px; padding: 12px 16px; }
   .sidebar { position: static; flex-flow: row wrap; gap: 10px; height: auto; padding: 10px; }
   .sidebar .brand { flex: 1; }
-  .sidebar nav { flex: 1 0 100%; flex-direction: row; order: 1; }
+  .sidebar nav { flex: 1 0 100%; flex-flow: row wrap; order: 1; }
+  .sidebar nav a { gap: 6px; padding-inline: 10px; font-size: 0.875rem; }
+  .sidebar nav .icon { display: none; }
   .account .avatar, .account strong { display: none; }
   .account .link { min-height: 44px; }
 }

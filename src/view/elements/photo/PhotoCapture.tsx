@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -130,19 +128,8 @@ function CaptureModal({
           {t(`capture.review.${frame ?? 'photo'}`)}
         </Text>
         <Row>
-          <Button
-            label={t('capture.retake')}
-            icon={RotateCcw}
-            variant="secondary"
-            flex
-            onPress={discardPhoto}
-          />
-          <Button
-            label={t('capture.usePhoto')}
-            icon={Check}
-            flex
-            onPress={() => confirmPhoto(image)}
-          />
+          <Button label={t('capture.retake')} variant="secondary" flex onPress={discardPhoto} />
+          <Button label={t('capture.usePhoto')} flex onPress={() => confirmPhoto(image)} />
         </Row>
       </>
     );

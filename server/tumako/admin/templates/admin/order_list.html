@@ -5,7 +5,7 @@
 {% block subtitle %}Find an order by its reference, or by anyone involved in it.{% endblock %}
 
 {% block content %}
-  {% call(order) ui.table(listing, ['Order', 'Customer', 'Created', 'Status', 'Total'], 'Reference, name or phone number', 'No orders here.') %}
+  {% call(order) ui.table(listing, ['Order', 'Customer', 'Created', 'Status', 'Total'], 'Reference, name or phone', 'No orders here.') %}
     <td>
       <a href="{{ url_for('.show_order', order_id=order.id) }}">Order {{ order.reference }}</a>
       <small>{{ order.type | label }}</small>

@@ -15,7 +15,7 @@
       {% endif %}
     {% endcall %}
   {% endif %}
-  {% call(transfer) ui.table(listing, records.transfer_headings, 'Reference, name or phone number', 'No transfers here.') %}
+  {% call(transfer) ui.table(listing, records.transfer_headings, 'Reference, name or phone', 'No transfers here.') %}
     {{ records.transfer_cells(transfer) }}
   {% endcall %}
 {% endblock %}
