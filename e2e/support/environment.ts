@@ -27,12 +27,14 @@ export function getTestDatabase(suffix: string): Database {
 
 export const TEMPLATE_DATABASE = getTestDatabase('template');
 
+/** In order of preference: the headless shell needs far less CPU than the full browser. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory: string) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map(name => path.join(directory, name)),
-    );
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap(name =>
+    directories.map(directory => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
