@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { fakeApi } from '@testing';
+
+import type { Order } from '@/shared/api';
+
+import { PACKED_ORDER, pressButton, publishOrder, renderJobScreen } from '../job/job.fixtures';
+import { CourierJobScreen } from './CourierJobScreen';
+
+const ASSIGNED_ORDER: Order = {
+  ...PACKED_ORDER,
+  parties: ['courier'],
+  allowedActions: ['release_delivery'],
+  items: [],
+  earningNgwee: 900,
+  pickup: { lat: -15.41, lng: 28.3 },
+};
+
+beforeEach(() =>
+  fakeApi.stub('GET /presence', {
+    online: false,
+    role: 'courier',
+    updatedAt: null,
+    courierCode: '482913',
+  }),
+);
+
+test('the courier sees their code and their earning before pickup', async () => {
+  await renderJobScreen(CourierJobScreen, ASSIGNED_ORDER);
+
+  expect(await screen.findByLabelText('Your courier code: 4 8 2 9 1 3')).toBeOnTheScreen();
+  expect(screen.getByText('To collect · you earn K9')).toBeOnTheScreen();
+});
+
+test('directions lead to the pickup point', async () => {
+  const { services } = await renderJobScreen(CourierJobScreen, ASSIGNED_ORDER);
+
+  await pressButton('Directions to the pickup');
+
+  expect(services.appLauncher.history).toEqual(['geo:-15.41,28.3']);
+});
+
+test('pickup starts the delivery and removes the release', async () => {
+  await renderJobScreen(CourierJobScreen, ASSIGNED_ORDER);
+  await screen.findByText('Release this job');
+
+  await publishOrder({
+    ...ASSIGNED_ORDER,
+    status: 'handed_over',
+    allowedActions: ['deliver', 'abandon_job'],
+  });
+
+  expect(await screen.findByRole('button', { name: 'Enter delivery code' })).toBeOnTheScreen();
+  expect(screen.queryByText('Release this job')).toBeNull();
+});

@@ -1,0 +1,41 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fakeApi } from '@testing';
+
+import { CapRaiseScreen } from './CapRaiseScreen';
+import {
+  fillField,
+  listRequestBodies,
+  MARKED_ORDER,
+  pressButton,
+  renderJobScreen,
+} from './job.fixtures';
+
+const CAP_RAISES_ROUTE = 'POST /orders/:id/cap-raises';
+
+test('the required cap is prefilled and sent with the note', async () => {
+  fakeApi.stub(CAP_RAISES_ROUTE, MARKED_ORDER);
+  await renderJobScreen(CapRaiseScreen, MARKED_ORDER, { params: { requiredCapNgwee: 43_250 } });
+  expect(await screen.findByText('K32.50')).toBeOnTheScreen();
+
+  await fillField('Why is it needed? (optional)', 'Eggs have gone up');
+  await pressButton('Ask Chanda');
+
+  await waitFor(() =>
+    expect(listRequestBodies(CAP_RAISES_ROUTE)).toEqual([
+      { newCapNgwee: 43_250, note: 'Eggs have gone up' },
+    ]),
+  );
+});
+
+test.each([
+  ['400', 'Enter more than the current cap of K400.'],
+  ['3000.01', 'The maximum is K3,000.'],
+])('a new cap of %s is refused', async (text, expectedMessage) => {
+  fakeApi.stub('GET /config', { budgetCapMaxNgwee: 300_000 });
+  await renderJobScreen(CapRaiseScreen, MARKED_ORDER);
+
+  await fillField('New budget cap', text);
+  await pressButton('Ask Chanda');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
