@@ -42,6 +42,8 @@ export interface ButtonProps
   disabled?: boolean;
   /** Takes an equal share of the parent row. */
   flex?: boolean;
+  /** Fills a wrapping row without becoming narrower than its label. */
+  grow?: boolean;
 }
 
 export function Button({
@@ -54,6 +56,7 @@ export function Button({
   loading = false,
   disabled = false,
   flex = false,
+  grow = false,
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
@@ -79,6 +82,7 @@ export function Button({
         dimensions,
         !isGhost && styles[disabled ? 'disabled' : variant],
         flex && styles.flex,
+        grow && styles.grow,
         style,
       ]}
     >
@@ -109,6 +113,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   hidden: { opacity: 0 },
   flex: { flex: 1, paddingHorizontal: spacing.xs },
+  grow: { flexGrow: 1, paddingHorizontal: spacing.sm },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
   gold: { backgroundColor: colors.gold },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getHitSlop, typography, type ColorName, type TextVariant } from '../tokens';
 import type { ButtonAction } from './Button';
@@ -23,6 +24,7 @@ export function TextButton({
       {...touchableProps}
       onPress={() => onPress()}
       hitSlop={getHitSlop(typography[variant].lineHeight)}
+      style={styles.button}
     >
       <Text variant={variant} color={color}>
         {label}
@@ -30,3 +32,7 @@ export function TextButton({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+});

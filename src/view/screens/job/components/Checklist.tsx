@@ -37,12 +37,12 @@ export function Checklist({ job }: JobProps): ReactNode {
               {nextItem.name}
             </Text>
           </FadeInView>
-          <Row gap="sm">
+          <Row gap="sm" wrap>
             <Button
               label={t('item.found')}
               icon={Check}
               size="medium"
-              flex
+              grow
               onPress={() => setSelectedItemId(nextItem.id)}
             />
             <UnavailableButtons job={job} item={nextItem} />

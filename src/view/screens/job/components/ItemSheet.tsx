@@ -46,14 +46,14 @@ export function UnavailableButtons({
         label={t('item.substitute')}
         variant="secondary"
         size="medium"
-        flex
+        grow
         onPress={openSubstituteEditor}
       />
       <Button
         label={t('item.missing')}
         variant="secondary"
         size="medium"
-        flex
+        grow
         onPress={markMissing}
       />
     </>
@@ -106,14 +106,14 @@ export function ItemSheet({ job, item, priceOnly = false, onClose }: ItemSheetPr
         onSubmitEditing={() => submitPrice()}
       />
       {!priceOnly && (
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <UnavailableButtons job={job} item={item} onDone={onClose} />
           {item.status !== 'pending' && (
             <Button
               label={t('item.unmark')}
               variant="secondary"
               size="medium"
-              flex
+              grow
               onPress={() => saveMark({ status: 'pending' })}
             />
           )}

@@ -94,13 +94,13 @@ function DispatchButtons({ job }: JobProps): ReactNode {
   return (
     <>
       <SyncNote job={job} />
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <Button
           label={t('footer.handOver')}
           icon={Handshake}
           variant={isAwaitingCourier ? 'primary' : 'secondary'}
           disabled={isDisabled}
-          flex
+          grow
           onPress={openHandover}
         />
         {!isAwaitingCourier && (
@@ -108,7 +108,7 @@ function DispatchButtons({ job }: JobProps): ReactNode {
             label={t('footer.deliver')}
             icon={Bike}
             disabled={isDisabled}
-            flex
+            grow
             onPress={startDelivery}
           />
         )}
