@@ -4,11 +4,18 @@ import { api, type Address, type AddressDetails } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { defineOutboxAction, selectOutboxEntries, type OutboxEntry } from '@/shared/outbox';
 
+import type { CacheTag } from './tagTypes';
+
+/** A refetch after a failed attempt would count as a reconnection, and skip the outbox's backoff. */
+function listChangedTags(_result: unknown, error: unknown): CacheTag[] {
+  return error ? [] : ['Address'];
+}
+
 api.enhanceEndpoints({
   endpoints: {
     listAddresses: { providesTags: ['Address'] },
-    saveAddress: { invalidatesTags: ['Address'] },
-    deleteAddress: { invalidatesTags: ['Address'] },
+    saveAddress: { invalidatesTags: listChangedTags },
+    deleteAddress: { invalidatesTags: listChangedTags },
   },
 });
 
