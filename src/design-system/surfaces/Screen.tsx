@@ -53,11 +53,17 @@ function ScrollingScreen({
     extendUnderHeader ? headerClearance : OVERLAP,
   );
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const topOverlap = header && !extendUnderHeader ? OVERLAP : 0;
   const bottomOverlap = footer ? OVERLAP : 0;
 
   return (
     <View style={styles.screen}>
+      {extendUnderHeader && isScrolled && (
+        <View
+          style={[styles.overlaid, styles.headerBackdrop, { height: headerClearance - OVERLAP }]}
+        />
+      )}
       <HeaderSlot overlaid={extendUnderHeader}>{header}</HeaderSlot>
       <View style={[styles.body, { marginTop: -topOverlap, marginBottom: -bottomOverlap }]}>
         <KeyboardAwareScrollView
@@ -65,6 +71,11 @@ function ScrollingScreen({
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           refreshControl={refreshControl}
+          onScroll={
+            extendUnderHeader
+              ? event => setIsScrolled(event.nativeEvent.contentOffset.y > headerClearance)
+              : undefined
+          }
           tabIndex={0}
           contentContainerStyle={[
             styles.scrollContent,
@@ -120,7 +131,6 @@ function HeaderSlot({
     <View
       style={[styles.headerSlot, overlaid && styles.overlaid, { paddingTop: top + spacing.sm }]}
     >
-      {overlaid && <View style={[styles.overlaid, styles.statusBarScrim, { height: top }]} />}
       {children}
     </View>
   );
@@ -130,7 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas, overflow: 'hidden' },
   headerSlot: { zIndex: 1, paddingHorizontal: spacing.lg },
   overlaid: { position: 'absolute', top: 0, left: 0, right: 0 },
-  statusBarScrim: { backgroundColor: colors.canvas, opacity: 0.9 },
+  headerBackdrop: { zIndex: 1, backgroundColor: colors.canvas },
   body: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

@@ -143,6 +143,6 @@ export function NewRequestScreen({ route }: RootScreenProps<'NewRequest'>): Reac
 }
 
 const styles = StyleSheet.create({
-  total: { flexGrow: 1, flexBasis: 100 },
-  button: { minWidth: 164 },
+  total: { flexGrow: 10, flexBasis: 100 },
+  button: { flexGrow: 1, minWidth: 164 },
 });

@@ -38,6 +38,7 @@ export function TrackingContent({ order }: { order: Order }): ReactNode {
       {isInTransit(order) && <DeliveryCodeHero order={order} />}
       <ReviewPrompt order={order} />
       <PartyCard order={order} partyRoles={['courier', 'shopper', 'vendor']} />
+      <OrderPhotos order={order} />
       {isShopping && <OrderItems order={order} />}
       {order.paidAt !== null && (
         <Card>
@@ -45,7 +46,6 @@ export function TrackingContent({ order }: { order: Order }): ReactNode {
         </Card>
       )}
       {!isInTransit(order) && <DeliveryCodeHero order={order} />}
-      <OrderPhotos order={order} />
       {!isShopping && <OrderItems order={order} />}
       <DeliveryDetails order={order} />
       <OrderBill order={order} />
