@@ -21,6 +21,7 @@ PROVIDER_BEHAVIOURS = st.tuples(
     st.sampled_from([*FINAL_OUTCOMES, TransferOutcome.PENDING]),
     st.frozensets(st.sampled_from(Fault), max_size=2),
 )
+NORMAL_BEHAVIOUR = (TransferOutcome.SUCCESS, frozenset())
 
 
 def select_item(items, index):

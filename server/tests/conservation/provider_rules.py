@@ -8,6 +8,7 @@ from hypothesis.stateful import rule
 from tests.conservation.base import (
     FINAL_OUTCOMES,
     INDEXES,
+    NORMAL_BEHAVIOUR,
     PROVIDER_BEHAVIOURS,
     MarketplaceState,
     expect_status,
@@ -47,7 +48,7 @@ class ProviderRules(MarketplaceState):
 
     def teardown(self):
         """Once the provider recovers, each transfer agrees with it or has been flagged."""
-        self.set_provider_behaviour((TransferOutcome.SUCCESS, frozenset()))
+        self.set_provider_behaviour(NORMAL_BEHAVIOUR)
         self.provider.complete_pending(TransferOutcome.SUCCESS)
         advance_time(days=7)
 

@@ -5,6 +5,7 @@ from hypothesis.stateful import initialize, invariant, rule
 
 from tests.conservation.base import (
     INDEXES,
+    NORMAL_BEHAVIOUR,
     PROVIDER_BEHAVIOURS,
     MarketplaceState,
     expect_status,
@@ -18,10 +19,15 @@ from tumako.payments.models import TransferStatus, Withdrawal
 
 
 class WithdrawalRules(MarketplaceState):
-    @initialize(amounts_ngwee=st.sampled_from([[20_000], [7_001], [300_000, 300_000]]))
-    def fund_customer(self, amounts_ngwee):
+    @initialize(
+        amounts_ngwee=st.sampled_from([[20_000], [7_001], [300_000, 300_000]]),
+        behaviour=PROVIDER_BEHAVIOURS,
+    )
+    def start_first_withdrawal(self, amounts_ngwee, behaviour):
+        self.set_provider_behaviour(NORMAL_BEHAVIOUR)
         for amount_ngwee in amounts_ngwee:
             fund_wallet(self.customer, amount_ngwee)
+        self.withdraw_funds(index=0, balance_percent=50, behaviour=behaviour)
 
     @rule(
         index=INDEXES,

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from tumako.accounts.services import lock_user
 from tumako.core.context import get_now
 from tumako.core.errors import ConflictError
+from tumako.core.money import format_kwacha
 from tumako.core.queries import lock_row
 from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
 from tumako.notifications.alerts import alert_admin
@@ -50,6 +51,6 @@ def flag_contradiction(transfer: Transfer) -> None:
     alert_admin(
         AlertKind.TRANSFER_CONTRADICTED,
         transfer.id,
-        f"{type(transfer).__name__} {transfer.id} of {transfer.amount_ngwee} ngwee: "
-        f"{transfer.provider} reports {transfer.provider_status}, contrary to the recorded result",
+        f"{type(transfer).__name__} of {format_kwacha(transfer.amount_ngwee)}: "
+        f"the provider reports {transfer.provider_status}, contrary to the recorded result",
     )

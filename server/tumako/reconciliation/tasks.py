@@ -4,6 +4,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tumako.core.database import commit_transaction, db
 from tumako.core.local_time import get_local_date
+from tumako.core.money import format_kwacha
 from tumako.core.queries import lock_row
 from tumako.core.tasks import register_periodic_task
 from tumako.notifications.alerts import alert_admin
@@ -24,8 +25,8 @@ def alert_on_overdue_transfers() -> None:
         lock_row(model, transfer.id)
         if transfer.status == TransferStatus.PENDING:
             message = (
-                f"{model.__name__} {transfer.id} of {transfer.amount_ngwee} ngwee "
-                f"has no result from {transfer.provider}"
+                f"{model.__name__} of {format_kwacha(transfer.amount_ngwee)} "
+                "has no result from the provider"
             )
             alert_admin(OVERDUE_ALERT_KINDS[model], transfer.id, message)
         commit_transaction()
