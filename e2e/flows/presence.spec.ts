@@ -103,5 +103,5 @@ test('a job is tracked while offline and after a restart, until it ends', async 
   await expect(page.getByRole('group', { name: 'Earned today: K36' })).toBeVisible();
   await expectForegroundTasks(page, []);
   await page.getByRole('tab', { name: 'Jobs' }).click();
-  await expect(page.getByRole('button', { name: /Market for/ })).toContainText('Delivered');
+  await expect(page.getByRole('button', { name: /^Market/ })).toContainText('Delivered');
 });
