@@ -1,7 +1,6 @@
 """A server process behind the eventlet launcher, and real socket clients for it."""
 
 import os
-import socket
 import subprocess
 import sys
 import time
@@ -9,6 +8,7 @@ import time
 import requests
 import socketio
 
+from dev.processes import find_free_port
 from dev.settings import SERVER_DIRECTORY
 
 TIMEOUT_SECONDS = 90
@@ -21,11 +21,6 @@ def wait_until(predicate):
         assert time.monotonic() < deadline, f"Condition not met in {TIMEOUT_SECONDS} seconds"
         time.sleep(0.05)
     return result
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 class LiveServer:
