@@ -1,7 +1,7 @@
 import pytest
-from tests.support.catalogue_orders import create_catalogue_order
 
 from tests.support.catalogue import create_product, create_store, get_stock
+from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error, run_concurrently
 from tests.support.database import count_queries
 from tests.support.orders import get_balances, get_order, post_action, run_action

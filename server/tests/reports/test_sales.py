@@ -1,7 +1,7 @@
 import pytest
-from tests.support.catalogue_orders import create_catalogue_order
 
 from tests.support.catalogue import create_product, create_store, delete_product, update_product
+from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error
 from tests.support.database import count_queries
 from tests.support.orders import run_action

@@ -32,7 +32,8 @@ import { PRODUCT_LIMITS } from './productInput';
 import { useQueuedProduct } from './useQueuedProduct';
 
 const THUMBNAIL_SIZE = 64;
-const STEPPER_WIDTH = 120;
+const STEPPER_WIDTH = 116;
+const STEPPER_HEIGHT = 36;
 const MARK_TONES: Record<ProductMark, Tone> = {
   hidden: 'neutral',
   lowStock: 'warning',
@@ -80,6 +81,7 @@ export const ProductRow = memo(
             <Stepper
               label={t('products.stockOf', { name: product.name })}
               value={product.stock}
+              size={STEPPER_HEIGHT}
               max={PRODUCT_LIMITS.maxStock}
               onChange={stock => dispatch(adjustStock(product, stock - product.stock))}
             />
@@ -127,10 +129,13 @@ function ProductSummary({ name, priceNgwee, photoUrl, children }: ProductSummary
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
-        <Stack gap="xxs" style={styles.besideStepper}>
-          <Text variant="title">{formatKwacha(priceNgwee)}</Text>
-          {children}
-        </Stack>
+        <Row gap="xs" justify="space-between" wrap>
+          <Stack gap="xxs">
+            <Text variant="title">{formatKwacha(priceNgwee)}</Text>
+            {children}
+          </Stack>
+          <View style={styles.stepperSpace} />
+        </Row>
       </Stack>
     </Row>
   );
@@ -138,7 +143,8 @@ function ProductSummary({ name, priceNgwee, photoUrl, children }: ProductSummary
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm + spacing.xxs },
-  besideStepper: { marginRight: STEPPER_WIDTH },
+  // Reserves the area of the stepper, which moves below details that are too wide for its line.
+  stepperSpace: { width: STEPPER_WIDTH, height: STEPPER_HEIGHT },
   // A sibling of the pressable summary, because a pressable must not contain another.
-  stepper: { position: 'absolute', right: 0, bottom: 0, minWidth: STEPPER_WIDTH - spacing.xs },
+  stepper: { position: 'absolute', right: 0, bottom: 0, minWidth: STEPPER_WIDTH },
 });
