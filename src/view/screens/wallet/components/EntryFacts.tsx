@@ -15,7 +15,7 @@ import {
 } from '@/design-system';
 import { useDeviceServices } from '@/services';
 import type { WalletTxn } from '@/shared/api';
-import { formatDateTime } from '@/shared/utils';
+import { formatDateTime, formatPhone } from '@/shared/utils';
 
 import { describeAccount } from '../mobileMoney';
 
@@ -33,7 +33,6 @@ export function EntryFacts({ entry }: { entry: WalletTxn }): ReactNode {
   const { t } = useTranslation('wallet', { keyPrefix: 'transaction' });
   const { clipboard } = useDeviceServices();
   const { withdrawal, orderReference } = entry;
-  const account = withdrawal && describeAccount(withdrawal);
   const reference = withdrawal?.id ?? entry.id;
 
   function copyReference(): void {
@@ -45,7 +44,12 @@ export function EntryFacts({ entry }: { entry: WalletTxn }): ReactNode {
     <Card gap="sm">
       <BillRow label={t('date')} value={formatDateTime(entry.createdAt)} />
       {orderReference ? <BillRow label={t('order')} value={orderReference} /> : null}
-      {account && <BillRow label={account.provider} value={account.phone} />}
+      {withdrawal && (
+        <BillRow
+          label={describeAccount(withdrawal).provider}
+          value={formatPhone(withdrawal.msisdn)}
+        />
+      )}
       {withdrawal?.externalRef ? (
         <BillRow label={t('providerReference')} value={withdrawal.externalRef} />
       ) : null}
