@@ -4,6 +4,7 @@ import type { AppConfig } from '@/config';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { DeviceServices } from '@/services';
 import { CrashFallbackScreen } from '@/view/screens/account/CrashFallbackScreen';
+import { ReferralLinkReceiver } from '@/view/screens/promoter/links/ReferralLinkReceiver';
 
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -20,6 +21,7 @@ export function App({ services, config }: AppProps): ReactNode {
       <ErrorBoundary crashReporter={services.crashReporter} Fallback={CrashFallbackScreen}>
         <RootNavigator />
       </ErrorBoundary>
+      <ReferralLinkReceiver />
     </AppProviders>
   );
 }

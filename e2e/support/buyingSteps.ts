@@ -26,6 +26,11 @@ export async function searchFromHome(page: Page, query: string): Promise<void> {
 export async function payForCart(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Cart' }).click();
   await page.getByRole('button', { name: 'Check out' }).click();
+  await payAtCheckout(page);
+}
+
+/** Starts on Checkout, and ends on Order Tracking. */
+export async function payAtCheckout(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Go to payment' }).click();
   await page.getByRole('button', { name: /^Pay K/ }).click();
   await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible();

@@ -9,6 +9,7 @@ from dev.seed.catalogue import seed_catalogue
 from dev.seed.catalogue_orders import seed_catalogue_orders
 from dev.seed.chat import seed_chats
 from dev.seed.earners import seed_earners
+from dev.seed.referrals import seed_referrals
 from dev.seed.reviews import seed_reviews
 from dev.seed.shopping_requests import seed_shopping_requests
 from dev.seed.support import rewind_clock
@@ -23,6 +24,7 @@ SEED_STEPS = [
     seed_catalogue,
     seed_earners,
     seed_catalogue_orders,
+    seed_referrals,
     seed_shopping_requests,
     seed_reviews,
     seed_chats,

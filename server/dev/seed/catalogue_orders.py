@@ -105,6 +105,10 @@ def place_order(store: Store, buyer: Buyer, random: Random, max_quantity: int = 
         CartLine(product_id, random.randint(1, max_quantity))
         for product_id in random.sample(product_ids, random.randint(2, 3))
     ]
+    return buy_cart(store, buyer, lines)
+
+
+def buy_cart(store: Store, buyer: Buyer, lines: list[CartLine]) -> Order:
     order = create_order(
         buyer.user_id,
         store_id=store.id,

@@ -124,6 +124,10 @@ class Product(Entity):
             "id",
             postgresql_where=text("deleted_at IS NULL"),
         ),
+        *(
+            Index(None, column_name, "id", postgresql_where=text("unit_commission_ngwee > 0"))
+            for column_name in ("unit_commission_ngwee", "commission_pct")
+        ),
         *create_search_indexes("products"),
     )
 
@@ -135,6 +139,9 @@ class Product(Entity):
     price_ngwee: Mapped[int]
     stock: Mapped[int]
     commission_pct: Mapped[Decimal] = mapped_column(Numeric(4, 2), default=Decimal(0))
+    unit_commission_ngwee: Mapped[int] = mapped_column(
+        Computed("floor(price_ngwee * commission_pct / 100)", persisted=True), deferred=True
+    )
     hidden: Mapped[bool] = mapped_column(default=False)
     # Set while an admin hides the product. The vendor reads it and cannot clear it.
     block_reason: Mapped[str | None]

@@ -47,6 +47,11 @@ class ProductRules(BaseSettings):
     # The product feed draws on this many of the nearest stores.
     feed_store_count: int = 50
 
+    referral_attribution_window: timedelta = timedelta(days=7)
+    # A page click and a first app click from one IP address within this time are one person's.
+    referral_ip_match_window: timedelta = timedelta(hours=1)
+    referral_pages_per_ip_per_minute: int = 600
+
     credit_hold_duration: timedelta = timedelta(hours=24)
     withdrawal_min_ngwee: int = 2_000
     withdrawal_daily_max_ngwee: int = 500_000
@@ -89,6 +94,8 @@ class Settings(ProductRules):
     media_directory: Path
     support_phone: str
     support_email: str
+    # Comma-separated SHA-256 fingerprints of the app's signing certificates, for App Links.
+    android_cert_fingerprints: str = ""
 
     # Alerts are emailed to the admins if mail_server is set.
     mail_server: str | None = None

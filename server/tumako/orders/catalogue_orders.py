@@ -12,7 +12,10 @@ from tumako.orders.cancellation import cancel_order
 from tumako.orders.drafts import save_draft
 from tumako.orders.enums import OrderStatus, OrderType
 from tumako.orders.models import Order, OrderItem
+from tumako.orders.pricing import calculate_commission
 from tumako.payments.models import TransferStatus
+from tumako.referrals.attributions import find_attributed_link
+from tumako.referrals.models import ReferralLink
 
 
 def create_order(
@@ -47,6 +50,8 @@ def create_order(
         lat=lat,
         lng=lng,
     )
+    if link := find_attributed_link(customer_id, store_id):
+        apply_referral(order, link)
     if previous_order_id:
         previous_order = lock_order(previous_order_id)
         if previous_order.customer_id != customer_id:
@@ -88,6 +93,14 @@ def build_items(quote: CartQuote) -> list[OrderItem]:
         for index, quoted in enumerate(quote.lines)
         if (product := quoted.product)
     ]
+
+
+def apply_referral(order: Order, link: ReferralLink) -> None:
+    """A promoter earns no commission on their own order."""
+    order.referral_code = link.code
+    if link.promoter_id != order.customer_id:
+        order.promoter_id = link.promoter_id
+        order.commission_ngwee = calculate_commission(order)
 
 
 def get_terms(order: Order) -> tuple[object, ...]:

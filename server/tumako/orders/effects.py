@@ -16,11 +16,14 @@ from tumako.orders.enums import (
 from tumako.orders.models import Order
 from tumako.orders.offer_events import close_offer, open_offer
 from tumako.orders.settlement import close_unpaid_cap_raise, settle_order
+from tumako.referrals.attributions import consume_attribution
 
 
 def run_status_effects(order: Order) -> None:
     if order.status == OrderStatus.POSTED and order.offered_at is None:
         open_offer(order)
+    if order.status == OrderStatus.PLACED and order.referral_code:
+        consume_attribution(order.customer_id, order.referral_code)
     if order.shopper_id and order.status not in SHOPPING_STATUSES and order.open_cap_raise:
         close_unpaid_cap_raise(order, order.open_cap_raise, CapRaiseStatus.WITHDRAWN)
     if order.status in (OrderStatus.REJECTED, OrderStatus.CANCELLED):

@@ -24,6 +24,14 @@ def calculate_courier_earning(order: Order) -> int:
     return order.earning_ngwee
 
 
+def calculate_commission(order: Order) -> int:
+    """Apply each line's rate to its subtotal, and round only the sum."""
+    weighted_total = sum(
+        (item.price_ngwee or 0) * item.quantity * item.commission_pct for item in order.items
+    )
+    return int(weighted_total // 100)
+
+
 def calculate_sale_earning(order: Order) -> int:
     return order.subtotal_ngwee - order.commission_ngwee
 

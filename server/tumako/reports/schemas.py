@@ -1,7 +1,10 @@
 from marshmallow import fields
 
+from tumako.core.paging import PageSchema
 from tumako.core.periods import TrendSchema
-from tumako.core.schemas import ResponseSchema
+from tumako.core.schemas import EnumField, ResponseSchema
+from tumako.referrals.availability import Availability
+from tumako.referrals.schemas import SharedProductSchema
 
 
 class TopProductSchema(ResponseSchema):
@@ -24,3 +27,37 @@ class SalesReportSchema(ResponseSchema):
     top_products = fields.List(fields.Nested(TopProductSchema))
     rating_avg = fields.Float(allow_none=True)
     rating_count = fields.Integer()
+
+
+class ReferralResultsSchema(ResponseSchema):
+    """orderCount counts paid orders that are active or delivered.
+
+    conversionPct is null without clicks. availableNgwee includes what has since been withdrawn.
+    """
+
+    click_count = fields.Integer()
+    order_count = fields.Integer()
+    conversion_pct = fields.Float(allow_none=True)
+    awaiting_delivery_ngwee = fields.Integer()
+    pending_ngwee = fields.Integer()
+    available_ngwee = fields.Integer()
+
+
+class PromoterStatsSchema(ResponseSchema):
+    """totals covers all time; earnings covers the requested period, by day of delivery."""
+
+    totals = fields.Nested(ReferralResultsSchema)
+    earnings = fields.Nested(TrendSchema)
+
+
+class LinkStatsSchema(ResponseSchema):
+    code = fields.String()
+    url = fields.String()
+    product = fields.Nested(SharedProductSchema)
+    store_name = fields.String()
+    availability = EnumField(Availability)
+    results = fields.Nested(ReferralResultsSchema)
+
+
+class LinkStatsPageSchema(PageSchema):
+    items = fields.Nested(LinkStatsSchema, many=True)

@@ -10,6 +10,7 @@ import '@/shared/api/offerAlerts';
 import '@/shared/api/offers';
 import '@/shared/api/orders';
 import '@/shared/api/presence';
+import '@/shared/api/referrals';
 import '@/shared/api/reviews';
 import '@/shared/api/roles';
 import '@/shared/api/vendorOrders';

@@ -13,6 +13,7 @@ import { connectionSlice } from './connectionSlice';
 import { deliveryAddressSlice } from './deliveryAddressSlice';
 import { orderAlertsSlice } from './orderAlertsSlice';
 import { pendingPaymentSlice } from './pendingPaymentSlice';
+import { pendingReferralSlice } from './pendingReferralSlice';
 import type { Persistence } from './Persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { requestDraftSlice } from './requestDraftSlice';
@@ -35,6 +36,7 @@ export function createRootReducer(persistence: Persistence) {
     orderAlerts: persistence.persistForAccount(orderAlertsSlice, { version: 1 }),
     outbox: persistence.persistForAccount(outboxSlice, { version: 1 }),
     pendingPayment: persistence.persistForAccount(pendingPaymentSlice, { version: 1 }),
+    pendingReferral: persistence.persistForDevice(pendingReferralSlice, { version: 1 }),
     preferences: persistence.persistForDevice(preferencesSlice, { version: 1 }),
     requestDraft: persistence.persistForAccount(requestDraftSlice, { version: 1 }),
     session: sessionSlice.reducer,

@@ -1,6 +1,7 @@
 export * from './AddressOptions';
 export * from './AmountField';
 export * from './CapRaiseCard';
+export * from './CategoryChips';
 export * from './ChatButton';
 export * from './ApplicationStatusCard';
 export * from './DateField';

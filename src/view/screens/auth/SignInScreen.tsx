@@ -7,6 +7,7 @@ import { Button, Card, Logo, Screen } from '@/design-system';
 import { useRequestCode } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation';
 import { translateError } from '@/shared/i18n';
+import { useAppSelector } from '@/shared/redux';
 import { parsePhone, unwrapParseResult } from '@/shared/utils';
 import { FormPhoneField } from '@/view/elements';
 
@@ -18,6 +19,7 @@ import { getRetryAfterSeconds } from './retryAfter';
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('auth');
   const requestCode = useRequestCode();
+  const hasPendingLink = useAppSelector(state => state.pendingReferral.clicks.length > 0);
   const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: '' } });
 
   const submitPhone = handleSubmit(async values => {
@@ -40,7 +42,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
       <Headline
         text={t('signIn.headline')}
         accentText={t('signIn.headlineAccent')}
-        introduction={t('signIn.introduction')}
+        introduction={t(hasPendingLink ? 'signIn.linkIntroduction' : 'signIn.introduction')}
       />
       <Card padding="lg">
         <FormPhoneField

@@ -33,6 +33,7 @@ import { CartBill } from './cart/CartBill';
 import { CartItemNotes } from './cart/CartItemRow';
 import { CartWarnings } from './cart/CartWarnings';
 import { DeliveryMap } from './cart/DeliveryMap';
+import { ReferralCard } from './cart/ReferralCard';
 import { useCartQuote } from './cart/useCartQuote';
 import { TotalFooter } from './components/TotalFooter';
 
@@ -123,6 +124,7 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): Rea
       )}
       {!quote && error !== undefined && <QueryError error={error} onRetry={refresh} />}
       {!quote && error === undefined && <SkeletonList rowCount={3} />}
+      {store && <ReferralCard storeId={store.id} />}
       <Note icon={ShieldCheck} color="success" text={t('checkout.refundNote')} />
     </Screen>
   );

@@ -26,7 +26,7 @@ import { NearbyStores } from './home/NearbyStores';
 import { OpenOrders } from './home/OpenOrders';
 import { ShopperHero } from './home/ShopperHero';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
-import { useRefreshOnReturn } from './hooks/useRefreshOnReturn';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 
 const STORE_COUNT = 6;
 const REFRESH_AFTER_ABSENCE_MS = 5 * 60 * 1000;

@@ -2,55 +2,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ChipRow,
-  IconButton,
-  Row,
-  Screen,
-  SearchField,
-  SegmentedControl,
-  Stack,
-} from '@/design-system';
+import { IconButton, Row, Screen, SearchField, SegmentedControl, Stack } from '@/design-system';
 import { useCartItemCount } from '@/hooks/useCart';
 import type { RootScreenProps } from '@/navigation';
 import { useAppDispatch } from '@/shared/redux';
 import { searchRecorded } from '@/shared/redux/browsingSlice';
-import { STORE_CATEGORIES, STORE_CATEGORY_ARTWORK, type StoreCategory } from '@/view/elements';
+import { CategoryChips } from '@/view/elements';
 
 import { CartFooter } from './components/CartFooter';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
 import { ProductResults, StoreResults } from './search/SearchResults';
 import { SearchSuggestions } from './search/SearchSuggestions';
-import { useSearchText } from './search/useSearchText';
-
-interface CategoryChipsProps {
-  value: StoreCategory | undefined;
-  onChange: (category: StoreCategory | undefined) => void;
-}
-
-function CategoryChips({ value, onChange }: CategoryChipsProps): ReactNode {
-  const { t } = useTranslation(['customer', 'common']);
-  // The category that is selected on mount comes first, where it is visible without scrolling.
-  const [categories] = useState(() =>
-    value ? [value, ...STORE_CATEGORIES.filter(category => category !== value)] : STORE_CATEGORIES,
-  );
-
-  return (
-    <ChipRow<StoreCategory | undefined>
-      label={t('home.categories')}
-      value={value}
-      onChange={onChange}
-      options={[
-        { value: undefined, label: t('search.allCategories') },
-        ...categories.map(category => ({
-          value: category,
-          label: t(`common:storeCategories.${category}`),
-          illustration: STORE_CATEGORY_ARTWORK[category].illustration,
-        })),
-      ]}
-    />
-  );
-}
+import { useSearchText } from '@/hooks/useSearchText';
 
 /** Searches products and stores. Without a query it lists a category, or every nearby store. */
 export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): ReactNode {

@@ -15,7 +15,7 @@ import { ProductGrid } from './components/ProductGrid';
 import { formatStoreStatus } from './components/StoreCard';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
 import { NoResults } from './search/SearchResults';
-import { useSearchText } from './search/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { StoreOverview } from './store/StoreOverview';
 
 export function StoreDetailScreen({

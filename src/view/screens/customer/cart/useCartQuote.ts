@@ -4,7 +4,7 @@ import { useQuoteCartQuery, type Cart, type CartQuote } from '@/shared/api';
 import { useAppSelector } from '@/shared/redux';
 
 import { useBrowsingPin } from '../hooks/useBrowsingPin';
-import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 
 interface CartQuoteResult {
   /** The cart as the API takes it. Null while it is empty. */

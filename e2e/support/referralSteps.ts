@@ -1,0 +1,25 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Starts on a product's screen, and ends on Checkout. */
+export async function checkOutProduct(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Add to cart', exact: true }).click();
+  await page.getByRole('button', { name: 'View cart' }).click();
+  await page.getByRole('button', { name: 'Check out' }).click();
+}
+
+export async function submitReferralCode(page: Page, code: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('button', { name: 'Apply code' }).click();
+}
+
+/** Opens Promoter Stats from the other tab, and checks the totals named in `expectedTexts`. */
+export async function expectResults(
+  page: Page,
+  expectedTexts: Record<string, string>,
+): Promise<void> {
+  await page.getByRole('tab', { name: 'Promote' }).click();
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  for (const [name, expectedText] of Object.entries(expectedTexts)) {
+    await expect(page.getByTestId(`results-${name}`)).toHaveText(expectedText);
+  }
+}

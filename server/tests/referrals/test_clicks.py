@@ -1,0 +1,131 @@
+import pytest
+
+from tests.support.client import run_concurrently
+from tests.support.database import get_row, list_rows
+from tests.support.money import advance_time
+from tests.support.referrals import Browser, get_totals, open_link
+from tumako.core.database import commit_transaction
+from tumako.referrals.erasure import erase_referral_data
+from tumako.referrals.models import AccountClick, Attribution, PageClick
+
+OTHER_IP_ADDRESS = "127.0.0.2"
+
+
+def get_click_count(promoter):
+    return get_totals(promoter)["clickCount"]
+
+
+def test_each_person_is_one_click(app, promoter, customer, stranger, code):
+    open_link(customer, code)
+    open_link(stranger, code)
+    Browser(app).open_page(code)
+    Browser(app).open_page(code)
+
+    assert get_click_count(promoter) == 4
+
+
+def test_reopening_the_page_is_one_click(browser, promoter, code):
+    for typed_code in (code, code, code.lower(), f"{code}/"):
+        assert browser.open_page(typed_code).status_code == 200
+
+    assert get_click_count(promoter) == 1
+
+
+def test_concurrent_app_clicks_are_one_click(promoter, customer, code):
+    run_concurrently([lambda: open_link(customer, code)] * 3)
+
+    assert get_click_count(promoter) == 1
+
+
+def test_page_then_app_is_one_click(app, promoter, customer, code):
+    browser = Browser(app, ip_address=OTHER_IP_ADDRESS)
+
+    for _ in range(2):
+        open_link(customer, code, pageClickId=browser.get_page_click_id(code))
+
+    assert get_click_count(promoter) == 1
+
+
+def test_app_then_page_then_app_is_one_click(browser, promoter, customer, code):
+    open_link(customer, code)
+
+    open_link(customer, code, pageClickId=browser.get_page_click_id(code))
+
+    assert get_click_count(promoter) == 1
+
+
+def test_page_then_app_link_from_the_same_address_is_one_click(browser, promoter, customer, code):
+    browser.open_page(code)
+
+    open_link(customer, code)
+
+    assert get_click_count(promoter) == 1
+
+
+def test_app_link_does_not_claim_a_click_from_another_address(app, promoter, customer, code):
+    Browser(app, ip_address=OTHER_IP_ADDRESS).open_page(code)
+
+    open_link(customer, code)
+
+    assert get_click_count(promoter) == 2
+
+
+def test_repeated_app_links_claim_only_one_page_click(app, promoter, customer, code):
+    for _ in range(3):
+        Browser(app).open_page(code)
+
+    for _ in range(3):
+        open_link(customer, code)
+
+    assert get_click_count(promoter) == 3
+
+
+def test_promoters_own_taps_are_not_clicks(browser, promoter, code):
+    open_link(promoter, code)
+    open_link(promoter, code, pageClickId=browser.get_page_click_id(code))
+    browser.open_page(code)
+
+    assert get_click_count(promoter) == 0
+
+
+@pytest.mark.parametrize(
+    ("user_agent", "expected_count"),
+    [
+        ("WhatsApp/2.24.20.89 A", 0),
+        ("facebookexternalhit/1.1", 0),
+        ("TelegramBot (like TwitterBot)", 0),
+        ("Mozilla/5.0 (Macintosh) Safari/601.2.4 facebookexternalhit/1.1 Twitterbot/1.0", 0),
+        ("Mozilla/5.0 (compatible; Googlebot/2.1)", 0),
+        ("", 0),
+        ("Mozilla/5.0 (Linux; Android 11; CUBOT NOTE 8) Chrome/96.0 Mobile", 1),
+        ("Opera/9.80 (Android; Opera Mini/36.2) Presto/2.12", 1),
+    ],
+)
+def test_link_previews_are_not_clicks(app, promoter, code, user_agent, expected_count):
+    assert Browser(app, user_agent).open_page(code).status_code == 200
+    assert get_click_count(promoter) == expected_count
+
+
+@pytest.mark.parametrize("options", [{"method": "HEAD"}, {"headers": {"Sec-Purpose": "prefetch"}}])
+def test_prefetch_is_not_a_click(browser, promoter, code, options):
+    browser.open_page(code, **options)
+
+    assert get_click_count(promoter) == 0
+
+
+def test_address_digest_is_cleared_after_an_hour(browser, code):
+    browser.open_page(code)
+
+    advance_time(minutes=61)
+
+    assert get_row(PageClick).ip_digest is None
+
+
+def test_erasing_a_customer_keeps_the_click_count(promoter, customer, code):
+    open_link(customer, code)
+
+    erase_referral_data(customer.user_id)
+    commit_transaction()
+
+    assert list_rows(AccountClick) == list_rows(Attribution) == []
+    assert get_click_count(promoter) == 1

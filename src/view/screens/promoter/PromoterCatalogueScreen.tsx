@@ -1,0 +1,80 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Row, Screen, SearchField, Stack } from '@/design-system';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useSearchText } from '@/hooks/useSearchText';
+import { useGetPromoterStatsQuery, type PromotableProduct } from '@/shared/api';
+import { promotableProductPages } from '@/shared/api/referrals';
+import { formatKwacha } from '@/shared/utils';
+import { CategoryChips, PagedListView, TabHeader, type StoreCategory } from '@/view/elements';
+
+import { ProductSheet } from './catalogue/ProductSheet';
+import { PromotableProductCard } from './catalogue/PromotableProductCard';
+import { SortButton, type ProductSort } from './catalogue/SortButton';
+import { useSheetItem } from './sharing/useSheetItem';
+
+function CatalogueHeader(): ReactNode {
+  const { t } = useTranslation('promoter', { keyPrefix: 'catalogue' });
+  const amountNgwee = useGetPromoterStatsQuery({ dayCount: 7 }).data?.earnings.amountNgwee;
+  const subtitle = amountNgwee
+    ? t('earnedThisWeek', { amount: formatKwacha(amountNgwee) })
+    : t('subtitle');
+
+  return <TabHeader icon={Megaphone} title={t('title')} subtitle={subtitle} />;
+}
+
+export function PromoterCatalogueScreen(): ReactNode {
+  const { t } = useTranslation('promoter', { keyPrefix: 'catalogue' });
+  const { query, field } = useSearchText();
+  const [category, setCategory] = useState<StoreCategory>();
+  const [sort, setSort] = useState<ProductSort>('earnings');
+  const list = usePagedList(promotableProductPages, { query, category, sort });
+  const { item: selectedProduct, openItem, visibility } = useSheetItem<PromotableProduct>();
+  const isFiltered = query !== '' || category !== undefined;
+  const emptyKey = isFiltered ? 'noResults' : 'empty';
+
+  const renderProduct = useCallback(
+    ({ item }: { item: PromotableProduct }) => (
+      <PromotableProductCard product={item} onPress={openItem} />
+    ),
+    [openItem],
+  );
+
+  function clearFilters(): void {
+    field.onChangeText('');
+    setCategory(undefined);
+  }
+
+  return (
+    <Screen scroll={false} header={<CatalogueHeader />}>
+      <Row gap="sm">
+        <Stack flex>
+          <SearchField {...field} label={t('search')} />
+        </Stack>
+        <SortButton value={sort} onChange={setSort} />
+      </Row>
+      <CategoryChips value={category} onChange={setCategory} />
+      {selectedProduct && <ProductSheet {...visibility} product={selectedProduct} />}
+      <PagedListView
+        key={`${sort}:${category}:${query}`}
+        list={list}
+        numColumns={2}
+        keyExtractor={product => product.id}
+        renderItem={renderProduct}
+        empty={
+          <EmptyState
+            illustration={isFiltered ? 'search' : 'megaphone'}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+            action={{
+              label: t(`${emptyKey}.action`),
+              onPress: isFiltered ? clearFilters : list.refresh,
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/design-system';
+import type { LinkStats } from '@/shared/api';
+
+/** Says why `link` cannot earn now. Renders nothing while it can. */
+export function AvailabilityBadge({ link }: { link: LinkStats }): ReactNode {
+  const { t } = useTranslation('promoter', { keyPrefix: 'stats.availability' });
+
+  if (link.availability !== 'available') {
+    return <Badge label={t(link.availability)} tone="warning" />;
+  }
+  return link.product.commissionPct === 0 && <Badge label={t('noCommission')} tone="warning" />;
+}

@@ -1,0 +1,48 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Row, Stack, Text } from '@/design-system';
+import type { LinkStats } from '@/shared/api';
+import { formatKwacha } from '@/shared/utils';
+import { Thumbnail } from '@/view/elements';
+
+import { AvailabilityBadge } from './AvailabilityBadge';
+import { getEarnedNgwee } from './results';
+
+interface LinkRowProps {
+  link: LinkStats;
+  onPress: (link: LinkStats) => void;
+}
+
+export const LinkRow = memo(function LinkRowContent({ link, onPress }: LinkRowProps): ReactNode {
+  const { t } = useTranslation('promoter', { keyPrefix: 'stats' });
+  const { clickCount, orderCount, awaitingDeliveryNgwee } = link.results;
+  const earnedNgwee = getEarnedNgwee(link.results);
+
+  return (
+    <Card padding="md" onPress={() => onPress(link)}>
+      <Row>
+        <Thumbnail url={link.product.photoUrl} size={48} />
+        <Stack gap="xxs" flex>
+          <Text variant="label" numberOfLines={2}>
+            {link.product.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('clickCount', { count: clickCount })} · {t('orderCount', { count: orderCount })}
+          </Text>
+          <AvailabilityBadge link={link} />
+        </Stack>
+        <Stack gap="xxs" align="flex-end">
+          <Text variant="label" color={earnedNgwee > 0 ? 'success' : 'textTertiary'}>
+            {formatKwacha(earnedNgwee)}
+          </Text>
+          {awaitingDeliveryNgwee > 0 && (
+            <Text variant="caption" color="info">
+              {t('awaiting', { amount: formatKwacha(awaitingDeliveryNgwee) })}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+    </Card>
+  );
+});
