@@ -1,5 +1,7 @@
 """One app and one database per test process; both are emptied after each test."""
 
+from urllib.parse import urlsplit
+
 import pytest
 from flask_migrate import upgrade
 from sqlalchemy import make_url
@@ -16,6 +18,7 @@ from tests.support.database import delete_all_rows
 from tests.support.factories import UserFactory
 from tests.support.live_server import LiveServer, SocketClient
 from tests.support.orders import bring_online
+from tests.support.tcp_proxy import TcpProxy
 from tumako.accounts.sessions import start_session
 from tumako.admin.accounts import create_admin
 from tumako.app import create_app
@@ -138,6 +141,24 @@ def console(app):
 @pytest.fixture(scope="session")
 def live_server(app, settings):
     with LiveServer(settings) as server:
+        yield server
+
+
+@pytest.fixture(scope="module")
+def redis_proxy(settings):
+    redis_url = urlsplit(settings.redis_url)
+    with TcpProxy((redis_url.hostname, redis_url.port or 6379)) as proxy:
+        yield proxy
+
+
+@pytest.fixture(scope="module")
+def second_server(app, settings, redis_proxy):
+    """A server process that reaches Redis through `redis_proxy`."""
+    address = urlsplit(settings.redis_url).netloc.rpartition("@")[2]
+    server = LiveServer(settings)
+    proxy_address = f"127.0.0.1:{redis_proxy.port}"
+    server.environment["REDIS_URL"] = settings.redis_url.replace(address, proxy_address)
+    with server:
         yield server
 
 

@@ -47,3 +47,12 @@ def test_shutdown_finishes_the_request_in_flight(settings, customer, connect_soc
 
         assert future.result().status_code == 200
         assert server.process.wait(TIMEOUT_SECONDS) == 0
+
+
+def test_shutdown_refuses_new_connections_while_a_request_is_in_flight(settings, customer):
+    with LiveServer(settings) as server, hold_request_in_database(server, customer):
+        server.process.terminate()
+
+        wait_until(lambda: not server.is_healthy())
+
+        assert server.process.poll() is None

@@ -4,12 +4,14 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
-from flask import Blueprint, Response
+from flask import Blueprint, Response, request
 from flask_migrate import Migrate
+from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules, import_string
 
 from tumako.admin.console import configure_console
+from tumako.core.availability import REDIS_SOCKET_OPTIONS
 from tumako.core.context import Concurrency, get_now
 from tumako.core.database import db, run_in_transaction
 from tumako.core.encryption import create_cipher
@@ -27,6 +29,14 @@ PACKAGE_DIRECTORY = Path(__file__).parent
 THREAD_CONCURRENCY = Concurrency()
 # At the default similarity threshold of 0.6, search would miss two swapped letters.
 POSTGRESQL_OPTIONS = "-c jit=off -c timezone=UTC -c pg_trgm.word_similarity_threshold=0.35"
+# A database host that stops answering fails a request in seconds. The last is in milliseconds.
+POSTGRESQL_TIMEOUTS = {
+    "connect_timeout": 10,
+    "keepalives_idle": 10,
+    "keepalives_interval": 2,
+    "tcp_user_timeout": 15_000,
+}
+POOL_TIMEOUT_SECONDS = 15
 
 
 class TransactionalApp(APIFlask):
@@ -51,6 +61,7 @@ def create_app(
     register_error_handlers(app)
     configure_console(app, settings)
     register_features(app)
+    app.before_request(refuse_oversized_chunked_body)
     app.after_request(add_standard_headers)
 
     db.init_app(app)
@@ -74,15 +85,23 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MAX_CONTENT_LENGTH": settings.json_body_max_bytes,
         "RATELIMIT_STORAGE_URI": settings.redis_url,
-        "RATELIMIT_STORAGE_OPTIONS": {"key_prefix": f"{settings.redis_namespace}:limits"},
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "key_prefix": f"{settings.redis_namespace}:limits",
+            **REDIS_SOCKET_OPTIONS,
+        },
         "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_size": settings.database_pool_size,
+            "pool_timeout": POOL_TIMEOUT_SECONDS,
             # Keeps personal data out of logged database errors.
             "hide_parameters": True,
             # A prepared statement's generic plan ignores partial indexes, and JIT compilation
             # costs more than these queries do.
-            "connect_args": {"prepare_threshold": None, "options": POSTGRESQL_OPTIONS},
+            "connect_args": {
+                "prepare_threshold": None,
+                "options": POSTGRESQL_OPTIONS,
+                **POSTGRESQL_TIMEOUTS,
+            },
         },
     }
 
@@ -97,6 +116,16 @@ def register_features(app: APIFlask) -> None:
             for value in vars(import_string(module_name)).values():
                 if issubclass(type(value), Blueprint) and value.import_name == module_name:
                     app.register_blueprint(value)
+
+
+def refuse_oversized_chunked_body() -> None:
+    """Werkzeug truncates a chunked body at the limit without an error, unless it is multipart."""
+    if (
+        "HTTP_TRANSFER_ENCODING" in request.environ
+        and request.mimetype != "multipart/form-data"
+        and len(request.get_data()) == request.max_content_length
+    ):
+        raise RequestEntityTooLarge
 
 
 def add_standard_headers(response: Response) -> Response:

@@ -27,16 +27,21 @@ from tumako.core.events import socketio
 MAX_CONNECTION_COUNT = 10_000
 IDLE_TIMEOUT_SECONDS = 60
 SIGNAL_POLL_INTERVAL_SECONDS = 0.2
+# Bounds the memory that concurrent image decoding and password hashing take.
+BLOCKING_THREAD_COUNT = 4
 
 
 def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) -> None:
     """Serve until SIGTERM or SIGINT, then finish the requests in flight."""
+    tpool.set_num_threads(BLOCKING_THREAD_COUNT)
     app = create_app(Concurrency("eventlet", tpool.execute))
     listener = eventlet.listen((host, port), backlog=2048, reuse_port=False)
     server_thread = eventlet.spawn(
         eventlet.wsgi.server,
         listener,
         app,
+        # eventlet decodes chunked bodies. Without this flag Werkzeug reads them as empty.
+        environ={"wsgi.input_terminated": True},
         max_size=MAX_CONNECTION_COUNT,
         socket_timeout=IDLE_TIMEOUT_SECONDS,
         log_output=False,
@@ -45,6 +50,8 @@ def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) 
     wait_for_stop_signal()
     # SystemExit ends the accept loop; the server then waits for its open connections.
     server_thread.kill(SystemExit)
+    # A proxy retries a refused connection elsewhere, but one left in the backlog would fail.
+    listener.close()
     for socket_id in list(socketio.server.eio.sockets):
         # Each disconnect waits for its client, so none may hold up the others.
         eventlet.spawn_n(socketio.server.eio.disconnect, socket_id)

@@ -1,7 +1,5 @@
 """Real sockets on two server processes, which share only PostgreSQL and Redis."""
 
-from urllib.parse import urlsplit
-
 import pytest
 import requests
 from socketio.exceptions import ConnectionError as SocketConnectionError
@@ -9,28 +7,10 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 from tests.support.chat import list_texts, mark_read, release_job, send_text
 from tests.support.client import expect_success
 from tests.support.database import get_row
-from tests.support.live_server import TIMEOUT_SECONDS, LiveServer, wait_until
+from tests.support.live_server import TIMEOUT_SECONDS, wait_until
 from tests.support.orders import bring_online, run_action
-from tests.support.tcp_proxy import TcpProxy
 from tumako.core.events import socketio
 from tumako.notifications.models import Notification, NotificationType
-
-
-@pytest.fixture(scope="module")
-def redis_proxy(settings):
-    redis_url = urlsplit(settings.redis_url)
-    with TcpProxy((redis_url.hostname, redis_url.port or 6379)) as proxy:
-        yield proxy
-
-
-@pytest.fixture(scope="module")
-def second_server(app, settings, redis_proxy):
-    address = urlsplit(settings.redis_url).netloc.rpartition("@")[2]
-    server = LiveServer(settings)
-    proxy_address = f"127.0.0.1:{redis_proxy.port}"
-    server.environment["REDIS_URL"] = settings.redis_url.replace(address, proxy_address)
-    with server:
-        yield server
 
 
 @pytest.fixture

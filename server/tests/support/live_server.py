@@ -44,6 +44,11 @@ class LiveServer:
         self.process.terminate()
         self.process.wait(TIMEOUT_SECONDS)
 
+    def send_request(self, client, method, path, headers=None, **options):
+        headers = {"Authorization": f"Bearer {client.token}", **(headers or {})}
+        url = self.url + path
+        return requests.request(method, url, headers=headers, timeout=TIMEOUT_SECONDS, **options)
+
     def is_healthy(self):
         assert self.process.poll() is None, "The server process exited"
         try:

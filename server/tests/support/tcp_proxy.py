@@ -17,11 +17,15 @@ class RelayHandler(BaseRequestHandler):
                 for source in select.select(peers, [], [], POLL_INTERVAL_SECONDS)[0]:
                     if not (data := source.recv(65_536)):
                         return
-                    peers[source].sendall(data)
+                    if self.server.is_relaying:
+                        peers[source].sendall(data)
 
 
 class TcpProxy(ThreadingTCPServer):
-    """While `is_open` is false, it closes every existing and new connection."""
+    """While `is_open` is false, it closes every existing and new connection.
+
+    While `is_relaying` is false, it keeps them open and discards their data.
+    """
 
     daemon_threads = True
 
@@ -30,6 +34,7 @@ class TcpProxy(ThreadingTCPServer):
         self.target = target
         self.port = self.server_address[1]
         self.is_open = True
+        self.is_relaying = True
         Thread(target=self.serve_forever, daemon=True).start()
 
     def __exit__(self, *exception):

@@ -12,6 +12,7 @@ from werkzeug.exceptions import HTTPException
 from tumako.admin.accounts import find_session
 from tumako.admin.formatting import TEMPLATE_FILTERS
 from tumako.admin.navigation import SECTIONS
+from tumako.core.availability import OUTAGE_ERRORS, report_outage
 from tumako.core.errors import ApiError
 from tumako.core.settings import Settings
 
@@ -74,6 +75,10 @@ def create_console_blueprint(name: str, import_name: str, *, is_public: bool = F
     blueprint.after_request(add_security_headers)
     blueprint.context_processor(lambda: {"sections": SECTIONS, "admin_session": current_user})
     blueprint.register_error_handler(ApiError, lambda error: render_error(error.status_code))
+    for error_class in OUTAGE_ERRORS:
+        blueprint.register_error_handler(
+            error_class, lambda error: render_error(report_outage(error).status_code)
+        )
     # The app's handlers for these two status codes would take precedence over HTTPException's.
     for error_key in (HTTPException, 413, 429):
         blueprint.register_error_handler(error_key, lambda error: render_error(error.code))

@@ -73,8 +73,10 @@ def commit_transaction() -> None:
 
     Services call this only to end the transaction before slow work, such as a provider call.
     """
+    # Taken first, so that a failed commit does not leave them to the next transaction.
+    callbacks = db.session.info.pop("after_commit", [])
     db.session.commit()
-    for callback in db.session.info.pop("after_commit", []):
+    for callback in callbacks:
         try:
             callback()
         except Exception:
@@ -87,6 +89,7 @@ def run_in_transaction() -> Iterator[None]:
     """Wrap one operation: a request, a socket event, a task or a command."""
     try:
         yield
+        commit_transaction()
     except RecordedConflictError:
         commit_transaction()
         raise
@@ -94,4 +97,3 @@ def run_in_transaction() -> Iterator[None]:
         db.session.rollback()
         discard_after_commit_callbacks()
         raise
-    commit_transaction()

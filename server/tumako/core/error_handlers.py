@@ -11,6 +11,7 @@ from flask import request
 from flask_limiter import RateLimitExceeded
 from werkzeug.exceptions import RequestEntityTooLarge
 
+from tumako.core.availability import OUTAGE_ERRORS, report_outage
 from tumako.core.errors import ApiError, PayloadTooLargeError, RateLimitError
 from tumako.core.rate_limits import limiter
 
@@ -22,11 +23,17 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(RateLimitExceeded, render_rate_limit_error)
     app.register_error_handler(RequestEntityTooLarge, render_body_size_error)
     app.register_error_handler(RecursionError, render_nesting_error)
+    for error_class in OUTAGE_ERRORS:
+        app.register_error_handler(error_class, render_outage_error)
     app.error_processor(render_http_error)
 
 
 def render_api_error(error: ApiError) -> ErrorResponse:
     return error.to_json(), error.status_code
+
+
+def render_outage_error(error: Exception) -> ErrorResponse:
+    return render_api_error(report_outage(error))
 
 
 def render_rate_limit_error(error: RateLimitExceeded) -> ErrorResponse:

@@ -1,15 +1,21 @@
 """Carries socket events, evictions and disconnects between server processes."""
 
 import json
+import time
 from collections.abc import Iterator
 from threading import Event
 
 import structlog
 from redis import Redis, RedisError
+from redis import TimeoutError as RedisTimeoutError
 from socketio import PubSubManager
 
-REDIS_TIMEOUT_SECONDS = 5
+from tumako.core.availability import REDIS_SOCKET_OPTIONS
+
+SUBSCRIPTION_TIMEOUT_SECONDS = 5
 RESUBSCRIBE_DELAY_SECONDS = 1
+# After a timeout, so that a request with several events does not wait once for each.
+PUBLISH_SUSPENSION_SECONDS = 5
 
 logger = structlog.get_logger()
 
@@ -24,17 +30,22 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]  # python-socketio has
 
     def __init__(self, redis_url: str, channel: str) -> None:
         super().__init__(channel=channel)
-        self._redis = Redis.from_url(
-            redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS, socket_keepalive=True
-        )
+        self._redis = Redis.from_url(redis_url, **REDIS_SOCKET_OPTIONS)
+        self._publish_resume_time = 0.0
         self._subscribed = Event()
 
     def wait_for_subscription(self) -> bool:
-        return self._subscribed.wait(REDIS_TIMEOUT_SECONDS)
+        return self._subscribed.wait(SUBSCRIPTION_TIMEOUT_SECONDS)
 
     def _publish(self, data: object) -> None:
         """Raise `RedisError` on failure, unlike the library's manager, so a caller can retry."""
-        self._redis.publish(self.channel, json.dumps(data))
+        if time.monotonic() < self._publish_resume_time:
+            raise RedisTimeoutError("Publishing is suspended after a timeout")
+        try:
+            self._redis.publish(self.channel, json.dumps(data))
+        except RedisTimeoutError:
+            self._publish_resume_time = time.monotonic() + PUBLISH_SUSPENSION_SECONDS
+            raise
 
     def _listen(self) -> Iterator[bytes]:
         while True:

@@ -3,9 +3,10 @@
 from collections.abc import Callable, Iterable
 from uuid import UUID
 
-from flask_socketio import SocketIO
+from flask_socketio import ConnectionRefusedError, SocketIO
 from marshmallow import ValidationError
 
+from tumako.core.availability import OUTAGE_ERRORS, report_outage
 from tumako.core.database import run_after_commit, run_in_transaction
 from tumako.core.errors import ApiError
 from tumako.core.schemas import ResponseSchema
@@ -34,6 +35,11 @@ def register_socket_handler(event_name: str) -> Callable[[SocketHandler], Socket
                 return {"ok": False, "code": "invalid_input"}
             except ApiError as error:
                 return {"ok": False, "code": error.code}
+            except OUTAGE_ERRORS as error:
+                code = report_outage(error).code
+                if event_name == "connect":
+                    raise ConnectionRefusedError(code) from error
+                return {"ok": False, "code": code}
 
         socketio.on_event(event_name, wrapper)
         return handler

@@ -2,6 +2,7 @@
 
 from marshmallow import fields
 
+from tumako.core.availability import ping_services
 from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_now, get_settings
 from tumako.core.neighbourhoods import NEIGHBOURHOODS
@@ -39,6 +40,14 @@ class ServerConfigSchema(ResponseSchema):
 @blueprint.get("/health")
 @blueprint.output(HealthSchema)
 def get_health() -> Payload:
+    return {"status": "ok"}
+
+
+@blueprint.get("/ready")
+@blueprint.output(HealthSchema)
+def get_readiness() -> Payload:
+    """Respond with 503 unless PostgreSQL and Redis answer."""
+    ping_services()
     return {"status": "ok"}
 
 

@@ -8,6 +8,7 @@ from uuid import UUID
 from celery import Celery, Task, shared_task
 from flask import Flask, current_app
 
+from tumako.core.availability import REDIS_SOCKET_OPTIONS
 from tumako.core.database import run_after_commit, run_in_transaction
 from tumako.core.settings import Settings
 
@@ -58,7 +59,12 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     celery: Celery = Celery(app.name, task_cls=TransactionalTask)
     celery.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            # Applies to publishing, for which a request waits. A worker reconnects without limit.
+            "max_retries": 0,
+            **REDIS_SOCKET_OPTIONS,
+        },
         broker_connection_max_retries=None,
         task_ignore_result=True,
         task_publish_retry=False,

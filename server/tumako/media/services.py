@@ -2,7 +2,7 @@ from functools import partial
 from typing import IO
 from uuid import UUID
 
-from tumako.core.context import get_now, get_settings, run_blocking
+from tumako.core.context import get_now, get_settings
 from tumako.core.database import db, run_after_commit
 from tumako.core.errors import InvalidInputError, NotFoundError, UnauthorizedError
 from tumako.core.queries import insert_row, lock_row
@@ -12,7 +12,7 @@ from tumako.media.storage import delete_images, write_image
 
 
 def store_image(owner_id: UUID, purpose: MediaPurpose, stream: IO[bytes]) -> Media:
-    contents = run_blocking(partial(encode_image_sizes, stream, get_settings().image_max_pixels))
+    contents = encode_image_sizes(stream, get_settings().image_max_pixels)
     media = insert_row(Media(owner_id=owner_id, purpose=purpose))
     for size, content in contents.items():
         write_image(media, size, content)

@@ -1,9 +1,7 @@
 from datetime import timedelta
 
-from sqlalchemy import select
-
 from tumako.core.context import get_now, get_settings
-from tumako.core.database import db
+from tumako.core.due_rows import process_due_rows
 from tumako.core.tasks import register_periodic_task
 from tumako.media.models import Media
 from tumako.media.services import delete_media
@@ -13,6 +11,4 @@ from tumako.media.services import delete_media
 def delete_unattached_media() -> None:
     """Delete uploads so old that no phone's outbox can still attach them."""
     cutoff = get_now() - get_settings().session_lifetime
-    statement = select(Media).where(Media.attached_at.is_(None), Media.created_at < cutoff)
-    for media in db.session.scalars(statement.with_for_update(skip_locked=True)):
-        delete_media(media)
+    process_due_rows(Media, Media.attached_at.is_(None) & (Media.created_at < cutoff), delete_media)

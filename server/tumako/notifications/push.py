@@ -6,15 +6,16 @@ from uuid import UUID
 import structlog
 from sqlalchemy import RowMapping, update
 
-from tumako.core.context import get_gateways
+from tumako.core.context import get_gateways, get_now
 from tumako.core.database import commit_transaction, db, run_after_commit
+from tumako.core.due_rows import process_due_rows
 from tumako.core.events import SocketEvent
 from tumako.core.schemas import Payload
 from tumako.core.tasks import register_periodic_task
 from tumako.gateways.interfaces import PushDeliveryError
 from tumako.gateways.push import PUSH_EVENT_NAME
 from tumako.notifications.models import Notification
-from tumako.notifications.retries import POLL_INTERVAL, get_retry_time, lock_due_notifications
+from tumako.notifications.retries import POLL_INTERVAL, get_retry_time
 from tumako.notifications.schemas import NotificationSchema
 
 logger = structlog.get_logger()
@@ -43,8 +44,11 @@ def attempt_push(user_id: UUID, body: Payload, attempt_count: int) -> None:
 
 @register_periodic_task(POLL_INTERVAL)
 def retry_failed_pushes() -> None:
-    for notification in lock_due_notifications(Notification.push_due_at):
-        notification.push_due_at = None
-        commit_transaction()
-        body = PUSH_EVENT.schema.dump(notification)
-        attempt_push(notification.user_id, body, notification.push_attempt_count + 1)
+    process_due_rows(Notification, Notification.push_due_at <= get_now(), retry_push)
+
+
+def retry_push(notification: Notification) -> None:
+    notification.push_due_at = None
+    commit_transaction()
+    body = PUSH_EVENT.schema.dump(notification)
+    attempt_push(notification.user_id, body, notification.push_attempt_count + 1)

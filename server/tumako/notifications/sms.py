@@ -8,10 +8,11 @@ from sqlalchemy import update
 from tumako.accounts.models import User
 from tumako.core.context import get_gateways, get_now, get_settings
 from tumako.core.database import commit_transaction, db
+from tumako.core.due_rows import process_due_rows
 from tumako.core.tasks import register_periodic_task
 from tumako.gateways.interfaces import SmsDeliveryError
 from tumako.notifications.models import Notification, NotificationType
-from tumako.notifications.retries import POLL_INTERVAL, get_retry_time, lock_due_notifications
+from tumako.notifications.retries import POLL_INTERVAL, get_retry_time
 
 logger = structlog.get_logger()
 
@@ -63,13 +64,15 @@ def cancel_sms(order_id: object, *notification_types: NotificationType) -> None:
 
 @register_periodic_task(POLL_INTERVAL)
 def send_due_sms() -> None:
-    for notification in lock_due_notifications(Notification.sms_due_at):
-        phone = db.session.get_one(User, notification.user_id).phone
-        if phone is None or notification.is_muted:
-            notification.sms_due_at = None
-        else:
-            attempt_sms(notification, phone)
-        commit_transaction()
+    process_due_rows(Notification, Notification.sms_due_at <= get_now(), send_fallback_sms)
+
+
+def send_fallback_sms(notification: Notification) -> None:
+    phone = db.session.get_one(User, notification.user_id).phone
+    if phone is None or notification.is_muted:
+        notification.sms_due_at = None
+    else:
+        attempt_sms(notification, phone)
 
 
 def attempt_sms(notification: Notification, phone: str) -> None:

@@ -3,11 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-import structlog
 from sqlalchemy import select
 
 from tumako.core.context import get_now
-from tumako.core.database import db, run_in_transaction
+from tumako.core.due_rows import process_each_id
 from tumako.core.tasks import register_periodic_task
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind
@@ -18,19 +17,10 @@ from tumako.orders.events import publish_update
 from tumako.orders.jobs import release_job
 from tumako.orders.models import Order
 
-logger = structlog.get_logger()
-
 
 @register_periodic_task(timedelta(seconds=15))
 def enforce_order_deadlines() -> None:
-    order_ids = db.session.scalars(select(Order.id).where(Order.deadline_at <= get_now())).all()
-    for order_id in order_ids:
-        try:
-            with run_in_transaction():
-                enforce_deadline(order_id)
-        except Exception:
-            # The next run retries this order. The refunds of the others do not wait for it.
-            logger.exception("order_deadline_failed", order_id=str(order_id))
+    process_each_id(select(Order.id).where(Order.deadline_at <= get_now()), enforce_deadline)
 
 
 def enforce_deadline(order_id: UUID) -> None:

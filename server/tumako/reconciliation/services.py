@@ -3,7 +3,7 @@
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from tumako.accounts.models import User
 from tumako.accounts.services import lock_user
@@ -35,14 +35,16 @@ def get_transfer(transfer_id: UUID) -> AnyTransfer:
     return transfer
 
 
+def build_overdue_condition(model: type[AnyTransfer]) -> ColumnElement[bool]:
+    cutoff = get_now() - get_settings().transfer_overdue_timeout
+    return (model.status == TransferStatus.PENDING) & (model.created_at <= cutoff)
+
+
 def list_overdue_transfers() -> list[AnyTransfer]:
     """Return the transfers pending for `transfer_overdue_timeout` or longer, oldest first."""
-    cutoff = get_now() - get_settings().transfer_overdue_timeout
     transfers: list[AnyTransfer] = []
     for model in TRANSFER_MODELS:
-        transfers += db.session.scalars(
-            select(model).where(model.status == TransferStatus.PENDING, model.created_at <= cutoff)
-        )
+        transfers += db.session.scalars(select(model).where(build_overdue_condition(model)))
     return sorted(transfers, key=attrgetter("created_at"))
 
 

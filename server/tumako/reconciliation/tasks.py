@@ -2,34 +2,35 @@ from datetime import timedelta
 
 from sqlalchemy.dialects.postgresql import insert
 
-from tumako.core.database import commit_transaction, db
+from tumako.core.database import db
+from tumako.core.due_rows import process_due_rows
 from tumako.core.local_time import get_local_date
 from tumako.core.money import format_kwacha
-from tumako.core.queries import lock_row
 from tumako.core.tasks import register_periodic_task
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind
 from tumako.orders.ledger import list_mismatches
-from tumako.payments.models import Payment, TransferStatus, Withdrawal
+from tumako.payments.models import Payment, Transfer, Withdrawal
 from tumako.reconciliation.models import LedgerCheck
-from tumako.reconciliation.services import list_overdue_transfers
+from tumako.reconciliation.services import TRANSFER_MODELS, build_overdue_condition
 
-OVERDUE_ALERT_KINDS = {Payment: AlertKind.PAYMENT_OVERDUE, Withdrawal: AlertKind.WITHDRAWAL_OVERDUE}
+OVERDUE_ALERT_KINDS: dict[type[Transfer], AlertKind] = {
+    Payment: AlertKind.PAYMENT_OVERDUE,
+    Withdrawal: AlertKind.WITHDRAWAL_OVERDUE,
+}
 
 
 @register_periodic_task(timedelta(minutes=1))
 def alert_on_overdue_transfers() -> None:
-    for transfer in list_overdue_transfers():
-        model = type(transfer)
-        # Without the lock, an alert could open after the transfer's result had resolved it.
-        lock_row(model, transfer.id)
-        if transfer.status == TransferStatus.PENDING:
-            message = (
-                f"{model.__name__} of {format_kwacha(transfer.amount_ngwee)} "
-                "has no result from the provider"
-            )
-            alert_admin(OVERDUE_ALERT_KINDS[model], transfer.id, message)
-        commit_transaction()
+    for model in TRANSFER_MODELS:
+        process_due_rows(model, build_overdue_condition(model), alert_on_overdue_transfer)
+
+
+def alert_on_overdue_transfer(transfer: Transfer) -> None:
+    model = type(transfer)
+    amount = format_kwacha(transfer.amount_ngwee)
+    message = f"{model.__name__} of {amount} has no result from the provider"
+    alert_admin(OVERDUE_ALERT_KINDS[model], transfer.id, message)
 
 
 @register_periodic_task(timedelta(minutes=1))
