@@ -17,6 +17,7 @@ from dev.settings import SERVER_DIRECTORY
 from tests.support.chat import release_job, send_photo
 from tests.support.client import expect_success, get_error
 from tests.support.database import list_rows
+from tests.support.disputes import get_only_dispute, open_dispute
 from tests.support.orders import (
     bring_online,
     create_accepted_request,
@@ -52,6 +53,9 @@ ROUTE_BODIES = {
     "POST /orders/{order_id}/deliver": {"code": "1234"},
     "POST /orders/{order_id}/delivery-code": None,
     "GET /orders/{order_id}/digital-receipt": None,
+    "GET /orders/{order_id}/disputes": None,
+    "POST /orders/{order_id}/disputes": {"reason": "other", "description": "It was late"},
+    "GET /orders/{order_id}/disputes/{dispute_id}/photo": None,
     "POST /orders/{order_id}/handover": {"courierCode": "123456", **PHOTO},
     "PUT /orders/{order_id}/items/{item_id}": {"status": "found"},
     "PUT /orders/{order_id}/items/{item_id}/substitute": SUBSTITUTE,
@@ -106,6 +110,8 @@ def scenario(create_client, customer, shopper, courier, stranger, anonymous):
     messages.append(send_photo(former_courier, order_id))
     run_action(former_courier, order_id, "release-delivery", REASON)
     order = expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
+    open_dispute(customer, order_id, photoId=customer.upload_image("dispute_photo"))
+    dispute = get_only_dispute(customer, order_id)
     return SimpleNamespace(
         callers={
             "stranger": stranger,
@@ -118,6 +124,7 @@ def scenario(create_client, customer, shopper, courier, stranger, anonymous):
             order_id=order_id,
             item_id=item["id"],
             receipt_id=receipt["id"],
+            dispute_id=dispute["id"],
             message_id=messages[0]["id"],
             media_id=receipt["imageUrl"].rpartition("/")[2],
         ),
@@ -126,6 +133,7 @@ def scenario(create_client, customer, shopper, courier, stranger, anonymous):
             item["substitutePhotoUrl"],
             receipt["imageUrl"],
             order["handoverPhotoUrl"],
+            dispute["photoUrl"],
         ],
     )
 

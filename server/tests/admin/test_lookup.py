@@ -2,9 +2,11 @@ import pytest
 from markupsafe import escape
 
 from tests.support.catalogue import create_product, create_store, update_product
+from tests.support.chat import send_text
 from tests.support.database import count_queries, get_row
+from tests.support.disputes import open_dispute
 from tests.support.factories import UserFactory
-from tests.support.orders import create_posted_request, get_order
+from tests.support.orders import create_delivered_request, create_posted_request, get_order
 from tests.support.verification import submit_application
 from tumako.catalogue.models import Product
 from tumako.core.database import commit_transaction
@@ -14,7 +16,16 @@ from tumako.notifications.models import AlertKind
 from tumako.payments.models import Payment
 
 MARKUP = '<b title="x">{{ 7 }}</b>'
-LIST_PATHS = ["/", "/alerts", "/applications", "/orders", "/users", "/products"]
+LIST_PATHS = [
+    "/",
+    "/alerts",
+    "/applications",
+    "/orders",
+    "/disputes",
+    "/deletions",
+    "/users",
+    "/products",
+]
 
 
 def create_records(client, text):
@@ -23,13 +34,17 @@ def create_records(client, text):
     order_id = create_posted_request(client)
     alert_admin(AlertKind.ORDER_OVERDUE, order_id, text)
     commit_transaction()
-    return {
+    dispute_id = open_dispute(client, order_id, description=text)
+    paths = {
+        "dispute": f"/disputes/{dispute_id}",
         "user": f"/users/{client.user_id}",
         "product": f"/products/{create_product(client, name=text, description=text)}",
         "order": f"/orders/{order_id}",
         "transfer": f"/transfers/{get_row(Payment, order_id=order_id).id}",
         "application": f"/applications/{submit_application(client)}",
     }
+    client.put("/me/deletion")
+    return paths
 
 
 def test_typed_text_stays_text_on_every_page(create_client, console):
@@ -37,12 +52,26 @@ def test_typed_text_stays_text_on_every_page(create_client, console):
     console.post(f"{paths['product']}/hide", reason=MARKUP)
     console.post(f"{paths['order']}/close", resolution="refund", note=MARKUP)
     pages = [console.get_text(path) for path in LIST_PATHS]
+    pages.append(console.get_text(paths["dispute"]))
+    console.post(f"{paths['dispute']}/dismiss", reason=MARKUP)
+    console.post(f"{paths['user']}/suspend", note=MARKUP)
     console.post(f"{paths['application']}/reject", note=MARKUP)
     pages += [console.get_text(path) for path in paths.values()]
     pages += [console.get_text(path, q=MARKUP) for path in ("/transfers", "/audit-log")]
 
     for page in pages:
         assert str(escape(MARKUP)) in page
+        assert "<b " not in page
+
+
+def test_typed_text_stays_text_in_a_dispute_and_its_chat(customer, shopper, console):
+    shopper.patch("/me", {"name": MARKUP})
+    order_id = create_delivered_request(customer, shopper)
+    send_text(shopper, order_id, MARKUP)
+    path = f"/disputes/{open_dispute(customer, order_id)}"
+
+    for page in (console.get_text(path), console.get_text(f"{path}/chat")):
+        assert page.count(str(escape(MARKUP))) == 2
         assert "<b " not in page
 
 

@@ -10,6 +10,8 @@ import hypothesis
 from hypothesis.stateful import run_state_machine_as_test
 
 from dev.provisioning import delete_redis_keys
+from tests.conservation.deletion_rules import DeletionRules
+from tests.conservation.dispute_rules import DisputeRules
 from tests.conservation.provider_rules import ProviderRules
 from tests.conservation.request_rules import RequestRules
 from tests.conservation.withdrawal_rules import WithdrawalRules
@@ -22,6 +24,8 @@ EXAMPLE_COUNT = int(os.environ.get("CONSERVATION_EXAMPLE_COUNT", "15"))
 
 
 class MarketplaceMachine(
+    DeletionRules,
+    DisputeRules,
     RequestRules,
     WithdrawalRules,
     ProviderRules,

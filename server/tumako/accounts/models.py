@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -61,12 +61,23 @@ class User(RatingMixin, Entity):
     completed_job_count: Mapped[int] = mapped_column(default=0)
     location_consent_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
+    suspension_note: Mapped[str | None]
     withdrawals_blocked_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
+    # Once set, the deletion request cannot be cancelled.
+    closing_payout_at: Mapped[datetime | None]
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.phone is None
 
     @property
     def public_name(self) -> str:
         return format_public_name(self.name)
+
+
+IS_AWAITING_DELETION = User.deletion_requested_at.is_not(None) & User.phone.is_not(None)
+Index(None, User.deletion_requested_at, postgresql_where=IS_AWAITING_DELETION)
 
 
 class SignInChallenge(Base):

@@ -11,6 +11,11 @@ def get_code_limits() -> str:
     return f"1 per {interval_seconds} seconds; {settings.sign_in_codes_per_hour} per hour"
 
 
+def get_requested_phone() -> str:
+    """The API sends JSON, and the deletion page a form."""
+    return normalize_phone((request.get_json() if request.is_json else request.form)["phone"])
+
+
 limit_sign_ins_per_ip = limiter.shared_limit(
     lambda: f"{get_settings().sign_in_requests_per_ip_per_minute} per minute", scope="sign_in"
 )
@@ -19,5 +24,5 @@ limit_sign_ins_per_ip = limiter.shared_limit(
 limit_codes_per_phone = limiter.shared_limit(
     get_code_limits,
     scope="sign_in_code",
-    key_func=lambda: normalize_phone(request.get_json()["phone"]),
+    key_func=get_requested_phone,
 )

@@ -54,7 +54,9 @@ def get_me() -> User:
 @blueprint.input(UserUpdateSchema)
 @blueprint.output(UserSchema)
 def update_me(json_data: Payload) -> User:
-    """Set the caller's name or current role. Setting `lastRole` also adds that role."""
+    """Set the caller's name, photo or current role. Setting `lastRole` also adds that role."""
+    if "photo_id" in json_data:
+        services.replace_profile_photo(get_caller_id(), json_data.pop("photo_id"))
     return services.update_user(get_caller_id(), **json_data)
 
 

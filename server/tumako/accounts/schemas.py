@@ -27,6 +27,7 @@ class CodeVerificationSchema(CodeRequestSchema):
 class UserUpdateSchema(RequestSchema):
     name = TextField(min_length=2, max_length=60)
     last_role = EnumField(Role)
+    photo_id = fields.UUID(allow_none=True)
 
 
 class ReputationSchema(ResponseSchema):

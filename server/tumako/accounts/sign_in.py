@@ -48,6 +48,15 @@ def send_sign_in_code(phone: str) -> None:
 
 def verify_sign_in_code(phone: str, code: str) -> User:
     """Consume the code and return the number's user, creating one on the first sign-in."""
+    consume_sign_in_code(phone, code)
+    user = db.session.scalar(
+        select(User).where(User.phone == phone).with_for_update(key_share=True)
+    ) or insert_row(User(phone=phone))
+    ensure_not_suspended(user)
+    return user
+
+
+def consume_sign_in_code(phone: str, code: str) -> None:
     challenge = record_attempt(phone)
     code_hash = challenge.code_hash
     if not run_blocking(lambda: bcrypt.checkpw(code.encode(), code_hash)):
@@ -65,11 +74,6 @@ def verify_sign_in_code(phone: str, code: str) -> User:
     )
     if consumed_phone is None:
         raise CodeExpiredError
-    user = db.session.scalar(
-        select(User).where(User.phone == phone).with_for_update(key_share=True)
-    ) or insert_row(User(phone=phone))
-    ensure_not_suspended(user)
-    return user
 
 
 def record_attempt(phone: str) -> SignInChallenge:

@@ -19,9 +19,16 @@ from tumako.core.errors import ApiError
 MAX_NOTE_LENGTH = 500
 # Any other code shows the error's own message.
 ERROR_MESSAGES = {
+    "account_deleted": "This account has already been deleted.",
     "action_not_allowed": "This order has already closed.",
     "application_already_reviewed": "This application has already been reviewed.",
     "correction_exceeds_balance": "The user's available balance does not cover this withdrawal.",
+    "credit_not_pending": "One of those earnings is no longer pending. Choose again.",
+    "customer_deleted": "The customer has deleted their account.",
+    "deletion_not_cancellable": "The user has confirmed a closing payout, so the request stands.",
+    "dispute_already_resolved": "This dispute has already been decided.",
+    "order_not_closed": "A refund is possible once the order has closed.",
+    "refund_out_of_range": "A refund must be above zero, and within what is left of the payment.",
     "resolution_not_applicable": "That outcome does not apply to the order in its current status.",
     "transfer_in_progress": "The provider is being asked right now. Try again in a moment.",
     "transfer_not_contradicted": "Our record already agrees with the provider.",

@@ -11,6 +11,7 @@ from tumako.core.money import format_kwacha
 # Identifiers whose label is not simply their words.
 LABELS = {
     "badge": "Verified badge",
+    "behaviour": "Rude or unsafe behaviour",
     "duplicate_nrc": "NRC on another account",
     "foreign_nrc": "NRC does not end in 1",
     "mtn": "MTN",
@@ -23,9 +24,9 @@ LABELS = {
 
 IDENTIFIERS_BY_TONE = {
     "success": {"approved", "available", "delivered", "listed", "paid", "success", "verified"},
-    "warning": {"overdue", "pending", "submitted"},
+    "warning": {"open", "overdue", "pending", "submitted"},
     "danger": {"failed", "rejected", "suspended"},
-    "neutral": {"cancelled", "deleted", "draft", "expired", "resolved"},
+    "neutral": {"cancelled", "deleted", "dismissed", "draft", "expired", "resolved"},
 }
 
 

@@ -46,6 +46,14 @@ class AuditAction(StrEnum):
     UNBLOCKED_WITHDRAWALS = auto()
     HID_PRODUCT = auto()
     RESTORED_PRODUCT = auto()
+    VIEWED_CHAT = auto()
+    VIEWED_DISPUTE_PHOTO = auto()
+    REFUNDED_DISPUTE = auto()
+    DISMISSED_DISPUTE = auto()
+    SUSPENDED_USER = auto()
+    REINSTATED_USER = auto()
+    REQUESTED_DELETION = auto()
+    CANCELLED_DELETION = auto()
 
 
 class AuditEntry(Entity):

@@ -7,6 +7,7 @@ from tumako.accounts.models import User
 from tumako.admin import queues
 from tumako.catalogue.models import Product
 from tumako.core.database import Entity
+from tumako.disputes.models import Dispute
 from tumako.orders.models import Order
 from tumako.payments.models import Payment, Withdrawal
 from tumako.verification.models import ShopperApplication
@@ -52,12 +53,24 @@ SECTIONS = [
         Queue("Stuck orders", queues.count_alerted_orders, "stuck"),
     ),
     Section(
+        "Disputes",
+        "admin_disputes.list_disputes",
+        "flag",
+        Queue("Open disputes", queues.count_open_disputes),
+    ),
+    Section(
         "Transfers",
         "admin_transfers.list_transfers",
         "transfer",
         Queue("Stuck transfers", queues.count_unresolved_transfers),
     ),
     Section("Users", "admin_users.list_users", "user"),
+    Section(
+        "Deletions",
+        "admin_deletions.list_deletions",
+        "trash",
+        Queue("Deletions waiting", queues.count_waiting_deletions),
+    ),
     Section("Products", "admin_products.list_products", "tag"),
     Section("Audit log", "admin_audit.list_audit_entries", "log"),
 ]
@@ -65,6 +78,7 @@ SECTIONS = [
 # The endpoint of each model's page, and the name of its id parameter.
 RECORD_PAGES: dict[type[Entity], tuple[str, str]] = {
     Order: ("admin_orders.show_order", "order_id"),
+    Dispute: ("admin_disputes.show_dispute", "dispute_id"),
     Payment: ("admin_transfers.show_transfer", "transfer_id"),
     Withdrawal: ("admin_transfers.show_transfer", "transfer_id"),
     ShopperApplication: ("admin_applications.show_application", "application_id"),

@@ -2,7 +2,9 @@
 
 from sqlalchemy import ColumnElement, func, select
 
+from tumako.accounts.models import IS_AWAITING_DELETION
 from tumako.core.database import db
+from tumako.disputes.models import IS_OPEN_DISPUTE
 from tumako.notifications.models import AdminAlert
 from tumako.orders.models import Order
 from tumako.reconciliation.services import (
@@ -31,6 +33,14 @@ def count_waiting_applications() -> int:
 
 def count_alerted_orders() -> int:
     return count_rows(HAS_OPEN_ALERT)
+
+
+def count_open_disputes() -> int:
+    return count_rows(IS_OPEN_DISPUTE)
+
+
+def count_waiting_deletions() -> int:
+    return count_rows(IS_AWAITING_DELETION)
 
 
 def list_unresolved_transfers() -> list[AnyTransfer]:

@@ -99,6 +99,7 @@ class AlertKind(StrEnum):
     TRANSFER_CONTRADICTED = auto()
     LEDGER_MISMATCH = auto()
     PARTY_SUSPENDED = auto()
+    PAYMENT_AFTER_DELETION = auto()
     DISPUTE_OPENED = auto()
 
 

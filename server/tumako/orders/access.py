@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from tumako.accounts.models import Role
 from tumako.core.database import db
 from tumako.core.errors import NotFoundError
 from tumako.core.queries import lock_row
@@ -19,6 +20,17 @@ def get_parties(order: Order, user_id: UUID) -> set[Party]:
         Party.DELIVERY_AGENT: order.delivery_agent_id,
     }
     return {party for party, party_id in user_id_by_party.items() if party_id == user_id}
+
+
+def get_primary_role(order: Order, user_id: UUID) -> Role:
+    """Return a party's role. A vendor who orders from their own store is the customer."""
+    role_by_user_id = {
+        order.courier_id: Role.COURIER,
+        order.shopper_id: Role.SHOPPER,
+        order.vendor_id: Role.VENDOR,
+        order.customer_id: Role.CUSTOMER,
+    }
+    return role_by_user_id[user_id]
 
 
 def list_party_ids(order: Order) -> set[UUID]:

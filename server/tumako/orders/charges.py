@@ -3,12 +3,14 @@
 from datetime import timedelta
 from uuid import UUID
 
+from tumako.accounts.services import lock_user
 from tumako.catalogue.stock import reserve_stock
 from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
 from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
 from tumako.gateways.interfaces import TransferOutcome, TransferResult
-from tumako.notifications.models import NotificationType
+from tumako.notifications.alerts import alert_admin
+from tumako.notifications.models import AlertKind, NotificationType
 from tumako.orders.access import lock_order
 from tumako.orders.cancellation import cancel_order_automatically
 from tumako.orders.cap_raises import complete_cap_raise
@@ -103,6 +105,9 @@ def apply_successful_charge(order: Order, payment: Payment) -> None:
         return
     source = build_entry_source(order, payment.id)
     add_entry(order.customer_id, EntryReason.LATE_PAYMENT, amount_ngwee, source)
+    if lock_user(order.customer_id).is_deleted:
+        message = "A deleted user's failed payment went through. Reverse it with the provider."
+        alert_admin(AlertKind.PAYMENT_AFTER_DELETION, payment.id, message)
     notify_party(
         order, order.customer_id, NotificationType.LATE_PAYMENT_REFUNDED, amount_ngwee=amount_ngwee
     )

@@ -42,7 +42,9 @@ def close_order(order: Order) -> None:
     order.closed_at = get_now()
     close_offer(order)
     settle_order(order)
-    resolve_alerts(order.id, AlertKind.JOB_ABANDONED, AlertKind.DELIVERY_CODE_LOCKED)
+    resolve_alerts(
+        order.id, AlertKind.JOB_ABANDONED, AlertKind.DELIVERY_CODE_LOCKED, AlertKind.PARTY_SUSPENDED
+    )
 
 
 def refresh_deadline(order: Order, has_new_status: bool) -> None:

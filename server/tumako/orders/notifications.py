@@ -5,7 +5,7 @@ from uuid import UUID
 from tumako.accounts.models import Role
 from tumako.notifications.models import NotificationType
 from tumako.notifications.services import notify_user
-from tumako.orders.access import list_party_ids
+from tumako.orders.access import get_primary_role, list_party_ids
 from tumako.orders.enums import OrderAction, OrderStatus, Party
 from tumako.orders.models import Order
 
@@ -59,10 +59,4 @@ def get_party_role(order: Order, user_id: UUID, notification_type: NotificationT
     # A vendor who orders from their own store holds two roles.
     if notification_type == NotificationType.ORDER_RECEIVED:
         return Role.VENDOR
-    role_by_user_id = {
-        order.courier_id: Role.COURIER,
-        order.shopper_id: Role.SHOPPER,
-        order.vendor_id: Role.VENDOR,
-        order.customer_id: Role.CUSTOMER,
-    }
-    return role_by_user_id[user_id]
+    return get_primary_role(order, user_id)

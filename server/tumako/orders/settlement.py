@@ -24,7 +24,7 @@ class Share(NamedTuple):
 
 
 def build_entry_source(order: Order, source_id: UUID) -> EntrySource:
-    return EntrySource(source_id, order.id, order.reference)
+    return EntrySource(source_id, order.id, order.reference, order.is_disputed)
 
 
 def is_settled_as_delivered(order: Order) -> bool:

@@ -46,7 +46,9 @@ def apply_action(
         notify_status_change(order, action, actor)
         publish_status(order)
     if transition.target or note:
-        db.session.add(OrderEvent(order_id=order.id, action=action, status=order.status, note=note))
+        event = OrderEvent(order_id=order.id, action=action, status=order.status, note=note)
+        event.author_id = actor if note and isinstance(actor, UUID) else None
+        db.session.add(event)
     if action not in NON_PROGRESS_ACTIONS:
         refresh_deadline(order, has_new_status=transition.target is not None)
     for user_id in previous_party_ids - list_party_ids(order):

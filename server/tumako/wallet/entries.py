@@ -52,6 +52,7 @@ class EntrySource:
     id: UUID
     order_id: UUID | None = None
     order_reference: str | None = None
+    is_disputed: bool = False
 
 
 def add_entry(
@@ -72,6 +73,7 @@ def add_entry(
     )
     if kind == EntryKind.CREDIT:
         entry.available_at = get_now() + get_settings().credit_hold_duration
+        entry.is_held = source.is_disputed
     insert_row(entry)
     WALLET_UPDATED.emit_to_users([user_id], entry)
     return entry

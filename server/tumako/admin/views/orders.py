@@ -15,6 +15,7 @@ from tumako.admin.listing import Condition, fetch_listing, match_id, match_user
 from tumako.admin.models import AuditAction
 from tumako.admin.queues import HAS_OPEN_ALERT, IS_OPEN_ALERT
 from tumako.core.database import db
+from tumako.disputes.models import Dispute
 from tumako.notifications.models import AdminAlert
 from tumako.orders import delivery
 from tumako.orders.cancellation import fail_order
@@ -78,11 +79,13 @@ def show_order(order_id: UUID) -> str:
         .order_by(WalletTxn.created_at)
     )
     alerts = select(AdminAlert).where(IS_OPEN_ALERT, AdminAlert.subject_id == order_id)
+    disputes = select(Dispute).filter_by(order_id=order_id).order_by(Dispute.created_at)
     return render_template(
         "admin/order.html",
         order=order,
         entries=db.session.execute(entries).all(),
         alerts=db.session.scalars(alerts).all(),
+        disputes=db.session.scalars(disputes).all(),
         revenue_ngwee=db.session.scalar(select(PLATFORM_REVENUE).where(Order.id == order_id)),
         allowed_actions=list_transitions(order, {Party.ADMIN}),
         closure_form=get_form(OrderClosureForm),

@@ -12,8 +12,9 @@ from tumako.core.database import db
 from tumako.core.errors import NotFoundError
 from tumako.core.local_time import get_day_start, get_local_date
 from tumako.core.queries import has_row
+from tumako.disputes.models import Dispute
 from tumako.notifications.models import AdminAlert
-from tumako.orders.enums import ACTIVE_STATUSES, OrderStatus
+from tumako.orders.enums import ACTIVE_STATUSES, FailureResolution, OrderStatus
 from tumako.orders.ledger import PLATFORM_REVENUE
 from tumako.orders.models import Order
 from tumako.payments.models import Payment, Transfer, TransferStatus, Withdrawal
@@ -33,6 +34,8 @@ def calculate_figures() -> dict[str, int]:
     """Return the totals of the current Lusaka day, and what the wallets hold now."""
     day_start = get_day_start(get_local_date())
     is_closed_today = Order.closed_at >= day_start
+    is_resolved_today = Dispute.resolved_at >= day_start
+    has_lost_goods = Order.failure_resolution == FailureResolution.REFUND_AND_REIMBURSE
 
     def sum_transfers(model: type[Transfer]) -> int:
         is_paid = model.status == TransferStatus.SUCCESS
@@ -48,7 +51,11 @@ def calculate_figures() -> dict[str, int]:
         "credited_ngwee": sum_entries(EntryKind.CREDIT),
         "refunded_ngwee": sum_entries(EntryKind.REFUND),
         "revenue_ngwee": sum_amounts(PLATFORM_REVENUE, is_closed_today),
-        "expense_ngwee": sum_amounts(Order.platform_expense_ngwee, is_closed_today),
+        "expense_ngwee": (
+            sum_amounts(Order.subtotal_ngwee, is_closed_today, has_lost_goods)
+            + sum_amounts(Dispute.platform_expense_ngwee, is_resolved_today)
+        ),
+        "dispute_refund_ngwee": sum_amounts(Dispute.refund_ngwee, is_resolved_today),
         "available_ngwee": sum_amounts(AVAILABLE_AMOUNT),
         "pending_ngwee": sum_amounts(WalletTxn.amount_ngwee, IS_PENDING_CREDIT),
         "delivered_count": count_rows(is_closed_today, Order.status == OrderStatus.DELIVERED),

@@ -59,6 +59,8 @@ class Order(Entity):
     # The share of the fee for a request's shopper or a catalogue order's delivery agent.
     earning_ngwee: Mapped[int]
     platform_expense_ngwee: Mapped[int] = mapped_column(default=0)
+    # True while the order has an open dispute.
+    is_disputed: Mapped[bool] = mapped_column(default=False, server_default="false")
     referral_code: Mapped[str | None]
     promoter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     commission_ngwee: Mapped[int] = mapped_column(default=0)

@@ -90,6 +90,7 @@ class OrderEvent(Base):
     """One step of the timeline: an action, and the status that the order had after it."""
 
     __tablename__ = "order_events"
+    __table_args__ = (Index(None, "author_id", postgresql_where=text("author_id IS NOT NULL")),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
@@ -97,4 +98,6 @@ class OrderEvent(Base):
     status: Mapped[OrderStatus]
     # The reason that the actor typed. Only the admin reads it here.
     note: Mapped[str | None]
+    # The user who typed `note`, so that it can be erased after they have left the order.
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -51,7 +51,7 @@
   <div class="media">
     <span class="avatar" aria-hidden="true">{{ user.name | initials }}</span>
     <div>
-      <a href="{{ url or url_for('admin_users.show_user', user_id=user.id) }}">{{ user.name or 'Unnamed user' }}</a>
+      <a href="{{ url or url_for('admin_users.show_user', user_id=user.id) }}">{{ user.name or ('Deleted user' if user.is_deleted else 'Unnamed user') }}</a>
       <small>{% if caption %}{{ caption }} · {% endif %}{{ user.phone | phone }}</small>
     </div>
   </div>
@@ -153,7 +153,7 @@
 
 {# An action that cannot be undone. Its form stays folded until `summary` is pressed. #}
 {% macro confirmed_action(summary, url, button_label, form=none, description=none) -%}
-  <details {{ 'open' if form and (form.errors or g.action_error) }}>
+  <details {{ 'open' if request.path == url }}>
     <summary>{{ summary }}{{ icon('chevron') }}</summary>
     {{ action_form(url, button_label, form, description, 'destructive') }}
   </details>

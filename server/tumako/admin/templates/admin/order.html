@@ -37,6 +37,12 @@
           }) }}
         {% endif %}
       {% endcall %}
+      {% if disputes %}
+        {% call ui.card('Disputes') %}
+          {% call(dispute) ui.rows(disputes, records.dispute_headings) %}{{ records.dispute_cells(dispute) }}{% endcall %}
+        {% endcall %}
+      {% endif %}
+
       {% call ui.card('Money') %}
         {{ ui.facts({
           'Budget cap': order.budget_cap_ngwee and order.budget_cap_ngwee | kwacha,
@@ -65,9 +71,7 @@
     </div>
     <div class="stack">
       {% call ui.card('People') %}
-        {% for party in ('customer', 'vendor', 'shopper', 'courier') if order[party] %}
-          {{ ui.person(order[party], caption=party | label) }}
-        {% endfor %}
+        {{ records.order_parties(order) }}
       {% endcall %}
       {% if allowed_actions %}
         {% call ui.card('Actions') %}

@@ -48,6 +48,7 @@
         {{ ui.facts({
           'Earnings credited': figures.credited_ngwee | kwacha,
           'Refunds and reimbursements': figures.refunded_ngwee | kwacha,
+          'Of which dispute refunds': figures.dispute_refund_ngwee | kwacha,
           'Withdrawals paid': figures.paid_out_ngwee | kwacha,
           'Losses paid by Tumako': figures.expense_ngwee | kwacha,
         }) }}

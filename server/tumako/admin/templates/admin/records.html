@@ -70,3 +70,37 @@
     {{ ui.badge('listed') }}
   {% endif %}
 {%- endmacro %}
+
+{% macro order_parties(order) -%}
+  {% for party in ('customer', 'vendor', 'shopper', 'courier') if order[party] %}
+    {{ ui.person(order[party], caption=party | label) }}
+  {% endfor %}
+{%- endmacro %}
+
+{% set dispute_headings = ['Problem', 'Reported by', 'Status'] %}
+
+{% macro dispute_cells(dispute) -%}
+  <td>
+    <a href="{{ url_for('admin_disputes.show_dispute', dispute_id=dispute.id) }}">{{ dispute.reason | label }}</a>
+    <small>Order {{ dispute.order.reference }} · {{ dispute.created_at | elapsed }}</small>
+  </td>
+  <td>{{ ui.person(dispute.reporter, caption=dispute.reporter_role | label) }}</td>
+  <td>{{ ui.badge(dispute.status) }}</td>
+{%- endmacro %}
+
+{% macro evidence_photo(dispute, media_id, caption) -%}
+  {% set url = url_for('admin_disputes.get_evidence_photo', dispute_id=dispute.id, media_id=media_id) %}
+  <a href="{{ url }}" target="_blank"><img src="{{ url }}" alt="" loading="lazy"><small>{{ caption }}</small></a>
+{%- endmacro %}
+
+{% macro deletion_blockers(blockers) -%}
+  {{ ui.facts({
+    'Active orders': blockers.active_orders | join(', ', 'reference') or none,
+    'Open problem reports': blockers.disputed_orders | join(', ', 'reference') or none,
+    'A linked order': 'Not finished' if blockers.has_indirect_order else none,
+    'Wallet balance': blockers.available_ngwee | kwacha if blockers.available_ngwee else none,
+    'Pending earnings': blockers.pending_ngwee | kwacha if blockers.pending_ngwee else none,
+    'A payment or withdrawal': 'Not confirmed' if blockers.has_unresolved_transfer else none,
+    'Withdrawals': 'Blocked' if blockers.is_wallet_blocked else none,
+  }) }}
+{%- endmacro %}

@@ -2,7 +2,7 @@
 {% import "admin/macros.html" as ui %}
 {% import "admin/records.html" as records %}
 
-{% block title %}{{ user.name or 'Unnamed user' }}{% endblock %}
+{% block title %}{{ user.name or ('Deleted user' if user.is_deleted else 'Unnamed user') }}{% endblock %}
 {% block subtitle %}{{ user.phone | phone }}{% endblock %}
 {% block status %}{{ records.user_badges(user) }}{% endblock %}
 
@@ -60,6 +60,8 @@
           ) }}
         {% endcall %}
       {% endif %}
+
+      {% if not user.is_deleted %}{% include "admin/user_closure.html" %}{% endif %}
     </div>
   </div>
 {% endblock %}

@@ -1,0 +1,186 @@
+import pytest
+
+from tests.support.catalogue_orders import create_catalogue_order
+from tests.support.client import expect_success, get_error
+from tests.support.database import get_row
+from tests.support.disputes import open_dispute, post_dismissal, post_refund
+from tests.support.money import (
+    advance_time,
+    create_withdrawal,
+    fund_wallet,
+    list_open_alert_kinds,
+    post_withdrawal,
+)
+from tests.support.orders import (
+    MOBILE_MONEY,
+    REQUEST,
+    create_delivered_request,
+    create_draft_request,
+    create_posted_request,
+    get_order,
+)
+from tumako.accounts.models import User
+from tumako.catalogue.models import Store
+from tumako.gateways.interfaces import TransferOutcome
+from tumako.orders.models import Order
+from tumako.payments.models import Payment, Withdrawal
+
+
+def request_deletion(client):
+    return expect_success(client.put("/me/deletion"))["blockers"]
+
+
+def post_closing_payout(client):
+    return client.post("/me/deletion/closing-payout", MOBILE_MONEY)
+
+
+def is_deleted(client):
+    advance_time(minutes=1)
+    return get_row(User, id=client.user_id).is_deleted
+
+
+@pytest.fixture
+def low_balance_customer(customer):
+    """A customer who has K15 and has requested deletion."""
+    fund_wallet(customer, 6_500)
+    create_withdrawal(customer, 5_000)
+    request_deletion(customer)
+    return customer
+
+
+def test_an_unblocked_request_completes_and_ends_the_session(customer):
+    assert request_deletion(customer)["isEmpty"]
+
+    assert customer.get("/me").status_code == 401
+
+
+def test_an_active_order_blocks_the_request(customer):
+    order = get_order(customer, create_posted_request(customer))
+
+    assert request_deletion(customer)["activeOrders"] == [
+        {"id": order["id"], "reference": order["reference"], "role": "customer"}
+    ]
+    assert not is_deleted(customer)
+
+
+def test_pending_earnings_block_the_request(customer, shopper):
+    create_delivered_request(customer, shopper)
+    create_withdrawal(shopper, 34_550)
+
+    assert request_deletion(shopper)["pendingNgwee"] == 3_600
+    assert not is_deleted(shopper)
+
+
+def test_an_open_dispute_blocks_the_request_until_it_is_decided(customer, shopper, console):
+    dispute_id = open_dispute(shopper, create_delivered_request(customer, shopper))
+    create_withdrawal(customer, 5_450)
+    request_deletion(customer)
+    assert not is_deleted(customer)
+
+    post_dismissal(console, dispute_id)
+
+    assert is_deleted(customer)
+
+
+def test_a_draft_at_the_store_blocks_its_vendor_without_being_shown(customer, vendor):
+    create_catalogue_order(customer, vendor, "draft")
+
+    blockers = request_deletion(vendor)
+
+    assert (blockers["activeOrders"], blockers["hasIndirectOrder"]) == ([], True)
+    assert get_row(Store).status == "paused"
+
+
+def test_a_request_cancels_the_drafts_of_the_user(customer):
+    create_draft_request(customer)
+
+    request_deletion(customer)
+
+    assert get_row(Order).status == "cancelled"
+
+
+def test_a_request_blocks_new_orders_until_it_is_cancelled(low_balance_customer):
+    assert get_error(low_balance_customer.post("/requests", REQUEST)) == (403, "deletion_requested")
+
+    expect_success(low_balance_customer.delete("/me/deletion"))
+
+    assert create_draft_request(low_balance_customer)
+
+
+def test_only_the_closing_payout_goes_below_the_minimum(low_balance_customer):
+    assert post_withdrawal(low_balance_customer, 1_500).status_code == 422
+    assert not is_deleted(low_balance_customer)
+
+    expect_success(post_closing_payout(low_balance_customer))
+
+    assert get_row(Withdrawal, amount_ngwee=1_500).status == "success"
+    assert is_deleted(low_balance_customer)
+
+
+def test_the_closing_payout_needs_every_other_blocker_cleared(customer):
+    fund_wallet(customer, 6_500)
+    create_withdrawal(customer, 5_000)
+    create_posted_request(customer)
+    request_deletion(customer)
+
+    assert get_error(post_closing_payout(customer)) == (409, "closing_payout_not_allowed")
+
+
+def test_a_pending_closing_payout_blocks_completion_and_cancellation(
+    faulty_provider, low_balance_customer
+):
+    faulty_provider.outcome = TransferOutcome.PENDING
+    expect_success(post_closing_payout(low_balance_customer))
+
+    response = low_balance_customer.delete("/me/deletion")
+
+    assert get_error(response) == (409, "deletion_not_cancellable")
+    assert not is_deleted(low_balance_customer)
+
+
+def test_a_failed_closing_payout_can_be_sent_again(faulty_provider, low_balance_customer):
+    faulty_provider.outcome = TransferOutcome.FAILED
+    expect_success(post_closing_payout(low_balance_customer))
+    assert not is_deleted(low_balance_customer)
+
+    faulty_provider.outcome = TransferOutcome.SUCCESS
+    expect_success(post_closing_payout(low_balance_customer))
+
+    assert is_deleted(low_balance_customer)
+
+
+def test_a_failed_payment_that_succeeds_after_deletion_alerts_the_admin(faulty_provider, customer):
+    faulty_provider.outcome = TransferOutcome.FAILED
+    create_posted_request(customer)
+    request_deletion(customer)
+    assert is_deleted(customer)
+
+    faulty_provider.records[get_row(Payment).id].outcome = TransferOutcome.SUCCESS
+    advance_time(hours=1)
+
+    assert list_open_alert_kinds() == ["payment_after_deletion"]
+
+
+def test_a_deleted_customer_cannot_be_refunded(customer, shopper, console):
+    order_id = create_delivered_request(customer, shopper)
+    create_withdrawal(customer, 5_450)
+    request_deletion(customer)
+
+    assert post_refund(console, open_dispute(shopper, order_id), "20").status_code == 409
+
+
+def test_the_console_shows_what_a_request_waits_for(low_balance_customer, console):
+    assert "Chanda Mwansa" in console.get_text("/deletions")
+    assert "Wallet balance" in console.get_text(f"/users/{low_balance_customer.user_id}")
+
+
+def test_an_admin_cancels_a_request(low_balance_customer, console):
+    console.post(f"/users/{low_balance_customer.user_id}/cancel-deletion")
+
+    assert low_balance_customer.get("/me").json["deletionRequestedAt"] is None
+
+
+def test_an_admin_requests_deletion_for_a_user(customer, console):
+    console.post(f"/users/{customer.user_id}/request-deletion")
+
+    assert is_deleted(customer)
