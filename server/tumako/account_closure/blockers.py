@@ -62,7 +62,7 @@ def list_unfinished_orders(user_id: UUID) -> list[Order]:
 
 
 def has_unresolved_transfer(model: type[Transfer], user_id: UUID) -> bool:
-    """Covers pending transfers, and those settled by an admin while the provider is still polled."""
+    """Covers pending transfers, and those that an admin settled and that are still polled."""
     is_unconfirmed = model.provider_status.is_distinct_from(model.status)
     return has_row(model.user_id == user_id, is_unconfirmed, model.next_attempt_at.is_not(None))
 

@@ -20,6 +20,7 @@ from tumako.notifications.models import MutedNotificationType, Notification
 from tumako.orders.models import CapRaise, Order, OrderEvent, OrderItem
 from tumako.payments.models import Payment, Withdrawal
 from tumako.presence.models import ShopperPresence
+from tumako.referrals.erasure import erase_referral_data
 from tumako.reviews.models import Review
 from tumako.verification.models import ShopperApplication
 
@@ -48,6 +49,7 @@ def erase_user(locked_user: User) -> None:
     for model in PRIVATE_MODELS:
         db.session.execute(delete(model).filter_by(user_id=user_id))
     erase_user_messages(user_id)
+    erase_referral_data(user_id)
     erase_purchase_details(user_id)
     erase_order_notes(user_id)
     erase_transfer_details(user_id)

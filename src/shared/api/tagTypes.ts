@@ -4,6 +4,8 @@ import type { TagDescription } from '@reduxjs/toolkit/query/react';
 export const tagTypes = [
   'Address',
   'Chat',
+  'Deletion',
+  'Dispute',
   'Inventory',
   'Notification',
   'Offer',

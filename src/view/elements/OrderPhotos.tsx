@@ -41,7 +41,7 @@ export function OrderPhotos({ order }: { order: Order }): ReactNode {
   );
 }
 
-function PhotoRow({ url, ...rowProps }: ListRowProps & { url: string | null }): ReactNode {
+export function PhotoRow({ url, ...rowProps }: ListRowProps & { url: string | null }): ReactNode {
   const navigation = useAppNavigation();
 
   return (

@@ -18,6 +18,7 @@ export * from './PhoneField';
 export * from './photo/PhotoCapture';
 export * from './photo/PhotoField';
 export * from './PinPicker';
+export * from './ProblemReportRow';
 export * from './ProductCard';
 export * from './QueryError';
 export * from './QueryView';

@@ -5,6 +5,7 @@ import chat from './chat.json';
 import common from './common.json';
 import courier from './courier.json';
 import customer from './customer.json';
+import help from './help.json';
 import job from './job.json';
 import notifications from './notifications.json';
 import orders from './orders.json';
@@ -24,6 +25,7 @@ export const en = {
   common,
   courier,
   customer,
+  help,
   job,
   notifications,
   orders,

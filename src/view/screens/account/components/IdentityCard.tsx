@@ -1,27 +1,67 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Hero, Row, Stack, Text } from '@/design-system';
+import { Badge, Divider, Hero, IconButton, Row, Stack, Text } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
 import type { User } from '@/shared/redux/sessionSlice';
-import { formatPhone } from '@/shared/utils';
+import { formatInLusaka, formatPhone } from '@/shared/utils';
 import { UserAvatar } from '@/view/elements';
 
 export function IdentityCard({ user }: { user: User }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['account', 'common']);
+  const navigation = useAppNavigation();
 
   return (
     <Hero>
-      <Row gap="lg">
+      <Row>
         <UserAvatar user={user} size={62} />
         <Stack gap="xs" flex>
           <Text variant="heading" color="onBrand" numberOfLines={2}>
             {user.name}
           </Text>
           <Text color="onBrandSecondary">{formatPhone(user.phone)}</Text>
-          {user.verified && <Badge label={t('verified')} icon={BadgeCheck} tone="gold" />}
+          {user.verified && <Badge label={t('common:verified')} icon={BadgeCheck} tone="gold" />}
         </Stack>
+        <IconButton
+          round
+          icon={Pencil}
+          label={t('editor.title')}
+          variant="overlay"
+          onPress={() => navigation.navigate('ProfileEditor')}
+        />
+      </Row>
+      <Divider color="onBrandBorder" />
+      <Row justify="space-between" wrap>
+        <Figure
+          label={t('profile.rating')}
+          value={
+            user.ratingAvg === null
+              ? t('profile.unrated')
+              : t('profile.ratingValue', { rating: user.ratingAvg.toFixed(1) })
+          }
+        />
+        {user.completedJobCount > 0 ? (
+          <Figure label={t('profile.jobCount')} value={String(user.completedJobCount)} />
+        ) : (
+          <Figure label={t('profile.reviewCount')} value={String(user.ratingCount)} />
+        )}
+        <Figure label={t('profile.joined')} value={formatInLusaka(user.createdAt, 'MMM yyyy')} />
       </Row>
     </Hero>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Stack gap="xxs">
+      <Text variant="caption" color="onBrandSecondary">
+        {label}
+      </Text>
+      <Text variant="title" color="onBrand">
+        {value}
+      </Text>
+    </Stack>
   );
 }

@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 
 import {
   Card,
-  Hero,
   IconTile,
-  Illustration,
   Row,
   Screen,
-  Stack,
   Text,
   type IconComponent,
   type IllustrationName,
 } from '@/design-system';
 import { StackHeader } from '@/view/elements';
+
+import { SummaryHero } from './SummaryHero';
 
 interface LegalDocumentProps<SectionName extends string> {
   content: {
@@ -35,17 +34,7 @@ export function LegalDocument<SectionName extends string>({
 
   return (
     <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
-      <Hero>
-        <Row>
-          <Stack gap="xs" flex>
-            <Text variant="heading" color="onBrand">
-              {summaryTitle}
-            </Text>
-            <Text color="onBrandSecondary">{summary}</Text>
-          </Stack>
-          <Illustration name={illustration} size={72} />
-        </Row>
-      </Hero>
+      <SummaryHero illustration={illustration} title={summaryTitle} message={summary} />
       {(Object.keys(sections) as SectionName[]).map(name => (
         <Card key={name} gap="sm">
           <Row>

@@ -1,5 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation';
 import { abandonJobAction, releaseDeliveryAction, releaseJobAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
-import { ReasonSheet } from '@/view/elements';
+import { ProblemReportRow, ReasonSheet } from '@/view/elements';
 
 import { findQueuedEntry, type JobProps } from '../buildJob';
 import { QueuedEntryBanner } from './QueueStatus';
@@ -26,21 +25,6 @@ interface JobOptionsProps extends JobProps {
   exit: keyof typeof EXITS;
   /** Further `ListRow`s, shown first. */
   children?: ReactNode;
-}
-
-export function ProblemReportRow({ job }: JobProps): ReactNode {
-  const { t } = useTranslation('job');
-  const navigation = useAppNavigation();
-
-  return (
-    <ListRow
-      icon={LifeBuoy}
-      tone="neutral"
-      title={t('reportProblem')}
-      subtitle={t('orderReference', { reference: job.reference })}
-      onPress={() => navigation.navigate('ProblemReport', { orderId: job.id })}
-    />
-  );
 }
 
 /** The secondary actions at the end of a job's screen. */
@@ -65,7 +49,7 @@ export function JobOptions({ job, exit, children }: JobOptionsProps): ReactNode 
     <>
       <ListGroup>
         {children}
-        <ProblemReportRow job={job} />
+        <ProblemReportRow order={job} />
         {!entry && job.abandonedAt === null && (
           <ListRow
             icon={icon}

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconTile, ListGroup, SuccessMark } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { formatDateTime } from '@/shared/utils';
-import { getFirstName, ReviewPrompt } from '@/view/elements';
+import { getFirstName, ProblemReportRow, ReviewPrompt } from '@/view/elements';
 
 import type { JobProps } from '../buildJob';
 import { ReadOnlyChecklist } from '../components/Checklist';
 import { Headline } from '../components/Headline';
-import { ProblemReportRow } from '../components/JobOptions';
 import { JobScreen } from '../components/JobScreen';
 import { ReceiptList } from '../components/ReceiptList';
 import { SettlementCard } from '../components/Settlement';
@@ -47,7 +46,7 @@ export function ClosedStage({ job }: JobProps): ReactNode {
       <ReceiptList job={job} />
       {job.status !== 'cancelled' && <ReadOnlyChecklist job={job} />}
       <ListGroup>
-        <ProblemReportRow job={job} />
+        <ProblemReportRow order={job} />
       </ListGroup>
     </JobScreen>
   );

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Divider, Hero, ListGroup, Note, SuccessMark } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
+import { ProblemReportRow } from '@/view/elements';
 
 import type { JobProps } from '../buildJob';
 import { ReadOnlyChecklist } from '../components/Checklist';
 import { ContactCard } from '../components/ContactCard';
 import { Headline } from '../components/Headline';
 import { HeroAmounts } from '../components/HeroAmounts';
-import { ProblemReportRow } from '../components/JobOptions';
 import { JobScreen } from '../components/JobScreen';
 import { ReceiptList } from '../components/ReceiptList';
 
@@ -43,7 +43,7 @@ export function HandedOverStage({ job }: JobProps): ReactNode {
       <ReceiptList job={job} />
       <ReadOnlyChecklist job={job} />
       <ListGroup>
-        <ProblemReportRow job={job} />
+        <ProblemReportRow order={job} />
       </ListGroup>
     </JobScreen>
   );

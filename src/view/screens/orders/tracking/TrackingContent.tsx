@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, Timeline } from '@/design-system';
+import { Card, ListGroup, Timeline } from '@/design-system';
 import type { Order } from '@/shared/api';
 import { isInTransit, isOrderActive } from '@/shared/api/orders';
 import {
@@ -9,6 +9,7 @@ import {
   OrderItems,
   OrderPhotos,
   PartyCard,
+  ProblemReportRow,
   ReviewPrompt,
   SubstituteCard,
 } from '@/view/elements';
@@ -27,6 +28,11 @@ export function TrackingContent({ order }: { order: Order }): ReactNode {
   const proposedItems = order.allowedActions.includes('answer_substitute')
     ? order.items.filter(item => item.status === 'substitute_proposed')
     : [];
+  const problemReport = order.paidAt !== null && (
+    <ListGroup>
+      <ProblemReportRow order={order} />
+    </ListGroup>
+  );
 
   return (
     <>
@@ -37,6 +43,7 @@ export function TrackingContent({ order }: { order: Order }): ReactNode {
       {openCapRaise && <CapRaiseCard order={order} capRaise={openCapRaise} />}
       {isInTransit(order) && <DeliveryCodeHero order={order} />}
       <ReviewPrompt order={order} />
+      {order.closedAt !== null && problemReport}
       <PartyCard order={order} partyRoles={['courier', 'shopper', 'vendor']} />
       <OrderPhotos order={order} />
       {isShopping && <OrderItems order={order} />}
@@ -49,6 +56,7 @@ export function TrackingContent({ order }: { order: Order }): ReactNode {
       {!isShopping && <OrderItems order={order} />}
       <DeliveryDetails order={order} />
       <OrderBill order={order} />
+      {order.closedAt === null && problemReport}
       {order.closedAt === null && <CancelOrderButton order={order} />}
     </>
   );

@@ -9,12 +9,13 @@ import {
   OrderItems,
   OrderPhotos,
   PartyCard,
+  ProblemReportRow,
   ReviewPrompt,
 } from '@/view/elements';
 import type { JobProps } from '@/view/screens/job/buildJob';
 import { DestinationRow } from '@/view/screens/job/components/AddressRow';
 import { ContactCard } from '@/view/screens/job/components/ContactCard';
-import { JobOptions, ProblemReportRow } from '@/view/screens/job/components/JobOptions';
+import { JobOptions } from '@/view/screens/job/components/JobOptions';
 import { SettlementCard } from '@/view/screens/job/components/Settlement';
 
 import { EarningBill } from './EarningBill';
@@ -74,7 +75,7 @@ export function OrderSections({ job, onCancel }: JobProps & { onCancel: () => vo
             title={t('detail.receipt')}
             onPress={() => navigation.navigate('DigitalReceipt', { orderId: job.id })}
           />
-          <ProblemReportRow job={job} />
+          <ProblemReportRow order={job} />
         </ListGroup>
       )}
       {phase !== 'placed' && job.allowedActions.includes('cancel') && (

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { createErrorResponse, fakeApi, pressButton, renderScreen } from '@testing';
+
+import { buildDeletionState } from './account.fixtures';
+import { DataDeletionScreen } from './DataDeletionScreen';
+
+test('each blocker opens the screen that clears it', async () => {
+  const state = buildDeletionState({
+    activeOrders: [{ id: 'order-1', reference: 'K7M2P', role: 'shopper' }],
+    disputedOrders: [{ id: 'order-2', reference: 'B4X9Q', role: 'customer' }],
+    availableNgwee: 5000,
+    isBalanceBelowMinimum: false,
+  });
+  fakeApi.stub('GET /me/deletion', state);
+  const { navigationActions } = await renderScreen(DataDeletionScreen);
+
+  for (const name of [/K7M2P/, /B4X9Q/, /K50 in your wallet/]) {
+    await pressButton(name);
+  }
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'ActiveJob', params: { orderId: 'order-1' } } },
+    { payload: { name: 'ProblemReport', params: { orderId: 'order-2' } } },
+    { payload: { name: 'Withdrawal' } },
+  ]);
+});
+
+test('a request can be cancelled', async () => {
+  const blockers = { pendingNgwee: 3600 };
+  const cancelledState = buildDeletionState(blockers, { requestedAt: null, isCancellable: false });
+  fakeApi.stub('GET /me/deletion', buildDeletionState(blockers));
+  fakeApi.stub('DELETE /me/deletion', () => {
+    fakeApi.stub('GET /me/deletion', cancelledState);
+    return cancelledState;
+  });
+  await renderScreen(DataDeletionScreen);
+
+  await pressButton('Keep my account');
+
+  expect(await screen.findByRole('button', { name: 'Request data deletion' })).toBeOnTheScreen();
+});
+
+test('a refused closing payout shows the reason', async () => {
+  const state = buildDeletionState({ availableNgwee: 1500 }, { isClosingPayoutDue: true });
+  fakeApi.stub('GET /me/deletion', state);
+  fakeApi.stub(
+    'POST /me/deletion/closing-payout',
+    createErrorResponse(409, 'closing_payout_not_allowed'),
+  );
+  await renderScreen(DataDeletionScreen);
+
+  await pressButton('Collect K15 and finish');
+  await pressButton('Send K15 and delete');
+
+  expect(await screen.findByText(/Your wallet or orders have changed/)).toBeOnTheScreen();
+});
+
+test('offers no cancellation after the closing payout', async () => {
+  const state = buildDeletionState({ hasUnresolvedTransfer: true }, { isCancellable: false });
+  fakeApi.stub('GET /me/deletion', state);
+  await renderScreen(DataDeletionScreen);
+
+  await screen.findByText('Almost done');
+
+  expect(screen.queryByRole('button', { name: 'Keep my account' })).toBeNull();
+});

@@ -1,0 +1,109 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  FieldMessage,
+  requestConfirmation,
+  Screen,
+  showToast,
+  SkeletonList,
+  Stack,
+} from '@/design-system';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { api, useGetDeletionStateQuery, type DeletionState } from '@/shared/api';
+import { translateError } from '@/shared/i18n';
+import { formatKwacha } from '@/shared/utils';
+import { QueryView, StackHeader } from '@/view/elements';
+
+import { BlockerList } from './deletion/BlockerList';
+import { ClosingPayoutSheet } from './deletion/ClosingPayoutSheet';
+import { DeletionEffects, DeletionSummary } from './deletion/DeletionSummary';
+
+export function DataDeletionScreen(): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const query = useGetDeletionStateQuery();
+  const Footer = query.currentData?.requestedAt ? PendingRequestFooter : NewRequestFooter;
+
+  return (
+    <Screen
+      header={<StackHeader title={t('title')} subtitle={t('subtitle')} />}
+      footer={hasAction(query.currentData) && <Footer state={query.currentData} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<SkeletonList heroHeight={130} rowCount={3} />}>
+        {state => (
+          <>
+            <DeletionSummary state={state} />
+            {!state.blockers.isEmpty && <BlockerList state={state} />}
+            <DeletionEffects />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function hasAction(state: DeletionState | undefined): state is DeletionState {
+  return (
+    state !== undefined &&
+    (state.requestedAt === null || state.isCancellable || state.isClosingPayoutDue)
+  );
+}
+
+function NewRequestFooter({ state }: { state: DeletionState }): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const request = useOnlineAction(api.endpoints.requestDeletion);
+
+  async function confirmRequest(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: Trash,
+      title: t('confirm.title'),
+      message: t(state.blockers.isEmpty ? 'confirm.immediate' : 'confirm.blocked'),
+      confirmLabel: t('confirm.action'),
+      destructive: true,
+    });
+    if (isConfirmed && (await request.run({})).ok) {
+      showToast(t('requested'));
+    }
+  }
+
+  return (
+    <Stack gap="sm">
+      <FieldMessage error={request.errorMessage} />
+      <Button label={t('request')} variant="danger" onPress={confirmRequest} />
+    </Stack>
+  );
+}
+
+function PendingRequestFooter({ state }: { state: DeletionState }): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const cancellation = useOnlineAction(api.endpoints.cancelDeletion);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const amountNgwee = state.blockers.availableNgwee;
+
+  async function cancelRequest(): Promise<void> {
+    const { error } = await cancellation.run({});
+    showToast(error ? translateError(error) : t('cancelled'), error ? 'danger' : 'success');
+  }
+
+  return (
+    <Stack gap="sm">
+      {state.isClosingPayoutDue && (
+        <Button
+          label={t('payout.open', { amount: formatKwacha(amountNgwee) })}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      {state.isCancellable && (
+        <Button label={t('cancel')} variant="secondary" onPress={cancelRequest} />
+      )}
+      <ClosingPayoutSheet
+        visible={isSheetVisible && state.isClosingPayoutDue}
+        amountNgwee={amountNgwee}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,99 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Card,
+  Divider,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Stack,
+  Text,
+  Timeline,
+  type TimelineStep,
+} from '@/design-system';
+import type { Dispute, NewDispute } from '@/shared/api';
+import { translateError } from '@/shared/i18n';
+import { discardOutboxEntry, type OutboxEntry } from '@/shared/outbox';
+import { useAppDispatch } from '@/shared/redux';
+import { formatDateTime } from '@/shared/utils';
+import { describeDisputeOutcome, DISPUTE_TONES, PhotoRow } from '@/view/elements';
+
+const ILLUSTRATIONS = { open: 'lifebuoy', dismissed: 'memo', refunded: 'moneyWings' } as const;
+
+export function DisputeCard({ dispute }: { dispute: Dispute }): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const { status, resolvedAt } = dispute;
+  const role = t(`common:roles.${dispute.reporterRole}`).toLowerCase();
+
+  const steps: TimelineStep[] = [
+    {
+      title: dispute.isOwn ? t('problem.steps.sent') : t('problem.steps.sentBy', { role }),
+      description: formatDateTime(dispute.createdAt),
+      state: 'complete',
+    },
+    { title: t('problem.steps.review'), state: resolvedAt ? 'complete' : 'current', icon: Search },
+    {
+      title: t('problem.steps.decision'),
+      description: resolvedAt ? formatDateTime(resolvedAt) : t('problem.steps.decisionHint'),
+      state: resolvedAt ? 'complete' : 'upcoming',
+    },
+  ];
+
+  return (
+    <>
+      <Card padding="lg">
+        <Stack align="center" gap="sm">
+          <IconTile
+            round
+            illustration={ILLUSTRATIONS[status]}
+            tone={DISPUTE_TONES[status]}
+            size={64}
+          />
+          <Text role="heading" variant="heading" align="center">
+            {t(`problem.statuses.${status}`)}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {describeDisputeOutcome(dispute)}
+          </Text>
+        </Stack>
+        {dispute.resolutionNote !== null && (
+          <Banner title={t('problem.noteTitle')} message={dispute.resolutionNote} />
+        )}
+        <Divider />
+        <Timeline steps={steps} />
+      </Card>
+      <ListGroup>
+        <ListRow title={t(`problem.reasons.${dispute.reason}`)} subtitle={dispute.description} />
+        {dispute.photoUrl !== null && (
+          <PhotoRow url={dispute.photoUrl} title={t('problem.ownPhoto')} />
+        )}
+      </ListGroup>
+    </>
+  );
+}
+
+export function QueuedReportCard({ entry }: { entry: OutboxEntry<NewDispute> }): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'problem' });
+  const dispatch = useAppDispatch();
+
+  return (
+    <Card>
+      {entry.status === 'refused' ? (
+        <Banner
+          tone="danger"
+          title={t('refused')}
+          message={translateError(entry.error)}
+          action={{ label: t('discard'), onPress: () => dispatch(discardOutboxEntry(entry.id)) }}
+        />
+      ) : (
+        <Banner icon={Clock} title={t('queued')} message={t('queuedMessage')} />
+      )}
+      <Text variant="title">{t(`reasons.${entry.payload.reason}`)}</Text>
+      <Text color="textSecondary">{entry.payload.description}</Text>
+    </Card>
+  );
+}
