@@ -62,7 +62,7 @@ export function getLusakaHour(timestamp: Timestamp): number {
 }
 
 /** "Today", "Yesterday", "Tomorrow", "Wed 4 Mar", or "4 Mar 2025" in a year other than `now`'s. */
-export function formatDay(timestamp: Timestamp, now: Timestamp = Date.now()): string {
+export function formatDay(timestamp: Timestamp, now: Timestamp): string {
   const day = toLusakaWallClock(timestamp);
   const today = toLusakaWallClock(now);
   switch (differenceInCalendarDays(day, today)) {
@@ -80,17 +80,17 @@ export function formatDay(timestamp: Timestamp, now: Timestamp = Date.now()): st
 }
 
 /** "Today, 10:52" */
-export function formatDayAndTime(timestamp: Timestamp, now: Timestamp = Date.now()): string {
+export function formatDayAndTime(timestamp: Timestamp, now: Timestamp): string {
   return i18n.t('time.dayAndTime', { day: formatDay(timestamp, now), time: formatTime(timestamp) });
 }
 
 /** Returns the whole seconds from `now` to `timestamp`; negative when `timestamp` is past. */
-export function getSecondsUntil(timestamp: Timestamp, now: Timestamp = Date.now()): number {
+export function getSecondsUntil(timestamp: Timestamp, now: Timestamp): number {
   return Math.ceil((new Date(timestamp).getTime() - new Date(now).getTime()) / 1000);
 }
 
 /** "just now", "12 seconds ago", "2 min ago", "3 hours ago", "2 days ago", then the date. */
-export function formatRelativeTime(timestamp: Timestamp, now: Timestamp = Date.now()): string {
+export function formatRelativeTime(timestamp: Timestamp, now: Timestamp): string {
   const ageSeconds = -getSecondsUntil(timestamp, now);
   if (ageSeconds < JUST_NOW_SECONDS) {
     return i18n.t('time.justNow');

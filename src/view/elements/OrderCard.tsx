@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, Row, Stack, Text, Touchable } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { OrderSummary } from '@/shared/api';
 import { formatDayAndTime, formatKwacha } from '@/shared/utils';
 
@@ -40,6 +41,7 @@ export function OrderCard({
   children,
 }: OrderCardProps): ReactNode {
   const { t } = useTranslation();
+  const now = useServerNow();
   const isVoid = order.closedAt !== null && order.status !== 'delivered';
   const isEarning = amount === 'earning';
   const amountColor = isEarning ? 'success' : 'text';
@@ -55,7 +57,7 @@ export function OrderCard({
                 {title}
               </Text>
               <Text variant="caption" color="textSecondary">
-                {order.reference} · {formatDayAndTime(order.createdAt)}
+                {order.reference} · {formatDayAndTime(order.createdAt, now)}
               </Text>
             </Stack>
             <Stack gap="xxs" align="flex-end">

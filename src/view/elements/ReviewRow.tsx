@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Row, spacing, Stack, StarRating, Text } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { Review } from '@/shared/api';
 import { formatDay } from '@/shared/utils';
 
@@ -13,6 +14,8 @@ interface ReviewRowProps {
 
 /** One review, as a row of a `ListGroup`. */
 export function ReviewRow({ review, numberOfLines }: ReviewRowProps): ReactNode {
+  const now = useServerNow();
+
   return (
     <Stack gap="sm" style={styles.row}>
       <Row>
@@ -22,7 +25,7 @@ export function ReviewRow({ review, numberOfLines }: ReviewRowProps): ReactNode 
             {review.raterName}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {formatDay(review.createdAt)}
+            {formatDay(review.createdAt, now)}
           </Text>
         </Stack>
         <StarRating rating={review.stars} size={14} />

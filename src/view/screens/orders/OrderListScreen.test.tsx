@@ -38,6 +38,15 @@ test('shows an order once while it is in both responses', async () => {
   expect(screen.queryByText('In progress')).toBeNull();
 });
 
+test("dates an order by the server's clock", async () => {
+  const order = buildOrder({ createdAt: '2026-03-04T08:00:00Z' });
+  fakeApi.clockOffsetMs = Date.parse(order.createdAt) - Date.now();
+
+  await renderList([order]);
+
+  expect(await screen.findByText(/Today, 10:00/)).toBeOnTheScreen();
+});
+
 test('opens the payment of an unpaid draft', async () => {
   const { navigationActions } = await renderList([buildOrder({ status: 'draft' })]);
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Screen } from '@/design-system';
 import { useQueueEntries } from '@/hooks/useOutbox';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { RootScreenProps } from '@/navigation';
 import { useGetOrderQuery } from '@/shared/api';
 import { formatDayAndTime } from '@/shared/utils';
@@ -24,6 +25,7 @@ export function VendorOrderDetailScreen({
   const { orderId } = route.params;
   const query = useGetOrderQuery({ orderId });
   const entries = useQueueEntries(orderId);
+  const now = useServerNow();
   const [closingAction, setClosingAction] = useState<ClosingAction>();
   const job = query.currentData && buildJob(query.currentData, entries);
 
@@ -57,7 +59,7 @@ export function VendorOrderDetailScreen({
       header={
         <StackHeader
           title={job ? t('orders.reference', { reference: job.reference }) : t('detail.title')}
-          subtitle={job && `${job.customerName} · ${formatDayAndTime(job.createdAt)}`}
+          subtitle={job && `${job.customerName} · ${formatDayAndTime(job.createdAt, now)}`}
           trailing={job && <ChatButton orderId={orderId} />}
         />
       }

@@ -16,7 +16,7 @@ export function useCountdown(initialSeconds: number): [number, (seconds: number)
       return undefined;
     }
     const timer = setInterval(
-      () => setRemainingSeconds(Math.max(0, getSecondsUntil(deadline))),
+      () => setRemainingSeconds(Math.max(0, getSecondsUntil(deadline, Date.now()))),
       1000,
     );
     return () => clearInterval(timer);

@@ -7,7 +7,7 @@ import { BillRow, Button, Card, Divider, Note, SectionHeader } from '@/design-sy
 import { useAppNavigation } from '@/navigation';
 import type { Order } from '@/shared/api';
 import { isInTransit } from '@/shared/api/orders';
-import { formatKwacha } from '@/shared/utils';
+import { formatDateTime, formatKwacha } from '@/shared/utils';
 
 export function OrderBill({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
@@ -34,6 +34,7 @@ export function OrderBill({ order }: { order: Order }): ReactNode {
         <BillRow
           label={t(isPaid ? 'bill.paid' : 'bill.total')}
           value={formatKwacha(order.totalNgwee)}
+          description={formatDateTime(order.paidAt ?? order.createdAt)}
           total
         />
         {refundNgwee > 0 && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, Divider, IconTile, Row, Stack, Text } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { Order } from '@/shared/api';
 import type { OrderStatus } from '@/shared/api/orders';
 import { formatKwacha } from '@/shared/utils';
@@ -19,7 +20,7 @@ const ARTWORK_BY_STATUS: Partial<Record<OrderStatus, Artwork>> = {
 /** The state of a draft or a closed order, with its reason and its refund. */
 export function OutcomeCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
-  const { title, message } = describeStatus(order);
+  const { title, message } = describeStatus(order, useServerNow());
   const refundNgwee = order.walletEntries
     .filter(entry => entry.kind === 'refund')
     .reduce((sum, entry) => sum + entry.amountNgwee, 0);

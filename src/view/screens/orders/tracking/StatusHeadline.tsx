@@ -22,7 +22,7 @@ const STALE_POSITION_SECONDS = 120;
 export function StatusHeadline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const position = useAgentPosition(order);
-  const { title, message } = describeStatus(order);
+  const { title, message } = describeStatus(order, useServerNow());
   const isStalled = order.abandonedAt !== null || order.overdueAt !== null;
 
   return (

@@ -41,7 +41,7 @@ function getSituation(order: Order): Situation {
 }
 
 /** Describes the order's state to its customer. */
-export function describeStatus(order: Order): { title: string; message: string } {
+export function describeStatus(order: Order, now: Date): { title: string; message: string } {
   const situation = getSituation(order);
   const agent = getAgent(order);
   const values = {
@@ -49,7 +49,7 @@ export function describeStatus(order: Order): { title: string; message: string }
     courier: order.courier && getFirstName(order.courier),
     store: order.store?.name,
     deadline: order.deadlineAt && formatTime(order.deadlineAt),
-    closedAt: order.closedAt && formatDayAndTime(order.closedAt),
+    closedAt: order.closedAt && formatDayAndTime(order.closedAt, now),
     subtotal: formatKwacha(order.subtotalNgwee),
   };
   return {

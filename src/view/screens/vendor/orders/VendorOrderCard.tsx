@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, Card, Divider, Row, Stack, Text, Touchable } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useOrderUnreadCount } from '@/hooks/useUnreadMessages';
 import { useAppNavigation } from '@/navigation';
 import type { Point, VendorOrder } from '@/shared/api';
@@ -64,6 +65,7 @@ export const VendorOrderCard = memo(
 
 function OrderTicket({ order, storePin }: Omit<VendorOrderCardProps, 'onReject'>): ReactNode {
   const { t } = useTranslation(['vendor', 'orders']);
+  const now = useServerNow();
   const unreadCount = useOrderUnreadCount(order.id);
   const phase = getOrderPhase(order);
   const isVoid = order.refundNgwee === order.totalNgwee;
@@ -73,7 +75,7 @@ function OrderTicket({ order, storePin }: Omit<VendorOrderCardProps, 'onReject'>
   );
   const detail = order.destination
     ? formatDistance(getDistanceMeters(storePin, order.destination))
-    : formatDayAndTime(order.createdAt);
+    : formatDayAndTime(order.createdAt, now);
 
   return (
     <Stack gap="sm">
