@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, IconTile, Row, Screen } from '@/design-system';
+import { Banner, Button, Card, IconTile, Row, Screen } from '@/design-system';
 import { useUpdateProfile } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation';
-import { translateError } from '@/shared/i18n';
 import { normalizeName, validateName } from '@/shared/utils';
 import { FormTextField, StackHeader } from '@/view/elements';
 
@@ -15,16 +14,11 @@ export function NameEntryScreen({ route }: RootScreenProps<'NameEntry'>): ReactN
   const { t } = useTranslation(['auth', 'common']);
   const { role } = route.params;
   const updateProfile = useUpdateProfile();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { name: '' } });
+  const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
 
-  const submitName = handleSubmit(async ({ name }) => {
-    const { error } = await updateProfile.run({
-      body: { name: normalizeName(name), lastRole: role },
-    });
-    if (error) {
-      setError('name', { message: translateError(error) });
-    }
-  });
+  const submitName = handleSubmit(({ name }) =>
+    updateProfile.run({ body: { name: normalizeName(name), lastRole: role } }),
+  );
 
   return (
     <Screen
@@ -61,6 +55,9 @@ export function NameEntryScreen({ route }: RootScreenProps<'NameEntry'>): ReactN
           enterKeyHint="done"
           onSubmitEditing={() => submitName()}
         />
+        {updateProfile.errorMessage ? (
+          <Banner tone="danger" message={updateProfile.errorMessage} />
+        ) : null}
       </Card>
     </Screen>
   );

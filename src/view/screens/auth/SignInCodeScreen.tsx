@@ -27,7 +27,7 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
   const { t } = useTranslation(['auth', 'common']);
   const { phone, resendAfterSeconds } = route.params;
   const verification = useCodeVerification(phone, resendAfterSeconds);
-  const { code, lockSeconds, resendSeconds, verifyCode } = verification;
+  const { code, lockSeconds, requestError, resendSeconds, verifyCode } = verification;
   const isLocked = lockSeconds > 0;
 
   const mainAction = isLocked ? (
@@ -79,11 +79,12 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
               value={code}
               onChangeText={verification.changeCode}
               onComplete={verifyCode}
-              error={verification.errorMessage}
+              error={verification.codeError}
               autoComplete="sms-otp"
               textContentType="oneTimeCode"
               autoFocus
             />
+            {requestError ? <Banner tone="danger" message={requestError} /> : null}
             {resendSeconds > 0 ? (
               <Note
                 text={t('code.resendCountdown', { countdown: formatCountdown(resendSeconds) })}

@@ -41,6 +41,15 @@ test('keeps the number when the server is unreachable', async () => {
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('97 123 4567');
 });
 
+test('does not mark the number invalid when the server is unreachable', async () => {
+  fakeApi.stub(REQUEST_CODE, NETWORK_FAILURE);
+
+  await submitPhone(PHONE);
+  await screen.findByRole('alert');
+
+  expect(screen.queryByHintText(/No connection/)).toBeNull();
+});
+
 test('opens code entry when the number was sent a code recently', async () => {
   fakeApi.stub(
     REQUEST_CODE,

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Logo, Screen } from '@/design-system';
+import { Banner, Button, Card, Logo, Screen } from '@/design-system';
 import { useRequestCode } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation';
-import { translateError } from '@/shared/i18n';
 import { useAppSelector } from '@/shared/redux';
 import { parsePhone, unwrapParseResult } from '@/shared/utils';
 import { FormPhoneField } from '@/view/elements';
@@ -20,7 +19,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   const { t } = useTranslation('auth');
   const requestCode = useRequestCode();
   const hasPendingLink = useAppSelector(state => state.pendingReferral.clicks.length > 0);
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: '' } });
+  const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
 
   const submitPhone = handleSubmit(async values => {
     const phone = unwrapParseResult(parsePhone(values.phone));
@@ -29,9 +28,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
       navigation.navigate('SignInCode', data);
     } else if (error?.code === 'rate_limited') {
       // The number was sent a code recently, and that code can still be entered.
+      requestCode.reset();
       navigation.navigate('SignInCode', { phone, resendAfterSeconds: getRetryAfterSeconds(error) });
-    } else if (error) {
-      setError('phone', { message: translateError(error) });
     }
   });
 
@@ -52,6 +50,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
           enterKeyHint="send"
           onSubmitEditing={() => submitPhone()}
         />
+        {requestCode.errorMessage ? (
+          <Banner tone="danger" message={requestCode.errorMessage} />
+        ) : null}
         <Button
           label={t('signIn.submit')}
           trailingIcon={ArrowRight}

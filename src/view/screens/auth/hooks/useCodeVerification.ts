@@ -13,7 +13,10 @@ export const CODE_LENGTH = 6;
 
 interface CodeVerification {
   code: string;
-  errorMessage: string | undefined;
+  /** Why `code` was refused. */
+  codeError: string | undefined;
+  /** Any other failure, such as a lost connection. */
+  requestError: string | undefined;
   isVerifying: boolean;
   /** Seconds until a new code can be requested. */
   resendSeconds: number;
@@ -30,31 +33,30 @@ export function useCodeVerification(phone: string, resendAfterSeconds: number): 
   const signIn = useSignIn();
   const requestCode = useRequestCode();
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [errors, setErrors] = useState<{ code?: string; request?: string }>({});
   const [resendSeconds, startResendCountdown] = useCountdown(resendAfterSeconds);
   const [lockSeconds, startLockCountdown] = useCountdown(0);
 
   function changeCode(nextCode: string): void {
     setCode(nextCode);
-    setErrorMessage(undefined);
+    setErrors({});
   }
 
   function handleError(error: ApiError): void {
     if (error.code === 'phone_locked') {
       changeCode('');
       startLockCountdown(getRetryAfterSeconds(error));
-      return;
-    }
-    // A refused code is cleared for the next attempt. After any other failure it may be right.
-    if (error.fields?.code) {
+    } else if (error.fields?.code) {
       setCode('');
+      setErrors({ code: translateError(error) });
+    } else {
+      setErrors({ request: translateError(error) });
     }
-    setErrorMessage(translateError(error));
   }
 
   async function verifyCode(enteredCode: string): Promise<void> {
     if (enteredCode.length < CODE_LENGTH) {
-      setErrorMessage(t('code.incomplete'));
+      setErrors({ code: t('code.incomplete') });
       return;
     }
     const { error } = await signIn.run({ body: { phone, code: enteredCode } });
@@ -76,7 +78,8 @@ export function useCodeVerification(phone: string, resendAfterSeconds: number): 
 
   return {
     code,
-    errorMessage,
+    codeError: errors.code,
+    requestError: errors.request,
     isVerifying: signIn.isPending,
     resendSeconds,
     lockSeconds,
