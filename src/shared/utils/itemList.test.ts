@@ -7,6 +7,8 @@ test.each([
   ['bread, milk, eggs', ['bread', 'milk', 'eggs']],
   ['1,5 kg beef; 2 onions,3 eggs\n', ['1,5 kg beef', '2 onions', '3 eggs']],
   ['Cooking oil, 2.5L\nRice, 2kg', ['Cooking oil, 2.5L', 'Rice, 2kg']],
+  ['Paracetamol, 500 mg', ['Paracetamol, 500 mg']],
+  ['rice, 2kg, mangoes, 6, 2 lemons', ['rice, 2kg', 'mangoes, 6', '2 lemons']],
 ])('parseItemList reads %j as %j', (input, expected) => {
   expect(parseItemList(input)).toEqual({ value: expected });
 });
