@@ -51,7 +51,9 @@ def test_code_is_sent_to_the_normalized_number(anonymous, gateways, typed_phone,
     assert [message["phone"] for message in gateways.sms.list_messages()] == [expected_phone]
 
 
-@pytest.mark.parametrize("phone", ["097123456", "09712345678", "0211234567", "+27821234567", "", 7])
+@pytest.mark.parametrize(
+    "phone", ["097123456", "09712345678", "0211234567", "+27821234567", "0971234abc", "", 7]
+)
 def test_invalid_number_is_refused_by_field_name(anonymous, phone):
     response = anonymous.post("/auth/request-code", {"phone": phone})
 

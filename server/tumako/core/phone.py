@@ -5,6 +5,9 @@ INVALID_PHONE_MESSAGE = "Must be a Zambian mobile number: +260 followed by 9 dig
 
 def normalize_phone(text: str) -> str:
     """Return `text` as E.164, or raise ValueError unless it is a Zambian mobile number."""
+    # `parse` would convert letters to keypad digits, or read them as an extension.
+    if any(character.isalpha() for character in text):
+        raise ValueError(INVALID_PHONE_MESSAGE)
     try:
         number = phonenumbers.parse(text, "ZM")
     except phonenumbers.NumberParseException as error:
