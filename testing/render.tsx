@@ -9,6 +9,8 @@ import { startTestStore, TEST_CONFIG, type TestApp, type TestAppOptions } from '
 
 interface ScreenOptions extends TestAppOptions {
   params?: object;
+  /** Puts an empty screen below, so that hardware back has a route to return to. */
+  hasPreviousScreen?: boolean;
 }
 
 interface RenderedScreen extends TestApp {
@@ -36,16 +38,21 @@ export async function renderElement(
   return app;
 }
 
-/** Renders `Screen` as the only route of a stack. */
+/** Renders `Screen` as the top route of a stack. */
 export async function renderScreen(
   Screen: JSXElementConstructor<never>,
-  { params, ...options }: ScreenOptions = {},
+  { params, hasPreviousScreen = false, ...options }: ScreenOptions = {},
 ): Promise<RenderedScreen> {
   const navigationActions: NavigationAction[] = [];
+  const routeNames = hasPreviousScreen ? ['Previous', 'Subject'] : ['Subject'];
   const app = await renderElement(
-    <NavigationContainer onUnhandledAction={action => navigationActions.push(action)}>
+    <NavigationContainer
+      initialState={{ routes: routeNames.map(name => ({ name })) }}
+      onUnhandledAction={action => navigationActions.push(action)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
         <Stack.Screen name="Subject" component={Screen as ComponentType} initialParams={params} />
+        <Stack.Screen name="Previous">{() => null}</Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>,
     options,

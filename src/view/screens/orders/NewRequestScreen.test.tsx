@@ -3,7 +3,14 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { HOME_ADDRESS, stubAddresses } from '@/shared/api/addresses.fixtures';
 import { cacheOrder } from '@/shared/api/orders';
 import { buildOrder } from '@/shared/api/orders.fixtures';
-import { fakeApi, killApp, NETWORK_FAILURE, pressButton, renderScreen } from '@testing';
+import {
+  fakeApi,
+  killApp,
+  NETWORK_FAILURE,
+  pressButton,
+  pressHardwareBack,
+  renderScreen,
+} from '@testing';
 
 import { NewRequestScreen } from './NewRequestScreen';
 
@@ -104,6 +111,25 @@ test('warns before payment when no shopper is online', async () => {
   await openReview();
 
   expect(await screen.findByText('No shopper is online near you now')).toBeOnTheScreen();
+});
+
+test('hardware back opens the previous step', async () => {
+  await renderScreen(NewRequestScreen, { hasPreviousScreen: true });
+  await fillList();
+  await openReview();
+
+  await pressHardwareBack();
+
+  expect(screen.getByText(/Step 2 of 3/)).toBeOnTheScreen();
+});
+
+test('hardware back leaves the screen from the first step', async () => {
+  await renderScreen(NewRequestScreen, { hasPreviousScreen: true });
+  await fillList();
+
+  await pressHardwareBack();
+
+  await waitFor(() => expect(screen.queryByText(/Step 1 of 3/)).toBeNull());
 });
 
 test('restores the list after a restart', async () => {
