@@ -58,7 +58,8 @@ button.control:hover {
 .workbench iframe {
   width: 390px;
   height: min(844px, 100vh - 48px);
-  border: 8px solid #0f172a;
+  border: solid #0f172a;
+  border-width: 20px 8px 8px;
   border-radius: 32px;
   background: #f8fafc;
   box-shadow: 0 24px 60px #0f172a40;

@@ -20,10 +20,17 @@ const AXE_RULES = [
   'link-name',
 ];
 
+const STATUS_BAR_HEIGHT = 24;
+
 const pendingMediaRequests = new WeakMap<Page, Set<Request>>();
 
-/** Tracks the page's media downloads and, in the stress pass, enlarges its text. */
+/** Adds a status bar inset, tracks media downloads and, in the stress pass, enlarges the text. */
 export async function prepareForScreenshots(page: Page): Promise<void> {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top: STATUS_BAR_HEIGHT },
+  });
+
   const requests = new Set<Request>();
   pendingMediaRequests.set(page, requests);
   // The preview downloads private images with fetch; API calls and the socket use XMLHttpRequest.
