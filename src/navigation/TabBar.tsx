@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   CountBadge,
@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsCompactLayout,
 } from '@/design-system';
 
 import { TAB_ICONS } from './tabs';
@@ -20,8 +21,6 @@ import type { TabScreenDefinition } from './types';
 
 const BAR_MARGIN = spacing.md;
 const BAR_PADDING = 6;
-/** Below this width, five labels fit only if the bar's side margins shrink. */
-const NARROW_WINDOW_WIDTH = 350;
 
 export const TAB_BAR_CLEARANCE = sizes.tabBar + BAR_MARGIN;
 
@@ -33,7 +32,7 @@ interface TabBarProps extends BottomTabBarProps {
 /** The floating tab bar. */
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactNode {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isCompact = useIsCompactLayout();
   const bottom = insets.bottom + BAR_MARGIN;
 
   function selectTab(name: string, index: number): void {
@@ -47,7 +46,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
   return (
     <>
       <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
-      <View style={[styles.bar, { bottom }, isNarrow && styles.narrowBar]}>
+      <View style={[styles.bar, { bottom }, isCompact && styles.compactBar]}>
         <View role="tablist" style={styles.tabList}>
           <SlidingCapsule
             selectedIndex={state.index}
@@ -114,7 +113,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
-  narrowBar: { left: spacing.xs, right: spacing.xs },
+  compactBar: { left: spacing.xs, right: spacing.xs },
   // Hides the strip of scrolling content that would show below the bar.
   backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
   tabList: { flex: 1, flexDirection: 'row' },

@@ -8,6 +8,7 @@ import { IconButton } from '../components/IconButton';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useIsCompactLayout } from '../hooks';
 import { Icon } from '../icons';
 import { createThemedStyles } from '../theme';
 import { radii, sizes, spacing } from '../tokens';
@@ -36,16 +37,17 @@ export function Header({
 }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxLineCount = useIsCompactLayout() ? 2 : 1;
   const titles = (
     <>
       <Row gap="xs">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {onTitlePress && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
       </Row>
       {subtitle ? (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
           {subtitle}
         </Text>
       ) : null}

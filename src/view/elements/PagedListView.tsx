@@ -88,14 +88,14 @@ export function PagedListView<Item>({
         tabIndex={0}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Stack style={[styles.cell, (Boolean(header) || isStale) && styles.header]}>
+          <Stack style={[styles.fixedCell, (Boolean(header) || isStale) && styles.header]}>
             {isStale && <StaleContentBanner onRetry={refresh} />}
             {header}
           </Stack>
         }
         ListEmptyComponent={<View style={styles.cell}>{items ? empty : placeholder}</View>}
         ListFooterComponent={
-          <View style={[styles.cell, { paddingBottom: clearance + spacing.md }]}>
+          <View style={[styles.fixedCell, { paddingBottom: clearance + spacing.md }]}>
             {isLoadingMore && <Spinner />}
             {isStale && hasMore && <StaleContentBanner onRetry={loadMore} />}
           </View>
@@ -108,7 +108,8 @@ export function PagedListView<Item>({
 const styles = StyleSheet.create({
   // The list extends over the screen's margins, so that it does not clip the rows' shadows.
   container: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
-  content: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingTop: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg - CELL_PADDING, paddingTop: spacing.sm },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
+  fixedCell: { paddingHorizontal: CELL_PADDING },
   header: { paddingBottom: spacing.md },
 });

@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { Badge, Text, TextField, type TextFieldProps, type Tone } from '@/design-system';
+import {
+  Badge,
+  Text,
+  TextField,
+  useIsCompactLayout,
+  type TextFieldProps,
+  type Tone,
+} from '@/design-system';
 import {
   COUNTRY_PREFIX,
   detectNetwork,
@@ -10,9 +16,6 @@ import {
   parsePhone,
   type MobileNetwork,
 } from '@/shared/utils';
-
-/** Window width, divided by the font scale, below which the badge would clip the number. */
-const MIN_WIDTH_FOR_BADGE = 330;
 
 const NETWORK_TONES: Record<MobileNetwork, Tone> = {
   airtel: 'danger',
@@ -31,8 +34,8 @@ export interface PhoneFieldProps extends TextFieldProps {
 export function PhoneField({ value, ...fieldProps }: PhoneFieldProps): ReactNode {
   const { t } = useTranslation();
   const phone = parsePhone(value).value;
-  const { width, fontScale } = useWindowDimensions();
-  const network = width / fontScale >= MIN_WIDTH_FOR_BADGE ? detectNetwork(value) : undefined;
+  // In a compact layout the badge would clip the number.
+  const network = useIsCompactLayout() ? undefined : detectNetwork(value);
 
   return (
     <TextField

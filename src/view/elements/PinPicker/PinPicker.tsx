@@ -87,7 +87,7 @@ export function PinPicker({ value, onChange, error }: PinPickerProps): ReactNode
           variant="secondary"
           size="small"
           loading={isLocating}
-          style={styles.button}
+          grow
           onPress={locateDevice}
         />
         <Button
@@ -96,7 +96,7 @@ export function PinPicker({ value, onChange, error }: PinPickerProps): ReactNode
           icon={Signpost}
           variant={problem && value === null ? 'primary' : 'secondary'}
           size="small"
-          style={styles.button}
+          grow
           onPress={() => setIsSheetVisible(true)}
         />
       </Row>
@@ -160,5 +160,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  button: { flexGrow: 1 },
 }));
