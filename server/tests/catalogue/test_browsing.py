@@ -86,6 +86,7 @@ def test_search_pages_without_gaps_or_repeats(customer, create_vendor, query):
 
 def test_search_reaches_stores_beyond_the_feed(customer, create_vendor, settings, monkeypatch):
     monkeypatch.setattr(settings, "feed_store_count", 1)
+    monkeypatch.setattr(settings, "search_store_count", 1)
     create_product(create_vendor(100), name="Bread")
     create_product(create_vendor(9000), name="Kapenta")
 

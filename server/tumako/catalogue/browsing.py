@@ -22,9 +22,6 @@ from tumako.core.paging import Cursor, Page
 from tumako.core.schemas import Payload
 from tumako.media.models import get_media_url
 
-# Shorter words match much of the catalogue, so they search only the stores of the feed.
-MIN_SELECTIVE_WORD_LENGTH = 3
-
 
 class RankCursor(NamedTuple):
     """The sort key of the last row of a page that is ordered by relevance and distance."""
@@ -48,7 +45,8 @@ class Scope(NamedTuple):
             **self.pin._asdict(),
             **calculate_bounding_box(self.pin, settings.delivery_max_distance_meters)._asdict(),
             "max_distance_meters": settings.delivery_max_distance_meters,
-            "store_limit": settings.feed_store_count,
+            "feed_store_count": settings.feed_store_count,
+            "search_store_count": settings.search_store_count,
             "category": self.category,
         }
 
@@ -92,8 +90,6 @@ def search_products(
     cursor: RankCursor | None = None,
 ) -> Page[Payload]:
     parameters = scope.build_parameters() | build_query_parameters(query) | {"store_id": store_id}
-    if any(len(word) >= MIN_SELECTIVE_WORD_LENGTH for word in parameters["query"].split()):
-        parameters["store_limit"] = None
     page = fetch_first_match(statements.PRODUCT_SEARCHES, parameters, limit, cursor, RankCursor)
     return build_product_page(page)
 

@@ -36,6 +36,8 @@ PENALTY_WEIGHT = 10_000_000
 
 QUERY = bindparam("query", type_=Text)
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
+FEED_STORE_COUNT = bindparam("feed_store_count", type_=Integer)
+SEARCH_STORE_COUNT = bindparam("search_store_count", type_=Integer)
 CURSOR_ID = bindparam("cursor_id", type_=Uuid)
 PIN = (bindparam("lat", type_=Double), bindparam("lng", type_=Double))
 DISTANCE_METERS = cast(func.distance_meters(Store.lat, Store.lng, *PIN), Integer)
@@ -111,13 +113,15 @@ def build_rank_filter(
     return CURSOR_ID.is_(None) | (tuple_(rank, id_column) > cursor)
 
 
-def select_nearest_stores(*conditions: ColumnElement[bool]) -> Subquery:
+def select_nearest_stores(
+    store_count: ColumnElement[int] | None, *conditions: ColumnElement[bool]
+) -> Subquery:
     distance = DISTANCE_METERS.label("distance_meters")
     return (
         select(*PRODUCT_STORE_COLUMNS, distance)
         .where(*DELIVERING_STORE_FILTERS, *conditions)
         .order_by(distance, Store.created_at.desc())
-        .limit(bindparam("store_limit", type_=Integer))
+        .limit(store_count)
         .subquery()
     )
 
@@ -141,8 +145,10 @@ def build_feed_statement(stores: Subquery) -> Executable:
     )
 
 
-def build_product_search_statement(matcher: Matcher) -> Executable:
-    stores = select_nearest_stores(build_optional_filter(Store.id, "store_id"))
+def build_product_search_statement(
+    matcher: Matcher, store_count: ColumnElement[int] | None
+) -> Executable:
+    stores = select_nearest_stores(store_count, build_optional_filter(Store.id, "store_id"))
     match = matcher(Product)
     rank = (match.penalty * PENALTY_WEIGHT + stores.c.distance_meters).label("sort_key")
     return (
@@ -166,20 +172,24 @@ def build_store_list_statement(matcher: Matcher) -> Executable:
 
 
 IS_REQUESTED_STORE = Store.id == bindparam("store_id")
-# Tried in this order until one returns rows.
-SEARCH_MATCHERS = (match_prefixes, match_trigrams)
 
 NEARBY_STORES = build_store_list_statement(match_all)
-STORE_SEARCHES = [build_store_list_statement(matcher) for matcher in SEARCH_MATCHERS]
+STORE_SEARCHES = [build_store_list_statement(each) for each in (match_prefixes, match_trigrams)]
 STORE_DETAIL = select(
     *STORE_COLUMNS, Store.lat, Store.lng, DISTANCE_METERS.label("distance_meters")
 ).where(IS_REQUESTED_STORE)
 
-NEARBY_PRODUCTS = build_feed_statement(select_nearest_stores())
+NEARBY_PRODUCTS = build_feed_statement(select_nearest_stores(FEED_STORE_COUNT))
 STORE_PRODUCTS = build_feed_statement(
     select(*PRODUCT_STORE_COLUMNS).where(IS_REQUESTED_STORE).subquery()
 )
-PRODUCT_SEARCHES = [build_product_search_statement(matcher) for matcher in SEARCH_MATCHERS]
+# Tried in this order until one returns rows. A word that no nearby store uses is rare, which makes
+# the search of every store cheap.
+PRODUCT_SEARCHES = [
+    build_product_search_statement(match_prefixes, SEARCH_STORE_COUNT),
+    build_product_search_statement(match_prefixes, store_count=None),
+    build_product_search_statement(match_trigrams, FEED_STORE_COUNT),
+]
 PRODUCT_DETAIL = (
     select(
         *STORE_COLUMNS,
