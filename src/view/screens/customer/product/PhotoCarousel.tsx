@@ -21,6 +21,7 @@ import { useAppNavigation } from '@/navigation';
 import { RemoteImage, Thumbnail } from '@/view/elements';
 
 const SWIPE_THRESHOLD = 10;
+const SNAP_MOMENTUM_SECONDS = 0.15;
 const THUMBNAIL_SIZE = 38;
 
 /** Leaves vertical drags to the screen's scroll view. */
@@ -45,6 +46,9 @@ export function PhotoCarousel({ photoUrls }: { photoUrls: string[] }): ReactNode
         testID="photo-carousel"
         data={photoUrls}
         loop={false}
+        // The default mode returns to the same photo if the finger stops before it lifts.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
         scrollEnabled={count > 1}
         style={styles.carousel}
         onConfigurePanGesture={configureSwipe}
