@@ -22,14 +22,19 @@ def has_database(settings: Settings) -> bool:
         return connection.execute(query, [settings.sqlalchemy_url.database]).rowcount > 0
 
 
-def create_database(settings: Settings, template_name: str | None = None) -> None:
-    """Create an empty database, or a copy of `template_name` and its files."""
+def create_database(
+    settings: Settings, template_name: str | None = None, strategy: str = "wal_log"
+) -> None:
+    """Create an empty database, or a copy of `template_name` and its files.
+
+    The `strategy` "file_copy" is faster for a large template, but forces two checkpoints.
+    """
     delete_local_state(settings)
     name = str(settings.sqlalchemy_url.database)
     with connect_to_server(settings) as connection:
-        statement = SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
+        statement = SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8' STRATEGY {}")
         connection.execute(
-            statement.format(Identifier(name), Identifier(template_name or "template0"))
+            statement.format(Identifier(name), Identifier(template_name or "template0"), strategy)
         )
     state_directory = get_state_directory(settings.database_url)
     if template_name:

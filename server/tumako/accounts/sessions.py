@@ -48,8 +48,11 @@ def get_signing_key() -> jwt.Key:
 
 def start_session(user_id: UUID) -> str:
     """Create a session and return its token."""
-    session = insert_row(UserSession(user_id=user_id))
-    return jwt.encode({"sid": session.id.hex}, get_signing_key(), TOKEN_ALGORITHM)
+    return encode_token(insert_row(UserSession(user_id=user_id)).id)
+
+
+def encode_token(session_id: UUID) -> str:
+    return jwt.encode({"sid": session_id.hex}, get_signing_key(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(token: str) -> Caller | None:
