@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,6 +34,8 @@ interface PinPickerProps {
   value: Coordinates | null;
   onChange: (pin: Coordinates) => void;
   error?: string;
+  /** `focus` opens the neighbourhood list. A form calls it when the pin is its first error. */
+  ref?: Ref<{ focus: () => void }>;
 }
 
 function findNeighbourhood(pin: Coordinates, areas: Neighbourhood[]): Neighbourhood | undefined {
@@ -43,7 +45,7 @@ function findNeighbourhood(pin: Coordinates, areas: Neighbourhood[]): Neighbourh
 }
 
 /** Sets a pin from the device's position or a neighbourhood, and lets the user move it. */
-export function PinPicker({ value, onChange, error }: PinPickerProps): ReactNode {
+export function PinPicker({ value, onChange, error, ref }: PinPickerProps): ReactNode {
   const { t } = useTranslation('addresses');
   const styles = useStyles();
   const theme = useTheme();
@@ -54,6 +56,8 @@ export function PinPicker({ value, onChange, error }: PinPickerProps): ReactNode
   const neighbourhoods = configQuery.data?.neighbourhoods ?? [];
   const neighbourhood = value ? findNeighbourhood(value, neighbourhoods) : undefined;
   const hint = t(map.isAvailable ? 'pin.mapHint' : 'pin.arrowHint');
+
+  useImperativeHandle(ref, () => ({ focus: () => setIsSheetVisible(true) }), []);
 
   return (
     <Stack gap="sm">

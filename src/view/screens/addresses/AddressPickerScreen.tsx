@@ -91,6 +91,7 @@ export function AddressPickerScreen({ route }: RootScreenProps<'AddressPicker'>)
         rules={{ validate: validatePin }}
         render={({ field, fieldState }) => (
           <PinPicker
+            ref={field.ref}
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}

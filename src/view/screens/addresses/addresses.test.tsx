@@ -93,6 +93,16 @@ describe('address picker', () => {
     expect(listSavedBodies()).toEqual([]);
   });
 
+  test('opens the list of areas when saving without a pin', async () => {
+    const services = createFakeServices();
+    services.location.setPermission('denied');
+    await renderScreen(AddressPickerScreen, { services });
+
+    await pressButton('Save address');
+
+    expect(await screen.findByRole('radio', { name: 'Chilenje' })).toBeOnTheScreen();
+  });
+
   test('requires the typed address', async () => {
     await renderScreen(AddressPickerScreen);
 
