@@ -32,6 +32,7 @@ export function Note({
         aria-live={role && 'polite'}
         variant={bold ? 'captionBold' : 'caption'}
         color={color}
+        align={centered && !icon ? 'center' : undefined}
       >
         {text}
       </Text>

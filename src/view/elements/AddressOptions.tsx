@@ -16,6 +16,7 @@ import {
   SkeletonList,
   Stack,
   Text,
+  useIsCompactLayout,
   type IconComponent,
   type SheetProps,
 } from '@/design-system';
@@ -95,6 +96,7 @@ export function DeliveryAddressCard({ error }: { error?: string }): ReactNode {
   const navigation = useAppNavigation();
   const { address, isLoading } = useDeliveryAddress();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isCompact = useIsCompactLayout();
 
   if (isLoading) {
     return <SkeletonList rowCount={1} />;
@@ -106,7 +108,9 @@ export function DeliveryAddressCard({ error }: { error?: string }): ReactNode {
         onPress={() => (address ? setIsSheetVisible(true) : navigation.navigate('AddressPicker'))}
       >
         <Row>
-          <IconTile icon={address ? getAddressIcon(address.label) : Plus} size={44} />
+          {!isCompact && (
+            <IconTile icon={address ? getAddressIcon(address.label) : Plus} size={44} />
+          )}
           <Stack gap="xxs" flex>
             <Text variant="title">{address ? getAddressTitle(address) : t('add')}</Text>
             <Text variant="caption" color="textSecondary">

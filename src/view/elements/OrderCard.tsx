@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, Row, Stack, Text, Touchable } from '@/design-system';
+import { Card, Divider, Row, Stack, Text, Touchable, useIsCompactLayout } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { OrderSummary } from '@/shared/api';
 import { formatDayAndTime, formatKwacha } from '@/shared/utils';
@@ -42,6 +42,7 @@ export function OrderCard({
 }: OrderCardProps): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
+  const isCompact = useIsCompactLayout();
   const isVoid = order.closedAt !== null && order.status !== 'delivered';
   const isEarning = amount === 'earning';
   const amountColor = isEarning ? 'success' : 'text';
@@ -51,9 +52,9 @@ export function OrderCard({
       <Touchable onPress={onPress}>
         <Stack gap="md">
           <Row gap="md">
-            <OrderArtwork order={order} />
+            {!isCompact && <OrderArtwork order={order} />}
             <Stack gap="xxs" flex>
-              <Text variant="title" numberOfLines={1}>
+              <Text variant="title" numberOfLines={2}>
                 {title}
               </Text>
               <Text variant="caption" color="textSecondary">

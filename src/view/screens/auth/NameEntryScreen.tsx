@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, IconTile, Row, Screen } from '@/design-system';
+import { Banner, Button, Card, Screen } from '@/design-system';
 import { useUpdateProfile } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation';
 import { normalizeName, validateName } from '@/shared/utils';
@@ -36,10 +36,11 @@ export function NameEntryScreen({ route }: RootScreenProps<'NameEntry'>): ReactN
         />
       }
     >
-      <Row justify="space-between">
-        <Headline text={t('nameEntry.headline')} accentText={t('nameEntry.headlineAccent')} />
-        <IconTile illustration="wave" tone="warning" size={64} />
-      </Row>
+      <Headline
+        text={t('nameEntry.headline')}
+        accentText={t('nameEntry.headlineAccent')}
+        artwork={{ illustration: 'wave', tone: 'warning' }}
+      />
       <Card padding="lg">
         <FormTextField
           control={control}

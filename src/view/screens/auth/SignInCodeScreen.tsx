@@ -9,7 +9,6 @@ import {
   Card,
   CodeInput,
   Divider,
-  IconTile,
   Note,
   Row,
   Screen,
@@ -45,13 +44,11 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
       header={<StackHeader title={t('code.title')} subtitle={t('code.subtitle')} />}
       footer={mainAction}
     >
-      <Row justify="space-between">
-        <Headline
-          text={t(isLocked ? 'code.lockedHeadline' : 'code.headline')}
-          accentText={t(isLocked ? 'code.lockedHeadlineAccent' : 'code.headlineAccent')}
-        />
-        <IconTile illustration={isLocked ? 'lock' : 'phonePrompt'} size={64} />
-      </Row>
+      <Headline
+        text={t(isLocked ? 'code.lockedHeadline' : 'code.headline')}
+        accentText={t(isLocked ? 'code.lockedHeadlineAccent' : 'code.headlineAccent')}
+        artwork={{ illustration: isLocked ? 'lock' : 'phonePrompt', tone: 'accent' }}
+      />
       <Card padding="lg" gap="lg">
         <Row>
           <Text variant="title" flex>
