@@ -6,11 +6,17 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from tests.support.chat import list_texts, mark_read, release_job, send_text
 from tests.support.client import expect_success
-from tests.support.database import get_row
+from tests.support.database import get_row, list_rows
 from tests.support.live_server import TIMEOUT_SECONDS, wait_until
 from tests.support.orders import bring_online, run_action
+from tests.support.presence import send_position
+from tumako.accounts.models import SocketConnection
 from tumako.core.events import socketio
+from tumako.core.tasks import run_periodic_tasks
 from tumako.notifications.models import Notification, NotificationType
+
+ROOM_EVENT_NAMES = {"message:new", "status:changed", "location:update"}
+ORDER_EVENT_NAMES = ROOM_EVENT_NAMES | {"message:read", "typing"}
 
 
 @pytest.fixture
@@ -50,6 +56,19 @@ def test_a_message_crosses_between_two_processes(
     for socket in sockets:
         texts = {each["sequence"]: each["text"] for each in socket.list_payloads("message:new")}
         assert texts == {1: "Muli bwanji?", 2: "Bwino"}
+
+
+def test_a_party_outside_the_room_gets_messages_but_no_status_or_position(
+    customer, shopper, order_id, join_order, connect_socket
+):
+    joined_socket, other_socket = join_order(customer), connect_socket(customer)
+
+    send_text(shopper, order_id)
+    run_action(shopper, order_id, "start-shopping")
+    send_position(shopper, 300)
+
+    assert drain_event_names(joined_socket) >= ROOM_EVENT_NAMES
+    assert drain_event_names(other_socket) & ROOM_EVENT_NAMES == {"message:new"}
 
 
 def test_typing_reaches_the_other_party_only(customer, shopper, order_id, join_order):
@@ -97,7 +116,7 @@ def test_a_released_shoppers_socket_on_another_process_gets_nothing_more(
     assert drain_event_names(former_socket) == set()
 
 
-def test_a_former_party_gets_no_chat_event_even_if_the_eviction_is_lost(
+def test_a_former_party_gets_no_order_event_even_if_the_eviction_is_lost(
     customer, shopper, order_id, join_order, create_client, monkeypatch
 ):
     customer_socket, former_socket = join_order(customer), join_order(shopper)
@@ -109,8 +128,10 @@ def test_a_former_party_gets_no_chat_event_even_if_the_eviction_is_lost(
     send_text(customer, order_id)
     mark_read(next_shopper, order_id, 1)
     customer_socket.call("typing", {"orderId": order_id})
+    send_position(next_shopper, 300)
 
-    assert drain_event_names(former_socket).isdisjoint({"message:new", "message:read", "typing"})
+    assert drain_event_names(customer_socket) >= ROOM_EVENT_NAMES
+    assert drain_event_names(former_socket).isdisjoint(ORDER_EVENT_NAMES)
 
 
 def test_sign_out_closes_a_socket_on_another_process(
@@ -131,9 +152,23 @@ def test_an_ended_session_is_inert_even_if_the_disconnect_is_lost(
     expect_success(customer.post("/auth/sign-out"))
 
     send_text(shopper, order_id)
+    run_action(shopper, order_id, "start-shopping")
+    send_position(shopper, 300)
 
-    assert "message:new" not in drain_event_names(socket)
+    assert drain_event_names(socket).isdisjoint(ORDER_EVENT_NAMES)
     assert socket.call("typing", {"orderId": order_id}) == {"ok": False, "code": "unauthorized"}
+
+
+def test_a_lost_disconnect_is_retried(customer, join_order, monkeypatch):
+    socket = join_order(customer)
+    with monkeypatch.context() as outage:
+        outage.setattr(socketio.server, "disconnect", lambda *_arguments: None)
+        expect_success(customer.post("/auth/sign-out"))
+
+    run_periodic_tasks()
+
+    wait_until(lambda: not socket.connected)
+    assert wait_until(lambda: list_rows(SocketConnection, user_id=customer.user_id) == [])
 
 
 def test_a_redis_outage_closes_sockets_and_loses_no_message(

@@ -105,8 +105,9 @@ class SocketConnection(Base):
     __tablename__ = "socket_connections"
 
     socket_id: Mapped[str] = mapped_column(primary_key=True)
-    session_id: Mapped[UUID] = mapped_column(
-        ForeignKey("user_sessions.id", ondelete="CASCADE"), index=True
+    # Null from the end of the session until the socket's process has closed it.
+    session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("user_sessions.id", ondelete="SET NULL"), index=True
     )
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     connected_at: Mapped[datetime] = mapped_column(default=get_now, index=True)

@@ -98,6 +98,5 @@ def end_sessions(condition: ColumnElement[bool]) -> None:
 
 def disconnect_sockets(condition: ColumnElement[bool]) -> None:
     """Close the sockets that match `condition`, whichever process holds them."""
-    statement = delete(SocketConnection).where(condition).returning(SocketConnection.socket_id)
-    for socket_id in db.session.scalars(statement):
+    for socket_id in db.session.scalars(select(SocketConnection.socket_id).where(condition)):
         run_after_commit(partial(socketio.server.disconnect, socket_id))

@@ -25,4 +25,12 @@ def delete_expired_credentials() -> None:
         delete(IdempotencyRecord).where(IdempotencyRecord.created_at < session_cutoff)
     )
     end_sessions(UserSession.last_used_at < session_cutoff)
-    disconnect_sockets(SocketConnection.connected_at < now - MAX_SOCKET_AGE)
+    is_socket_expired = SocketConnection.connected_at < now - MAX_SOCKET_AGE
+    disconnect_sockets(is_socket_expired)
+    db.session.execute(delete(SocketConnection).where(is_socket_expired))
+
+
+@register_periodic_task(timedelta(seconds=15))
+def retry_lost_disconnects() -> None:
+    """Close the sockets of sessions that ended in a process that could not reach Redis."""
+    disconnect_sockets(SocketConnection.session_id.is_(None))

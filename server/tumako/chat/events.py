@@ -1,7 +1,6 @@
-"""Chat events. They go to the sessions of the current parties, never to a room's members.
+"""Chat events. They go to every live session of the current parties, in the order's room or not.
 
-An eviction travels through Redis and can be lost. Recipients that are read from PostgreSQL for
-each event include no former party and no ended session, whatever happened to the eviction.
+The app counts unread messages and raises alerts for orders whose room it has not joined.
 """
 
 from tumako.chat.schemas import MessageSchema, ReadMarkSchema, TypingSchema

@@ -9,6 +9,7 @@ from marshmallow import ValidationError
 from tumako.core.availability import OUTAGE_ERRORS, report_outage
 from tumako.core.database import run_after_commit, run_in_transaction
 from tumako.core.errors import ApiError
+from tumako.core.event_bus import RestrictedRoom
 from tumako.core.schemas import ResponseSchema
 
 SocketHandler = Callable[..., object]
@@ -53,14 +54,18 @@ class SocketEvent:
         self.schema = schema_class()
         EVENT_SCHEMAS[name] = schema_class
 
-    def emit_to_room(self, room: str, payload: object) -> None:
-        self.emit_to_rooms([room], payload)
-
     def emit_to_users(self, user_ids: Iterable[UUID], payload: object) -> None:
         self.emit_to_rooms([get_user_room(user_id) for user_id in user_ids], payload)
 
     def emit_to_rooms(self, rooms: list[str], payload: object) -> None:
         # Socket.IO treats an empty list of rooms as every connected client.
         if rooms:
-            body = self.schema.dump(payload)
-            run_after_commit(lambda: socketio.server.emit(self.name, body, to=rooms))
+            self._emit_after_commit(rooms, payload)
+
+    def emit_to_restricted_room(self, room: RestrictedRoom, payload: object) -> None:
+        if room["permitted_rooms"]:
+            self._emit_after_commit(room, payload)
+
+    def _emit_after_commit(self, address: RestrictedRoom | list[str], payload: object) -> None:
+        body = self.schema.dump(payload)
+        run_after_commit(lambda: socketio.server.emit(self.name, body, to=address))

@@ -5,7 +5,9 @@ from uuid import UUID
 from blinker import Signal
 from marshmallow import fields
 
+from tumako.accounts.sessions import list_session_rooms
 from tumako.accounts.sockets import evict_from_room
+from tumako.core.event_bus import RestrictedRoom
 from tumako.core.events import SocketEvent
 from tumako.core.schemas import EnumField, ResponseSchema
 from tumako.orders.access import list_party_ids
@@ -33,9 +35,18 @@ def get_order_room(order_id: UUID) -> str:
     return f"order:{order_id}"
 
 
+def emit_to_order_room(event: SocketEvent, order: Order, **payload: object) -> None:
+    """Emit to the room's sockets that belong to a live session of a current party.
+
+    An eviction travels through Redis and can be lost, so room membership alone permits nothing.
+    """
+    session_rooms = list_session_rooms(list_party_ids(order))
+    room = RestrictedRoom(room=get_order_room(order.id), permitted_rooms=session_rooms)
+    event.emit_to_restricted_room(room, {"order_id": order.id, **payload})
+
+
 def publish_status(order: Order) -> None:
-    payload = {"order_id": order.id, "status": order.status}
-    STATUS_CHANGED.emit_to_room(get_order_room(order.id), payload)
+    emit_to_order_room(STATUS_CHANGED, order, status=order.status)
 
 
 def publish_update(order: Order) -> None:

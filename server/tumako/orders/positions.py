@@ -24,7 +24,7 @@ from tumako.core.events import SocketEvent
 from tumako.core.geo import Point
 from tumako.core.tasks import register_periodic_task
 from tumako.orders.enums import IN_TRANSIT_STATUSES, OrderStatus
-from tumako.orders.events import OrderIdSchema, get_order_room
+from tumako.orders.events import OrderIdSchema, emit_to_order_room
 from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
 from tumako.orders.offer_events import publish_range_crossings
 from tumako.presence.models import ShopperPresence
@@ -46,7 +46,7 @@ LOCATION_UPDATE = SocketEvent("location:update", LocationUpdateSchema)
 
 
 class TrackedOrder(NamedTuple):
-    id: UUID
+    order: Order
     is_position_visible: bool
 
 
@@ -83,11 +83,11 @@ USER_ID = bindparam("user_id", type_=Uuid())
 IS_POSITION_VISIBLE = Order.courier_id.is_distinct_from(USER_ID) | Order.status.in_(
     IN_TRANSIT_STATUSES
 )
-SELECT_TRACKED_ORDERS = select(Order.id, IS_POSITION_VISIBLE).where(build_tracking_filter(USER_ID))
+SELECT_TRACKED_ORDERS = select(Order, IS_POSITION_VISIBLE).where(build_tracking_filter(USER_ID))
 
 
 def list_tracked_orders(user_id: UUID) -> list[TrackedOrder]:
-    rows = db.session.connection().execute(SELECT_TRACKED_ORDERS, {"user_id": user_id})
+    rows = db.session.execute(SELECT_TRACKED_ORDERS, {"user_id": user_id})
     return [TrackedOrder._make(row) for row in rows]
 
 
@@ -112,10 +112,9 @@ def update_position(user_id: UUID, lat: float, lng: float, recorded_at: datetime
 
 def publish_position(presence: ShopperPresence, orders: list[TrackedOrder]) -> None:
     position = {"lat": presence.lat, "lng": presence.lng, "recorded_at": presence.recorded_at}
-    for order in orders:
-        if order.is_position_visible:
-            room = get_order_room(order.id)
-            LOCATION_UPDATE.emit_to_room(room, {"order_id": order.id, **position})
+    for order, is_position_visible in orders:
+        if is_position_visible:
+            emit_to_order_room(LOCATION_UPDATE, order, **position)
 
 
 @register_periodic_task(timedelta(seconds=30))
