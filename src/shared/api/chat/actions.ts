@@ -83,3 +83,16 @@ export function sendDraft(orderId: string): AppThunk {
     }
   };
 }
+
+/** Queues `text` unless it is the order's newest unsent message, as it is on a double tap. */
+export function sendQuickReply(orderId: string, text: string): AppThunk {
+  return (dispatch, getState) => {
+    const newestEntry = selectOutboxEntries(getState())
+      .filter(sendMessageAction.isOwnEntry)
+      .filter(({ payload, status }) => payload.orderId === orderId && status !== 'refused')
+      .at(-1);
+    if (newestEntry?.payload.text !== text) {
+      dispatch(sendMessageAction.enqueue({ orderId, text }));
+    }
+  };
+}

@@ -182,6 +182,17 @@ test.each<[Partial<Order>, string]>([
   await waitFor(() => expect(listBodies(SEND_ROUTE)).toMatchObject([{ text }]));
 });
 
+test('a double tap on a quick reply queues it once', async () => {
+  const { store } = await openChat();
+  const button = await screen.findByRole('button', { name: 'How much?' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await waitFor(() => expect(store.getState().outbox.entries).toEqual([]));
+  expect(listBodies(SEND_ROUTE)).toHaveLength(1);
+});
+
 test('a read-only chat has no composer', async () => {
   stubThread(buildMessages(2), { readOnlyAt: '2026-03-05T08:00:00Z' });
 

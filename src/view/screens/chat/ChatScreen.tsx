@@ -91,7 +91,9 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): Reac
           {renderPlaceholder()}
         </ScrollView>
       )}
-      {order && !lockReason && <QuickReplies order={order} />}
+      {order && thread && !lockReason && (
+        <QuickReplies order={order} isThreadEmpty={thread.messages.length === 0} />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import type { Order, PublicUser } from '@/shared/api';
+import { isInTransit } from '@/shared/api/orders';
 
 const PARTY_ROLES = ['customer', 'vendor', 'shopper', 'courier'] as const;
-const IN_TRANSIT_STATUSES: Order['status'][] = ['delivering', 'handed_over', 'picked_up'];
 
 export type PartyRole = (typeof PARTY_ROLES)[number];
 export type LockReason = 'readOnly' | 'noRecipient' | 'neverTaken' | 'ownOrder';
-type QuickReplySet = PartyRole | 'customerInTransit' | 'deliveryAgent' | 'closed';
+type QuickReplySet =
+  PartyRole | 'customerOpening' | 'customerInTransit' | 'deliveryAgent' | 'closed';
 
 export interface Participant extends PublicUser {
   role: PartyRole;
@@ -37,13 +38,16 @@ export function getLockReason(order: Order | undefined, isReadOnly: boolean): Lo
   return order.closedAt === null ? 'noRecipient' : 'neverTaken';
 }
 
-export function getQuickReplySet(order: Order): QuickReplySet {
+export function getQuickReplySet(order: Order, isThreadEmpty: boolean): QuickReplySet {
   const role = getOwnRole(order);
   if (order.parties.includes('delivery_agent')) {
     return 'deliveryAgent';
   }
-  if (IN_TRANSIT_STATUSES.includes(order.status)) {
+  if (isInTransit(order)) {
     return role === 'customer' ? 'customerInTransit' : 'closed';
   }
-  return order.closedAt === null ? role : 'closed';
+  if (order.closedAt !== null) {
+    return 'closed';
+  }
+  return role === 'customer' && isThreadEmpty ? 'customerOpening' : role;
 }

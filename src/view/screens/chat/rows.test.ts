@@ -57,6 +57,16 @@ test('a sender whom the header does not name is named once per run', () => {
   expect(names).toEqual([undefined, 'Joseph T.', undefined]);
 });
 
+test("the current shopper is named after a former shopper's message", () => {
+  const rows = buildThreadRows([
+    buildMessage(1, { senderId: 'shopper-0', senderName: 'Luyando M.' }),
+    buildMessage(2, { senderId: 'user-1' }),
+    buildMessage(3),
+  ]);
+
+  expect(rows.at(-1)).toMatchObject({ content: { sender: { senderName: 'Mutale B.' } } });
+});
+
 test("a late joiner's read mark does not cover messages from before they joined", () => {
   const messages = [1, 2].map(sequence => buildMessage(sequence, { senderId: 'user-1' }));
   const mark = { orderId: 'order-1', userId: 'courier-1', firstSequence: 2, readSequence: 2 };

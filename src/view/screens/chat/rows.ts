@@ -13,7 +13,7 @@ export interface BubbleContent {
   imageUrl: string | null;
   /** Absent for a received message. */
   status?: MessageStatus;
-  /** Present when the header does not identify the sender. */
+  /** Present when the bubble shows the sender's name. */
   sender?: Pick<Message, 'senderName' | 'senderRole'>;
   /** The outbox entry of a message that the server has not accepted. */
   entryId?: string;
@@ -41,21 +41,34 @@ function createBubbleRow(key: string, content: BubbleContent): ChatRow {
   return { key, time: content.time, type: content.imageUrl ? 'photo' : 'text', content };
 }
 
-function buildMessageRows(thread: Thread, { userId, soleRecipientId }: RowSources): ChatRow[] {
-  return (
-    thread.messages
-      // A received message waits for those before it, so that none appears out of order.
-      .filter(({ sequence, senderId }) => sequence <= thread.syncedSequence || senderId === userId)
-      .map((message, index, messages) => {
-        const { id, clientId, senderId, sentAt: time, text, imageUrl } = message;
-        if (senderId === userId) {
-          const status = isReadByRecipient(thread, message) ? 'read' : 'sent';
-          return createBubbleRow(clientId ?? id, { time, text, imageUrl, status });
-        }
-        const isNamed = senderId !== soleRecipientId && senderId !== messages[index - 1]?.senderId;
-        return createBubbleRow(id, { time, text, imageUrl, sender: isNamed ? message : undefined });
-      })
+/** Returns each received message whose sender differs from the last one, or from the header's. */
+function findSenderChanges(
+  messages: Message[],
+  { userId, soleRecipientId }: RowSources,
+): Set<Message> {
+  const received = messages.filter(({ senderId }) => senderId !== userId);
+  return new Set(
+    received.filter(
+      ({ senderId }, index) => senderId !== (received[index - 1]?.senderId ?? soleRecipientId),
+    ),
   );
+}
+
+function buildMessageRows(thread: Thread, sources: RowSources): ChatRow[] {
+  // A received message waits for those before it, so that none appears out of order.
+  const messages = thread.messages.filter(
+    ({ sequence, senderId }) => sequence <= thread.syncedSequence || senderId === sources.userId,
+  );
+  const senderChanges = findSenderChanges(messages, sources);
+  return messages.map(message => {
+    const { id, clientId, senderId, sentAt: time, text, imageUrl } = message;
+    if (senderId === sources.userId) {
+      const status = isReadByRecipient(thread, message) ? 'read' : 'sent';
+      return createBubbleRow(clientId ?? id, { time, text, imageUrl, status });
+    }
+    const sender = senderChanges.has(message) ? message : undefined;
+    return createBubbleRow(id, { time, text, imageUrl, sender });
+  });
 }
 
 function buildQueuedRows({ entries, isOnline }: RowSources): ChatRow[] {
@@ -83,7 +96,7 @@ function buildCardRows(order: Order): ChatRow[] {
   return [...substitutes, ...capRaises];
 }
 
-/** Places each card by its time, and leaves the messages in the order of their sequence. */
+/** Inserts each card by its time, and leaves the messages in the order of their sequence. */
 function insertCards(messageRows: ChatRow[], cards: ChatRow[], hasOlder: boolean): ChatRow[] {
   const rows = [...messageRows];
   for (const card of cards) {
