@@ -12,6 +12,7 @@ import {
   runFlaskCommand,
   startPythonModule,
   stopProcess,
+  type Environment,
 } from './processes';
 
 const HEALTH_POLL_INTERVAL_MS = 200;
@@ -34,12 +35,15 @@ export class TestServer {
   private workerProcess: ChildProcess | null = null;
   private output = '';
 
-  private constructor(readonly url: string) {
+  private constructor(
+    readonly url: string,
+    private readonly settings: Environment,
+  ) {
     this.api = new ApiClient(url);
   }
 
-  static async create(): Promise<TestServer> {
-    return new TestServer(await findFreeUrl());
+  static async create(settings: Environment): Promise<TestServer> {
+    return new TestServer(await findFreeUrl(), settings);
   }
 
   async start(): Promise<void> {
@@ -108,6 +112,7 @@ export class TestServer {
 
   private startProcess(command: string): ChildProcess {
     const environment = {
+      ...this.settings,
       API_PORT: new URL(this.url).port,
       DATABASE_URL: this.databaseUrl,
       PUBLIC_URL: this.url,

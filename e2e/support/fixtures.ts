@@ -11,6 +11,7 @@ import type { Account } from './accounts';
 import { DESKTOP_CONTEXT, signInToConsole } from './console';
 import { waitForAppStart } from './device';
 import { createPreviewServer, listenOnLoopback } from './previewServer';
+import type { Environment } from './processes';
 import { prepareForScreenshots } from './screenshots';
 import { TestServer } from './TestServer';
 
@@ -37,6 +38,8 @@ interface TestFixtures {
 interface WorkerFixtures {
   /** Each distinct name gets a new server and database: `test.use({ isolatedServer: 'expiry' })`. */
   isolatedServer: string;
+  /** Environment variables for the server. Distinct values also get a new server. */
+  serverSettings: Environment;
   server: TestServer;
   previewUrl: string;
 }
@@ -59,10 +62,11 @@ function collectErrors(page: Page, errors: string[]): void {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   isolatedServer: ['', { scope: 'worker', option: true }],
+  serverSettings: [{}, { scope: 'worker', option: true }],
 
   server: [
-    async ({ isolatedServer: _isolatedServer }, provide) => {
-      const server = await TestServer.create();
+    async ({ isolatedServer: _isolatedServer, serverSettings }, provide) => {
+      const server = await TestServer.create(serverSettings);
       try {
         await server.start();
         await provide(server);

@@ -7,7 +7,7 @@ import { SERVER_DIRECTORY } from './environment';
 
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
-type Environment = Record<string, string>;
+export type Environment = Record<string, string>;
 
 export const runCommand = promisify(execFile);
 
