@@ -63,6 +63,8 @@ export class FakeFileStore implements FileStore {
     return { uri };
   };
 
+  locateImage: FileStore['locateImage'] = image => image;
+
   deleteImage: FileStore['deleteImage'] = async image => {
     this.savedUris.delete(image.uri);
   };

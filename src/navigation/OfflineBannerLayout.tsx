@@ -25,7 +25,7 @@ function selectRefusedCount(state: RootState): number {
 function selectStalledCount(state: RootState): number {
   const entries = selectOutboxEntries(state);
   const isStalled = !selectIsOnline(state) || entries.some(({ failureCount }) => failureCount > 0);
-  return isStalled ? entries.length : 0;
+  return isStalled && state.session.token !== null ? entries.length : 0;
 }
 
 /**

@@ -23,6 +23,7 @@ export const fakeCanvasResizer: ImageResizer = {
 /** A resized image is a data URL, which lasts as long as the record that holds it. */
 export const fakeDataUrlStore: FileStore = {
   saveImage: async image => image,
+  locateImage: image => image,
   deleteImage: async () => {},
   clear: async () => {},
 };

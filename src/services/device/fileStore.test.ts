@@ -18,6 +18,13 @@ test('a saved image outlives its cached original', async () => {
   expect(await new File(saved.uri).text()).toBe('content');
 });
 
+test("a saved image is located after an update has moved the app's directory", async () => {
+  const saved = await fileStore.saveImage({ uri: createCacheFile('till.jpg').uri });
+  const previousUri = saved.uri.replace(Paths.document.uri, 'file:///previous-container/');
+
+  expect(fileStore.locateImage({ uri: previousUri })).toEqual(saved);
+});
+
 test('deleting an image twice is not an error', async () => {
   const saved = await fileStore.saveImage({ uri: createCacheFile('goods.jpg').uri });
 

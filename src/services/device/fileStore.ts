@@ -25,6 +25,8 @@ export const fileStore: FileStore = {
     return { uri: destination.uri };
   },
 
+  locateImage: ({ uri }) => ({ uri: new File(getUploadDirectory(), Paths.basename(uri)).uri }),
+
   async deleteImage({ uri }) {
     deleteIfPresent(new File(uri));
   },

@@ -49,6 +49,8 @@ export interface ImageResizer {
 export interface FileStore {
   /** Resolves to the durable copy. */
   saveImage(image: LocalImage): Promise<LocalImage>;
+  /** Returns the current URI of a saved image. iOS moves the app's directory on each update. */
+  locateImage(image: LocalImage): LocalImage;
   /** Does nothing if the image is already deleted. */
   deleteImage(image: LocalImage): Promise<void>;
   clear(): Promise<void>;

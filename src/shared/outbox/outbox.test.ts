@@ -66,6 +66,19 @@ test.each([
   expect(keys).toEqual([firstId, firstId, secondId]);
 });
 
+test("a refetch that an entry's failure causes does not shorten its backoff", async () => {
+  fakeApi.stub('GET /notes/a', { text: 'old' });
+  await app.store.dispatch(notesApi.endpoints.getNote.initiate({ noteId: 'a' }));
+  const sendTimes: number[] = [];
+  fakeApi.stub(SAVE_ROUTE, () => (sendTimes.push(Date.now()) < 3 ? NETWORK_FAILURE : {}));
+
+  await enqueueNote('new');
+
+  await waitForEmptyOutbox();
+  // The second backoff lasts 1,000 to 2,000 ms.
+  expect(sendTimes[2]! - sendTimes[1]!).toBeGreaterThan(900);
+});
+
 test('an entry that was in flight when the app was killed is sent again', async () => {
   stubSaves(createDeferred().promise);
   await enqueueNote('one');

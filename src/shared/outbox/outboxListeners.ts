@@ -1,9 +1,10 @@
 import { toApiError, type ApiResult } from '@/shared/api/core/apiError';
 import { getBackoffDelayMs } from '@/shared/api/core/backoff';
 import { uploadResizedImage } from '@/shared/api/media';
-import { isCatchUpNeeded } from '@/shared/redux/connectionListeners';
+import { hasEnteredForeground } from '@/shared/redux/connectionListeners';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
 import type { AppThunk, RootState } from '@/shared/redux/types';
+import { socketConnected } from '@/shared/socket';
 
 import { getEntryHandler } from './defineOutboxAction';
 import {
@@ -45,7 +46,7 @@ function uploadPhoto(
       }),
     );
     if (result.data) {
-      dispatch(outboxActions.photoUploaded({ id, index, photo: { ...photo, media: result.data } }));
+      dispatch(outboxActions.photoUpdated({ id, index, photo: { ...photo, media: result.data } }));
     }
     return result;
   };
@@ -86,6 +87,10 @@ function startEntry(id: string): AppThunk<Promise<void>> {
   };
 }
 
+function clearFileStore(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { services }) => services.fileStore.clear();
+}
+
 // Starting an entry changes the outbox, which runs this listener again for the next queue.
 startAppListening({
   predicate: (_action, state, previousState) =>
@@ -100,7 +105,9 @@ startAppListening({
   },
 });
 
-// A delayed entry is retried after its backoff, or sooner if the connection returns.
+// A delayed entry is retried after its backoff, or sooner if the socket reconnects or the user
+// returns. A response to another request must not end the backoff: the entry's own failure can
+// cause that request, by invalidating tags.
 startAppListening({
   actionCreator: outboxActions.entryFailed,
   effect: async ({ payload: { id } }, { condition, dispatch, getState }) => {
@@ -112,11 +119,20 @@ startAppListening({
       selectOutboxEntry(state, id)?.status === 'delayed';
     await condition(
       (action, state, previousState) =>
-        !isDelayed(state) || isCatchUpNeeded(action, state, previousState),
+        !isDelayed(state) ||
+        socketConnected.match(action) ||
+        hasEnteredForeground(state, previousState),
       getBackoffDelayMs(entry.failureCount),
     );
     if (isDelayed(getState())) {
       dispatch(outboxActions.entryRetried({ id }));
     }
   },
+});
+
+// The file store holds the outbox's photos, so it is erased when the outbox loses its owner.
+startAppListening({
+  predicate: (_action, { outbox }, { outbox: previousOutbox }) =>
+    previousOutbox.ownerId !== null && previousOutbox.ownerId !== outbox.ownerId,
+  effect: (_action, { dispatch }) => dispatch(clearFileStore()),
 });

@@ -1,8 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isTransientError, type ApiError } from '@/shared/api/core/apiError';
 import type { ImageUpload, UploadedMedia } from '@/shared/api/media';
-import { sessionRestored } from '@/shared/redux/sessionSlice';
+import { sessionRestored, signedIn, signedOut } from '@/shared/redux/sessionSlice';
 
 export interface OutboxPhoto extends ImageUpload {
   /** Set once the photo is uploaded, so that a retry sends the same body. */
@@ -28,11 +28,13 @@ export interface OutboxEntry<Payload = unknown> {
 }
 
 interface OutboxState {
+  /** The user who queued the entries. No other user sees or sends them. */
+  ownerId: string | null;
   /** Oldest first. */
   entries: OutboxEntry[];
 }
 
-const initialState: OutboxState = { entries: [] };
+const initialState: OutboxState = { ownerId: null, entries: [] };
 
 /** Builds a reducer for one entry, which a discard or a sign-out may already have removed. */
 function createEntryReducer<Details = object>(
@@ -60,7 +62,7 @@ export const outboxSlice = createSlice({
       entry.status = 'sending';
     }),
     entryFailed: createEntryReducer<{ error: ApiError }>((entry, { error }) => {
-      entry.status = isTransientError(error) ? 'delayed' : 'refused';
+      entry.status = isTransientError(error) || error.status === 401 ? 'delayed' : 'refused';
       entry.failureCount += 1;
       entry.error = error;
     }),
@@ -72,7 +74,7 @@ export const outboxSlice = createSlice({
     uploadProgressed: createEntryReducer<{ progress: number }>((entry, { progress }) => {
       entry.uploadProgress = progress;
     }),
-    photoUploaded: createEntryReducer<{ index: number; photo: OutboxPhoto }>(
+    photoUpdated: createEntryReducer<{ index: number; photo: OutboxPhoto }>(
       (entry, { index, photo }) => {
         entry.photos[index] = photo;
       },
@@ -85,6 +87,14 @@ export const outboxSlice = createSlice({
         entry.status = 'waiting';
       }
     });
+    builder.addCase(signedOut, (state, { payload }) =>
+      payload?.isExpired && state.entries.length > 0 ? state : initialState,
+    );
+    builder.addMatcher(isAnyOf(sessionRestored, signedIn), (state, { payload: session }) =>
+      session && session.user.id !== state.ownerId
+        ? { ownerId: session.user.id, entries: [] }
+        : state,
+    );
   },
   selectors: {
     selectOutboxEntries: state => state.entries,

@@ -3,7 +3,12 @@ import { nanoid } from '@reduxjs/toolkit';
 import { resizeForUpload, type ImageUpload } from '@/shared/api/media';
 import type { AppThunk } from '@/shared/redux/types';
 
-import { outboxActions, selectOutboxEntry, type OutboxEntry } from './outboxSlice';
+import {
+  outboxActions,
+  selectOutboxEntries,
+  selectOutboxEntry,
+  type OutboxEntry,
+} from './outboxSlice';
 
 type NewEntry = Pick<OutboxEntry, 'type' | 'queueKey' | 'payload' | 'photos'>;
 
@@ -34,6 +39,18 @@ export function addOutboxEntry(newEntry: NewEntry): AppThunk<Promise<string>> {
       dispatch(outboxActions.entryAdded(entry));
     }
     return entry.id;
+  };
+}
+
+/** Points the restored entries at their photos, which an update of the app may have moved. */
+export function locateOutboxPhotos(): AppThunk {
+  return (dispatch, getState, { services }) => {
+    for (const { id, photos } of selectOutboxEntries(getState())) {
+      photos.forEach((photo, index) => {
+        const image = services.fileStore.locateImage(photo.image);
+        dispatch(outboxActions.photoUpdated({ id, index, photo: { ...photo, image } }));
+      });
+    }
   };
 }
 

@@ -1,5 +1,12 @@
 import type { Reducer, Store } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
+import {
+  createMigrate,
+  persistReducer,
+  persistStore,
+  type MigrationManifest,
+  type PersistConfig,
+  type Persistor,
+} from 'redux-persist';
 
 import type { DeviceServices, KeyValueStorage } from '@/services';
 
@@ -10,7 +17,11 @@ interface Slice<State> {
   reducer: Reducer<State>;
 }
 
-type SliceConfig<State> = Partial<PersistConfig<State>> & { version: number };
+interface SliceConfig<State> extends Partial<PersistConfig<State>> {
+  version: number;
+  /** By version, the function that converts the stored state of the version before it. */
+  migrations?: MigrationManifest;
+}
 
 /** Stores slices on the device, either for every user or under the signed-in account's id. */
 export class Persistence {
@@ -74,13 +85,14 @@ export class Persistence {
 
   private createReducer<State>(
     { reducerPath, reducer }: Slice<State>,
-    config: SliceConfig<State>,
+    { migrations = {}, ...config }: SliceConfig<State>,
     storage: KeyValueStorage,
   ): Reducer<State> {
     const persistConfig: PersistConfig<State> = {
       key: reducerPath,
       keyPrefix: '',
       storage,
+      migrate: createMigrate(migrations),
       // With a timeout, a slow read would count as empty and the stored state be overwritten.
       timeout: 0,
       writeFailHandler: error => this.services.crashReporter.recordError(error),

@@ -13,10 +13,14 @@ import type { AppThunk, RootState } from './types';
 const CATCH_UP_DEBOUNCE_MS = 300;
 const HEALTH_CHECK_MIN_DELAY_MS = 3000;
 
+export function hasEnteredForeground(state: RootState, previousState: RootState): boolean {
+  return state.connection.isForeground && !previousState.connection.isForeground;
+}
+
 function hasResumed(state: RootState, previousState: RootState): boolean {
   return (
     (selectIsOnline(state) && !selectIsOnline(previousState)) ||
-    (state.connection.isForeground && !previousState.connection.isForeground)
+    hasEnteredForeground(state, previousState)
   );
 }
 

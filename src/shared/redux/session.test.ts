@@ -7,6 +7,7 @@ import { RECEIPT_PHOTO, saveNoteAction } from '@/shared/outbox/saveNote.fixtures
 import {
   buildUser,
   createDeferred,
+  createErrorResponse,
   createFakeServices,
   fakeApi,
   fakeSocket,
@@ -18,14 +19,15 @@ import {
 
 import { themeSelected } from './preferencesSlice';
 import { signOut } from './sessionLifecycle';
+import type { User } from './sessionSlice';
 
 const SECOND_USER = buildUser({ id: 'user-2', name: 'Mutale Banda', phone: '+260961000002' });
 const fetchNote = notesApi.endpoints.getNote.initiate({ noteId: 'a' });
 const enqueueSecret = saveNoteAction.enqueue({ noteId: 'a', text: 'secret' }, [RECEIPT_PHOTO]);
 
-async function signInSecondUser({ store }: TestApp) {
-  fakeApi.stub('POST /auth/verify', { token: 'second-token', user: SECOND_USER });
-  const body = { phone: SECOND_USER.phone, code: '123456' };
+async function signIn({ store }: TestApp, user: User) {
+  fakeApi.stub('POST /auth/verify', { token: 'second-token', user });
+  const body = { phone: user.phone, code: '123456' };
   await store.dispatch(api.endpoints.verifyCode.initiate({ body }));
 }
 
@@ -41,7 +43,7 @@ beforeEach(() => fakeApi.stub('PUT /notes/:id', {}));
 test('a session and its cache survive a restart with no network', async () => {
   fakeApi.stub('GET /notes/a', { text: 'Tomatoes' });
   const app = await startTestStore({ user: null });
-  await signInSecondUser(app);
+  await signIn(app, SECOND_USER);
   await app.store.dispatch(fetchNote);
   app.services.connectivity.setConnected(false);
 
@@ -89,6 +91,42 @@ test('sign-out revokes the token and keeps the theme', async () => {
   });
 });
 
+describe('an outbox whose session expired', () => {
+  let app: TestApp;
+
+  beforeEach(async () => {
+    fakeApi.stub('POST /media', createErrorResponse(401, 'unauthorized'));
+    app = await startTestStore();
+    await app.store.dispatch(enqueueSecret);
+    await waitFor(() => expect(app.store.getState().outbox.entries[0]?.failureCount).toBe(1));
+    fakeApi.stub('POST /media', { id: 'media-1' });
+  });
+
+  test('is sent when the same user signs in', async () => {
+    await signIn(app, buildUser());
+
+    expect(await sendOwnNote(app)).toEqual(['secret', 'own']);
+  });
+
+  test('survives a restart with its photos', async () => {
+    app = await startTestStore({ user: null, services: await killApp(app) });
+    expect(app.services.fileStore.savedUris.size).toBe(1);
+
+    await signIn(app, buildUser());
+
+    expect(await sendOwnNote(app)).toEqual(['secret', 'own']);
+  });
+
+  test('is erased when another user signs in', async () => {
+    await signIn(app, SECOND_USER);
+
+    expect(await sendOwnNote(app)).toEqual(['own']);
+    const { storage, fileStore } = await killApp(app);
+    expect(fileStore.savedUris.size).toBe(0);
+    expect(JSON.stringify([...storage.entries])).not.toMatch(/secret|user-1/);
+  });
+});
+
 describe('a second user on the same phone', () => {
   test("sees none of the first one's data and sends none of their queue", async () => {
     fakeApi.stub('GET /notes/a', { text: 'secret' });
@@ -101,7 +139,7 @@ describe('a second user on the same phone', () => {
 
     await app.store.dispatch(signOut());
     app.services.connectivity.setConnected(true);
-    await signInSecondUser(app);
+    await signIn(app, SECOND_USER);
 
     expect(await sendOwnNote(app)).toEqual(['own']);
     expect(fakeApi.getRequests('POST /media')).toEqual([]);
@@ -123,7 +161,7 @@ describe('a second user on the same phone', () => {
     await waitFor(() => expect(fakeApi.getRequests('POST /media')).toHaveLength(1));
 
     await app.store.dispatch(signOut());
-    await signInSecondUser(app);
+    await signIn(app, SECOND_USER);
     response.resolve({ id: 'secret' });
 
     expect(await sendOwnNote(app)).toEqual(['own']);

@@ -1,3 +1,5 @@
+import { REHYDRATE } from 'redux-persist';
+
 import { baseApi } from '@/shared/api/core/baseApi';
 import { createAuthHeaders, sendRequest } from '@/shared/api/core/sendRequest';
 
@@ -52,11 +54,20 @@ function eraseAccountData(): AppThunk<Promise<void>> {
       persistence.clearAccount(),
       services.tokenStore.clearToken(),
       services.secureStore.clear(),
-      services.fileStore.clear(),
       services.imageTransport.clearCache(),
     ]);
   };
 }
+
+function reportUnreadableState(key: unknown): AppThunk {
+  return (_dispatch, _getState, { services }) =>
+    services.crashReporter.recordError(new Error(`Stored state key=${key} is unreadable`));
+}
+
+startAppListening({
+  predicate: action => action.type === REHYDRATE && action.err !== undefined,
+  effect: ({ key }, { dispatch }) => dispatch(reportUnreadableState(key)),
+});
 
 startAppListening({
   actionCreator: signedIn,

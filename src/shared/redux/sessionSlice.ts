@@ -38,7 +38,8 @@ export const sessionSlice = createSlice({
         state.user = payload;
       }
     },
-    signedOut(state) {
+    /** `isExpired` is set when the server ended the session, and not the user. */
+    signedOut(state, _action: PayloadAction<{ isExpired: true } | undefined>) {
       state.token = null;
       state.user = null;
     },

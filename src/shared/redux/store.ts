@@ -9,6 +9,7 @@ import type { AppConfig } from '@/config';
 import type { DeviceServices } from '@/services';
 import { baseApi } from '@/shared/api/core/baseApi';
 import { cacheRetentionMiddleware } from '@/shared/api/core/cache';
+import { locateOutboxPhotos } from '@/shared/outbox/outboxThunks';
 import { SocketClient } from '@/shared/socket/SocketClient';
 
 import { foregroundChanged, networkChanged } from './connectionSlice';
@@ -26,6 +27,7 @@ function restoreState(store: AppStore): AppThunk<Promise<void>> {
     const session = await dispatch(loadStoredSession());
     persistence.selectAccount(session?.user.id ?? null);
     await persistence.rehydrateStore(store);
+    dispatch(locateOutboxPhotos());
     dispatch(sessionRestored(session));
   };
 }

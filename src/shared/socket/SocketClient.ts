@@ -6,12 +6,7 @@ import type { Unsubscribe } from '@/services';
 import { getBackoffDelayMs } from '@/shared/api/core/backoff';
 import { createAuthHeaders } from '@/shared/api/core/sendRequest';
 
-import {
-  orderRoomJoined,
-  socketConnected,
-  socketEventReceived,
-  socketRejected,
-} from './socketEvents';
+import { socketConnected, socketEventReceived, socketRejected } from './socketEvents';
 
 /** Socket.IO's own timeout ends before authentication, which a failing server may not answer. */
 export const CONNECT_TIMEOUT_MS = 20_000;
@@ -106,17 +101,13 @@ export class SocketClient {
   }
 
   private joinRoom(orderId: string): void {
-    this.emitIfConnected('order:join', { orderId }, ({ ok }: { ok: boolean }) => {
-      if (ok) {
-        this.dispatch(orderRoomJoined({ orderId }));
-      }
-    });
+    this.emitIfConnected('order:join', { orderId });
   }
 
   /** Socket.IO would buffer the event and send it after connecting, when it is out of date. */
-  private emitIfConnected(name: string, ...eventArguments: unknown[]): void {
+  private emitIfConnected(name: string, payload: { orderId: string }): void {
     if (this.socket?.connected) {
-      this.socket.emit(name, ...eventArguments);
+      this.socket.emit(name, payload);
     }
   }
 }

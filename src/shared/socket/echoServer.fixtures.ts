@@ -25,13 +25,7 @@ export async function startEchoServer(port = 0): Promise<EchoServer> {
     }
   });
   io.on('connection', socket => {
-    socket.on('order:join', ({ orderId }, acknowledge) => {
-      const ok = orderId !== 'forbidden';
-      if (ok) {
-        socket.join(`order:${orderId}`);
-      }
-      acknowledge({ ok });
-    });
+    socket.on('order:join', ({ orderId }) => socket.join(`order:${orderId}`));
     socket.on('order:leave', ({ orderId }) => socket.leave(`order:${orderId}`));
     socket.on('typing', payload => io.to(`order:${payload.orderId}`).emit('typing', payload));
   });

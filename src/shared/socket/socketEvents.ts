@@ -11,8 +11,6 @@ export type SocketEventPayload<Name extends SocketEventName> = NonNullable<Socke
 export const socketConnected = createAction('socket/connected');
 /** The server refused the connection or closed it. */
 export const socketRejected = createAction('socket/rejected');
-/** Dispatched on each join, also after a reconnection. Earlier room events were not received. */
-export const orderRoomJoined = createAction<{ orderId: string }>('socket/orderRoomJoined');
 export const socketEventReceived = createAction<{ name: string; payload: unknown }>(
   'socket/eventReceived',
 );

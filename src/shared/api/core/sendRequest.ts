@@ -46,7 +46,7 @@ function readResponse<Data>(
 
     dispatch(responseReceived({ clockOffsetMs: serverTime - Date.now() }));
     if (status === 401 && requestToken !== null && requestToken === getState().session.token) {
-      dispatch(signedOut());
+      dispatch(signedOut({ isExpired: true }));
     }
     return status < 300 ? { data } : { error: createResponseError(status, data) };
   };

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, Logo, Screen } from '@/design-system';
+import { useOutboxCount } from '@/hooks/useOutbox';
 import { useRequestCode } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation';
 import { useAppSelector } from '@/shared/redux';
@@ -20,6 +21,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   const requestCode = useRequestCode();
   const hasPendingLink = useAppSelector(state => state.pendingReferral.clicks.length > 0);
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
+  const queuedCount = useOutboxCount();
 
   const submitPhone = handleSubmit(async values => {
     const phone = unwrapParseResult(parsePhone(values.phone));
@@ -36,7 +38,15 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   return (
     <Screen>
       <Logo />
-      <WelcomeHero />
+      {queuedCount > 0 ? (
+        <Banner
+          tone="warning"
+          title={t('signIn.expiredTitle')}
+          message={t('signIn.expiredMessage', { count: queuedCount })}
+        />
+      ) : (
+        <WelcomeHero />
+      )}
       <Headline
         text={t('signIn.headline')}
         accentText={t('signIn.headlineAccent')}
