@@ -1,4 +1,3 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,11 +54,16 @@ export function NotificationListScreen({
 
   function renderRow({ item, index }: { item: Notification; index: number }): ReactElement {
     const isFirst = !isSameDay(item, list.items?.[index - 1]);
+    const markAllAction = { label: t('markAllRead'), onPress: () => markAllRead(item) };
     return (
       <>
         {isFirst && (
           <View style={[styles.day, index > 0 && styles.laterDay]}>
-            <SectionHeader small title={formatDay(item.createdAt, now)} />
+            <SectionHeader
+              small
+              title={formatDay(item.createdAt, now)}
+              action={index === 0 && unreadCount > 0 ? markAllAction : undefined}
+            />
           </View>
         )}
         <ListGroupItem isFirst={isFirst} isLast={!isSameDay(item, list.items?.[index + 1])}>
@@ -83,16 +87,7 @@ export function NotificationListScreen({
             newest && t(unreadCount > 0 ? 'unreadCount' : 'allRead', { count: unreadCount })
           }
           trailing={
-            <>
-              {newest && unreadCount > 0 && (
-                <IconButton
-                  icon={CheckCheck}
-                  label={t('markAllRead')}
-                  onPress={() => markAllRead(newest)}
-                />
-              )}
-              <IconButton icon={Settings} label={t('settings.title')} onPress={openSettings} />
-            </>
+            <IconButton icon={Settings} label={t('settings.title')} onPress={openSettings} />
           }
         />
       }

@@ -22,7 +22,7 @@ export function NotificationSettingsScreen(): ReactNode {
   const categories = CATEGORIES.filter(category => category !== 'newOrders' || isVendor);
 
   return (
-    <Screen header={<StackHeader title={t('settings.title')} subtitle={t('settings.subtitle')} />}>
+    <Screen header={<StackHeader title={t('title')} subtitle={t('settings.subtitle')} />}>
       <PermissionBanner />
       <QueryView query={query} skeleton={<SkeletonList rowCount={categories.length} />}>
         {settings => (
