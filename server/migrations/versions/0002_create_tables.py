@@ -24,6 +24,7 @@ def upgrade() -> None:
                 "transfer_contradicted",
                 "ledger_mismatch",
                 "party_suspended",
+                "payment_after_deletion",
                 "dispute_opened",
                 name="alertkind",
                 native_enum=False,
@@ -114,12 +115,21 @@ def upgrade() -> None:
         sa.Column("completed_job_count", sa.Integer(), nullable=False),
         sa.Column("location_consent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspension_note", sa.Text(), nullable=True),
         sa.Column("withdrawals_blocked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closing_payout_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("rating_sum", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(
+        op.f("ix_users_deletion_requested_at"),
+        "users",
+        ["deletion_requested_at"],
+        unique=False,
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND phone IS NOT NULL"),
     )
     op.create_table(
         "addresses",
@@ -170,6 +180,14 @@ def upgrade() -> None:
                 "unblocked_withdrawals",
                 "hid_product",
                 "restored_product",
+                "viewed_chat",
+                "viewed_dispute_photo",
+                "refunded_dispute",
+                "dismissed_dispute",
+                "suspended_user",
+                "reinstated_user",
+                "requested_deletion",
+                "cancelled_deletion",
                 name="auditaction",
                 native_enum=False,
                 length=40,
@@ -615,14 +633,14 @@ def upgrade() -> None:
     op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
-        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["user_sessions.id"],
             name=op.f("fk_socket_connections_session_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_socket_connections_user_id")
@@ -819,6 +837,7 @@ def upgrade() -> None:
         sa.Column("refund_ngwee", sa.Integer(), nullable=False),
         sa.Column("earning_ngwee", sa.Integer(), nullable=False),
         sa.Column("platform_expense_ngwee", sa.Integer(), nullable=False),
+        sa.Column("is_disputed", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("referral_code", sa.Text(), nullable=True),
         sa.Column("promoter_id", sa.Uuid(), nullable=True),
         sa.Column("commission_ngwee", sa.Integer(), nullable=False),
@@ -903,6 +922,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("offered_at IS NOT NULL"),
     )
+    op.create_index(
+        op.f("ix_orders_promoter_id_referral_code"),
+        "orders",
+        ["promoter_id", "referral_code"],
+        unique=False,
+        postgresql_where=sa.text("promoter_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_orders_reference"), "orders", ["reference"], unique=False)
     op.create_index(
         op.f("ix_orders_shopper_id_created_at_id"),
@@ -946,6 +972,12 @@ def upgrade() -> None:
         sa.Column("price_ngwee", sa.Integer(), nullable=False),
         sa.Column("stock", sa.Integer(), nullable=False),
         sa.Column("commission_pct", sa.Numeric(precision=4, scale=2), nullable=False),
+        sa.Column(
+            "unit_commission_ngwee",
+            sa.Integer(),
+            sa.Computed("floor(price_ngwee * commission_pct / 100)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("hidden", sa.Boolean(), nullable=False),
         sa.Column("block_reason", sa.Text(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -963,6 +995,13 @@ def upgrade() -> None:
         sa.CheckConstraint("stock >= 0", name=op.f("ck_products_stock_not_negative")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_products_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_commission_pct_id"),
+        "products",
+        ["commission_pct", "id"],
+        unique=False,
+        postgresql_where=sa.text("unit_commission_ngwee > 0"),
     )
     op.create_index(
         "ix_products_search_name",
@@ -985,6 +1024,13 @@ def upgrade() -> None:
         ["store_id", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_unit_commission_ngwee_id"),
+        "products",
+        ["unit_commission_ngwee", "id"],
+        unique=False,
+        postgresql_where=sa.text("unit_commission_ngwee > 0"),
     )
     op.create_table(
         "cap_raises",
@@ -1051,6 +1097,74 @@ def upgrade() -> None:
         ["user_id"],
         unique=False,
         postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_table(
+        "disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reporter_role",
+            sa.Enum(
+                "customer",
+                "vendor",
+                "promoter",
+                "shopper",
+                "courier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "missing_items",
+                "damaged_items",
+                "not_delivered",
+                "wrong_amount",
+                "unreachable_person",
+                "behaviour",
+                "other",
+                name="disputereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.LargeBinary(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "dismissed", "refunded", name="disputestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("refund_ngwee", sa.Integer(), nullable=False),
+        sa.Column("platform_expense_ngwee", sa.Integer(), nullable=False),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_disputes_order_id")),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["media.id"], name=op.f("fk_disputes_photo_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_disputes_reporter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_disputes")),
+    )
+    op.create_index(op.f("ix_disputes_order_id"), "disputes", ["order_id"], unique=False)
+    op.create_index(op.f("ix_disputes_photo_id"), "disputes", ["photo_id"], unique=False)
+    op.create_index(op.f("ix_disputes_reporter_id"), "disputes", ["reporter_id"], unique=False)
+    op.create_index(
+        "uq_disputes_open",
+        "disputes",
+        ["order_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
         "messages",
@@ -1156,9 +1270,20 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_order_events_author_id")
+        ),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
+    )
+    op.create_index(
+        op.f("ix_order_events_author_id"),
+        "order_events",
+        ["author_id"],
+        unique=False,
+        postgresql_where=sa.text("author_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_order_events_order_id"), "order_events", ["order_id"], unique=False)
     op.create_table(
@@ -1219,6 +1344,32 @@ def upgrade() -> None:
         sa.UniqueConstraint("photo_id", name=op.f("uq_receipts_photo_id")),
     )
     op.create_index(op.f("ix_receipts_order_id"), "receipts", ["order_id"], unique=False)
+    op.create_table(
+        "referral_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("promoter_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("click_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_referral_links_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["promoter_id"], ["users.id"], name=op.f("fk_referral_links_promoter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_referral_links")),
+        sa.UniqueConstraint("code", name=op.f("uq_referral_links_code")),
+        sa.UniqueConstraint(
+            "promoter_id", "product_id", name=op.f("uq_referral_links_promoter_id_product_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_referral_links_promoter_id_created_at_id"),
+        "referral_links",
+        ["promoter_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1361,6 +1512,23 @@ def upgrade() -> None:
         postgresql_include=["amount_ngwee"],
     )
     op.create_table(
+        "dispute_deductions",
+        sa.Column("dispute_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_ngwee", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dispute_id"], ["disputes.id"], name=op.f("fk_dispute_deductions_dispute_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["entry_id"], ["wallet_txns.id"], name=op.f("fk_dispute_deductions_entry_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_dispute_deductions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("dispute_id", "entry_id", name=op.f("pk_dispute_deductions")),
+    )
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1431,9 +1599,85 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.create_table(
+        "referral_account_clicks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_id"], ["referral_links.id"], name=op.f("fk_referral_account_clicks_link_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_referral_account_clicks_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "link_id", name=op.f("pk_referral_account_clicks")),
+    )
+    op.create_table(
+        "referral_attributions",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["users.id"], name=op.f("fk_referral_attributions_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["link_id"], ["referral_links.id"], name=op.f("fk_referral_attributions_link_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_referral_attributions_store_id")
+        ),
+        sa.PrimaryKeyConstraint("customer_id", "store_id", name=op.f("pk_referral_attributions")),
+    )
+    op.create_index(
+        op.f("ix_referral_attributions_opened_at"),
+        "referral_attributions",
+        ["opened_at"],
+        unique=False,
+    )
+    op.create_table(
+        "referral_page_clicks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column("ip_digest", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["link_id"], ["referral_links.id"], name=op.f("fk_referral_page_clicks_link_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_referral_page_clicks")),
+    )
+    op.create_index(
+        op.f("ix_referral_page_clicks_created_at"),
+        "referral_page_clicks",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_referral_page_clicks_ip_digest"),
+        "referral_page_clicks",
+        ["ip_digest"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_referral_page_clicks_with_digest",
+        "referral_page_clicks",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("ip_digest IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_referral_page_clicks_with_digest",
+        table_name="referral_page_clicks",
+        postgresql_where=sa.text("ip_digest IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_referral_page_clicks_ip_digest"), table_name="referral_page_clicks")
+    op.drop_index(op.f("ix_referral_page_clicks_created_at"), table_name="referral_page_clicks")
+    op.drop_table("referral_page_clicks")
+    op.drop_index(op.f("ix_referral_attributions_opened_at"), table_name="referral_attributions")
+    op.drop_table("referral_attributions")
+    op.drop_table("referral_account_clicks")
     op.drop_index(
         "uq_payments_pending", table_name="payments", postgresql_where=sa.text("status = 'pending'")
     )
@@ -1441,6 +1685,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_order_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_next_attempt_at"), table_name="payments")
     op.drop_table("payments")
+    op.drop_table("dispute_deductions")
     op.drop_index(
         op.f("ix_wallet_txns_user_id_status_kind"),
         table_name="wallet_txns",
@@ -1458,15 +1703,29 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reviews_target_user_id_created_at_id"), table_name="reviews")
     op.drop_index(op.f("ix_reviews_rater_id"), table_name="reviews")
     op.drop_table("reviews")
+    op.drop_index(op.f("ix_referral_links_promoter_id_created_at_id"), table_name="referral_links")
+    op.drop_table("referral_links")
     op.drop_index(op.f("ix_receipts_order_id"), table_name="receipts")
     op.drop_table("receipts")
     op.drop_index(op.f("ix_order_items_order_id"), table_name="order_items")
     op.drop_table("order_items")
     op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
+    op.drop_index(
+        op.f("ix_order_events_author_id"),
+        table_name="order_events",
+        postgresql_where=sa.text("author_id IS NOT NULL"),
+    )
     op.drop_table("order_events")
     op.drop_index(op.f("ix_messages_sender_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_photo_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(
+        "uq_disputes_open", table_name="disputes", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(op.f("ix_disputes_reporter_id"), table_name="disputes")
+    op.drop_index(op.f("ix_disputes_photo_id"), table_name="disputes")
+    op.drop_index(op.f("ix_disputes_order_id"), table_name="disputes")
+    op.drop_table("disputes")
     op.drop_index(
         "ix_chat_members_unread",
         table_name="chat_members",
@@ -1479,6 +1738,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_cap_raises_order_id"), table_name="cap_raises")
     op.drop_table("cap_raises")
     op.drop_index(
+        op.f("ix_products_unit_commission_ngwee_id"),
+        table_name="products",
+        postgresql_where=sa.text("unit_commission_ngwee > 0"),
+    )
+    op.drop_index(
         "ix_products_store_feed",
         table_name="products",
         postgresql_where=sa.text("deleted_at IS NULL"),
@@ -1489,6 +1753,11 @@ def downgrade() -> None:
         table_name="products",
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_products_commission_pct_id"),
+        table_name="products",
+        postgresql_where=sa.text("unit_commission_ngwee > 0"),
     )
     op.drop_table("products")
     op.drop_index(
@@ -1507,6 +1776,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_vendor_id_closed_at"), table_name="orders")
     op.drop_index(op.f("ix_orders_shopper_id_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_reference"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_promoter_id_referral_code"),
+        table_name="orders",
+        postgresql_where=sa.text("promoter_id IS NOT NULL"),
+    )
     op.drop_index(
         "ix_orders_offered_pin",
         table_name="orders",
@@ -1601,6 +1875,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_admin_sessions_admin_id"), table_name="admin_sessions")
     op.drop_table("admin_sessions")
     op.drop_table("addresses")
+    op.drop_index(
+        op.f("ix_users_deletion_requested_at"),
+        table_name="users",
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND phone IS NOT NULL"),
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_challenges_expires_at"), table_name="sign_in_challenges")
     op.drop_table("sign_in_challenges")

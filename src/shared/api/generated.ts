@@ -84,6 +84,40 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    cancelDeletion: build.mutation<CancelDeletionApiResponse, CancelDeletionApiArg>({
+      query: queryArg => ({
+        url: `/me/deletion`,
+        method: 'DELETE',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getDeletionState: build.query<GetDeletionStateApiResponse, GetDeletionStateApiArg>({
+      query: () => ({ url: `/me/deletion` }),
+    }),
+    requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
+      query: queryArg => ({
+        url: `/me/deletion`,
+        method: 'PUT',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    confirmClosingPayout: build.mutation<
+      ConfirmClosingPayoutApiResponse,
+      ConfirmClosingPayoutApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/deletion/closing-payout`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     withdrawLocationConsent: build.mutation<
       WithdrawLocationConsentApiResponse,
       WithdrawLocationConsentApiArg
@@ -343,6 +377,29 @@ const injectedRtkApi = api.injectEndpoints({
     getDigitalReceipt: build.query<GetDigitalReceiptApiResponse, GetDigitalReceiptApiArg>({
       query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/digital-receipt`,
+      }),
+    }),
+    getDisputeState: build.query<GetDisputeStateApiResponse, GetDisputeStateApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/disputes`,
+      }),
+    }),
+    openDispute: build.mutation<OpenDisputeApiResponse, OpenDisputeApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/disputes`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getDisputePhoto: build.query<GetDisputePhotoApiResponse, GetDisputePhotoApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/disputes/${encodeURIComponent(String(queryArg.disputeId))}/photo`,
+        params: {
+          size: queryArg.size,
+        },
       }),
     }),
     handOverOrder: build.mutation<HandOverOrderApiResponse, HandOverOrderApiArg>({
@@ -614,6 +671,64 @@ const injectedRtkApi = api.injectEndpoints({
     getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
       query: queryArg => ({ url: `/products/${encodeURIComponent(String(queryArg.productId))}` }),
     }),
+    listLinkStats: build.query<ListLinkStatsApiResponse, ListLinkStatsApiArg>({
+      query: queryArg => ({
+        url: `/promoter/links`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listPromotableProducts: build.query<
+      ListPromotableProductsApiResponse,
+      ListPromotableProductsApiArg
+    >({
+      query: queryArg => ({
+        url: `/promoter/products`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          query: queryArg.query,
+          category: queryArg.category,
+          sort: queryArg.sort,
+        },
+      }),
+    }),
+    getPromoterStats: build.query<GetPromoterStatsApiResponse, GetPromoterStatsApiArg>({
+      query: queryArg => ({
+        url: `/promoter/stats`,
+        params: {
+          dayCount: queryArg.dayCount,
+        },
+      }),
+    }),
+    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+      query: () => ({ url: `/ready` }),
+    }),
+    createReferralLink: build.mutation<CreateReferralLinkApiResponse, CreateReferralLinkApiArg>({
+      query: queryArg => ({
+        url: `/referral-links`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getReferralLink: build.query<GetReferralLinkApiResponse, GetReferralLinkApiArg>({
+      query: queryArg => ({ url: `/referral-links/${encodeURIComponent(String(queryArg.code))}` }),
+    }),
+    recordReferralClick: build.mutation<RecordReferralClickApiResponse, RecordReferralClickApiArg>({
+      query: queryArg => ({
+        url: `/referral-links/${encodeURIComponent(String(queryArg.code))}/clicks`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     createRequest: build.mutation<CreateRequestApiResponse, CreateRequestApiArg>({
       query: queryArg => ({
         url: `/requests`,
@@ -673,6 +788,21 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+        },
+      }),
+    }),
+    getStoreReferral: build.query<GetStoreReferralApiResponse, GetStoreReferralApiArg>({
+      query: queryArg => ({
+        url: `/stores/${encodeURIComponent(String(queryArg.storeId))}/referral`,
+      }),
+    }),
+    applyReferralCode: build.mutation<ApplyReferralCodeApiResponse, ApplyReferralCodeApiArg>({
+      query: queryArg => ({
+        url: `/stores/${encodeURIComponent(String(queryArg.storeId))}/referral`,
+        method: 'PUT',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
         },
       }),
     }),
@@ -890,6 +1020,21 @@ export type UpdateMeApiArg = {
   'Idempotency-Key'?: string;
   body: UserUpdate;
 };
+export type CancelDeletionApiResponse = /** status 200 Successful response */ DeletionState;
+export type CancelDeletionApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type GetDeletionStateApiResponse = /** status 200 Successful response */ DeletionState;
+export type GetDeletionStateApiArg = void;
+export type RequestDeletionApiResponse = /** status 200 Successful response */ DeletionState;
+export type RequestDeletionApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type ConfirmClosingPayoutApiResponse = /** status 200 Successful response */ DeletionState;
+export type ConfirmClosingPayoutApiArg = {
+  'Idempotency-Key'?: string;
+  body: ClosingPayout;
+};
 export type WithdrawLocationConsentApiResponse = /** status 200 Successful response */ User;
 export type WithdrawLocationConsentApiArg = {
   'Idempotency-Key'?: string;
@@ -1030,6 +1175,22 @@ export type ReissueDeliveryCodeApiArg = {
 export type GetDigitalReceiptApiResponse = /** status 200 Successful response */ DigitalReceipt;
 export type GetDigitalReceiptApiArg = {
   orderId: string;
+};
+export type GetDisputeStateApiResponse = /** status 200 Successful response */ DisputeState;
+export type GetDisputeStateApiArg = {
+  orderId: string;
+};
+export type OpenDisputeApiResponse = /** status 201 Successful response */ DisputeState;
+export type OpenDisputeApiArg = {
+  orderId: string;
+  'Idempotency-Key'?: string;
+  body: NewDispute;
+};
+export type GetDisputePhotoApiResponse = /** status 200 Successful response */ Blob;
+export type GetDisputePhotoApiArg = {
+  orderId: string;
+  disputeId: string;
+  size?: 'full' | 'thumbnail';
 };
 export type HandOverOrderApiResponse = /** status 200 Successful response */ Order;
 export type HandOverOrderApiArg = {
@@ -1218,6 +1379,51 @@ export type GetProductApiResponse = /** status 200 Successful response */ Produc
 export type GetProductApiArg = {
   productId: string;
 };
+export type ListLinkStatsApiResponse = /** status 200 Successful response */ LinkStatsPage;
+export type ListLinkStatsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ListPromotableProductsApiResponse =
+  /** status 200 Successful response */ PromotableProductPage;
+export type ListPromotableProductsApiArg = {
+  cursor?: string;
+  limit?: number;
+  query?: string;
+  category?:
+    | 'groceries'
+    | 'fresh_produce'
+    | 'butchery'
+    | 'bakery'
+    | 'pharmacy'
+    | 'household'
+    | 'beauty'
+    | 'fashion'
+    | 'electronics'
+    | 'other';
+  sort?: 'earnings' | 'rate';
+};
+export type GetPromoterStatsApiResponse = /** status 200 Successful response */ PromoterStats;
+export type GetPromoterStatsApiArg = {
+  dayCount: 7 | 30;
+};
+export type GetReadinessApiResponse = /** status 200 Successful response */ Health;
+export type GetReadinessApiArg = void;
+export type CreateReferralLinkApiResponse = /** status 200 Successful response */ ReferralLink;
+export type CreateReferralLinkApiArg = {
+  'Idempotency-Key'?: string;
+  body: NewReferralLink;
+};
+export type GetReferralLinkApiResponse = /** status 200 Successful response */ ReferralLink;
+export type GetReferralLinkApiArg = {
+  code: string;
+};
+export type RecordReferralClickApiResponse = unknown;
+export type RecordReferralClickApiArg = {
+  code: string;
+  'Idempotency-Key'?: string;
+  body: ReferralClick;
+};
 export type CreateRequestApiResponse = /** status 200 Successful response */ Order;
 export type CreateRequestApiArg = {
   'Idempotency-Key'?: string;
@@ -1264,6 +1470,16 @@ export type ListStoreProductsApiArg = {
   storeId: string;
   cursor?: string;
   limit?: number;
+};
+export type GetStoreReferralApiResponse = /** status 200 Successful response */ StoreReferral;
+export type GetStoreReferralApiArg = {
+  storeId: string;
+};
+export type ApplyReferralCodeApiResponse = /** status 200 Successful response */ StoreReferral;
+export type ApplyReferralCodeApiArg = {
+  storeId: string;
+  'Idempotency-Key'?: string;
+  body: ReferralCode;
 };
 export type ListReviewsApiResponse = /** status 200 Successful response */ ReviewPage;
 export type ListReviewsApiArg = {
@@ -1508,6 +1724,9 @@ export type ServerConfig = {
   withdrawalDailyMaxNgwee: number;
   withdrawalMinNgwee: number;
 };
+export type OrderId = {
+  orderId: string;
+};
 export type LocationUpdate = {
   lat: number;
   lng: number;
@@ -1605,9 +1824,6 @@ export type Offer = {
     ('supermarket' | 'pharmacy' | 'market' | null) | ('supermarket' | 'pharmacy' | 'market' | null);
   tripDistanceMeters: number | null;
 };
-export type OrderId = {
-  orderId: string;
-};
 export type Presence = {
   courierCode: string | null;
   expiredAt: string | null;
@@ -1699,6 +1915,7 @@ export type WalletTxn = {
 };
 export type SocketEvents = {
   'account:updated': User;
+  'dispute:updated': OrderId;
   'location:update': LocationUpdate;
   'message:new': Message;
   'message:read': ReadMark;
@@ -1719,6 +1936,33 @@ export type Health = {
 export type UserUpdate = {
   lastRole?: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
   name?: string;
+  photoId?: string | null;
+};
+export type BlockingOrder = {
+  id: string;
+  reference: string;
+  role: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
+};
+export type DeletionBlockers = {
+  activeOrders: BlockingOrder[];
+  availableNgwee: number;
+  disputedOrders: BlockingOrder[];
+  hasIndirectOrder: boolean;
+  hasUnresolvedTransfer: boolean;
+  isBalanceBelowMinimum: boolean;
+  isEmpty: boolean;
+  isWalletBlocked: boolean;
+  pendingNgwee: number;
+};
+export type DeletionState = {
+  blockers: DeletionBlockers;
+  isCancellable: boolean;
+  isClosingPayoutDue: boolean;
+  requestedAt: string | null;
+};
+export type ClosingPayout = {
+  phone: string;
+  provider: 'mtn' | 'airtel';
 };
 export type Media = {
   id: string;
@@ -2215,6 +2459,45 @@ export type DigitalReceipt = {
   state: 'open' | 'completed' | 'refunded';
   totalNgwee: number;
 };
+export type Dispute = {
+  createdAt: string;
+  deductionNgwee: number;
+  description: string | null;
+  id: string;
+  isOwn: boolean;
+  photoUrl: string | null;
+  reason:
+    | 'missing_items'
+    | 'damaged_items'
+    | 'not_delivered'
+    | 'wrong_amount'
+    | 'unreachable_person'
+    | 'behaviour'
+    | 'other';
+  refundNgwee: number;
+  reporterRole: 'customer' | 'vendor' | 'promoter' | 'shopper' | 'courier';
+  resolutionNote: string | null;
+  resolvedAt: string | null;
+  status: 'open' | 'dismissed' | 'refunded';
+};
+export type DisputeState = {
+  disputes: Dispute[];
+  refusal:
+    | ('dispute_already_open' | 'dispute_period_ended' | null)
+    | ('dispute_already_open' | 'dispute_period_ended' | null);
+};
+export type NewDispute = {
+  description: string;
+  photoId?: string;
+  reason:
+    | 'missing_items'
+    | 'damaged_items'
+    | 'not_delivered'
+    | 'wrong_amount'
+    | 'unreachable_person'
+    | 'behaviour'
+    | 'other';
+};
 export type Handover = {
   courierCode: string;
   photoId: string;
@@ -2332,6 +2615,78 @@ export type ProductDetail = {
   stock: number;
   store: StoreSummary;
 };
+export type SharedProduct = {
+  commissionPct: number;
+  id: string;
+  name: string;
+  photoUrl: string;
+  priceNgwee: number;
+};
+export type ReferralResults = {
+  availableNgwee: number;
+  awaitingDeliveryNgwee: number;
+  clickCount: number;
+  conversionPct: number | null;
+  orderCount: number;
+  pendingNgwee: number;
+};
+export type LinkStats = {
+  availability: 'available' | 'sold_out' | 'store_paused' | 'hidden' | 'deleted';
+  code: string;
+  product: SharedProduct;
+  results: ReferralResults;
+  storeName: string;
+  url: string;
+};
+export type LinkStatsPage = {
+  items: LinkStats[];
+  nextCursor: string | null;
+};
+export type PromotableProduct = {
+  commissionPct: number;
+  id: string;
+  linkUrl: string | null;
+  name: string;
+  neighbourhood: string | null;
+  photoUrl: string;
+  priceNgwee: number;
+  stock: number;
+  storeName: string;
+  unitCommissionNgwee: number;
+};
+export type PromotableProductPage = {
+  items: PromotableProduct[];
+  nextCursor: string | null;
+};
+export type DailyTotal = {
+  amountNgwee: number;
+  day: string;
+  orderCount: number;
+};
+export type Trend = {
+  amountNgwee: number;
+  days: DailyTotal[];
+  orderCount: number;
+  previousAmountNgwee: number;
+};
+export type PromoterStats = {
+  earnings: Trend;
+  totals: ReferralResults;
+};
+export type ReferralLink = {
+  code: string;
+  isOwn: boolean;
+  productId: string;
+  promoterName: string;
+  url: string;
+};
+export type NewReferralLink = {
+  productId: string;
+};
+export type ReferralClick = {
+  ageSeconds?: number;
+  pageClickId?: string;
+};
 export type ShoppingRequest = {
   address: string;
   budgetCapNgwee: number;
@@ -2414,6 +2769,12 @@ export type StoreDetail = {
   status: 'active' | 'paused';
   vendorId: string;
   verified: boolean;
+};
+export type StoreReferral = {
+  link: ReferralLink | null;
+};
+export type ReferralCode = {
+  code: string;
 };
 export type ReviewPage = {
   items: Review[];
@@ -2542,17 +2903,6 @@ export type ProductChanges = {
   photoIds?: string[];
   priceNgwee?: number;
   stockDelta?: number;
-};
-export type DailyTotal = {
-  amountNgwee: number;
-  day: string;
-  orderCount: number;
-};
-export type Trend = {
-  amountNgwee: number;
-  days: DailyTotal[];
-  orderCount: number;
-  previousAmountNgwee: number;
 };
 export type TopProduct = {
   id: string;
@@ -2729,6 +3079,7 @@ export const {
   useGetConfigQuery,
   useGetHealthQuery,
   useGetMeQuery,
+  useGetDeletionStateQuery,
   useGetMediaQuery,
   useListNotificationsQuery,
   useGetNotificationSettingsQuery,
@@ -2737,6 +3088,8 @@ export const {
   useListOrdersQuery,
   useGetOrderQuery,
   useGetDigitalReceiptQuery,
+  useGetDisputeStateQuery,
+  useGetDisputePhotoQuery,
   useListMessagesQuery,
   useGetMessagePhotoQuery,
   useGetOrderPhotoQuery,
@@ -2745,11 +3098,17 @@ export const {
   useListProductsQuery,
   useSearchProductsQuery,
   useGetProductQuery,
+  useListLinkStatsQuery,
+  useListPromotableProductsQuery,
+  useGetPromoterStatsQuery,
+  useGetReadinessQuery,
+  useGetReferralLinkQuery,
   useGetShopperAvailabilityQuery,
   useQuoteRequestQuery,
   useListStoresQuery,
   useGetStoreQuery,
   useListStoreProductsQuery,
+  useGetStoreReferralQuery,
   useListReviewsQuery,
   useGetVendorOrderCountsQuery,
   useListVendorOrdersQuery,
