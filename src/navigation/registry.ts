@@ -2,7 +2,6 @@ import { accountRoutes } from '@/view/screens/account/routes';
 import { addressesRoutes } from '@/view/screens/addresses/routes';
 import { authRoutes } from '@/view/screens/auth/routes';
 import { chatRoutes } from '@/view/screens/chat/routes';
-import { courierRoutes } from '@/view/screens/courier/routes';
 import { customerRoutes } from '@/view/screens/customer/routes';
 import { jobRoutes } from '@/view/screens/job/routes';
 import { notificationsRoutes } from '@/view/screens/notifications/routes';
@@ -19,7 +18,6 @@ const features = [
   addressesRoutes,
   authRoutes,
   chatRoutes,
-  courierRoutes,
   customerRoutes,
   jobRoutes,
   notificationsRoutes,

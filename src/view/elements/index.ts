@@ -6,6 +6,7 @@ export * from './ChatButton';
 export * from './ApplicationStatusCard';
 export * from './DateField';
 export * from './FormFields';
+export * from './IntroductionHero';
 export * from './LocationProblemBanner';
 export * from './OrderCard';
 export * from './OrderItems';

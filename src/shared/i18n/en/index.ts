@@ -3,7 +3,6 @@ import addresses from './addresses.json';
 import auth from './auth.json';
 import chat from './chat.json';
 import common from './common.json';
-import courier from './courier.json';
 import customer from './customer.json';
 import help from './help.json';
 import job from './job.json';
@@ -23,7 +22,6 @@ export const en = {
   auth,
   chat,
   common,
-  courier,
   customer,
   help,
   job,

@@ -1,20 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi, fakeSocket } from '@testing';
+import { createErrorResponse, fakeApi, fakeSocket, pressButton } from '@testing';
 
 import type { Order } from '@/shared/api';
 import { selectCachedOrder } from '@/shared/api/orders';
-
-import { ActiveJobScreen } from './ActiveJobScreen';
 import {
   DELIVERING_ORDER,
   fillField,
   listRequestBodies,
-  pressButton,
   publishOrder,
   renderJobScreen,
   setConnected,
   SHOPPING_ORDER,
-} from './job.fixtures';
+} from '@/view/elements/job/job.fixtures';
+
+import { ActiveJobScreen } from './ActiveJobScreen';
 
 const ACCEPTED_ORDER: Order = {
   ...SHOPPING_ORDER,

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '@/navigation';
 import { startDeliveryAction } from '@/shared/api/job';
+import { findQueuedEntry, type Job } from '@/view/elements/job';
 
-import { findQueuedEntry, type Job } from './buildJob';
 import { JobLoader } from './components/JobLoader';
 import { AcceptedStage } from './stages/AcceptedStage';
 import { ClosedStage } from './stages/ClosedStage';

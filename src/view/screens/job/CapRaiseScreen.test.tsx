@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fakeApi } from '@testing';
+import { fakeApi, pressButton } from '@testing';
 
-import { CapRaiseScreen } from './CapRaiseScreen';
 import {
   fillField,
   listRequestBodies,
   MARKED_ORDER,
-  pressButton,
   renderJobScreen,
-} from './job.fixtures';
+} from '@/view/elements/job/job.fixtures';
+
+import { CapRaiseScreen } from './CapRaiseScreen';
 
 const CAP_RAISES_ROUTE = 'POST /orders/:id/cap-raises';
 

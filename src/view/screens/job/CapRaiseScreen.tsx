@@ -10,11 +10,10 @@ import { requestCapRaiseAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
 import { formatAmount, formatKwacha, formatSignedKwacha, parseKwacha } from '@/shared/utils';
 import { FormAmountField, FormTextField, getFirstName, StackHeader } from '@/view/elements';
+import { calculateTotals, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from './buildJob';
 import { JobLoader } from './components/JobLoader';
 import { useMaxCap } from './hooks/useMaxCap';
-import { calculateTotals } from './totals';
 
 const INCREASE_PRESETS_NGWEE = [2000, 5000, 10_000, 20_000];
 const MAX_NOTE_LENGTH = 300;

@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi, NETWORK_FAILURE } from '@testing';
+import { createErrorResponse, fakeApi, NETWORK_FAILURE, pressButton } from '@testing';
 
-import { DeliveryCodeScreen } from './DeliveryCodeScreen';
 import {
   DELIVERING_ORDER,
   fillField,
-  pressButton,
   publishOrder,
   renderJobScreen,
-} from './job.fixtures';
+} from '@/view/elements/job/job.fixtures';
+
+import { DeliveryCodeScreen } from './DeliveryCodeScreen';
 
 const DELIVER_ROUTE = 'POST /orders/:id/deliver';
 const LOCKED_ORDER = { ...DELIVERING_ORDER, isDeliveryCodeLocked: true };

@@ -10,8 +10,8 @@ import { api } from '@/shared/api';
 import { getOrderTag } from '@/shared/api/orders';
 import { useAppDispatch } from '@/shared/redux';
 import { ChatButton, getFirstName, StackHeader } from '@/view/elements';
+import type { JobProps } from '@/view/elements/job';
 
-import type { JobProps } from './buildJob';
 import { Headline } from './components/Headline';
 import { JobLoader } from './components/JobLoader';
 import { SyncNote } from './components/QueueStatus';

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi } from '@testing';
+import { createErrorResponse, fakeApi, pressButton } from '@testing';
 
-import { HandoverScreen } from './HandoverScreen';
 import {
   fillField,
   PACKED_ORDER,
-  pressButton,
   renderJobScreen,
   setConnected,
   takePhoto,
-} from './job.fixtures';
+} from '@/view/elements/job/job.fixtures';
+
+import { HandoverScreen } from './HandoverScreen';
 
 const HANDOVER_ROUTE = 'POST /orders/:id/handover';
 

@@ -18,8 +18,8 @@ import {
 } from '@/design-system';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { getFirstName, PhotoField, StackHeader, UserAvatar } from '@/view/elements';
+import { isSynchronized, type JobProps } from '@/view/elements/job';
 
-import { isSynchronized, type JobProps } from './buildJob';
 import { JobLoader } from './components/JobLoader';
 import { SyncNote } from './components/QueueStatus';
 import { COURIER_CODE_LENGTH, useHandover } from './hooks/useHandover';

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '@testing';
+
+import { DELIVERING_ORDER, renderJobScreen } from '@/view/elements/job/job.fixtures';
 
 import { buildEntry } from '../wallet/wallet.fixtures';
-import { DELIVERING_ORDER, pressButton, renderJobScreen } from './job.fixtures';
 import { JobCompleteScreen } from './JobCompleteScreen';
 
 const DELIVERED_ORDER = {

@@ -15,11 +15,10 @@ import {
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { formatKwacha } from '@/shared/utils';
 import { getFirstName, ReviewPrompt } from '@/view/elements';
+import { calculateEarnings, SettlementCard, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from './buildJob';
 import { Headline } from './components/Headline';
 import { JobLoader } from './components/JobLoader';
-import { calculateEarnings, SettlementCard } from './components/Settlement';
 
 export function JobCompleteScreen({ route }: RootScreenProps<'JobComplete'>): ReactNode {
   const { t } = useTranslation('job');

@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeApi } from '@testing';
+import { fakeApi, pressButton } from '@testing';
 
 import {
   fillField,
   listRequestBodies,
   MARKED_ORDER,
   PACKED_ORDER,
-  pressButton,
   publishOrder,
   renderJobScreen,
   takePhoto,
-} from './job.fixtures';
+} from '@/view/elements/job/job.fixtures';
+
 import { ReceiptUploadScreen } from './ReceiptUploadScreen';
 
 const RECEIPTS_ROUTE = 'POST /orders/:id/receipts';

@@ -6,13 +6,12 @@ import { Banner, Button, Screen, SegmentedControl } from '@/design-system';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { formatKwacha } from '@/shared/utils';
 import { FormAmountField, getFirstName, PhotoField, StackHeader } from '@/view/elements';
+import { calculateTotals, sumAmounts, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from './buildJob';
 import { canRequestCapRaise, CapRaiseStatus } from './components/BudgetSection';
 import { DeclaredPrices } from './components/DeclaredPrices';
 import { JobLoader } from './components/JobLoader';
 import { useReceiptForm } from './hooks/useReceiptForm';
-import { calculateTotals, sumAmounts } from './totals';
 
 const RECEIPT_KINDS = ['till', 'declared'] as const;
 

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fakeApi } from '@testing';
+import { fakeApi, pressButton } from '@testing';
 
 import {
   fillField,
   KAPENTA,
   listRequestBodies,
-  pressButton,
   renderJobScreen,
   SHOPPING_ORDER,
   takePhoto,
-} from './job.fixtures';
+} from '@/view/elements/job/job.fixtures';
+
 import { SubstituteEditorScreen } from './SubstituteEditorScreen';
 
 const SUBSTITUTE_ROUTE = 'PUT /orders/order-1/items/item-2/substitute';

@@ -18,11 +18,10 @@ import {
   PhotoField,
   StackHeader,
 } from '@/view/elements';
+import { calculateItemBudget, type JobItem, type JobProps } from '@/view/elements/job';
 
-import type { JobItem, JobProps } from './buildJob';
 import { JobLoader } from './components/JobLoader';
 import { useMaxCap } from './hooks/useMaxCap';
-import { calculateItemBudget } from './totals';
 
 const MAX_NAME_LENGTH = 120;
 

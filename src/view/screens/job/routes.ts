@@ -3,6 +3,7 @@ import type { FeatureRoutes } from '@/navigation';
 export const jobRoutes: FeatureRoutes = {
   stackScreens: [
     { name: 'ActiveJob', getComponent: () => require('./ActiveJobScreen').ActiveJobScreen },
+    { name: 'CourierJob', getComponent: () => require('./CourierJobScreen').CourierJobScreen },
     {
       name: 'SubstituteEditor',
       getComponent: () => require('./SubstituteEditorScreen').SubstituteEditorScreen,

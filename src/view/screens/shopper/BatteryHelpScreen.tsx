@@ -17,9 +17,7 @@ import {
 } from '@/design-system';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useDeviceServices } from '@/services';
-import { StackHeader } from '@/view/elements';
-
-import { IntroductionHero } from './components/IntroductionHero';
+import { IntroductionHero, StackHeader } from '@/view/elements';
 
 const STEPS_BY_BRAND = {
   tecno: ['optimization', 'batteryLab', 'autoStart', 'lockInRecents'],

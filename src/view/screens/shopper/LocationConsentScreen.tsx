@@ -24,9 +24,7 @@ import {
   withdrawConsentAction,
 } from '@/shared/api/presence';
 import { useAppDispatch, useAppSelector } from '@/shared/redux';
-import { StackHeader } from '@/view/elements';
-
-import { IntroductionHero } from './components/IntroductionHero';
+import { IntroductionHero, StackHeader } from '@/view/elements';
 
 const DISCLOSURES = [
   { name: 'when', icon: Timer, tone: 'info' },

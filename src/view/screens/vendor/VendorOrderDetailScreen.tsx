@@ -9,7 +9,7 @@ import type { RootScreenProps } from '@/navigation';
 import { useGetOrderQuery } from '@/shared/api';
 import { formatDayAndTime } from '@/shared/utils';
 import { ChatButton, QueryView, StackHeader } from '@/view/elements';
-import { buildJob, type Job } from '@/view/screens/job/buildJob';
+import { buildJob, type Job } from '@/view/elements/job';
 
 import { QueueStatus } from './components/QueueStatus';
 import { CloseOrderSheet, type ClosingAction } from './orders/CloseOrderSheet';

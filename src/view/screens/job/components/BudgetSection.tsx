@@ -7,11 +7,15 @@ import { requestCapRaiseAction, withdrawCapRaiseAction } from '@/shared/api/job'
 import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
 import { CapRaiseCard, getFirstName } from '@/view/elements';
+import {
+  calculateTotals,
+  findQueuedEntry,
+  QueuedEntryBanner,
+  type Job,
+  type JobProps,
+} from '@/view/elements/job';
 
-import { findQueuedEntry, type Job, type JobProps } from '../buildJob';
-import { calculateTotals } from '../totals';
 import { HeroAmounts } from './HeroAmounts';
-import { QueuedEntryBanner } from './QueueStatus';
 
 export function canRequestCapRaise(job: Job): boolean {
   return (

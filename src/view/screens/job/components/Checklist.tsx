@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FadeInView, ListGroup, Row, SectionHeader, Text } from '@/design-system';
 import { SubstituteCard } from '@/view/elements';
+import { countItems, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from '../buildJob';
-import { countItems } from '../totals';
 import { ItemRow } from './ItemRow';
 import { ItemSheet, UnavailableButtons } from './ItemSheet';
 

@@ -5,9 +5,7 @@ import { Button, Card, IconTile, requestConfirmation, Row, Stack, Text } from '@
 import { offerToCouriersAction, withdrawCourierOfferAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
 import { getFirstName, UserAvatar } from '@/view/elements';
-
-import { findQueuedEntry, type Job, type JobProps } from '../buildJob';
-import { QueuedEntryBanner } from './QueueStatus';
+import { findQueuedEntry, QueuedEntryBanner, type Job, type JobProps } from '@/view/elements/job';
 
 function getOfferState(job: Job): 'available' | 'offered' | 'accepted' | null {
   if (job.allowedActions.includes('withdraw_courier_offer')) {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ListGroup, SectionHeader } from '@/design-system';
 import { getFirstName } from '@/view/elements';
+import { isPurchased, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from '../buildJob';
-import { isPurchased } from '../totals';
 import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
 

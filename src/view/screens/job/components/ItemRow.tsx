@@ -5,9 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { ListRow, Text } from '@/design-system';
 import { formatKwacha } from '@/shared/utils';
 import { ITEM_APPEARANCES } from '@/view/elements';
-
-import type { JobItem } from '../buildJob';
-import { isPurchased } from '../totals';
+import { isPurchased, type JobItem } from '@/view/elements/job';
 
 interface ItemRowProps {
   item: JobItem;

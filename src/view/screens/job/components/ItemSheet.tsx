@@ -8,11 +8,10 @@ import { useAppNavigation } from '@/navigation';
 import type { ItemMark } from '@/shared/api';
 import { formatAmount, formatKwacha, parseKwacha } from '@/shared/utils';
 import { FormAmountField } from '@/view/elements';
+import { calculateItemBudget, type JobItem, type JobProps } from '@/view/elements/job';
 
-import type { JobItem, JobProps } from '../buildJob';
 import { useMarkItem } from '../hooks/useMarkItem';
 import { useMaxCap } from '../hooks/useMaxCap';
-import { calculateItemBudget } from '../totals';
 
 interface ItemProps extends JobProps {
   item: JobItem;

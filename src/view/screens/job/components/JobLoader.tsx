@@ -1,16 +1,15 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { EmptyState, Screen, SkeletonList } from '@/design-system';
+import { useQueueEntries } from '@/hooks/useOutbox';
 import { useAppNavigation } from '@/navigation';
 import { useGetOrderQuery } from '@/shared/api';
 import { evictOrder } from '@/shared/api/orders';
-import { selectOutboxEntries } from '@/shared/outbox';
-import { useAppDispatch, useAppSelector } from '@/shared/redux';
+import { useAppDispatch } from '@/shared/redux';
 import { isAccessError, QueryError, StackHeader } from '@/view/elements';
+import { buildJob, type Job } from '@/view/elements/job';
 
-import { buildJob, type Job } from '../buildJob';
 import { ClosedStage } from '../stages/ClosedStage';
 
 interface JobLoaderProps {
@@ -25,10 +24,7 @@ interface JobLoaderProps {
 export function JobLoader({ orderId, title, children }: JobLoaderProps): ReactNode {
   const dispatch = useAppDispatch();
   const { currentData: order, error, refetch } = useGetOrderQuery({ orderId });
-  const entries = useAppSelector(
-    state => selectOutboxEntries(state).filter(({ queueKey }) => queueKey === orderId),
-    shallowEqual,
-  );
+  const entries = useQueueEntries(orderId);
   const job = useMemo(() => order && buildJob(order, entries), [order, entries]);
   const isRemoved = isAccessError(error);
 

@@ -13,9 +13,9 @@ import {
   LocationProblemBanner,
   StackHeader,
 } from '@/view/elements';
+import type { JobProps } from '@/view/elements/job';
 
-import type { JobProps } from '../buildJob';
-import { RefusedEntries } from './QueueStatus';
+import { RefusedEntryCard } from './QueueStatus';
 
 interface JobScreenProps extends JobProps {
   /** Defaults to the label of the order's status. */
@@ -62,7 +62,9 @@ export function JobScreen({ job, statusLabel, footer, children }: JobScreenProps
         />
       )}
       {isOpen && <LocationProblemBanner />}
-      <RefusedEntries job={job} />
+      {job.refusedEntries.map(entry => (
+        <RefusedEntryCard key={entry.id} entry={entry} />
+      ))}
       {children}
     </Screen>
   );

@@ -20,8 +20,7 @@ import { discardOutboxEntry } from '@/shared/outbox';
 import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
 import { RemoteImage } from '@/view/elements';
-
-import type { JobProps, JobReceipt } from '../buildJob';
+import type { JobProps, JobReceipt } from '@/view/elements/job';
 
 interface ReceiptListProps extends JobProps {
   /** Lets the shopper add and remove receipts. */

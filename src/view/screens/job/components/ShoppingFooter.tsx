@@ -10,11 +10,18 @@ import { useAppNavigation } from '@/navigation';
 import { reportNothingAvailableAction, startDeliveryAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
+import {
+  calculateTotals,
+  countItems,
+  findQueuedEntry,
+  isPurchased,
+  isSynchronized,
+  QueuedEntryBanner,
+  type JobProps,
+} from '@/view/elements/job';
 
-import { findQueuedEntry, isSynchronized, type JobProps } from '../buildJob';
 import { useNothingAvailableReport } from '../hooks/useNothingAvailableReport';
-import { calculateTotals, countItems, isPurchased } from '../totals';
-import { QueuedEntryBanner, SyncNote } from './QueueStatus';
+import { SyncNote } from './QueueStatus';
 
 /** The shopper's next step in the shop, or what it waits for. */
 export function ShoppingFooter({ job }: JobProps): ReactNode {

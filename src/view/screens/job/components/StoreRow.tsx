@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/design-system';
 import { getFirstName } from '@/view/elements';
-
-import type { JobProps } from '../buildJob';
+import type { JobProps } from '@/view/elements/job';
 
 /** Where the customer wants a request bought. */
 export function StoreRow({ job }: JobProps): ReactNode {

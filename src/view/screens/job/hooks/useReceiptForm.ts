@@ -8,9 +8,7 @@ import type { LocalImage } from '@/services';
 import { addReceiptAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
 import { formatAmount, formatKwacha, parseKwacha, unwrapParseResult } from '@/shared/utils';
-
-import type { Job } from '../buildJob';
-import { calculateTotals, sumAmounts } from '../totals';
+import { calculateTotals, sumAmounts, type Job } from '@/view/elements/job';
 
 interface ReceiptForm {
   control: Control<{ amount: string }>;

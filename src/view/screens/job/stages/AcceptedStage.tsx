@@ -9,14 +9,12 @@ import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { api } from '@/shared/api';
 import { releaseJobAction } from '@/shared/api/job';
 import { formatKwacha, formatTime } from '@/shared/utils';
+import { calculateTotals, findQueuedEntry, JobOptions, type JobProps } from '@/view/elements/job';
 
-import { findQueuedEntry, type JobProps } from '../buildJob';
 import { ReadOnlyChecklist } from '../components/Checklist';
 import { HeroAmounts } from '../components/HeroAmounts';
-import { JobOptions } from '../components/JobOptions';
 import { JobScreen } from '../components/JobScreen';
 import { StoreRow } from '../components/StoreRow';
-import { calculateTotals } from '../totals';
 
 /** The shopper reads the list, then starts shopping or releases the job. */
 export function AcceptedStage({ job }: JobProps): ReactNode {

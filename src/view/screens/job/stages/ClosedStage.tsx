@@ -5,13 +5,12 @@ import { Banner, Button, IconTile, ListGroup, SuccessMark } from '@/design-syste
 import { useAppNavigation } from '@/navigation';
 import { formatDateTime } from '@/shared/utils';
 import { getFirstName, ProblemReportRow, ReviewPrompt } from '@/view/elements';
+import { SettlementCard, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from '../buildJob';
 import { ReadOnlyChecklist } from '../components/Checklist';
 import { Headline } from '../components/Headline';
 import { JobScreen } from '../components/JobScreen';
 import { ReceiptList } from '../components/ReceiptList';
-import { SettlementCard } from '../components/Settlement';
 
 /** How a delivered, cancelled or failed job ended, and what it paid. */
 export function ClosedStage({ job }: JobProps): ReactNode {

@@ -6,16 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Hero, Stack, Text } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { getOrderStatusLabel } from '@/view/elements';
+import { ContactCard, JobOptions, useExternalApps, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from '../buildJob';
 import { ReadOnlyChecklist } from '../components/Checklist';
-import { ContactCard } from '../components/ContactCard';
-import { JobOptions } from '../components/JobOptions';
 import { JobScreen } from '../components/JobScreen';
 import { SyncNote } from '../components/QueueStatus';
 import { ReceiptList } from '../components/ReceiptList';
 import { RouteMap } from '../components/RouteMap';
-import { useExternalApps } from '../hooks/useExternalApps';
 
 /** The shopper or the courier takes the goods to the customer. */
 export function DeliveryStage({ job }: JobProps): ReactNode {

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Divider, Hero, ListGroup, Note, SuccessMark } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { ProblemReportRow } from '@/view/elements';
+import { ContactCard, type JobProps } from '@/view/elements/job';
 
-import type { JobProps } from '../buildJob';
 import { ReadOnlyChecklist } from '../components/Checklist';
-import { ContactCard } from '../components/ContactCard';
 import { Headline } from '../components/Headline';
 import { HeroAmounts } from '../components/HeroAmounts';
 import { JobScreen } from '../components/JobScreen';

@@ -1,22 +1,22 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createDeferred, createErrorResponse, fakeApi, killApp } from '@testing';
+import { createDeferred, createErrorResponse, fakeApi, killApp, pressButton } from '@testing';
 
 import { addReceiptAction } from '@/shared/api/job';
 import { buildCapRaise, buildPublicUser } from '@/shared/api/orders.fixtures';
-
-import { ActiveJobScreen } from '../ActiveJobScreen';
 import {
   DELIVERING_ORDER,
   fillField,
+  KAPENTA,
   listRequestBodies,
   MARKED_ORDER,
   PACKED_ORDER,
-  pressButton,
   RECEIPT,
   renderJobScreen,
   setConnected,
   SHOPPING_ORDER,
-} from '../job.fixtures';
+} from '@/view/elements/job/job.fixtures';
+
+import { ActiveJobScreen } from '../ActiveJobScreen';
 
 async function renderOffline(order = SHOPPING_ORDER) {
   const app = await renderJobScreen(ActiveJobScreen, order);
@@ -105,9 +105,7 @@ test('prices above the cap show the excess', async () => {
 });
 
 test('with every item missing, the job ends after a confirmation', async () => {
-  await renderOffline();
-  await pressButton('Missing');
-  await pressButton('Missing');
+  await renderOffline({ ...SHOPPING_ORDER, items: [{ ...KAPENTA, status: 'missing' }] });
 
   await pressButton('End job: nothing available');
   await pressButton('End job and refund');
@@ -133,6 +131,7 @@ test('a refused receipt shows its reason and blocks delivery until it is discard
   expect(screen.getByRole('button', { name: 'Deliver' })).toBeDisabled();
 
   await pressButton('Discard');
+  await pressButton('Yes, discard');
 
   expect(screen.getByRole('button', { name: 'Deliver' })).toBeEnabled();
 });

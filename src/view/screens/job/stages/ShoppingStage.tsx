@@ -6,19 +6,23 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { reportNothingAvailableAction } from '@/shared/api/job';
+import {
+  countItems,
+  DestinationRow,
+  findQueuedEntry,
+  isPurchased,
+  JobOptions,
+  type JobProps,
+} from '@/view/elements/job';
 
-import { findQueuedEntry, type JobProps } from '../buildJob';
-import { DestinationRow } from '../components/AddressRow';
 import { BudgetHero, CapRaiseStatus } from '../components/BudgetSection';
 import { Checklist } from '../components/Checklist';
 import { CourierOfferCard } from '../components/CourierOfferCard';
-import { JobOptions } from '../components/JobOptions';
 import { JobScreen } from '../components/JobScreen';
 import { ReceiptList } from '../components/ReceiptList';
 import { ShoppingFooter } from '../components/ShoppingFooter';
 import { StoreRow } from '../components/StoreRow';
 import { useNothingAvailableReport } from '../hooks/useNothingAvailableReport';
-import { countItems, isPurchased } from '../totals';
 
 /** From the first checklist mark until the goods leave the shop. */
 export function ShoppingStage({ job }: JobProps): ReactNode {

@@ -12,7 +12,7 @@ import {
   withdrawCourierOfferAction,
 } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
-import type { JobProps } from '@/view/screens/job/buildJob';
+import type { JobProps } from '@/view/elements/job';
 
 /** The ways to send off a packed order. They are disabled while an earlier action is queued. */
 export function DispatchActions({ job }: JobProps): ReactNode {

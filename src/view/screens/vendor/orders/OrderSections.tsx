@@ -12,11 +12,13 @@ import {
   ProblemReportRow,
   ReviewPrompt,
 } from '@/view/elements';
-import type { JobProps } from '@/view/screens/job/buildJob';
-import { DestinationRow } from '@/view/screens/job/components/AddressRow';
-import { ContactCard } from '@/view/screens/job/components/ContactCard';
-import { JobOptions } from '@/view/screens/job/components/JobOptions';
-import { SettlementCard } from '@/view/screens/job/components/Settlement';
+import {
+  ContactCard,
+  DestinationRow,
+  JobOptions,
+  SettlementCard,
+  type JobProps,
+} from '@/view/elements/job';
 
 import { EarningBill } from './EarningBill';
 import { OrderHeadline } from './OrderHeadline';

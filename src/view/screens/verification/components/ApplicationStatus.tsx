@@ -7,14 +7,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListGroup, ListRow, Note, Screen, Text, Timeline } from '@/design-system';
 import { openScreen, useAppNavigation } from '@/navigation';
+import { WORK_HOME_ROUTES } from '@/navigation/tabs';
 import type { Application } from '@/shared/api';
 import type { ApplicationPurpose, ApplicationStage } from '@/shared/api/verification';
 import { formatDate } from '@/shared/utils';
 import { StackHeader } from '@/view/elements';
 
 import { Outcome } from './Outcome';
-
-const HOME_TABS = { shopper: 'ShopperHome', courier: 'CourierHome' } as const;
 
 const STAGE_ARTWORK = {
   submitted: { illustration: 'hourglass', tone: 'warning' },
@@ -46,7 +45,7 @@ export function ApplicationStatus({
         stage === 'approved' && purpose !== 'badge' ? (
           <Button
             label={t(`status.approved.${purpose}.action`)}
-            onPress={() => openScreen({ name: HOME_TABS[purpose], role: purpose })}
+            onPress={() => openScreen({ name: WORK_HOME_ROUTES[purpose], role: purpose })}
           />
         ) : (
           <Button label={t('common:actions.done')} onPress={navigation.goBack} />

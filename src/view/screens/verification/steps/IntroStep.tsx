@@ -6,18 +6,14 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  Hero,
   IconTile,
-  Illustration,
   ListGroup,
   ListRow,
   Note,
-  Row,
   Screen,
   SectionHeader,
-  Text,
 } from '@/design-system';
-import { ROLE_ARTWORK, StackHeader, type Artwork } from '@/view/elements';
+import { IntroductionHero, ROLE_ARTWORK, StackHeader, type Artwork } from '@/view/elements';
 
 import type { ApplicationFlow, StepProps } from './types';
 
@@ -61,18 +57,11 @@ export function IntroStep({ flow }: StepProps): ReactNode {
         />
       }
     >
-      <Hero gap="sm">
-        <Row>
-          <Text role="heading" variant="headline" color="onBrand" flex>
-            {t(`intro.${purpose}.headline`)}
-          </Text>
-          <Illustration
-            name={purpose === 'badge' ? 'shield' : ROLE_ARTWORK[purpose].illustration}
-            size={60}
-          />
-        </Row>
-        <Text color="onBrandSecondary">{t(`intro.${purpose}.message`)}</Text>
-      </Hero>
+      <IntroductionHero
+        illustration={purpose === 'badge' ? 'shield' : ROLE_ARTWORK[purpose].illustration}
+        title={t(`intro.${purpose}.headline`)}
+        message={t(`intro.${purpose}.message`)}
+      />
       {isBlockedByAge && <Banner tone="danger" message={t('errors.under_age', rules)} />}
       {previousNote ? <Banner title={t('status.rejected.note')} message={previousNote} /> : null}
       <SectionHeader title={t('intro.requirementsTitle')} />

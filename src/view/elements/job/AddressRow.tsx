@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, type ListRowProps } from '@/design-system';
 import type { Coordinates } from '@/services';
 
-import type { JobProps } from '../buildJob';
-import { useExternalApps } from '../hooks/useExternalApps';
+import type { JobProps } from './buildJob';
+import { useExternalApps } from './useExternalApps';
 
 interface AddressRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   coordinates: Coordinates;

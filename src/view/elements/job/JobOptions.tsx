@@ -8,10 +8,11 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation';
 import { abandonJobAction, releaseDeliveryAction, releaseJobAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
-import { ProblemReportRow, ReasonSheet } from '@/view/elements';
 
-import { findQueuedEntry, type JobProps } from '../buildJob';
-import { QueuedEntryBanner } from './QueueStatus';
+import { ProblemReportRow } from '../ProblemReportRow';
+import { ReasonSheet } from '../ReasonSheet';
+import { findQueuedEntry, type JobProps } from './buildJob';
+import { QueuedEntryBanner } from './QueuedEntryBanner';
 
 /** The ways to give up a job. A release removes the user from the order; abandoning does not. */
 const EXITS = {

@@ -5,7 +5,7 @@ import { BillRow, Card, Divider, durations, FadeInView } from '@/design-system';
 import type { Order, WalletTxn } from '@/shared/api';
 import { formatDateTime, formatKwacha, formatSignedKwacha } from '@/shared/utils';
 
-import { sumAmounts } from '../totals';
+import { sumAmounts } from './totals';
 
 const EARNING_REASONS = ['shopping_earning', 'sale', 'delivery_earning'] as const;
 const REIMBURSEMENT_REASONS = [

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildUser, fakeApi, fakeSocket, renderScreen } from '@testing';
+import { buildUser, fakeApi, fakeSocket, pressButton, renderScreen } from '@testing';
 
 import type { Order, Receipt } from '@/shared/api';
 import { buildOrder, buildOrderItem, buildPublicUser } from '@/shared/api/orders.fixtures';
@@ -69,14 +69,6 @@ export async function renderJobScreen(
     user: buildUser({ id: 'shopper-1', lastRole: 'shopper' }),
     params: { orderId: order.id, ...params },
     ...options,
-  });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  // The handler's result is not awaited: it can be a promise that waits for a confirmation.
-  await act(async () => {
-    fireEvent.press(button);
   });
 }
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '@/navigation';
+import type { Job } from '@/view/elements/job';
 
-import type { Job } from '../job/buildJob';
-import { JobLoader } from '../job/components/JobLoader';
-import { ClosedStage } from '../job/stages/ClosedStage';
-import { DeliveryStage } from '../job/stages/DeliveryStage';
-import { PickupStage } from './PickupStage';
+import { JobLoader } from './components/JobLoader';
+import { ClosedStage } from './stages/ClosedStage';
+import { DeliveryStage } from './stages/DeliveryStage';
+import { PickupStage } from './stages/PickupStage';
 
 function renderStage(job: Job): ReactNode {
   if (job.closedAt !== null) {
@@ -22,10 +22,10 @@ function renderStage(job: Job): ReactNode {
 
 /** An order of either type as its courier works it: pickup, then delivery. */
 export function CourierJobScreen({ route }: RootScreenProps<'CourierJob'>): ReactNode {
-  const { t } = useTranslation('courier');
+  const { t } = useTranslation('job');
 
   return (
-    <JobLoader orderId={route.params.orderId} title={t('job.title')}>
+    <JobLoader orderId={route.params.orderId} title={t('courier.title')}>
       {renderStage}
     </JobLoader>
   );

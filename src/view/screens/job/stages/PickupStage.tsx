@@ -5,39 +5,46 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, CodeDisplay, Hero, ListGroup, Stack, Text } from '@/design-system';
 import { useGetPresenceQuery } from '@/shared/api';
+import {
+  AddressRow,
+  DestinationRow,
+  JobOptions,
+  useExternalApps,
+  type JobProps,
+} from '@/view/elements/job';
 
-import type { JobProps } from '../job/buildJob';
-import { AddressRow, DestinationRow } from '../job/components/AddressRow';
-import { JobOptions } from '../job/components/JobOptions';
-import { JobScreen } from '../job/components/JobScreen';
-import { RouteMap } from '../job/components/RouteMap';
-import { useExternalApps } from '../job/hooks/useExternalApps';
+import { JobScreen } from '../components/JobScreen';
+import { RouteMap } from '../components/RouteMap';
 
 /** The courier goes to the shopper or the store, and reads out their code to get the goods. */
 export function PickupStage({ job }: JobProps): ReactNode {
-  const { t } = useTranslation('courier');
+  const { t } = useTranslation('job');
   const { openMaps } = useExternalApps();
   const { pickup } = job;
   const senderName = job.store?.name ?? job.shopper?.name;
-  const pickupTitle = t('job.collectFrom', { name: senderName });
+  const pickupTitle = t('courier.collectFrom', { name: senderName });
 
   return (
     <JobScreen
       job={job}
-      statusLabel={t('job.pickupStatus')}
+      statusLabel={t('courier.pickupStatus')}
       footer={
         pickup && (
-          <Button label={t('job.openPickup')} icon={Navigation} onPress={() => openMaps(pickup)} />
+          <Button
+            label={t('courier.openPickup')}
+            icon={Navigation}
+            onPress={() => openMaps(pickup)}
+          />
         )
       }
     >
       <Hero>
         <Stack gap="xxs">
           <Text variant="title" color="onBrand">
-            {t('job.code')}
+            {t('courier.code')}
           </Text>
           <Text variant="caption" color="onBrandSecondary">
-            {t('job.codeHint', { name: senderName })}
+            {t('courier.codeHint', { name: senderName })}
           </Text>
         </Stack>
         <CourierCode />
@@ -48,7 +55,7 @@ export function PickupStage({ job }: JobProps): ReactNode {
             icon={Package}
             tone="teal"
             title={pickupTitle}
-            subtitle={t('job.parcel', { reference: job.reference, count: job.itemCount })}
+            subtitle={t('courier.parcel', { reference: job.reference, count: job.itemCount })}
             coordinates={pickup}
           />
         )}
@@ -65,14 +72,14 @@ export function PickupStage({ job }: JobProps): ReactNode {
 }
 
 function CourierCode(): ReactNode {
-  const { t } = useTranslation('courier');
+  const { t } = useTranslation('job');
   const { data: presence, isFetching, refetch } = useGetPresenceQuery();
 
   return presence?.courierCode ? (
-    <CodeDisplay label={t('job.code')} code={presence.courierCode} />
+    <CodeDisplay label={t('courier.code')} code={presence.courierCode} />
   ) : (
     <Button
-      label={t('job.loadCode')}
+      label={t('courier.loadCode')}
       variant="gold"
       size="medium"
       loading={isFetching}

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { fakeApi } from '@testing';
+import { fakeApi, pressButton } from '@testing';
 
 import type { Order } from '@/shared/api';
+import { PACKED_ORDER, publishOrder, renderJobScreen } from '@/view/elements/job/job.fixtures';
 
-import { PACKED_ORDER, pressButton, publishOrder, renderJobScreen } from '../job/job.fixtures';
 import { CourierJobScreen } from './CourierJobScreen';
 
 const ASSIGNED_ORDER: Order = {

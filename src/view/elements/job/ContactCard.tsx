@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconButton, Row, Stack, Text } from '@/design-system';
 import type { PublicUser } from '@/shared/api';
-import { ChatButton, getFirstName, UserAvatar } from '@/view/elements';
 
-import { useExternalApps } from '../hooks/useExternalApps';
+import { ChatButton } from '../ChatButton';
+import { getFirstName } from '../orderWording';
+import { UserAvatar } from '../UserAvatar';
+import { useExternalApps } from './useExternalApps';
 
 interface ContactCardProps {
   orderId: string;
