@@ -13,6 +13,11 @@ export function isPurchased({ status }: OrderItem): boolean {
   return status === 'found' || status === 'substituted';
 }
 
+/** A declined substitute does not count. */
+export function hasSubstitute({ status }: OrderItem): boolean {
+  return status === 'substitute_proposed' || status === 'substituted';
+}
+
 export function countItems({ items }: Order, status: OrderItem['status']): number {
   return items.filter(item => item.status === status).length;
 }

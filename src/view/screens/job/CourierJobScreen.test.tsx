@@ -34,7 +34,7 @@ test('the courier sees their code and their earning before pickup', async () => 
 test('directions lead to the pickup point', async () => {
   const { services } = await renderJobScreen(CourierJobScreen, ASSIGNED_ORDER);
 
-  await pressButton('Directions to the pickup');
+  await pressButton('Get directions');
 
   expect(services.appLauncher.history).toEqual(['geo:-15.41,28.3']);
 });

@@ -16,7 +16,7 @@ import {
   Stack,
   Text,
 } from '@/design-system';
-import { useAppNavigation, type RootScreenProps } from '@/navigation';
+import { useAppNavigation, useUnsavedChangesGuard, type RootScreenProps } from '@/navigation';
 import { getFirstName, PhotoField, StackHeader, UserAvatar } from '@/view/elements';
 import { isSynchronized, type JobProps } from '@/view/elements/job';
 
@@ -41,13 +41,15 @@ function HandoverForm({ job }: JobProps): ReactNode {
   const { errors, ...handover } = useHandover(job.id);
   const { courier } = job;
   const isHandedOver = job.handoverPhotoUrl !== null;
+  const disableGuard = useUnsavedChangesGuard(Boolean(handover.code || handover.photoUrl));
 
   // Follows the order instead of the response, which can be lost after the server has applied it.
   useEffect(() => {
     if (isHandedOver) {
+      disableGuard();
       navigation.goBack();
     }
-  }, [isHandedOver, navigation]);
+  }, [disableGuard, isHandedOver, navigation]);
 
   return (
     <Screen

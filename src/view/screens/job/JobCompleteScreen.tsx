@@ -40,14 +40,14 @@ function CompletedJob({ job }: JobProps): ReactNode {
   return (
     <Screen
       footer={
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <Button
             label={t('complete.openWallet')}
             variant="secondary"
-            flex
+            grow
             onPress={() => navigation.popTo('Tabs', { screen: 'Wallet' })}
           />
-          <Button label={t('common:actions.done')} flex onPress={closeScreen} />
+          <Button label={t('common:actions.done')} grow onPress={closeScreen} />
         </Row>
       }
     >

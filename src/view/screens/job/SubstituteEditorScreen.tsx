@@ -18,7 +18,12 @@ import {
   PhotoField,
   StackHeader,
 } from '@/view/elements';
-import { calculateItemBudget, type JobItem, type JobProps } from '@/view/elements/job';
+import {
+  calculateItemBudget,
+  hasSubstitute,
+  type JobItem,
+  type JobProps,
+} from '@/view/elements/job';
 
 import { JobLoader } from './components/JobLoader';
 import { useMaxCap } from './hooks/useMaxCap';
@@ -45,8 +50,7 @@ function SubstituteForm({ job, item }: JobProps & { item: JobItem }): ReactNode 
   const navigation = useAppNavigation();
   const maxCapNgwee = useMaxCap();
   const customerName = getFirstName(job.customer);
-  // A declined substitute is not prefilled: the customer has already refused it.
-  const isEdit = item.status === 'substitute_proposed' || item.status === 'substituted';
+  const isEdit = hasSubstitute(item);
   const [keepPhoto, setKeepPhoto] = useState(isEdit);
   const [newPhoto, setNewPhoto] = useState<LocalImage | null>(null);
   const { control, handleSubmit, setFocus, formState } = useForm({

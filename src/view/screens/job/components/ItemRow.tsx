@@ -16,7 +16,16 @@ function ItemRowContent({ item, onSelect }: ItemRowProps): ReactNode {
   const { t } = useTranslation('job');
   const { name, substituteName, priceNgwee } = item;
   const status = t(`item.status.${item.status}`, { name, substituteName });
-  const price = isPurchased(item) && priceNgwee !== null ? formatKwacha(priceNgwee) : undefined;
+  const price =
+    priceNgwee === null ? (
+      onSelect && (
+        <Text variant="labelSmall" color="accent">
+          {t('item.addPrice')}
+        </Text>
+      )
+    ) : (
+      <Text variant="label">{formatKwacha(priceNgwee)}</Text>
+    );
 
   return (
     <ListRow
@@ -25,7 +34,7 @@ function ItemRowContent({ item, onSelect }: ItemRowProps): ReactNode {
       subtitle={
         item.isQueued ? t('queue.waitingSuffix', { status }) : item.status !== 'pending' && status
       }
-      trailing={price && <Text variant="label">{price}</Text>}
+      trailing={isPurchased(item) && price}
       onPress={onSelect && (() => onSelect(item.id))}
     />
   );

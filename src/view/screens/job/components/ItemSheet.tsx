@@ -1,14 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, durations, Row, Sheet } from '@/design-system';
+import { Button, durations, Row, Sheet, Text } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
-import type { ItemMark } from '@/shared/api';
 import { formatAmount, formatKwacha, parseKwacha } from '@/shared/utils';
-import { FormAmountField } from '@/view/elements';
-import { calculateItemBudget, type JobItem, type JobProps } from '@/view/elements/job';
+import { FormAmountField, getFirstName } from '@/view/elements';
+import {
+  calculateItemBudget,
+  hasSubstitute,
+  type JobItem,
+  type JobProps,
+} from '@/view/elements/job';
 
 import { useMarkItem } from '../hooks/useMarkItem';
 import { useMaxCap } from '../hooks/useMaxCap';
@@ -25,7 +30,7 @@ export function UnavailableButtons({
 }: ItemProps & { onDone?: () => void }): ReactNode {
   const { t } = useTranslation('job');
   const navigation = useAppNavigation();
-  const markItem = useMarkItem(job.id, item);
+  const markItem = useMarkItem(job.id, item, onDone);
 
   function openSubstituteEditor(): void {
     onDone?.();
@@ -34,7 +39,6 @@ export function UnavailableButtons({
 
   // Stays pending while the next item appears, so that a double tap does not mark that one too.
   function markMissing(): Promise<void> {
-    onDone?.();
     markItem({ status: 'missing' });
     return new Promise(resolve => setTimeout(resolve, durations.entrance));
   }
@@ -66,22 +70,56 @@ interface ItemSheetProps extends ItemProps {
 }
 
 /** Sets or changes the outcome and price of one item. */
-export function ItemSheet({ job, item, priceOnly = false, onClose }: ItemSheetProps): ReactNode {
+export function ItemSheet(props: ItemSheetProps): ReactNode {
+  return hasSubstitute(props.item) ? <SubstituteSheet {...props} /> : <PriceSheet {...props} />;
+}
+
+/** Has no price field, because a substitute's new price needs the customer's answer. */
+function SubstituteSheet({ job, item, onClose }: ItemSheetProps): ReactNode {
   const { t } = useTranslation('job');
-  const markItem = useMarkItem(job.id, item);
+  const navigation = useAppNavigation();
+  const markItem = useMarkItem(job.id, item, onClose);
+
+  function openEditor(): void {
+    onClose();
+    navigation.navigate('SubstituteEditor', { orderId: job.id, itemId: item.id });
+  }
+
+  return (
+    <Sheet
+      visible
+      title={item.substituteName ?? item.name}
+      onClose={onClose}
+      footer={<Button label={t('item.editSubstitute')} icon={Pencil} onPress={openEditor} />}
+    >
+      <Text color="textSecondary">
+        {t('item.substituteSummary', {
+          amount: formatKwacha(item.priceNgwee ?? 0),
+          itemName: item.name,
+          name: getFirstName(job.customer),
+        })}
+      </Text>
+      <Button
+        label={t('item.removeSubstitute')}
+        variant="secondary"
+        size="medium"
+        onPress={() => markItem({ status: 'pending' })}
+      />
+    </Sheet>
+  );
+}
+
+function PriceSheet({ job, item, priceOnly = false, onClose }: ItemSheetProps): ReactNode {
+  const { t } = useTranslation('job');
+  const markItem = useMarkItem(job.id, item, onClose);
   const maxCapNgwee = useMaxCap();
   const savedPriceNgwee = item.status === 'found' ? item.priceNgwee : null;
   const { control, handleSubmit } = useForm({
     defaultValues: { price: savedPriceNgwee === null ? '' : formatAmount(savedPriceNgwee) },
   });
 
-  function saveMark(mark: ItemMark): void {
-    markItem(mark);
-    onClose();
-  }
-
   const submitPrice = handleSubmit(({ price }) =>
-    saveMark({ status: 'found', priceNgwee: parseKwacha(price).value }),
+    markItem({ status: 'found', priceNgwee: parseKwacha(price).value }),
   );
 
   return (
@@ -113,7 +151,7 @@ export function ItemSheet({ job, item, priceOnly = false, onClose }: ItemSheetPr
               variant="secondary"
               size="medium"
               grow
-              onPress={() => saveMark({ status: 'pending' })}
+              onPress={() => markItem({ status: 'pending' })}
             />
           )}
         </Row>

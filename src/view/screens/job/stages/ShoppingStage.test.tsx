@@ -87,6 +87,30 @@ test('a found item can be changed to missing', async () => {
   expect(screen.getByText('K360 left')).toBeOnTheScreen();
 });
 
+describe('an approved substitute', () => {
+  const item = { ...KAPENTA, substituteName: '500 g chisense', priceNgwee: 17_000 };
+  const renderSubstitute = () =>
+    renderOffline({ ...SHOPPING_ORDER, items: [{ ...item, status: 'substituted' }] });
+
+  test('is changed in the substitute editor', async () => {
+    const { navigationActions } = await renderSubstitute();
+
+    await pressButton(/500 g chisense/);
+    await pressButton('Change the substitute');
+
+    expect(navigationActions).toMatchObject([{ payload: { name: 'SubstituteEditor' } }]);
+  });
+
+  test('can be removed, which unmarks its item', async () => {
+    await renderSubstitute();
+
+    await pressButton(/500 g chisense/);
+    await pressButton('Remove the substitute');
+
+    expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
+  });
+});
+
 test('a double tap on Missing marks one item', async () => {
   await renderOffline();
 
@@ -139,7 +163,7 @@ test('a refused receipt shows its reason and blocks delivery until it is discard
 test('removing the only receipt asks for a new one', async () => {
   await renderOffline(PACKED_ORDER);
 
-  await pressButton('Remove the K210 receipt');
+  fireEvent.press(screen.getByRole('button', { name: 'Remove the K210 receipt' }));
   await pressButton('Remove receipt');
 
   expect(screen.getByRole('button', { name: 'Add a receipt' })).toBeEnabled();
