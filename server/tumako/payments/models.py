@@ -67,4 +67,7 @@ class Payment(Transfer):
 
 class Withdrawal(Transfer):
     __tablename__ = "withdrawals"
-    __table_args__ = (CheckConstraint("amount_ngwee > 0", name="amount_positive"),)
+    __table_args__ = (
+        CheckConstraint("amount_ngwee > 0", name="amount_positive"),
+        Index("ix_withdrawals_pending", "created_at", postgresql_where=text("status = 'pending'")),
+    )

@@ -15,6 +15,7 @@ class ShopperPresence(Base):
     __tablename__ = "shopper_presences"
     __table_args__ = (
         Index("ix_shopper_presences_online", "lat", "lng", postgresql_where=text("online")),
+        Index(None, "updated_at", postgresql_where=text("online")),
         Index(
             "ix_shopper_presences_offline_position",
             "user_id",

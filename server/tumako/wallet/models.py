@@ -71,7 +71,7 @@ class WalletTxn(Entity):
         UniqueConstraint("source_id", "user_id", "reason"),
         CheckConstraint("amount_ngwee >= 0", name="amount_not_negative"),
         Index(None, "user_id", "created_at", "id"),
-        Index(None, "user_id", "status", "kind", postgresql_include=["amount_ngwee"]),
+        Index(None, "user_id", "status", "kind", postgresql_include=["amount_ngwee", "reason"]),
         Index(None, "user_id", "kind", "created_at", "id"),
         Index("ix_wallet_txns_due", "available_at", postgresql_where=text("status = 'pending'")),
     )

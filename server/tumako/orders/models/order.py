@@ -159,6 +159,12 @@ Index("ix_orders_offered_pickup", Order.pickup_lat, Order.pickup_lng, postgresql
 Index(None, Order.customer_id, Order.created_at, Order.id)
 Index(None, Order.vendor_id, Order.created_at, Order.id)
 Index(None, Order.vendor_id, Order.closed_at)
-Index(None, Order.promoter_id, Order.referral_code, postgresql_where=Order.promoter_id.is_not(None))
+Index(
+    None,
+    Order.promoter_id,
+    Order.referral_code,
+    postgresql_include=["status", "failure_resolution", "commission_ngwee"],
+    postgresql_where=Order.promoter_id.is_not(None),
+)
 Index(None, Order.shopper_id, Order.created_at, Order.id)
 Index(None, Order.courier_id, Order.created_at, Order.id)
