@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.catalogue import create_product
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error
 from tests.support.database import get_row
@@ -19,7 +20,8 @@ from tests.support.orders import (
     create_posted_request,
     get_order,
 )
-from tumako.accounts.models import User
+from tests.support.referrals import create_link, open_link
+from tumako.accounts.models import Role, User
 from tumako.catalogue.models import Store
 from tumako.gateways.interfaces import TransferOutcome
 from tumako.orders.models import Order
@@ -89,6 +91,16 @@ def test_a_draft_at_the_store_blocks_its_vendor_without_being_shown(customer, ve
 
     assert (blockers["activeOrders"], blockers["hasIndirectOrder"]) == ([], True)
     assert get_row(Store).status == "paused"
+
+
+def test_an_open_referred_order_blocks_its_promoter(customer, vendor, create_client):
+    promoter = create_client(last_role=Role.PROMOTER)
+    product_id = create_product(vendor, commission_pct=10)
+    open_link(customer, create_link(promoter, product_id))
+    create_catalogue_order(customer, vendor, quantities={product_id: 1})
+
+    assert request_deletion(promoter)["hasIndirectOrder"]
+    assert not is_deleted(promoter)
 
 
 def test_a_request_cancels_the_drafts_of_the_user(customer):

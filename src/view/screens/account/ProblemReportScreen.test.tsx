@@ -2,14 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildOrder } from '@/shared/api/orders.fixtures';
 import { ProblemReportRow } from '@/view/elements';
-import {
-  createErrorResponse,
-  fakeApi,
-  fakeSocket,
-  pressButton,
-  renderElement,
-  renderScreen,
-} from '@testing';
+import { createErrorResponse, fakeApi, fakeSocket, pressButton, renderScreen } from '@testing';
 
 import { buildDispute } from './account.fixtures';
 import { ProblemReportScreen } from './ProblemReportScreen';
@@ -83,7 +76,7 @@ test('offers support once the reporting period has ended', async () => {
 
 test('the order row shows a deduction as soon as it is decided', async () => {
   fakeApi.stub('GET /orders/:id/disputes', OPEN_STATE);
-  await renderElement(<ProblemReportRow order={order} />);
+  await renderScreen(() => <ProblemReportRow order={order} />);
   await screen.findByText('We are looking into it');
   const dispute = buildDispute({ status: 'refunded', refundNgwee: 5000, deductionNgwee: 3600 });
   fakeApi.stub('GET /orders/:id/disputes', { disputes: [dispute], refusal: null });

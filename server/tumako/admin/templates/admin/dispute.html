@@ -15,7 +15,7 @@
         <blockquote>{{ dispute.description or 'Erased with a deleted account.' }}</blockquote>
         {% if is_open %}
           {% if dispute.photo_id %}
-            <div class="gallery">{{ records.evidence_photo(dispute, dispute.photo_id, 'Photo of the problem') }}</div>
+            <div class="gallery">{{ records.evidence_photo(dispute, dispute.photo_id, 'Their photo') }}</div>
           {% endif %}
           <a class="button secondary" href="{{ url_for('.show_chat', dispute_id=dispute.id) }}">Read the chat and receipts</a>
           <small>Possible only while this dispute is open. Each view is logged.</small>
