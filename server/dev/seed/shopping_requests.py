@@ -30,6 +30,8 @@ from tumako.presence.services import go_online
 
 CHILENJE_CUSTOMER_PHONE = "+260971000701"
 KAMWALA_CUSTOMER_PHONE = "+260961000702"
+# The total by which `buy_items` and `deliver_packed_order` advance the clock.
+JOB_DURATION = timedelta(minutes=40)
 
 EXTRA_CUSTOMERS = {CHILENJE_CUSTOMER_PHONE: "Mwila Kunda", KAMWALA_CUSTOMER_PHONE: "Inonge Sitali"}
 # The address and the neighbourhood of each customer.
@@ -63,14 +65,15 @@ def seed_shopping_requests() -> None:
 
 
 def list_request_ages() -> list[timedelta]:
-    """Return one age in the working hours of each past day, then three recent ones."""
+    """Return one age in the working hours of each past day, then three that end today."""
     rewind_clock(timedelta())
     time_of_day = get_now() - get_day_start(get_local_date())
     past_ages = [
         time_of_day + timedelta(days=day_count, hours=-8, minutes=-(day_count * 137 % 540))
         for day_count in range(30, 0, -1)
     ]
-    return [*past_ages, *(timedelta(minutes=minute_count) for minute_count in (135, 90, 45))]
+    interval = min(JOB_DURATION, time_of_day / 4)
+    return [*past_ages, *(JOB_DURATION + interval * count for count in (3, 2, 1))]
 
 
 def post_request(customer_phone: str, shopping_list: ShoppingList) -> Order:
