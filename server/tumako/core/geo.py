@@ -7,7 +7,8 @@ from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, func
 
 EARTH_RADIUS_METERS = 6_371_000
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
-GRID_CELL_DEGREES = 500 / METERS_PER_DEGREE
+GRID_CELL_METERS = 500
+GRID_CELL_DEGREES = GRID_CELL_METERS / METERS_PER_DEGREE
 
 
 class Point(NamedTuple):
@@ -65,3 +66,8 @@ def build_distance_expression(
 def snap_to_grid(point: Point) -> Point:
     """Return the centre of the 500 m cell that holds `point`, which hides the exact position."""
     return Point(*(round(degrees / GRID_CELL_DEGREES) * GRID_CELL_DEGREES for degrees in point))
+
+
+def build_grid_expression(column: SQLColumnExpression[float | None]) -> ColumnElement[float | None]:
+    """Return one coordinate of `snap_to_grid`, in SQL."""
+    return func.round(column / GRID_CELL_DEGREES, type_=Double) * GRID_CELL_DEGREES

@@ -70,6 +70,8 @@ class ProductRules(BaseSettings):
 
     saved_address_max_count: int = 20
     offer_radius_meters: int = 5_000
+    # A phone sends two.
+    position_changes_per_minute: int = 6
     presence_timeout: timedelta = timedelta(minutes=10)
 
     messages_per_minute: int = 30

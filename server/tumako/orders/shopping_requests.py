@@ -9,13 +9,20 @@ from tumako.accounts.models import Role
 from tumako.core.context import get_settings
 from tumako.core.database import db
 from tumako.core.errors import InvalidInputError
-from tumako.core.geo import Point
+from tumako.core.geo import (
+    GRID_CELL_METERS,
+    Point,
+    build_bounding_box_filter,
+    build_distance_expression,
+    build_grid_expression,
+)
 from tumako.orders.drafts import save_draft
 from tumako.orders.enums import OrderType, StoreType
 from tumako.orders.models import Order, OrderItem
-from tumako.orders.offer_events import select_available_earners
+from tumako.orders.offers import build_availability_filter
 from tumako.orders.pricing import calculate_request_fee
 from tumako.presence.models import ShopperPresence
+from tumako.presence.services import IS_ONLINE
 
 
 @dataclass(frozen=True)
@@ -87,7 +94,18 @@ def create_request(
 
 
 def count_available_shoppers(customer_id: UUID, pin: Point) -> int:
-    shoppers = select_available_earners(Role.SHOPPER, pin).where(
-        ShopperPresence.user_id != customer_id
+    """Measure to each shopper's grid cell, so that moving `pin` cannot locate them within it."""
+    radius_meters = get_settings().offer_radius_meters
+    lat, lng = ShopperPresence.lat, ShopperPresence.lng
+    distance = build_distance_expression(
+        build_grid_expression(lat), build_grid_expression(lng), pin
     )
-    return db.session.execute(select(func.count()).select_from(shoppers.subquery())).scalar_one()
+    statement = select(func.count()).where(
+        IS_ONLINE,
+        ShopperPresence.role == Role.SHOPPER,
+        ShopperPresence.user_id != customer_id,
+        build_bounding_box_filter(lat, lng, pin, radius_meters + GRID_CELL_METERS),
+        distance <= radius_meters,
+        build_availability_filter(ShopperPresence.user_id),
+    )
+    return db.session.execute(statement).scalar_one()

@@ -33,6 +33,8 @@ class ShopperPresence(Base):
     recorded_at: Mapped[datetime | None]
     # When the server last received a position.
     updated_at: Mapped[datetime]
+    # How often the position changed during the minute of `updated_at`.
+    change_count: Mapped[int] = mapped_column(default=0, server_default="0")
     # Set while the user is offline because their position became stale.
     expired_at: Mapped[datetime | None]
     courier_code: Mapped[str | None] = mapped_column(unique=True)

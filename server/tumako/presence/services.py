@@ -9,7 +9,7 @@ from tumako.accounts.sessions import user_signed_out
 from tumako.core.codes import generate_code
 from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
-from tumako.core.errors import ConflictError, ForbiddenError
+from tumako.core.errors import ConflictError, ForbiddenError, RateLimitError
 from tumako.core.events import SocketEvent
 from tumako.core.geo import Point
 from tumako.core.queries import has_row, insert_row
@@ -103,7 +103,7 @@ def store_position(presence: ShopperPresence, point: Point, recorded_at: datetim
     """Store `point` on a locked `presence`. Return False if it is stale or superseded."""
     if recorded_at <= get_stale_cutoff():
         return False
-    presence.updated_at = get_now()
+    record_update(presence, has_moved=point != presence.point)
     # A phone whose clock runs ahead must not block its own later positions.
     recorded_at = min(recorded_at, presence.updated_at)
     if presence.recorded_at and recorded_at < presence.recorded_at:
@@ -111,6 +111,23 @@ def store_position(presence: ShopperPresence, point: Point, recorded_at: datetim
     presence.lat, presence.lng = point
     presence.recorded_at = recorded_at
     return True
+
+
+def record_update(presence: ShopperPresence, has_moved: bool) -> None:
+    """Limit position changes, because each one tests a point against every offer's radius."""
+    now, limit = get_now(), get_settings().position_changes_per_minute
+    if now.timestamp() // 60 != presence.updated_at.timestamp() // 60:
+        presence.change_count = 0
+    presence.updated_at = now
+    if not has_moved:
+        return
+    if presence.change_count >= limit:
+        raise RateLimitError(
+            "rate_limited",
+            f"A position may change {limit} times per minute",
+            retry_after_seconds=60 - now.second,
+        )
+    presence.change_count += 1
 
 
 def get_online_point(user_id: UUID, role: Role) -> Point:
