@@ -27,6 +27,7 @@ class NotificationType(StrEnum):
     ORDER_FAILED = auto()
     ORDER_REPOSTED = auto()
     JOB_REMOVED = auto()
+    JOB_ABANDONED = auto()
     SHOPPING_STARTED = auto()
     RECEIPT_ADDED = auto()
     SUBSTITUTE_PROPOSED = auto()

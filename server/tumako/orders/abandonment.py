@@ -4,10 +4,11 @@ from uuid import UUID
 
 from tumako.core.context import get_now
 from tumako.notifications.alerts import alert_admin
-from tumako.notifications.models import AlertKind
+from tumako.notifications.models import AlertKind, NotificationType
 from tumako.orders.couriers import remove_courier_offer
 from tumako.orders.enums import SHOPPING_STATUSES, CapRaiseStatus, OrderAction
 from tumako.orders.models import Order
+from tumako.orders.notifications import notify_other_parties
 from tumako.orders.settlement import close_unpaid_cap_raise
 from tumako.orders.transitions import apply_action
 
@@ -20,6 +21,7 @@ def abandon_job(user_id: UUID, order_id: UUID, reason: str) -> Order:
         order.abandoned_at = get_now()
         message = f"Order {order.reference} cannot be completed by its shopper or delivery agent"
         alert_admin(AlertKind.JOB_ABANDONED, order.id, message)
+        notify_other_parties(order, user_id, NotificationType.JOB_ABANDONED)
     return order
 
 

@@ -64,7 +64,7 @@ def remove_courier_offer(order: Order) -> None:
     """Take back the offer, also from a courier who has accepted it."""
     close_offer(order)
     notify_party(order, order.courier_id, NotificationType.JOB_REMOVED)
-    order.courier = order.courier_joined_at = None
+    order.courier = order.courier_id = order.courier_joined_at = None
     order.pickup_lat = order.pickup_lng = None
 
 
@@ -83,9 +83,9 @@ def assign_courier(order: Order, courier_id: UUID) -> None:
 
 def release_delivery(courier_id: UUID, order_id: UUID, reason: str) -> Order:
     with apply_action(order_id, OrderAction.RELEASE_DELIVERY, courier_id, reason) as order:
-        # Offered before the courier is removed, so that it does not alert them again.
-        open_offer(order)
+        order.released_by_ids = [*order.released_by_ids, courier_id]
         order.courier = order.courier_joined_at = None
+        open_offer(order)
         notify_party(order, order.shopper_id or order.vendor_id, NotificationType.COURIER_RELEASED)
     return order
 

@@ -57,7 +57,9 @@ def accept_request(shopper_id: UUID, order_id: UUID) -> Order:
 def release_job(actor: Actor, order_id: UUID, reason: str) -> Order:
     """Post an accepted request again, for another shopper."""
     with apply_action(order_id, OrderAction.RELEASE_JOB, actor, reason) as order:
-        if actor == Party.SYSTEM:
+        if isinstance(actor, UUID):
+            order.released_by_ids = [*order.released_by_ids, actor]
+        else:
             notify_party(order, order.shopper_id, NotificationType.JOB_REMOVED)
         # Offered before the shopper is removed, so that it does not alert them again.
         open_offer(order)

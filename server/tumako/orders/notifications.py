@@ -35,9 +35,15 @@ def notify_status_change(order: Order, action: OrderAction, actor: UUID | Party)
     if order.status == OrderStatus.PLACED:
         notify_party(order, order.vendor_id, NotificationType.ORDER_RECEIVED)
     if order.status in ALL_PARTY_NOTIFICATIONS:
-        for user_id in list_party_ids(order):
-            if user_id != actor:
-                notify_party(order, user_id, ALL_PARTY_NOTIFICATIONS[order.status])
+        notify_other_parties(order, actor, ALL_PARTY_NOTIFICATIONS[order.status])
+
+
+def notify_other_parties(
+    order: Order, actor: UUID | Party, notification_type: NotificationType
+) -> None:
+    for user_id in list_party_ids(order):
+        if user_id != actor:
+            notify_party(order, user_id, notification_type)
 
 
 def notify_party(

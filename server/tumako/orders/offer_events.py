@@ -41,18 +41,12 @@ def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float | N
     )
 
 
-def select_available_earners(role: Role, center: Point) -> Select[UUID, float | None, float | None]:
-    """Select the online shoppers or couriers in range of `center` who have no job."""
-    return select_earners_in_range(role, center).where(
-        build_availability_filter(ShopperPresence.user_id)
-    )
-
-
 def open_offer(order: Order) -> None:
     order.offered_at = get_now()
     center = get_offer_point(order)
-    statement = select_available_earners(get_offer_role(order), center).where(
-        ShopperPresence.user_id.not_in(list_party_ids(order))
+    statement = select_earners_in_range(get_offer_role(order), center).where(
+        build_availability_filter(ShopperPresence.user_id),
+        ShopperPresence.user_id.not_in([*list_party_ids(order), *order.released_by_ids]),
     )
     # Recipients at the same rounded distance share one payload, and so one emit.
     user_ids_by_distance: dict[int, list[UUID]] = defaultdict(list)

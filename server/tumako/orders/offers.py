@@ -118,6 +118,7 @@ IS_OFFERED_TO_USER = and_(
     Order.customer_id != USER_ID,
     Order.vendor_id.is_distinct_from(USER_ID),
     Order.shopper_id.is_distinct_from(USER_ID),
+    Order.released_by_ids.all_() != USER_ID,
     build_availability_filter(USER_ID),
 )
 

@@ -81,12 +81,13 @@ def answer_substitute(
             raise ConflictError(
                 "substitute_changed", f"Item {item_id} has no open proposal from {proposed_at}"
             )
-        if user_id == order.customer_id:
-            notify_party(order, order.shopper_id, ANSWER_NOTIFICATIONS[is_approved])
-        elif item.substitute_deadline_at and get_now() < item.substitute_deadline_at:
+        is_shopper = user_id == order.shopper_id
+        if is_shopper and item.substitute_deadline_at and get_now() < item.substitute_deadline_at:
             raise ConflictError(
                 "substitute_awaits_customer",
                 f"Only the customer may answer until {item.substitute_deadline_at.isoformat()}",
             )
         item.status = ItemStatus.SUBSTITUTED if is_approved else ItemStatus.SUBSTITUTE_DECLINED
+        recipient_id = order.customer_id if is_shopper else order.shopper_id
+        notify_party(order, recipient_id, ANSWER_NOTIFICATIONS[is_approved])
     return order

@@ -39,6 +39,16 @@ def test_shopper_can_take_another_job_only_after_abandoning(customer, shopper, o
     assert post_action(shopper, next_order_id, "accept-request").status_code == 200
 
 
+def test_abandoning_notifies_the_other_parties(customer, shopper, courier):
+    order_id = create_packed_request(customer, shopper)
+    hand_over_request(shopper, courier, order_id)
+
+    run_action(courier, order_id, "abandon", REASON)
+
+    parties = (customer, shopper, courier)
+    assert [count_notifications(party, "job_abandoned") for party in parties] == [1, 1, 0]
+
+
 def test_job_is_abandoned_once(shopper, order_id):
     run_action(shopper, order_id, "abandon", REASON)
 
@@ -61,6 +71,7 @@ def test_abandoning_releases_the_assigned_courier(customer, shopper, courier):
 
     assert run_action(shopper, order_id, "abandon", REASON)["courier"] is None
     assert count_notifications(courier, "job_removed") == 1
+    assert count_notifications(courier, "job_abandoned") == 0
 
 
 def test_abandoned_job_cannot_be_offered_to_couriers(customer, shopper):

@@ -3,8 +3,9 @@ from functools import partial
 import pytest
 
 from tests.support.client import get_error, run_concurrently
-from tests.support.jobs import REASON
+from tests.support.jobs import REASON, create_assigned_request
 from tests.support.live_server import wait_until
+from tests.support.money import advance_time
 from tests.support.orders import (
     create_accepted_request,
     create_posted_request,
@@ -12,6 +13,7 @@ from tests.support.orders import (
     post_action,
     run_action,
 )
+from tests.support.presence import list_offer_ids, put_presence
 
 
 @pytest.fixture
@@ -49,6 +51,32 @@ def test_released_job_is_pushed_once_and_only_to_other_shoppers(
         [later_order_id],
         [order_id, later_order_id],
     ]
+
+
+def test_released_job_is_listed_only_for_other_shoppers(shopper, other_shopper, order_id):
+    post_action(shopper, order_id, "release", REASON)
+
+    assert list_offer_ids(shopper) == []
+    assert list_offer_ids(other_shopper) == [order_id]
+
+
+def test_released_delivery_is_listed_only_for_other_couriers(
+    customer, shopper, courier, other_courier
+):
+    order_id = create_assigned_request(customer, shopper, courier)
+
+    post_action(courier, order_id, "release-delivery", REASON)
+
+    assert list_offer_ids(courier, "courier") == []
+    assert list_offer_ids(other_courier, "courier") == [order_id]
+
+
+def test_job_that_was_not_started_in_time_is_listed_for_its_shopper(shopper, order_id):
+    advance_time(minutes=45)
+
+    put_presence(shopper)
+
+    assert list_offer_ids(shopper) == [order_id]
 
 
 def test_release_needs_a_reason(shopper, order_id):

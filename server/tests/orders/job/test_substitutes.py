@@ -64,6 +64,14 @@ def test_shopper_decides_at_10_minutes(shopper, order_id, item, clock):
     assert response.json["items"][0]["status"] == "substituted"
 
 
+def test_decision_by_the_shopper_notifies_the_customer(customer, shopper, order_id, item, clock):
+    clock.advance(minutes=10)
+
+    post_substitute_answer(shopper, order_id, item)
+
+    assert count_notifications(customer, "substitute_approved") == 1
+
+
 def test_customer_can_still_answer_after_10_minutes(customer, order_id, item, clock):
     clock.advance(minutes=11)
 

@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tumako.accounts.models import User
@@ -74,6 +75,8 @@ class Order(Entity):
     pickup_lng: Mapped[float | None]
     # Set while the order is on offer: to shoppers when posted, otherwise to couriers.
     offered_at: Mapped[datetime | None]
+    # The shoppers and couriers who released the job. It is not offered to them again.
+    released_by_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     handover_photo_id: Mapped[UUID | None]
     delivery_code: Mapped[str] = mapped_column(default=lambda: generate_code(4))
     wrong_code_count: Mapped[int] = mapped_column(default=0)

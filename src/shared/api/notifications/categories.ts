@@ -41,6 +41,7 @@ const CATEGORY_BY_TYPE: Record<NotificationType, Category> = {
   order_failed: 'orderUpdates',
   order_reposted: 'orderUpdates',
   job_removed: 'orderUpdates',
+  job_abandoned: 'orderUpdates',
   shopping_started: 'orderUpdates',
   receipt_added: 'orderUpdates',
   courier_assigned: 'orderUpdates',
