@@ -11,9 +11,8 @@ import {
   restartApp,
   test,
 } from '../support';
-import { approveApplication, submitApplication } from '../support/applicationSteps';
+import { openApplicationInConsole, submitApplication } from '../support/applicationSteps';
 import {
-  confirmHandover,
   enterDeliveryCode,
   fillField,
   fillSubstitute,
@@ -52,7 +51,11 @@ test('an applicant becomes a shopper, works a job and hands it to a courier', as
 
   await test.step('apply, get approved and go online', async () => {
     await submitApplication(shopperPage, 'shopper');
-    await approveApplication(consolePage, shopper);
+    await openApplicationInConsole(consolePage, shopper);
+    await expect(consolePage.getByText('123456/78/1')).toBeVisible();
+    await expect(consolePage.getByText('10 out of 10')).toBeVisible();
+    await expect(consolePage.getByAltText('Selfie')).not.toHaveJSProperty('naturalWidth', 0);
+    await pressButton(consolePage, 'Approve');
     await pressButton(shopperPage, 'See requests');
     await switchOnline(shopperPage);
   });
@@ -91,8 +94,13 @@ test('an applicant becomes a shopper, works a job and hands it to a courier', as
     await acceptOffer(courierPage, orderId);
     await expect(shopperPage.getByText('Joseph is coming to collect')).toBeVisible();
     await expect(courierPage.getByText('Collect from Mutale B.')).toBeVisible();
+    const courierCode = await readDisplayedCode(courierPage, 'Your courier code');
     await pressButton(shopperPage, 'Hand over');
-    await confirmHandover(shopperPage, await readDisplayedCode(courierPage, 'Your courier code'));
+    await fillField(shopperPage, 'Courier code', courierCode);
+    await takePhoto(shopperPage, 'Photo of the handover');
+    await pressButton(shopperPage, 'Back');
+    await pressButton(shopperPage, 'Keep editing');
+    await pressButton(shopperPage, 'Confirm handover');
     await expect(shopperPage.getByRole('heading', { name: 'Handed over' })).toBeVisible();
   });
 

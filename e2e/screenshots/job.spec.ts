@@ -63,6 +63,10 @@ test('a job from acceptance to its receipt', async ({ openApp, server }) => {
   await expect(page.getByText('waiting to send')).toBeHidden();
   await captureWithText(page, '4 of 5 done', 'active-job');
 
+  await pressButton(page, /^500 g chisense/);
+  await captureWithText(page, 'Remove the substitute', 'active-job', 'substituted-item');
+  await page.keyboard.press('Escape');
+
   await pressButton(page, /^1 kg onions/);
   await captureWithText(page, 'Unmark', 'active-job', 'item');
   await pressButton(page, 'Save as found');
@@ -127,7 +131,7 @@ test('a handover to a courier', async ({ openApp, server }) => {
   await courier.api.call('acceptDelivery', { orderId });
   const courierPage = await openApp(courier, { device: DEVICE });
   await pressButton(courierPage, 'Continue job');
-  await captureWithText(courierPage, 'Collect from Mutale', 'courier-job');
+  await captureWithText(courierPage, 'to go', 'courier-job');
   const courierCode = await readDisplayedCode(courierPage, 'Your courier code');
 
   const page = await openApp(shopper, { device: DEVICE });

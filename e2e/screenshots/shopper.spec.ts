@@ -26,6 +26,17 @@ async function switchOnline(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: /^Accept/ }).first()).toBeVisible();
 }
 
+// Runs before the tests that advance the clock, which would date a job tomorrow.
+test('job list', async ({ openApp, server }) => {
+  const page = await openApp(await signIn(server, SEED_PHONES.shopper));
+  const openList = (): Promise<void> => page.getByRole('tab', { name: 'Jobs' }).click();
+
+  await openList();
+  await expect(page.getByText('Delivered').first()).toBeVisible();
+  await captureScreen(page, 'job-list', 'default');
+  await captureListStates(page, 'job-list', { apiPath: '/orders', openList });
+});
+
 test('shopper home', async ({ openApp, server }) => {
   // Cancels the seeded requests, whose age depends on when the template was built.
   await server.advanceClock(3600);
@@ -80,7 +91,7 @@ test('shopper home with a job, and battery help', async ({ openApp, server }) =>
   await captureScreen(page, 'shopper-home', 'active-job');
 
   await page.getByRole('button', { name: 'Stop this happening' }).click();
-  await expect(page.getByRole('button', { name: 'Open battery settings' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Battery settings' })).toBeVisible();
   await captureScreen(page, 'battery-help', 'default');
 });
 
@@ -114,14 +125,4 @@ test('courier home', async ({ openApp, server }) => {
   await switchOnline(page);
   await captureScreen(page, 'courier-home', 'default');
   await captureListStates(page, 'courier-home', { apiPath: '/offers' });
-});
-
-test('job list', async ({ openApp, server }) => {
-  const page = await openApp(await signIn(server, SEED_PHONES.shopper));
-  const openList = (): Promise<void> => page.getByRole('tab', { name: 'Jobs' }).click();
-
-  await openList();
-  await expect(page.getByText('Delivered').first()).toBeVisible();
-  await captureScreen(page, 'job-list', 'default');
-  await captureListStates(page, 'job-list', { apiPath: '/orders', openList });
 });

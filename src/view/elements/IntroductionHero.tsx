@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Hero, Illustration, Row, Stack, Text, type IllustrationName } from '@/design-system';
+import {
+  Hero,
+  Illustration,
+  Row,
+  Stack,
+  Text,
+  useIsCompactLayout,
+  type IllustrationName,
+} from '@/design-system';
 
 interface IntroductionHeroProps {
   illustration: IllustrationName;
@@ -13,11 +21,13 @@ export function IntroductionHero({
   title,
   message,
 }: IntroductionHeroProps): ReactNode {
+  const titleVariant = useIsCompactLayout() ? 'heading' : 'headline';
+
   return (
     <Hero gap="sm">
       <Row>
         <Stack flex>
-          <Text role="heading" variant="headline" color="onBrand">
+          <Text role="heading" variant={titleVariant} color="onBrand">
             {title}
           </Text>
         </Stack>

@@ -21,7 +21,7 @@ test.each([
 test('marks the first step done on return from the battery settings', async () => {
   const { services } = await renderScreen(BatteryHelpScreen);
 
-  await pressButton('Open battery settings');
+  await pressButton('Battery settings');
   await setAppState('background');
   services.powerManager.isOptimized = false;
   await setAppState('active');

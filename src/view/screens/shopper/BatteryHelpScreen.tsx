@@ -6,13 +6,13 @@ import { View } from 'react-native';
 import {
   Badge,
   Button,
+  ChipRow,
   createThemedStyles,
   ListGroup,
   ListRow,
   Note,
   radii,
   Screen,
-  SegmentedControl,
   Text,
 } from '@/design-system';
 import { useIsForeground } from '@/hooks/useIsForeground';
@@ -62,7 +62,7 @@ export function BatteryHelpScreen(): ReactNode {
         title={t('battery.headline')}
         message={t('battery.message')}
       />
-      <SegmentedControl
+      <ChipRow
         label={t('battery.brandLabel')}
         options={BRANDS.map(value => ({ value, label: t(`battery.brands.${value}`) }))}
         value={brand}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompactLayout } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useCurrentUser } from '@/hooks/useSession';
 import type { WorkRole } from '@/shared/api/presence';
@@ -27,12 +28,13 @@ export function GreetingHeader({ role, isApproved }: GreetingHeaderProps): React
   const user = useCurrentUser();
   const period = getDayPeriod(getLusakaHour(useServerNow(60_000)));
   const name = user?.name?.split(' ')[0] ?? '';
+  const isShort = useIsCompactLayout() || name.length > MAX_GREETED_NAME_LENGTH;
   const status = isApproved ? t(`${role}.verified`) : t(`common:roles.${role}`);
 
   return (
     <TabHeader
       leading={user && <UserAvatar user={user} size={44} />}
-      title={t(`greeting.${name.length > MAX_GREETED_NAME_LENGTH ? 'short' : period}`, { name })}
+      title={t(`greeting.${isShort ? 'short' : period}`, { name })}
       subtitle={
         user?.ratingAvg
           ? t('greeting.rated', { status, rating: user.ratingAvg.toFixed(1) })

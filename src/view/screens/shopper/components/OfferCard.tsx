@@ -2,7 +2,16 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Divider, IconTile, Row, Stack, Text } from '@/design-system';
+import {
+  Button,
+  Card,
+  Divider,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+  useIsCompactLayout,
+} from '@/design-system';
 import type { Offer } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { formatDistance, formatKwacha, formatRelativeTime } from '@/shared/utils';
@@ -56,12 +65,13 @@ export const OfferCard = memo(function OfferCardView({
 }: OfferCardProps): ReactNode {
   const { t } = useTranslation(['shopper', 'common']);
   const { artwork, title, location, terms } = describeOffer(offer);
+  const isCompact = useIsCompactLayout();
   const amount = formatKwacha(offer.earningNgwee);
 
   return (
     <Card testID={`offer-${offer.orderId}`}>
       <Row>
-        <IconTile {...artwork} size={48} />
+        {!isCompact && <IconTile {...artwork} size={48} />}
         <Stack gap="xxs" flex>
           <Text variant="title">{title}</Text>
           <Text variant="caption" color="textSecondary">
@@ -92,7 +102,7 @@ export const OfferCard = memo(function OfferCardView({
           label={t('offer.accept')}
           aria-label={t('offer.acceptLabel', { title, amount })}
           size="medium"
-          style={styles.button}
+          style={!isCompact && styles.button}
           onPress={() => onAccept(offer.orderId)}
         />
       </Row>

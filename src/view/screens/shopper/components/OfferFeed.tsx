@@ -9,6 +9,7 @@ import {
   FadeInView,
   SectionHeader,
   SkeletonList,
+  useIsCompactLayout,
 } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useListOffersQuery } from '@/shared/api';
@@ -30,12 +31,15 @@ export function OfferFeed({ role }: { role: WorkRole }): ReactNode {
   const { items = [], hasMore, radiusMeters = 0 } = query.currentData ?? {};
   const kilometers = radiusMeters / 1000;
   const offerCount = `${items.length}${hasMore ? '+' : ''}`;
+  const countLabel = useIsCompactLayout()
+    ? offerCount
+    : t('feed.count', { offerCount, kilometers });
 
   return (
     <>
       <SectionHeader
         title={t(`${role}.feedTitle`)}
-        trailing={items.length > 0 && <Badge label={t('feed.count', { offerCount, kilometers })} />}
+        trailing={items.length > 0 && <Badge label={countLabel} />}
       />
       <QueryView
         query={query}

@@ -11,6 +11,7 @@ import {
   Stack,
   Switch,
   Text,
+  useIsCompactLayout,
   useTheme,
   type ColorName,
 } from '@/design-system';
@@ -118,6 +119,7 @@ interface StatusProps {
 
 function Status({ dotColor, title, detail }: StatusProps): ReactNode {
   const fill = { backgroundColor: useTheme().colors[dotColor] };
+  const titleVariant = useIsCompactLayout() ? 'heading' : 'headline';
 
   return (
     <Stack gap="xxs" flex>
@@ -125,7 +127,7 @@ function Status({ dotColor, title, detail }: StatusProps): ReactNode {
         <View style={[styles.dot, fill]}>
           <View style={[styles.halo, fill]} />
         </View>
-        <Text role="heading" aria-live="polite" variant="headline" color="onBrand">
+        <Text role="heading" aria-live="polite" variant={titleVariant} color="onBrand">
           {title}
         </Text>
       </Row>

@@ -47,9 +47,9 @@ export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps)
         totals={totals}
       />
       {!isIdle && <LocationProblemBanner />}
+      {activeJob && <ActiveJobSection {...activeJob} />}
       {presence.expiredAt && <ExpiryBanner expiredAt={presence.expiredAt} />}
       {isOnline && <AlertPermissionBanner />}
-      {activeJob && <ActiveJobSection {...activeJob} />}
       {!activeJob && isOnline && <OfferFeed role={role} />}
       {isIdle && <OfflinePrompt role={role} onlineSwitch={onlineSwitch} />}
       {hasConsent && <SettingsLinks />}
