@@ -6,7 +6,13 @@ from hypothesis import event
 from hypothesis import strategies as st
 from hypothesis.stateful import initialize, invariant, rule
 
-from tests.conservation.base import INDEXES, PROVIDER_BEHAVIOURS, expect_status, select_item
+from tests.conservation.base import (
+    INDEXES,
+    NORMAL_BEHAVIOUR,
+    PROVIDER_BEHAVIOURS,
+    expect_status,
+    select_item,
+)
 from tests.conservation.payment_rules import PaymentRules
 from tests.support import catalogue, orders
 from tests.support.catalogue_orders import (
@@ -40,6 +46,7 @@ class CatalogueRules(PaymentRules):
 
     @initialize()
     def place_first_orders(self):
+        self.set_provider_behaviour(NORMAL_BEHAVIOUR)
         for quantities in (dict.fromkeys(self.product_ids, 1), {self.product_ids[-1]: 3}):
             order_id = create_catalogue_order(self.customer, self.vendor, "placed", quantities)
             self.order_customers[order_id] = self.customer
