@@ -50,11 +50,11 @@ class DisputeRules(RequestRules):
 
     @rule(is_declared=st.booleans(), refund_percent=REFUND_PERCENTS, credit_count=CREDIT_COUNTS)
     def deliver_disputed_job(self, is_declared, refund_percent, credit_count):
-        if job := self.find_job():
-            self.open_dispute(job["id"])
-            self.finish_shopping(70, is_declared, "deliver")
-            self.check_holds()
-            self.decide_disputes(job["id"], refund_percent, credit_count)
+        order_id = self.get_job()["id"]
+        self.open_dispute(order_id)
+        self.finish_shopping(70, is_declared, "deliver")
+        self.check_holds()
+        self.decide_disputes(order_id, refund_percent, credit_count)
 
     @invariant()
     def check_holds(self):
