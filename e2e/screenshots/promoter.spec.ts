@@ -46,7 +46,8 @@ test('promoter-stats', async ({ openApp, server }) => {
   await expect(page.getByText('Earned from this link')).toBeVisible();
   await captureScreen(page, 'promoter-stats', 'link');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
-  await totalsHeading.scrollIntoViewIfNeeded();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await totalsHeading.evaluate(element => element.scrollIntoView({ block: 'center' }));
 
   await captureListStates(page, 'promoter-stats', { apiPath: '/promoter/links', openList });
 });

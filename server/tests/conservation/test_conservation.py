@@ -10,10 +10,10 @@ import hypothesis
 from hypothesis.stateful import run_state_machine_as_test
 
 from dev.provisioning import delete_redis_keys
-from tests.conservation.catalogue_rules import CatalogueRules
 from tests.conservation.deletion_rules import DeletionRules
 from tests.conservation.dispute_rules import DisputeRules
 from tests.conservation.provider_rules import ProviderRules
+from tests.conservation.referral_rules import ReferralRules
 from tests.conservation.request_rules import RequestRules
 from tests.conservation.withdrawal_rules import WithdrawalRules
 from tests.fakes.faulty_provider import FakeFaultyProvider
@@ -27,7 +27,7 @@ EXAMPLE_COUNT = int(os.environ.get("CONSERVATION_EXAMPLE_COUNT", "15"))
 class MarketplaceMachine(
     DeletionRules,
     DisputeRules,
-    CatalogueRules,
+    ReferralRules,
     RequestRules,
     WithdrawalRules,
     ProviderRules,

@@ -16,7 +16,7 @@ from tumako.referrals.models import Attribution, ReferralLink
 
 def is_promoter_active(link: ReferralLink) -> bool:
     promoter = link.promoter
-    return bool(promoter.phone) and not (promoter.suspended_at or promoter.deletion_requested_at)
+    return not (promoter.is_deleted or promoter.suspended_at or promoter.deletion_requested_at)
 
 
 def attribute_link(customer_id: UUID, link: ReferralLink, age: timedelta = timedelta()) -> None:

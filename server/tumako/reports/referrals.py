@@ -72,7 +72,6 @@ def build_promoter_stats(promoter_id: UUID, day_count: int) -> Payload:
             WalletTxn.created_at,
             WalletTxn.amount_ngwee,
             build_commission_filter(promoter_id),
-            WalletTxn.status != EntryStatus.FAILED,
         ),
     }
 

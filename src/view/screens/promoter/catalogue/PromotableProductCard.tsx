@@ -29,7 +29,7 @@ export const PromotableProductCard = memo(function PromotableProductCardContent(
     <View style={styles.container}>
       <ProductCard
         product={product}
-        caption={`${price} · ${product.storeName}`}
+        caption={price}
         badge={<Badge label={`${commissionPct}%`} tone="gold" />}
         label={t('product.label', { name, price, rate: commissionPct })}
         onPress={() => onPress(product)}

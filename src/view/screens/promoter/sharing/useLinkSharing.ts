@@ -17,7 +17,7 @@ interface LinkSharing {
   copyLink: () => Promise<void>;
 }
 
-/** Shares or copies the user's link to `product`. Only creating the link needs a connection. */
+/** Shares or copies the user's link to `product`. With a `linkUrl`, it works offline. */
 export function useLinkSharing(product: ShareableProduct): LinkSharing {
   const { t } = useTranslation('promoter', { keyPrefix: 'sharing' });
   const { clipboard, shareSheet } = useDeviceServices();
