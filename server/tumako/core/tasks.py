@@ -69,6 +69,8 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         task_publish_retry=False,
         worker_hijack_root_logger=False,
+        # The redirect would wrap each JSON log line in a second one, at level WARNING.
+        worker_redirect_stdouts=False,
         beat_schedule={
             name: {
                 "task": name,

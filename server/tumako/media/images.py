@@ -7,7 +7,7 @@ from io import BytesIO
 from threading import Lock
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, UnidentifiedImageError
 
 from tumako.core.context import run_blocking
 from tumako.core.errors import InvalidInputError, UnavailableError
@@ -36,11 +36,9 @@ class ImageTooLargeError(InvalidInputError):
 
 def encode_image_sizes(stream: IO[bytes], max_pixels: int) -> dict[ImageSize, bytes]:
     try:
-        width, height = run_blocking(partial(read_dimensions, stream))
-        if width * height > max_pixels or max(width, height) > MAX_SOURCE_EDGE_PIXELS:
-            raise ImageTooLargeError(max_pixels)
-        with hold_large_image_lock() if width * height > LARGE_IMAGE_PIXELS else nullcontext():
-            return run_blocking(lambda: encode_jpegs(decode_image(stream)))
+        is_small = run_blocking(partial(is_small_image, stream))
+        with nullcontext() if is_small else hold_large_image_lock():
+            return run_blocking(lambda: encode_jpegs(decode_image(stream, max_pixels)))
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(max_pixels) from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -60,8 +58,13 @@ def hold_large_image_lock() -> Iterator[None]:
         large_image_lock.release()
 
 
-def read_dimensions(stream: IO[bytes]) -> tuple[int, int]:
-    return Image.open(stream, formats=ACCEPTED_FORMATS).size
+def is_small_image(stream: IO[bytes]) -> bool:
+    """Any WebP counts as large, because merely opening one allocates its canvas."""
+    try:
+        header = Image.open(stream, formats=("JPEG", "PNG"))
+    except UnidentifiedImageError:
+        return False
+    return header.width * header.height <= LARGE_IMAGE_PIXELS
 
 
 def encode_jpegs(image: Image.Image) -> dict[ImageSize, bytes]:
@@ -74,8 +77,10 @@ def encode_jpegs(image: Image.Image) -> dict[ImageSize, bytes]:
     return contents
 
 
-def decode_image(stream: IO[bytes]) -> Image.Image:
+def decode_image(stream: IO[bytes], max_pixels: int) -> Image.Image:
     source = Image.open(stream, formats=ACCEPTED_FORMATS)
+    if source.width * source.height > max_pixels or max(source.size) > MAX_SOURCE_EDGE_PIXELS:
+        raise ImageTooLargeError(max_pixels)
     max_edge = MAX_EDGE_PIXELS[ImageSize.FULL]
     source.thumbnail((max_edge, max_edge))
     upright = ImageOps.exif_transpose(source).convert("RGBA")
