@@ -6,11 +6,10 @@ import requests
 
 from dev.settings import SERVER_DIRECTORY
 from tests.fakes.provider_servers import (
-    AIRTEL_CREDENTIALS,
-    MTN_CREDENTIALS,
     FakeAirtelServer,
     FakeKannelServer,
     FakeMtnServer,
+    build_production_variables,
 )
 from tests.support.database import list_rows
 from tests.support.live_server import TIMEOUT_SECONDS, LiveServer, wait_until
@@ -27,24 +26,8 @@ def servers():
 
 @pytest.fixture(autouse=True)
 def set_production_environment(settings, servers, monkeypatch):
-    variables = {
-        "database_url": settings.database_url,
-        "redis_url": settings.redis_url,
-        "secret_key": settings.secret_key.get_secret_value(),
-        "encryption_keys": settings.encryption_keys.get_secret_value(),
-        "public_url": "https://tumako.example",
-        "media_directory": str(settings.media_directory),
-        "support_phone": settings.support_phone,
-        "support_email": settings.support_email,
-        "kannel_username": "tumako",
-        "kannel_password": "kannel-password",
-        "kannel_sender": "Tumako",
-        **{f"mtn_{name}": value for name, value in MTN_CREDENTIALS.items()},
-        **{f"airtel_{name}": value for name, value in AIRTEL_CREDENTIALS.items()},
-        **{f"{name}_base_url": server.url for name, server in servers.items()},
-    }
-    for name, value in variables.items():
-        monkeypatch.setenv(name.upper(), value)
+    for name, value in build_production_variables(settings, servers).items():
+        monkeypatch.setenv(name, value)
 
 
 @pytest.fixture

@@ -31,6 +31,27 @@ AIRTEL_CREDENTIALS = {
 }
 
 
+def build_production_variables(settings, servers):
+    """Return the environment of a production process whose gateways call `servers`."""
+    variables = {
+        "database_url": settings.database_url,
+        "redis_url": settings.redis_url,
+        "secret_key": settings.secret_key.get_secret_value(),
+        "encryption_keys": settings.encryption_keys.get_secret_value(),
+        "public_url": "https://tumako.example",
+        "media_directory": str(settings.media_directory),
+        "support_phone": settings.support_phone,
+        "support_email": settings.support_email,
+        "kannel_username": "tumako",
+        "kannel_password": "kannel-password",
+        "kannel_sender": "Tumako",
+        **{f"mtn_{name}": value for name, value in MTN_CREDENTIALS.items()},
+        **{f"airtel_{name}": value for name, value in AIRTEL_CREDENTIALS.items()},
+        **{f"{name}_base_url": server.url for name, server in servers.items()},
+    }
+    return {name.upper(): value for name, value in variables.items()}
+
+
 class FakeHttpServer:
     def __init__(self):
         app = Flask(__name__)
