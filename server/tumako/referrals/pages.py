@@ -108,7 +108,7 @@ def render_link_page(link: ReferralLink, click_id: UUID | None) -> Response:
         availability=availability,
         link=link,
         price=format_kwacha(product.price_ngwee),
-        image_url=urljoin(link.url, f"{product.photo_url}?size=thumbnail"),
+        image_url=urljoin(link.url, product.photo_url),
     )
 
 

@@ -48,6 +48,8 @@ SORT_KEYS = {
         Product.commission_pct, cast(Product.commission_pct * 100, Integer), CURSOR_KEY / 100
     ),
 }
+# Tried in this order until one returns rows.
+SEARCH_MATCHERS = (statements.match_prefixes, statements.match_trigrams)
 LINK_CODE = (
     select(ReferralLink.code)
     .where(ReferralLink.promoter_id == bindparam("promoter_id", type_=Uuid))
@@ -94,7 +96,7 @@ def list_promotable_products(
     category: StoreCategory | None = None,
     cursor: RankCursor | None = None,
 ) -> Page[Payload]:
-    matchers = statements.SEARCH_MATCHERS if query else (statements.match_all,)
+    matchers = SEARCH_MATCHERS if query else (statements.match_all,)
     candidates = [build_statement(sort, matcher) for matcher in matchers]
     parameters = build_query_parameters(query) | {"promoter_id": promoter_id, "category": category}
     page = fetch_first_match(candidates, parameters, limit, cursor, RankCursor)
