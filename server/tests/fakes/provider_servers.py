@@ -86,7 +86,7 @@ class FakeKannelServer(FakeHttpServer):
 
 
 class FakeProviderServer(FakeHttpServer):
-    def __init__(self):
+    def __init__(self) -> None:
         super().__init__()
         self.valid_tokens = set()
         self.token_count = 0
@@ -103,7 +103,7 @@ class FakeProviderServer(FakeHttpServer):
         self.valid_tokens.add((scope, token))
         return token
 
-    def handle_api_request(self, scope):
+    def handle_api_request(self, scope: str) -> object:
         if (scope, request.authorization.token) not in self.valid_tokens:
             return {"error": "invalid_token"}, 401
         if self.forced_response:
