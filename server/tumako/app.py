@@ -4,8 +4,11 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
-from flask import Blueprint, Response, request
+from flask import Blueprint, Flask, Request, Response, request
+from flask.json.provider import DefaultJSONProvider
+from flask.sessions import SecureCookieSession, SecureCookieSessionInterface
 from flask_migrate import Migrate
+from pydantic_core import from_json
 from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules, import_string
@@ -27,7 +30,8 @@ from tumako.gateways.interfaces import Gateways
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 THREAD_CONCURRENCY = Concurrency()
-# At the default similarity threshold of 0.6, search would miss two swapped letters.
+# JIT compilation costs more than these queries do. At the default similarity threshold of 0.6,
+# search would miss two swapped letters.
 POSTGRESQL_OPTIONS = "-c jit=off -c timezone=UTC -c pg_trgm.word_similarity_threshold=0.35"
 # A database host that stops answering fails a request in seconds. The last is in milliseconds.
 POSTGRESQL_TIMEOUTS = {
@@ -39,8 +43,24 @@ POSTGRESQL_TIMEOUTS = {
 POOL_TIMEOUT_SECONDS = 15
 
 
+class UnsortedJsonProvider(DefaultJSONProvider):
+    sort_keys = False
+
+
+class LazyCookieSessionInterface(SecureCookieSessionInterface):
+    """Creates no signer for a request without cookies, which every API request is."""
+
+    def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
+        if "HTTP_COOKIE" not in request.environ:
+            return self.session_class()
+        return super().open_session(app, request)
+
+
 class TransactionalApp(APIFlask):
     """Runs each view, with its serialisation, in one database transaction."""
+
+    json_provider_class = UnsortedJsonProvider
+    session_interface = LazyCookieSessionInterface()
 
     def dispatch_request(self) -> Any:
         with run_in_transaction():
@@ -92,16 +112,13 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_size": settings.database_pool_size,
+            # An overflow connection is closed after each burst, and costs several requests to open.
+            "max_overflow": 0,
             "pool_timeout": POOL_TIMEOUT_SECONDS,
             # Keeps personal data out of logged database errors.
             "hide_parameters": True,
-            # A prepared statement's generic plan ignores partial indexes, and JIT compilation
-            # costs more than these queries do.
-            "connect_args": {
-                "prepare_threshold": None,
-                "options": POSTGRESQL_OPTIONS,
-                **POSTGRESQL_TIMEOUTS,
-            },
+            "json_deserializer": from_json,
+            "connect_args": {"options": POSTGRESQL_OPTIONS, **POSTGRESQL_TIMEOUTS},
         },
     }
 

@@ -14,6 +14,7 @@ import eventlet
 
 eventlet.monkey_patch()
 
+import gc
 import signal
 from collections.abc import Callable
 
@@ -29,12 +30,17 @@ IDLE_TIMEOUT_SECONDS = 60
 SIGNAL_POLL_INTERVAL_SECONDS = 0.2
 # Bounds the memory that concurrent image decoding and password hashing take.
 BLOCKING_THREAD_COUNT = 4
+# At the default of 700 allocations, one request runs the garbage collector several times.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) -> None:
     """Serve until SIGTERM or SIGINT, then finish the requests in flight."""
     tpool.set_num_threads(BLOCKING_THREAD_COUNT)
     app = create_app(Concurrency("eventlet", tpool.execute))
+    # No later collection needs to visit the objects that start-up created.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     listener = eventlet.listen((host, port), backlog=2048, reuse_port=False)
     server_thread = eventlet.spawn(
         eventlet.wsgi.server,

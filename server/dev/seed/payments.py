@@ -21,7 +21,7 @@ def build_attempt(transfer: Transfer, failure_reason: FailureReason | None = Non
         result = TransferResult(TransferOutcome.FAILED, failure_reason=failure_reason)
     else:
         result = TransferResult(TransferOutcome.SUCCESS, f"MP{transfer.id.hex[:10].upper()}")
-    return Attempt(transfer.attempt_count, result)
+    return Attempt(transfer.id, transfer.attempt_count, result)
 
 
 def pay_by_mobile_money(order: Order) -> None:
@@ -34,7 +34,7 @@ def pay_by_mobile_money(order: Order) -> None:
         cap_raise_id=order.open_cap_raise.id if order.open_cap_raise else None,
     )
     payment = order.payments[-1]
-    apply_charge_attempt(payment, build_attempt(payment))
+    apply_charge_attempt(payment.order_id, payment, build_attempt(payment))
 
 
 def withdraw_funds(

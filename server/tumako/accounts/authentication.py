@@ -8,16 +8,23 @@ from flask import request
 
 from tumako.accounts.sessions import Caller, authenticate_token
 from tumako.core.blueprints import ApiBlueprint
+from tumako.core.database import enable_autocommit
 
 token_auth = HTTPTokenAuth()
 token_auth.verify_token(authenticate_token)
 
 
 def create_protected_blueprint(name: str, import_name: str) -> ApiBlueprint:
-    """Create a blueprint whose every route needs a session token."""
+    """Create a blueprint whose every route needs a session token. Its GET routes only read."""
     blueprint = ApiBlueprint(name, import_name)
+    blueprint.before_request(skip_transaction_for_get)
     blueprint.before_request(blueprint.auth_required(token_auth)(lambda: None))
     return blueprint
+
+
+def skip_transaction_for_get() -> None:
+    if request.method == "GET":
+        enable_autocommit()
 
 
 def get_caller() -> Caller:

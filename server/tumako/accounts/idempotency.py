@@ -9,9 +9,10 @@ from typing import Any
 from uuid import UUID
 
 from apiflask import Schema
-from flask import request
+from flask import g, request
 from marshmallow import fields
 from marshmallow.validate import Regexp
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tumako.accounts.authentication import get_caller_id
@@ -24,6 +25,13 @@ from tumako.core.errors import ConflictError, RecordedConflictError
 Action = Callable[..., Entity]
 # Takes the caller's id and the resource's id, checks permission, and returns the response.
 ResourceLoader = Callable[[UUID, UUID], object]
+
+INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+UPDATE_RECORD = (
+    update(IdempotencyRecord)
+    .filter_by(user_id=bindparam("caller_id"), key=bindparam("record_key"))
+    .execution_options(prepare=True)
+)
 
 
 def make_idempotent(
@@ -43,10 +51,12 @@ def make_idempotent(
         @blueprint.input(header_schema, location="headers", arg_name="headers")
         @wraps(view)
         def wrapper(headers: dict[str, str], **arguments: Any) -> object:
-            if "key" in headers:
-                resource_id = run_once(headers["key"], lambda: view(**arguments))
-            else:
-                resource_id = view(**arguments).id
+            def run_view() -> UUID:
+                # The session holds entities weakly. This keeps `load_resource` from reloading it.
+                entity = g.changed_entity = view(**arguments)
+                return entity.id
+
+            resource_id = run_once(headers["key"], run_view) if "key" in headers else run_view()
             return load_resource(get_caller_id(), resource_id)
 
         return wrapper
@@ -54,23 +64,24 @@ def make_idempotent(
     return decorator
 
 
-def run_once(key: str, action: Callable[[], Entity]) -> UUID:
+def run_once(key: str, action: Callable[[], UUID]) -> UUID:
     request_digest = calculate_request_digest()
+    record = {"user_id": get_caller_id(), "key": key, "request_digest": request_digest}
     # A concurrent request with the same key waits here until the first one's transaction ends.
-    record = db.session.scalar(
-        insert(IdempotencyRecord)
-        .values(user_id=get_caller_id(), key=key, request_digest=request_digest)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord)
-    )
-    if record is None:
+    if db.session.connection().scalar(INSERT_RECORD, record) is None:
         return replay_result(key, request_digest)
     try:
-        record.resource_id = action().id
+        resource_id = action()
     except RecordedConflictError as error:
-        record.error = {"code": error.code, "message": error.message, **error.details}
+        store_result(key, error={"code": error.code, "message": error.message, **error.details})
         raise
-    return record.resource_id
+    store_result(key, resource_id=resource_id)
+    return resource_id
+
+
+def store_result(key: str, **column_values: object) -> None:
+    parameters = {"caller_id": get_caller_id(), "record_key": key, **column_values}
+    db.session.connection().execute(UPDATE_RECORD, parameters)
 
 
 def replay_result(key: str, request_digest: bytes) -> UUID:

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache, partial
+from functools import cache, lru_cache, partial
 from uuid import UUID
 
 import jwt
@@ -19,12 +19,20 @@ from tumako.core.queries import insert_row
 TOKEN_ALGORITHM = "HS256"
 # Renewing at most this often keeps a write out of almost every request.
 RENEWAL_INTERVAL = timedelta(hours=1)
+DECODED_TOKEN_CACHE_SIZE = 20_000
 
-SELECT_SESSION = select(UserSession.user_id, UserSession.last_used_at).where(
-    UserSession.id == bindparam("session_id")
+SELECT_SESSION = (
+    select(UserSession.user_id, UserSession.last_used_at)
+    .where(UserSession.id == bindparam("session_id"))
+    .execution_options(prepare=True)
 )
-SELECT_LIVE_SESSION_IDS = select(UserSession.id).where(
-    UserSession.user_id.in_(bindparam("user_ids")), UserSession.last_used_at > bindparam("cutoff")
+SELECT_LIVE_SESSION_IDS = (
+    select(UserSession.id)
+    .where(
+        UserSession.user_id.in_(bindparam("user_ids")),
+        UserSession.last_used_at > bindparam("cutoff"),
+    )
+    .execution_options(prepare=True)
 )
 
 # Sent with the user's id, inside the transaction that ends their session.
@@ -55,13 +63,18 @@ def encode_token(session_id: UUID) -> str:
     return jwt.encode({"sid": session_id.hex}, get_signing_key(), TOKEN_ALGORITHM)
 
 
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def decode_session_id(token: str, secret_key: str) -> UUID:
+    """Only the signature check is cached. Every request still reads the session's row."""
+    return UUID(jwt.decode(token, load_signing_key(secret_key), [TOKEN_ALGORITHM])["sid"])
+
+
 def authenticate_token(token: str) -> Caller | None:
     settings = get_settings()
     try:
-        claims = jwt.decode(token, get_signing_key(), [TOKEN_ALGORITHM])
+        session_id = decode_session_id(token, settings.secret_key.get_secret_value())
     except jwt.InvalidTokenError:
         return None
-    session_id = UUID(claims["sid"])
     session = db.session.connection().execute(SELECT_SESSION, {"session_id": session_id}).first()
     now = get_now()
     if session is None or now - session.last_used_at >= settings.session_lifetime:

@@ -1,18 +1,27 @@
 """Prices a cart, and finds what keeps it from being ordered. The cart itself is on the phone."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from tumako.catalogue.delivery_fees import calculate_delivery_fee
 from tumako.catalogue.models import Product, Store, StoreStatus
-from tumako.catalogue.stock import is_low_stock
+from tumako.catalogue.stock import SELECT_PRODUCTS, is_low_stock
 from tumako.core.context import get_settings
 from tumako.core.database import db
 from tumako.core.errors import ConflictError, NotFoundError
 from tumako.core.geo import Point, calculate_distance_meters
+
+SELECT_STORE = (
+    select(Store)
+    .filter_by(id=bindparam("store_id"))
+    .options(joinedload(Store.vendor, innerjoin=True))
+    .execution_options(prepare=True)
+)
 
 
 class StoreProblem(StrEnum):
@@ -104,18 +113,25 @@ class CartQuote:
 
 
 def quote_cart(store_id: UUID, lines: list[CartLine], pin: Point) -> CartQuote:
-    store = db.session.get(Store, store_id)
+    product_ids = [line.product_id for line in lines]
+    products = db.session.scalars(SELECT_PRODUCTS, {"product_ids": product_ids}).all()
+    return quote_products(store_id, lines, products, pin)
+
+
+def quote_products(
+    store_id: UUID, lines: list[CartLine], products: Iterable[Product], pin: Point
+) -> CartQuote:
+    store = db.session.scalar(SELECT_STORE, {"store_id": store_id})
     if store is None:
         raise NotFoundError("store", store_id)
-    statement = select(Product).where(
-        Product.id.in_([line.product_id for line in lines]),
-        Product.store_id == store_id,
-        Product.is_listed,
-    )
-    products = {product.id: product for product in db.session.scalars(statement)}
+    listed_products = {
+        product.id: product
+        for product in products
+        if product.store_id == store_id and product.is_listed
+    }
     return CartQuote(
         store,
-        [QuotedLine(line, products.get(line.product_id)) for line in lines],
+        [QuotedLine(line, listed_products.get(line.product_id)) for line in lines],
         round(calculate_distance_meters(store.point, pin)),
     )
 

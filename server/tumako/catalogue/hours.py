@@ -40,6 +40,8 @@ def calculate_opening_status(hours: WeeklyHours | None, now: datetime) -> Openin
             closes_at = max(closes_at, end)
         elif closes_at == now:
             return OpeningStatus(is_open=False, opens_at=start.astimezone(now.tzinfo))
+        else:
+            break
     if closes_at - now >= ONE_WEEK:
         return OpeningStatus(is_open=True)
     return OpeningStatus(is_open=True, closes_at=closes_at.astimezone(now.tzinfo))

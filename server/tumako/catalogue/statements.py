@@ -142,6 +142,7 @@ def build_feed_statement(stores: Subquery) -> Executable:
         .join_from(stores, products, true())
         .order_by(products.c.sort_key.desc(), products.c.id.desc())
         .limit(ROW_LIMIT)
+        .execution_options(prepare=True)
     )
 
 
@@ -201,4 +202,5 @@ PRODUCT_DETAIL = (
     )
     .join_from(Product, Store)
     .where(Product.id == bindparam("product_id"), Product.is_listed)
+    .execution_options(prepare=True)
 )

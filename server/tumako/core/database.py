@@ -59,6 +59,14 @@ class Entity(Base):
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
 
 
+def enable_autocommit() -> None:
+    """Save the round trips of BEGIN and COMMIT in an operation that only reads.
+
+    Its results are the same, because under READ COMMITTED each statement takes its own snapshot.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Defer a socket event or a task until the transaction commits; drop it on rollback."""
     db.session.info.setdefault("after_commit", []).append(callback)

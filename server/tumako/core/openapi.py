@@ -55,7 +55,7 @@ def merge_duplicate_components(document: Any) -> Any:
     names = [name for name in schemas if schemas.get(f"{name}1") == schemas[name]]
     for name in names:
         del schemas[f"{name}1"]
-    text = json.dumps(document)
+    text = json.dumps(document, sort_keys=True)
     for name in names:
         text = text.replace(f'/schemas/{name}1"', f'/schemas/{name}"')
     return json.loads(text)

@@ -1,9 +1,10 @@
 """Row operations that every feature needs."""
 
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, inspect, select
 
 from tumako.core.database import Base, db
 
@@ -24,8 +25,18 @@ def lock_row(model: type[ModelT], primary_key: UUID | str) -> ModelT | None:
     their wallet entries and presence.
     """
     db.session.flush()
-    return db.session.get(
-        model, primary_key, with_for_update={"key_share": True}, populate_existing=True
+    statement: Select[ModelT] = build_lock_statement(model)
+    return db.session.scalar(statement, {"primary_key": primary_key})
+
+
+@cache
+def build_lock_statement(model: type[ModelT]) -> Select[ModelT]:
+    (key_column,) = inspect(model).primary_key
+    return (
+        select(model)
+        .where(key_column == bindparam("primary_key"))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True, prepare=True)
     )
 
 

@@ -112,7 +112,7 @@ class Settings(ProductRules):
 
     # A regular expression for origins, besides public_url, that may open a socket.
     extra_origin_pattern: str | None = None
-    database_pool_size: int = 10
+    database_pool_size: int = 20
     trusted_proxy_count: int = 0
     bcrypt_rounds: int = 10
     log_level: str = "INFO"

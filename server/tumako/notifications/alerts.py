@@ -2,12 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tumako.core.context import get_now
 from tumako.core.database import db
 from tumako.notifications.models import AdminAlert, AlertKind
+
+RESOLVE_ALERTS = update(AdminAlert).where(
+    AdminAlert.subject_id == bindparam("resolved_subject_id"),
+    AdminAlert.kind.in_(bindparam("kinds")),
+    AdminAlert.resolved_at.is_(None),
+)
 
 
 def alert_admin(kind: AlertKind, subject_id: UUID, message: str) -> None:
@@ -20,12 +26,5 @@ def alert_admin(kind: AlertKind, subject_id: UUID, message: str) -> None:
 
 
 def resolve_alerts(subject_id: UUID, *kinds: AlertKind) -> None:
-    db.session.execute(
-        update(AdminAlert)
-        .where(
-            AdminAlert.subject_id == subject_id,
-            AdminAlert.kind.in_(kinds),
-            AdminAlert.resolved_at.is_(None),
-        )
-        .values(resolved_at=get_now())
-    )
+    parameters = {"resolved_subject_id": subject_id, "kinds": kinds, "resolved_at": get_now()}
+    db.session.connection().execute(RESOLVE_ALERTS, parameters)

@@ -2,7 +2,15 @@
 
 from uuid import UUID
 
-from tumako.catalogue.carts import CartLine, CartQuote, ensure_cart_available, quote_cart
+from sqlalchemy.orm.attributes import set_committed_value
+
+from tumako.catalogue.carts import (
+    CartLine,
+    CartQuote,
+    ensure_cart_available,
+    quote_cart,
+    quote_products,
+)
 from tumako.catalogue.stock import lock_products
 from tumako.core.context import get_settings
 from tumako.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -40,7 +48,7 @@ def create_order(
     order = Order(
         type=OrderType.CATALOGUE,
         customer_id=customer_id,
-        store_id=store_id,
+        store=quote.store,
         vendor_id=quote.store.vendor_id,
         items=build_items(quote),
         subtotal_ngwee=quote.subtotal_ngwee,
@@ -124,5 +132,9 @@ def ensure_draft_available(order: Order) -> None:
     """
     assert order.store_id
     quantities = order.product_quantities
-    lines = [CartLine(product.id, quantities[product.id]) for product in lock_products(quantities)]
-    ensure_cart_available(quote_cart(order.store_id, lines, order.point))
+    products = lock_products(quantities)
+    lines = [CartLine(product.id, quantities[product.id]) for product in products]
+    quote = quote_products(order.store_id, lines, products, order.point)
+    ensure_cart_available(quote)
+    # The response shows the store and its vendor, which the quote has loaded.
+    set_committed_value(order, "store", quote.store)

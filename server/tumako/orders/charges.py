@@ -14,7 +14,7 @@ from tumako.notifications.models import AlertKind, NotificationType
 from tumako.orders.access import lock_order
 from tumako.orders.cancellation import cancel_order_automatically
 from tumako.orders.cap_raises import complete_cap_raise
-from tumako.orders.enums import CloseReason, OrderAction, OrderStatus, OrderType, Party
+from tumako.orders.enums import CloseReason, OrderAction, OrderStatus, Party
 from tumako.orders.events import publish_update
 from tumako.orders.models import CapRaise, Order
 from tumako.orders.notifications import notify_party
@@ -62,11 +62,11 @@ def process_charge(payment_id: UUID) -> None:
         return
     order = db.session.get_one(Order, payment.order_id)
     is_payable = find_payable(order, payment.cap_raise_id) is not None
-    apply_charge_attempt(payment, run_attempt(payment, may_send=is_payable))
+    apply_charge_attempt(order.id, payment, run_attempt(payment, may_send=is_payable))
 
 
-def apply_charge_attempt(payment: Payment, attempt: Attempt) -> None:
-    order = lock_order(payment.order_id)
+def apply_charge_attempt(order_id: UUID, payment: Payment, attempt: Attempt) -> None:
+    order = lock_order(order_id)
     change = record_attempt(payment, attempt)
     if change == TransferChange.COMPLETED:
         apply_payment_status(order, payment)
@@ -130,7 +130,7 @@ def apply_failed_charge(order: Order, payment: Payment) -> None:
 def complete_payable(order: Order, payable: Payable) -> None:
     if isinstance(payable, CapRaise):
         complete_cap_raise(order, payable)
-    elif order.type == OrderType.CATALOGUE and not reserve_stock(order.product_quantities):
+    elif order.vendor_id and not reserve_stock(order.vendor_id, order.product_quantities):
         cancel_order_automatically(order.id, CloseReason.OUT_OF_STOCK)
     else:
         with apply_action(order.id, OrderAction.CONFIRM_PAYMENT, Party.SYSTEM):

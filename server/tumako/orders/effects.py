@@ -34,8 +34,8 @@ def run_status_effects(order: Order) -> None:
 
 def release_stock(order: Order) -> None:
     # Stock is reserved when `paid_at` is set.
-    if order.type == OrderType.CATALOGUE and order.paid_at:
-        restore_stock(order.product_quantities)
+    if order.vendor_id and order.paid_at:
+        restore_stock(order.vendor_id, order.product_quantities)
 
 
 def close_order(order: Order) -> None:

@@ -3,9 +3,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload, selectinload
 
+from tumako.accounts.models import User
+from tumako.catalogue.models import Store
 from tumako.core.paging import Cursor, Page, fetch_page
 from tumako.orders.enums import OrderStatus
-from tumako.orders.models import Order
+from tumako.orders.models import Order, OrderItem
 from tumako.orders.visibility import OrderView
 
 PARTY_COLUMNS = {
@@ -13,6 +15,17 @@ PARTY_COLUMNS = {
     "shopper": Order.shopper_id,
     "courier": Order.courier_id,
 }
+SELECT_ORDER_SUMMARIES = (
+    select(Order)
+    .options(
+        joinedload(Order.store).load_only(Store.name, Store.logo_id, Store.lat, Store.lng),
+        joinedload(Order.customer, innerjoin=True).load_only(User.name),
+        selectinload(Order.items).load_only(
+            OrderItem.name, OrderItem.quantity, OrderItem.product_photo_id
+        ),
+    )
+    .execution_options(prepare=True)
+)
 
 
 def list_orders(
@@ -30,10 +43,5 @@ def list_orders(
 def fetch_order_page(
     reader_id: UUID, conditions: list[ColumnElement[bool]], limit: int, cursor: Cursor | None
 ) -> Page[OrderView]:
-    statement = (
-        select(Order)
-        .where(*conditions)
-        .options(joinedload(Order.store), joinedload(Order.customer), selectinload(Order.items))
-    )
-    page = fetch_page(statement, Order, limit, cursor)
+    page = fetch_page(SELECT_ORDER_SUMMARIES.where(*conditions), Order, limit, cursor)
     return Page([OrderView(order, reader_id) for order in page.items], page.next_cursor)

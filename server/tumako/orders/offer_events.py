@@ -1,9 +1,8 @@
 """Opens and closes an order's offer, and tells the shoppers or couriers in range."""
 
-from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 
 from tumako.accounts.models import Role
 from tumako.core.context import get_now, get_settings
@@ -15,9 +14,9 @@ from tumako.orders.events import OrderIdSchema
 from tumako.orders.models import Order
 from tumako.orders.offers import (
     build_availability_filter,
+    build_distance_estimate,
     build_offer,
     build_offer_at,
-    estimate_distance_meters,
     get_offer_point,
     get_offer_role,
     list_range_crossings,
@@ -30,10 +29,10 @@ OFFER_NEW = SocketEvent("offer:new", OfferSchema)
 OFFER_REMOVED = SocketEvent("offer:removed", OrderIdSchema)
 
 
-def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float | None, float | None]:
+def select_earners_in_range(role: Role, center: Point) -> Select[UUID]:
     radius_meters = get_settings().offer_radius_meters
     columns = (ShopperPresence.lat, ShopperPresence.lng)
-    return select(ShopperPresence.user_id, *columns).where(
+    return select(ShopperPresence.user_id).where(
         IS_ONLINE,
         ShopperPresence.role == role,
         build_bounding_box_filter(*columns, center, radius_meters),
@@ -44,16 +43,19 @@ def select_earners_in_range(role: Role, center: Point) -> Select[UUID, float | N
 def open_offer(order: Order) -> None:
     order.offered_at = get_now()
     center = get_offer_point(order)
-    statement = select_earners_in_range(get_offer_role(order), center).where(
-        build_availability_filter(ShopperPresence.user_id),
-        ShopperPresence.user_id.not_in([*list_party_ids(order), *order.released_by_ids]),
-    )
+    distance = build_distance_estimate(ShopperPresence.lat, ShopperPresence.lng, center)
     # Recipients at the same rounded distance share one payload, and so one emit.
-    user_ids_by_distance: dict[int, list[UUID]] = defaultdict(list)
-    for user_id, *coordinates in db.session.execute(statement):
-        distance_meters = estimate_distance_meters(Point._make(coordinates), center)
-        user_ids_by_distance[distance_meters].append(user_id)
-    for distance_meters, user_ids in sorted(user_ids_by_distance.items()):
+    statement = (
+        select_earners_in_range(get_offer_role(order), center)
+        .where(
+            build_availability_filter(ShopperPresence.user_id),
+            ShopperPresence.user_id.not_in([*list_party_ids(order), *order.released_by_ids]),
+        )
+        .with_only_columns(distance.label("distance"), func.array_agg(ShopperPresence.user_id))
+        .group_by("distance")
+        .order_by("distance")
+    )
+    for distance_meters, user_ids in db.session.execute(statement):
         OFFER_NEW.emit_to_users(user_ids, build_offer(order, distance_meters))
 
 

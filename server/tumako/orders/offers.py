@@ -12,6 +12,7 @@ from sqlalchemy import (
     Uuid,
     and_,
     bindparam,
+    cast,
     exists,
     func,
     select,
@@ -21,7 +22,13 @@ from sqlalchemy.orm import load_only
 from tumako.accounts.models import Role
 from tumako.core.context import get_settings
 from tumako.core.database import db
-from tumako.core.geo import Point, calculate_bounding_box, calculate_distance_meters, snap_to_grid
+from tumako.core.geo import (
+    Point,
+    build_distance_expression,
+    calculate_bounding_box,
+    calculate_distance_meters,
+    snap_to_grid,
+)
 from tumako.core.schemas import Payload
 from tumako.orders.enums import OrderType, StoreType
 from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
@@ -65,6 +72,16 @@ def get_offer_point(order: Order) -> Point:
 def estimate_distance_meters(start: Point, private_point: Point) -> int:
     """Measure to the grid cell of `private_point`, to the nearest 100 m."""
     return round(calculate_distance_meters(start, snap_to_grid(private_point)) / 100) * 100
+
+
+def build_distance_estimate(
+    lat: SQLColumnExpression[float | None],
+    lng: SQLColumnExpression[float | None],
+    private_point: Point,
+) -> ColumnElement[int]:
+    """The SQL form of `estimate_distance_meters`, for an offer with thousands of recipients."""
+    distance_meters = build_distance_expression(lat, lng, snap_to_grid(private_point))
+    return cast(distance_meters / 100, Integer) * 100
 
 
 def build_offer(order: Order, distance_meters: int) -> Offer:

@@ -2,14 +2,15 @@
 
 from datetime import datetime, timedelta
 from enum import Enum, auto
+from functools import cache
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 
 from tumako.core.context import get_gateways, get_now
 from tumako.core.database import commit_transaction, db
-from tumako.core.queries import lock_row
+from tumako.core.queries import build_lock_statement, lock_row
 from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
 from tumako.notifications.alerts import resolve_alerts
 from tumako.notifications.models import AlertKind
@@ -27,6 +28,8 @@ TransferT = TypeVar("TransferT", bound=Transfer)
 
 
 class Attempt(NamedTuple):
+    # Read before the call, after which reading it from the expired row would cost a query.
+    transfer_id: UUID
     number: int
     result: TransferResult
 
@@ -39,7 +42,7 @@ class TransferChange(Enum):
 
 
 def build_due_condition(model: type[Transfer]) -> ColumnElement[bool]:
-    now = get_now()
+    now = bindparam("now", callable_=get_now, type_=model.next_attempt_at.type)
     is_free = model.lease_expires_at.is_(None) | (model.lease_expires_at <= now)
     return (model.next_attempt_at <= now) & is_free
 
@@ -49,14 +52,15 @@ def list_due_transfer_ids(model: type[Transfer]) -> list[UUID]:
     return list(db.session.scalars(statement))
 
 
+@cache
+def build_claim_statement(model: type[TransferT]) -> Select[TransferT]:
+    return build_lock_statement(model).where(build_due_condition(model))
+
+
 def claim_transfer(model: type[TransferT], transfer_id: UUID) -> TransferT | None:
     """Lease a due transfer for one attempt, and schedule the next attempt."""
-    transfer = db.session.scalar(
-        select(model)
-        .where(model.id == transfer_id, build_due_condition(model))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    statement: Select[TransferT] = build_claim_statement(model)
+    transfer = db.session.scalar(statement, {"primary_key": transfer_id})
     if transfer:
         transfer.attempt_count += 1
         transfer.lease_expires_at = get_now() + ATTEMPT_LEASE
@@ -78,7 +82,7 @@ def calculate_next_attempt_time(transfer: Transfer) -> datetime | None:
 def run_attempt(transfer: Transfer, may_send: bool = True) -> Attempt:
     """Commit the claim on `transfer`, then call its provider outside any transaction."""
     commit_transaction()
-    attempt = Attempt(transfer.attempt_count, call_provider(transfer, may_send))
+    attempt = Attempt(transfer.id, transfer.attempt_count, call_provider(transfer, may_send))
     # Any row that was read before the call may have changed during it.
     db.session.expire_all()
     return attempt
@@ -109,7 +113,7 @@ def call_provider(transfer: Transfer, may_send: bool) -> TransferResult:
 
 def record_attempt(transfer: Transfer, attempt: Attempt) -> TransferChange:
     """Lock `transfer`, release its lease and store the attempt's result."""
-    lock_row(type(transfer), transfer.id)
+    lock_row(type(transfer), attempt.transfer_id)
     if attempt.number != transfer.attempt_count:
         # The lease expired, and a later attempt has superseded this one.
         return TransferChange.NONE
