@@ -285,6 +285,7 @@ def upgrade() -> None:
                 "order_failed",
                 "order_reposted",
                 "job_removed",
+                "job_abandoned",
                 "shopping_started",
                 "receipt_added",
                 "substitute_proposed",
@@ -344,6 +345,7 @@ def upgrade() -> None:
                 "order_failed",
                 "order_reposted",
                 "job_removed",
+                "job_abandoned",
                 "shopping_started",
                 "receipt_added",
                 "substitute_proposed",
@@ -454,6 +456,7 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("expired_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("courier_code", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -473,6 +476,13 @@ def upgrade() -> None:
         "ix_shopper_presences_online",
         "shopper_presences",
         ["lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("online"),
+    )
+    op.create_index(
+        op.f("ix_shopper_presences_updated_at"),
+        "shopper_presences",
+        ["updated_at"],
         unique=False,
         postgresql_where=sa.text("online"),
     )
@@ -543,6 +553,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_withdrawals_next_attempt_at"), "withdrawals", ["next_attempt_at"], unique=False
+    )
+    op.create_index(
+        "ix_withdrawals_pending",
+        "withdrawals",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(op.f("ix_withdrawals_user_id"), "withdrawals", ["user_id"], unique=False)
     op.create_table(
@@ -848,6 +865,9 @@ def upgrade() -> None:
         sa.Column("pickup_lat", sa.Double(), nullable=True),
         sa.Column("pickup_lng", sa.Double(), nullable=True),
         sa.Column("offered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "released_by_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
         sa.Column("handover_photo_id", sa.Uuid(), nullable=True),
         sa.Column("delivery_code", sa.Text(), nullable=False),
         sa.Column("wrong_code_count", sa.Integer(), nullable=False),
@@ -927,6 +947,7 @@ def upgrade() -> None:
         "orders",
         ["promoter_id", "referral_code"],
         unique=False,
+        postgresql_include=["status", "failure_resolution", "commission_ngwee"],
         postgresql_where=sa.text("promoter_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_orders_reference"), "orders", ["reference"], unique=False)
@@ -1509,7 +1530,7 @@ def upgrade() -> None:
         "wallet_txns",
         ["user_id", "status", "kind"],
         unique=False,
-        postgresql_include=["amount_ngwee"],
+        postgresql_include=["amount_ngwee", "reason"],
     )
     op.create_table(
         "dispute_deductions",
@@ -1689,7 +1710,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_wallet_txns_user_id_status_kind"),
         table_name="wallet_txns",
-        postgresql_include=["amount_ngwee"],
+        postgresql_include=["amount_ngwee", "reason"],
     )
     op.drop_index(op.f("ix_wallet_txns_user_id_kind_created_at_id"), table_name="wallet_txns")
     op.drop_index(op.f("ix_wallet_txns_user_id_created_at_id"), table_name="wallet_txns")
@@ -1779,6 +1800,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_orders_promoter_id_referral_code"),
         table_name="orders",
+        postgresql_include=["status", "failure_resolution", "commission_ngwee"],
         postgresql_where=sa.text("promoter_id IS NOT NULL"),
     )
     op.drop_index(
@@ -1830,11 +1852,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shopper_applications_nrc_digest"), table_name="shopper_applications")
     op.drop_table("shopper_applications")
     op.drop_index(op.f("ix_withdrawals_user_id"), table_name="withdrawals")
+    op.drop_index(
+        "ix_withdrawals_pending",
+        table_name="withdrawals",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.drop_index(op.f("ix_withdrawals_next_attempt_at"), table_name="withdrawals")
     op.drop_table("withdrawals")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_last_used_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(
+        op.f("ix_shopper_presences_updated_at"),
+        table_name="shopper_presences",
+        postgresql_where=sa.text("online"),
+    )
     op.drop_index(
         "ix_shopper_presences_online",
         table_name="shopper_presences",
