@@ -67,6 +67,20 @@ def test_feed_merges_stores_newest_first(customer, create_vendor, clock):
     assert names == [f"Product {index}" for index in reversed(range(7))]
 
 
+@pytest.mark.parametrize("interval_seconds", [0, 1])
+def test_feed_of_more_stores_than_a_page_holds_omits_no_product(
+    customer, create_vendor, clock, interval_seconds
+):
+    vendors = [create_vendor(100 * index) for index in range(1, 6)]
+    for index, vendor_index in enumerate([4, 0, 1, 1, 2, 3, 4, 0, 0]):
+        clock.advance(seconds=interval_seconds)
+        create_product(vendors[vendor_index], name=f"Product {index}")
+
+    names = read_all_pages(customer, "/products")
+
+    assert sorted(names) == [f"Product {index}" for index in range(9)]
+
+
 def test_feed_pages_through_products_with_one_creation_time(customer, vendor):
     expected_names = [f"Product {index}" for index in range(5)]
     for name in expected_names:

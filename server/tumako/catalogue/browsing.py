@@ -69,9 +69,11 @@ def get_store(store_id: UUID, pin: Point) -> Payload:
     return store | {"neighbourhood": find_neighbourhood(Point(store["lat"], store["lng"]))}
 
 
-def list_products(scope: Scope, limit: int, cursor: Cursor | None = None) -> Page[Payload]:
+def list_products(
+    viewer_id: UUID, scope: Scope, limit: int, cursor: Cursor | None = None
+) -> Page[Payload]:
     """Return the newest products of the `feed_store_count` nearest stores."""
-    parameters = scope.build_parameters()
+    parameters = scope.build_parameters() | {"viewer_id": viewer_id}
     page = fetch_first_match([statements.NEARBY_PRODUCTS], parameters, limit, cursor, Cursor)
     return build_product_page(page)
 

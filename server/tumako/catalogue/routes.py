@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from tumako.accounts.authentication import create_protected_blueprint
+from tumako.accounts.authentication import create_protected_blueprint, get_caller_id
 from tumako.catalogue import browsing, carts
 from tumako.catalogue.cart_schemas import CartQuoteSchema, CartSchema
 from tumako.catalogue.schemas import (
@@ -46,7 +46,7 @@ def list_store_products(store_id: UUID, query_data: Payload) -> Page[Payload]:
 @blueprint.output(ProductPageSchema)
 def list_products(query_data: Payload) -> Page[Payload]:
     """List the products of the stores nearest to the pin, newest first."""
-    return browsing.list_products(**query_data)
+    return browsing.list_products(get_caller_id(), **query_data)
 
 
 @blueprint.get("/products/search")

@@ -6,17 +6,20 @@ parameter that is null.
 """
 
 from collections.abc import Callable
+from datetime import datetime
 from typing import Any, NamedTuple
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     Double,
     Executable,
     Integer,
+    Select,
     SQLColumnExpression,
-    Subquery,
     Text,
     Uuid,
+    any_,
     bindparam,
     case,
     cast,
@@ -27,6 +30,7 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.selectable import LateralFromClause
 
 from tumako.accounts.models import User
 from tumako.catalogue.models import Product, Store, StoreStatus
@@ -77,6 +81,8 @@ DELIVERING_STORE_FILTERS = (
     build_optional_filter(Store.category, "category"),
 )
 
+StoreSelect = Select[*tuple[Any, ...]]
+
 
 class TextMatch(NamedTuple):
     condition: ColumnElement[bool]
@@ -113,30 +119,41 @@ def build_rank_filter(
     return CURSOR_ID.is_(None) | (tuple_(rank, id_column) > cursor)
 
 
-def select_nearest_stores(
-    store_count: ColumnElement[int] | None, *conditions: ColumnElement[bool]
-) -> Subquery:
-    distance = DISTANCE_METERS.label("distance_meters")
-    return (
-        select(*PRODUCT_STORE_COLUMNS, distance)
-        .where(*DELIVERING_STORE_FILTERS, *conditions)
-        .order_by(distance, Store.created_at.desc())
-        .limit(store_count)
-        .subquery()
-    )
+def select_delivering_stores(*conditions: ColumnElement[bool]) -> StoreSelect:
+    columns = (*PRODUCT_STORE_COLUMNS, DISTANCE_METERS.label("distance_meters"))
+    return select(*columns).where(*DELIVERING_STORE_FILTERS, *conditions)
 
 
-def build_feed_statement(stores: Subquery) -> Executable:
-    """Read one page from each store's index, and keep the newest rows among them."""
+def limit_to_nearest(stores: StoreSelect, store_count: ColumnElement[int]) -> CTE:
+    return stores.order_by("distance_meters", Store.created_at.desc()).limit(store_count).cte()
+
+
+def select_newest_products(
+    stores: CTE, row_limit: ColumnElement[int] | int, *conditions: ColumnElement[bool]
+) -> LateralFromClause:
+    """Read up to `row_limit` rows after the cursor from each store's index."""
     cursor = tuple_(bindparam("cursor_key", type_=Product.created_at.type), CURSOR_ID)
-    products = (
+    return (
         select(*PRODUCT_COLUMNS, Product.created_at.label("sort_key"))
-        .where(Product.store_id == stores.c.store_id, Product.is_listed)
+        .where(Product.store_id == stores.c.store_id, Product.is_listed, *conditions)
         .where(CURSOR_ID.is_(None) | (tuple_(Product.created_at, Product.id) < cursor))
         .order_by(Product.created_at.desc(), Product.id.desc())
-        .limit(ROW_LIMIT)
+        .limit(row_limit)
         .lateral()
     )
+
+
+def build_feed_cutoff(stores: CTE) -> ColumnElement[datetime]:
+    """If one product from each store fills the page, no older product can be on it."""
+    newest = select_newest_products(stores, row_limit=1)
+    times = select(newest.c.sort_key).join_from(stores, newest, true()).correlate(None)
+    cutoff = times.order_by(newest.c.sort_key.desc()).offset(ROW_LIMIT - 1).limit(1)
+    return func.coalesce(cutoff.scalar_subquery(), literal_column("'-infinity'"))
+
+
+def build_feed_statement(stores: CTE) -> Executable:
+    is_recent = Product.created_at >= build_feed_cutoff(stores)
+    products = select_newest_products(stores, ROW_LIMIT, is_recent)
     return (
         select(products, stores)
         .join_from(stores, products, true())
@@ -149,13 +166,17 @@ def build_feed_statement(stores: Subquery) -> Executable:
 def build_product_search_statement(
     matcher: Matcher, store_count: ColumnElement[int] | None
 ) -> Executable:
-    stores = select_nearest_stores(store_count, build_optional_filter(Store.id, "store_id"))
+    candidates = select_delivering_stores(build_optional_filter(Store.id, "store_id"))
+    stores = candidates.cte() if store_count is None else limit_to_nearest(candidates, store_count)
+    # The join implies this filter. It keeps a common word from reading other stores' products.
+    store_ids = func.array(select(stores.c.store_id).correlate(None).scalar_subquery())
+    is_near = true() if store_count is None else Product.store_id == any_(store_ids)
     match = matcher(Product)
     rank = (match.penalty * PENALTY_WEIGHT + stores.c.distance_meters).label("sort_key")
     return (
         select(*PRODUCT_COLUMNS, stores, rank)
         .join_from(Product, stores, Product.store_id == stores.c.store_id)
-        .where(Product.is_listed, match.condition, build_rank_filter(rank, Product.id))
+        .where(Product.is_listed, is_near, match.condition, build_rank_filter(rank, Product.id))
         .order_by(rank, Product.id)
         .limit(ROW_LIMIT)
     )
@@ -180,9 +201,13 @@ STORE_DETAIL = select(
     *STORE_COLUMNS, Store.lat, Store.lng, DISTANCE_METERS.label("distance_meters")
 ).where(IS_REQUESTED_STORE)
 
-NEARBY_PRODUCTS = build_feed_statement(select_nearest_stores(FEED_STORE_COUNT))
+# A vendor's own store is in their feed whenever it delivers to their pin.
+OWN_STORE_FIRST = (Store.vendor_id == bindparam("viewer_id")).desc()
+NEARBY_PRODUCTS = build_feed_statement(
+    limit_to_nearest(select_delivering_stores().order_by(OWN_STORE_FIRST), FEED_STORE_COUNT)
+)
 STORE_PRODUCTS = build_feed_statement(
-    select(*PRODUCT_STORE_COLUMNS).where(IS_REQUESTED_STORE).subquery()
+    select(*PRODUCT_STORE_COLUMNS).where(IS_REQUESTED_STORE).cte()
 )
 # Tried in this order until one returns rows. A word that no nearby store uses is rare, which makes
 # the search of every store cheap.
