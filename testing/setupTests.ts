@@ -8,18 +8,25 @@ import { runTeardowns } from './teardown';
 
 configure({ asyncUtilTimeout: 10_000 });
 
-const IGNORED_MESSAGES = [
-  // @react-navigation/stack causes this when it is imported.
-  'InteractionManager has been deprecated',
-  // Navigation animations and the store's retries run on real timers, which fire at any moment.
-  'inside a test was not wrapped in act',
-];
+/** @react-navigation/stack causes this when it is imported. */
+const DEPRECATION_WARNING = 'InteractionManager has been deprecated';
+const ACT_WARNING = 'inside a test was not wrapped in act';
 
 const consoleMessages: string[] = [];
 
+function isCalledFromTestFile(): boolean {
+  return / at (?!async ).*\.test\.tsx?:/.test(new Error().stack ?? '');
+}
+
+function isIgnoredMessage(message: string): boolean {
+  // Animations, clocks and retries run on real timers, so a test cannot wrap their updates in act.
+  const isBackgroundUpdate = message.includes(ACT_WARNING) && !isCalledFromTestFile();
+  return isBackgroundUpdate || message.includes(DEPRECATION_WARNING);
+}
+
 function recordMessage(...values: unknown[]): void {
   const message = format(...values);
-  if (!IGNORED_MESSAGES.some(ignoredMessage => message.includes(ignoredMessage))) {
+  if (!isIgnoredMessage(message)) {
     consoleMessages.push(message);
   }
 }

@@ -34,7 +34,7 @@ test("a new message raises the order's count and the role's", async () => {
 
 test('a read mark clears the count while it is still queued', async () => {
   const { result, services, store } = await renderCounts();
-  services.connectivity.setConnected(false);
+  await act(async () => services.connectivity.setConnected(false));
 
   await act(async () => store.dispatch(enqueueReadMark({ orderId: 'order-1', sequence: 2 })));
 
