@@ -19,7 +19,7 @@ from tumako.orders.events import publish_update
 from tumako.orders.models import CapRaise, Order
 from tumako.orders.notifications import notify_party
 from tumako.orders.settlement import build_entry_source
-from tumako.orders.transitions import apply_action
+from tumako.orders.transitions import apply_action_to_locked_order
 from tumako.payments.manual_review import (
     ManualSettlement,
     flag_contradiction,
@@ -127,11 +127,19 @@ def apply_failed_charge(order: Order, payment: Payment) -> None:
     publish_update(order)
 
 
+def reserve_order_stock(order: Order) -> bool:
+    """A shopping request has no stock to reserve."""
+    # The order's pending changes are then written in one statement with those that follow.
+    with db.session.no_autoflush:
+        return order.vendor_id is None or reserve_stock(order.vendor_id, order.product_quantities)
+
+
 def complete_payable(order: Order, payable: Payable) -> None:
+    """The caller holds the lock on `order`."""
     if isinstance(payable, CapRaise):
         complete_cap_raise(order, payable)
-    elif order.vendor_id and not reserve_stock(order.vendor_id, order.product_quantities):
+    elif not reserve_order_stock(order):
         cancel_order_automatically(order.id, CloseReason.OUT_OF_STOCK)
     else:
-        with apply_action(order.id, OrderAction.CONFIRM_PAYMENT, Party.SYSTEM):
+        with apply_action_to_locked_order(order, OrderAction.CONFIRM_PAYMENT, Party.SYSTEM):
             order.paid_at = get_now()

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy.orm.attributes import set_committed_value
+
 from tumako.accounts.services import ensure_can_trade, lock_user
 from tumako.core.errors import ConflictError, InvalidInputError
 from tumako.core.queries import insert_row
@@ -37,6 +39,8 @@ def pay_order(
         if order.type == OrderType.CATALOGUE:
             ensure_draft_available(order)
         customer = lock_user(customer_id)
+        # The response shows the customer, who need not be loaded again.
+        set_committed_value(order, "customer", customer)
         if action == OrderAction.PAY:
             ensure_can_trade(customer)
         # The wallet is debited once, and that part stays paid across retries.

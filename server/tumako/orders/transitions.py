@@ -1,7 +1,7 @@
 """The one way to change an order."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from uuid import UUID
 
 from tumako.core.database import db
@@ -26,16 +26,21 @@ NON_PROGRESS_ACTIONS = (
 )
 
 
-@contextmanager
 def apply_action(
     order_id: UUID, action: OrderAction, actor: Actor, note: str | None = None
+) -> AbstractContextManager[Order]:
+    return apply_action_to_locked_order(lock_order(order_id), action, actor, note)
+
+
+@contextmanager
+def apply_action_to_locked_order(
+    order: Order, action: OrderAction, actor: Actor, note: str | None = None
 ) -> Iterator[Order]:
-    """Lock the order, check the transition table, and yield the order for the action's changes.
+    """Check the transition table, and yield the order for the action's changes.
 
     When the block ends, set the new status, write the timeline event, run the status's effects
     and tell the parties.
     """
-    order = lock_order(order_id)
     transition = find_transition(order, action, actor)
     previous_party_ids = list_party_ids(order)
     yield order

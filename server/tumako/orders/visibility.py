@@ -9,7 +9,7 @@ from tumako.core.geo import Point
 from tumako.media.models import Media
 from tumako.orders.access import get_parties, get_party_order
 from tumako.orders.enums import OrderAction, OrderStatus, Party
-from tumako.orders.models import CapRaise, Order, OrderItem
+from tumako.orders.models import CapRaise, Order, OrderItem, Receipt
 from tumako.orders.positions import find_tracked_position
 from tumako.orders.pricing import calculate_courier_earning, calculate_party_earning
 from tumako.orders.transition_table import list_transitions
@@ -51,6 +51,10 @@ class OrderView:
     def cap_raises(self) -> list[CapRaise]:
         is_hidden = self.order.shopper_id is None or Party.COURIER in self.parties
         return [] if is_hidden else self.order.cap_raises
+
+    @property
+    def receipts(self) -> list[Receipt]:
+        return self.order.receipts if self.order.shopper_id else []
 
     @property
     def destination(self) -> Destination | None:

@@ -3,15 +3,25 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload
 
 from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
 from tumako.core.errors import InvalidInputError
 from tumako.referrals.links import find_link
 from tumako.referrals.models import Attribution, ReferralLink
+
+SELECT_ATTRIBUTED_LINK = (
+    select(ReferralLink)
+    .join(Attribution)
+    .where(
+        Attribution.customer_id == bindparam("customer_id"),
+        Attribution.store_id == bindparam("store_id"),
+        Attribution.opened_at > bindparam("cutoff"),
+    )
+    .execution_options(prepare=True)
+)
 
 
 def is_promoter_active(link: ReferralLink) -> bool:
@@ -50,16 +60,9 @@ def attribute_typed_code(customer_id: UUID, store_id: UUID, code: str) -> Referr
 
 
 def find_attributed_link(customer_id: UUID, store_id: UUID) -> ReferralLink | None:
-    link = db.session.scalar(
-        select(ReferralLink)
-        .join(Attribution)
-        .where(
-            Attribution.customer_id == customer_id,
-            Attribution.store_id == store_id,
-            Attribution.opened_at > get_now() - get_settings().referral_attribution_window,
-        )
-        .options(joinedload(ReferralLink.promoter))
-    )
+    cutoff = get_now() - get_settings().referral_attribution_window
+    parameters = {"customer_id": customer_id, "store_id": store_id, "cutoff": cutoff}
+    link = db.session.scalar(SELECT_ATTRIBUTED_LINK, parameters)
     return link if link and is_promoter_active(link) else None
 
 

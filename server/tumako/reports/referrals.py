@@ -5,7 +5,7 @@ Pending and available commission is read from the wallet, so that it reflects di
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select, true
 from sqlalchemy.orm import joinedload
 
 from tumako.catalogue.models import Product
@@ -33,26 +33,32 @@ def sum_entries(status: EntryStatus) -> ColumnElement[int]:
     return sum_matching(WalletTxn.amount_ngwee, WalletTxn.status == status)
 
 
-ORDER_TOTAL_COLUMNS = (
-    func.count(Order.id).label("order_count"),
+ORDER_COLUMNS = (
+    func.count().label("order_count"),
     sum_matching(Order.commission_ngwee, IS_AWAITING_DELIVERY).label("awaiting_delivery_ngwee"),
+)
+ENTRY_COLUMNS = (
     sum_entries(EntryStatus.PENDING).label("pending_ngwee"),
     sum_entries(EntryStatus.AVAILABLE).label("available_ngwee"),
 )
-ZERO_ORDER_TOTALS = {column.name: 0 for column in ORDER_TOTAL_COLUMNS}
+ZERO_ORDER_TOTALS = {column.name: 0 for column in (*ORDER_COLUMNS, *ENTRY_COLUMNS)}
 
 
 def build_commission_filter(promoter_id: UUID) -> ColumnElement[bool]:
     return (WalletTxn.user_id == promoter_id) & (WalletTxn.reason == EntryReason.COMMISSION)
 
 
-def select_order_totals(promoter_id: UUID) -> Select[int, int, int, int]:
-    is_order_commission = (WalletTxn.source_id == Order.id) & build_commission_filter(promoter_id)
-    return (
-        select(*ORDER_TOTAL_COLUMNS)
-        .outerjoin_from(Order, WalletTxn, is_order_commission)
-        .where(Order.promoter_id == promoter_id, IS_AWAITING_DELIVERY | IS_SALE)
-    )
+def select_order_totals(promoter_id: UUID) -> Select[int, int]:
+    is_counted = IS_AWAITING_DELIVERY | IS_SALE
+    return select(*ORDER_COLUMNS).where(Order.promoter_id == promoter_id, is_counted)
+
+
+def calculate_totals(promoter_id: UUID) -> Payload:
+    """Orders and entries are summed apart, because each sum can then read an index alone."""
+    orders = select_order_totals(promoter_id).subquery()
+    entries = select(*ENTRY_COLUMNS).where(build_commission_filter(promoter_id)).subquery()
+    statement = select(orders, entries).join_from(orders, entries, true())
+    return db.session.execute(statement).one()._asdict()
 
 
 def build_results(click_count: int, order_totals: Payload) -> Payload:
@@ -64,9 +70,8 @@ def build_results(click_count: int, order_totals: Payload) -> Payload:
 
 def build_promoter_stats(promoter_id: UUID, day_count: int) -> Payload:
     click_total = select(func.sum(ReferralLink.click_count)).filter_by(promoter_id=promoter_id)
-    order_totals = db.session.execute(select_order_totals(promoter_id)).one()._asdict()
     return {
-        "totals": build_results(db.session.scalar(click_total) or 0, order_totals),
+        "totals": build_results(db.session.scalar(click_total) or 0, calculate_totals(promoter_id)),
         "earnings": calculate_trend(
             day_count,
             WalletTxn.created_at,
@@ -83,9 +88,11 @@ def list_link_stats(promoter_id: UUID, limit: int, cursor: Cursor | None = None)
         .options(joinedload(ReferralLink.product).joinedload(Product.store))
     )
     page = fetch_page(links, ReferralLink, limit, cursor)
+    is_order_commission = (WalletTxn.source_id == Order.id) & build_commission_filter(promoter_id)
     rows = db.session.execute(
         select_order_totals(promoter_id)
-        .add_columns(Order.referral_code)
+        .add_columns(*ENTRY_COLUMNS, Order.referral_code)
+        .outerjoin_from(Order, WalletTxn, is_order_commission)
         .where(Order.referral_code.in_([link.code for link in page.items]))
         .group_by(Order.referral_code)
     )
