@@ -24,10 +24,7 @@ function formatUpcomingTime(timestamp: Timestamp, now: Timestamp): string {
 }
 
 /** "Open all day", "Open until 18:00" or "Closed until Mon 08:00". */
-export function formatOpeningStatus(
-  { opensAt, closesAt }: OpeningStatus,
-  now: Timestamp = Date.now(),
-): string {
+export function formatOpeningStatus({ opensAt, closesAt }: OpeningStatus, now: Timestamp): string {
   if (opensAt) {
     return i18n.t('openingHours.closedUntil', { time: formatUpcomingTime(opensAt, now) });
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, SearchField, SectionHeader, SkeletonList } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { RootScreenProps } from '@/navigation';
 import { useGetStoreQuery } from '@/shared/api';
 import { productSearchPages, storeProductPages } from '@/shared/api/catalogue';
@@ -22,6 +23,7 @@ export function StoreDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'StoreDetail'>): ReactNode {
+  const now = useServerNow();
   const { storeId } = route.params;
   const { t } = useTranslation('customer');
   const pin = useBrowsingPin();
@@ -54,7 +56,7 @@ export function StoreDetailScreen({
   return (
     <Screen
       scroll={false}
-      header={<StackHeader title={store.name} subtitle={formatStoreStatus(store)} />}
+      header={<StackHeader title={store.name} subtitle={formatStoreStatus(store, now)} />}
       footer={hasCart && <CartFooter />}
     >
       <ProductGrid

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, IconButton, Row, Stepper, Text } from '@/design-system';
 import { useCartControls } from '@/hooks/useCart';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useAppNavigation } from '@/navigation';
 import type { ProductSummary } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
@@ -12,6 +13,8 @@ import { formatKwacha, formatOpeningStatus } from '@/shared/utils';
 import { ProductCard } from '@/view/elements';
 
 const BUTTON_SIZE = 36;
+/** The time only decides whether an opening hour names its weekday. */
+const CLOCK_INTERVAL_MS = 600_000;
 
 interface BuyableProductCardProps {
   product: ProductSummary;
@@ -22,13 +25,14 @@ interface BuyableProductCardProps {
 function getAvailabilityBadge(
   product: ProductSummary,
   isStoreHidden: boolean,
+  now: Date,
 ): ComponentProps<typeof Badge> | null {
   if (product.stock === 0) {
     return { label: i18n.t('customer:product.soldOut'), tone: 'danger' };
   }
   if (product.storeOpensAt && !isStoreHidden) {
     const status = { isOpen: false, opensAt: product.storeOpensAt, closesAt: null };
-    return { label: formatOpeningStatus(status), tone: 'neutral' };
+    return { label: formatOpeningStatus(status, now), tone: 'neutral' };
   }
   return product.isLowStock
     ? { label: i18n.t('customer:product.stockLeft', { count: product.stock }), tone: 'gold' }
@@ -45,7 +49,7 @@ export const BuyableProductCard = memo(function BuyableProductCardContent({
   const cart = useCartControls(product, { id: product.storeId, name: product.storeName });
   const price = formatKwacha(product.priceNgwee);
   const storeName = isStoreHidden ? undefined : product.storeName;
-  const badge = getAvailabilityBadge(product, isStoreHidden);
+  const badge = getAvailabilityBadge(product, isStoreHidden, useServerNow(CLOCK_INTERVAL_MS));
   const stockLabel = product.stock > 0 && t('product.inStock');
   const isInCart = cart.quantity > 0;
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Row, Stack, Text } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useAppNavigation } from '@/navigation';
 import type { NearbyStore, StoreSummary } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
@@ -25,16 +26,17 @@ export function isTakingOrders(store: StoreSummary): boolean {
 }
 
 /** "Open until 18:00", "Closed until 08:00" or "Not taking orders". */
-export function formatStoreStatus(store: StoreSummary): string {
+export function formatStoreStatus(store: StoreSummary, now: Date): string {
   return store.status === 'paused'
     ? i18n.t('customer:store.paused')
-    : formatOpeningStatus(store.openingStatus);
+    : formatOpeningStatus(store.openingStatus, now);
 }
 
 /** Opens the store's page when pressed. */
 export function StoreCard({ store, compact = false, actionLabel }: StoreCardProps): ReactNode {
   const { t } = useTranslation(['customer', 'common']);
   const navigation = useAppNavigation();
+  const now = useServerNow();
   const isOpen = isTakingOrders(store);
   const fee = !compact && store.feeNgwee ? formatKwacha(store.feeNgwee) : undefined;
   const facts = [
@@ -46,7 +48,7 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
     <>
       {' · '}
       <Text variant="captionBold" color={isOpen ? 'success' : 'danger'}>
-        {compact ? t(isOpen ? 'store.open' : 'store.closed') : formatStoreStatus(store)}
+        {compact ? t(isOpen ? 'store.open' : 'store.closed') : formatStoreStatus(store, now)}
       </Text>
     </>
   );

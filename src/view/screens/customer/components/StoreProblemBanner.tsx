@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { StoreSummary } from '@/shared/api';
 
 import { formatStoreStatus, isTakingOrders } from './StoreCard';
@@ -15,6 +16,7 @@ interface StoreProblemBannerProps {
 
 /** Says why `store` cannot take an order now. Renders nothing if it can. */
 export function StoreProblemBanner({ store, isTooFar }: StoreProblemBannerProps): ReactNode {
+  const now = useServerNow();
   const { t } = useTranslation('customer');
 
   if (isTooFar) {
@@ -31,7 +33,7 @@ export function StoreProblemBanner({ store, isTooFar }: StoreProblemBannerProps)
     <Banner
       tone="warning"
       icon={Clock}
-      title={formatStoreStatus(store)}
+      title={formatStoreStatus(store, now)}
       message={t(store.status === 'paused' ? 'store.pausedMessage' : 'store.closedMessage')}
     />
   );
