@@ -18,7 +18,6 @@ import { onSocketEvent } from '@/shared/socket';
 import type { CacheTag } from './tagTypes';
 
 export type OrderStatus = Order['status'];
-export type OrderAction = Order['allowedActions'][number];
 
 const IN_TRANSIT_STATUSES: OrderStatus[] = ['delivering', 'handed_over', 'picked_up'];
 
