@@ -93,7 +93,7 @@ test('store-detail, product-detail, cart and checkout', async ({ openApp, server
   await captureScreen(page, 'store-detail', 'with-cart');
   await page.getByRole('searchbox').fill('watermelon');
   await getProductCard(page, 'Watermelon').click();
-  await expect(page.getByRole('button', { name: 'Find something similar' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Find similar' })).toBeVisible();
   await captureScreen(page, 'product-detail', 'sold-out');
 
   await goBack(page);

@@ -18,7 +18,7 @@ export async function addToCart(page: Page, name: string, quantity = 1): Promise
 }
 
 export async function searchFromHome(page: Page, query: string): Promise<void> {
-  await page.getByRole('button', { name: 'Search stores and products' }).click();
+  await page.getByRole('button', { name: /^Search / }).click();
   await page.getByRole('searchbox').fill(query);
 }
 

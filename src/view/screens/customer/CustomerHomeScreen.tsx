@@ -13,6 +13,7 @@ import {
 } from '@/design-system';
 import { useDeliveryAddress } from '@/hooks/useDeliveryAddress';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 import type { TabScreenProps } from '@/navigation';
 import { useListStoresQuery } from '@/shared/api';
 import { productPages } from '@/shared/api/catalogue';
@@ -26,7 +27,7 @@ import { NearbyStores } from './home/NearbyStores';
 import { OpenOrders } from './home/OpenOrders';
 import { ShopperHero } from './home/ShopperHero';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
-import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
+import { useSearchLabel } from './hooks/useSearchLabel';
 
 const STORE_COUNT = 6;
 const REFRESH_AFTER_ABSENCE_MS = 5 * 60 * 1000;
@@ -36,6 +37,7 @@ export function CustomerHomeScreen({ navigation }: TabScreenProps<'CustomerHome'
   const { address } = useDeliveryAddress();
   const area = useAppSelector(state => state.browsing.area);
   const pin = useBrowsingPin();
+  const searchLabel = useSearchLabel();
   const products = usePagedList(productPages, pin ?? skipToken);
   const stores = useListStoresQuery(pin ? { ...pin, limit: STORE_COUNT } : skipToken);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -63,7 +65,7 @@ export function CustomerHomeScreen({ navigation }: TabScreenProps<'CustomerHome'
         list={{ ...products, refresh }}
         header={
           <>
-            <SearchButton label={t('home.search')} onPress={() => navigation.navigate('Search')} />
+            <SearchButton label={searchLabel} onPress={() => navigation.navigate('Search')} />
             {pin && !address && <AreaPrompt onChoose={openSheet} />}
             <ShopperHero />
             <OpenOrders />

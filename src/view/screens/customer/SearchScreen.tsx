@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, Screen, SearchField, SegmentedControl, Stack } from '@/design-system';
 import { useCartItemCount } from '@/hooks/useCart';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { RootScreenProps } from '@/navigation';
 import { useAppDispatch } from '@/shared/redux';
 import { searchRecorded } from '@/shared/redux/browsingSlice';
@@ -11,15 +12,16 @@ import { CategoryChips } from '@/view/elements';
 
 import { CartFooter } from './components/CartFooter';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
+import { useSearchLabel } from './hooks/useSearchLabel';
 import { ProductResults, StoreResults } from './search/SearchResults';
 import { SearchSuggestions } from './search/SearchSuggestions';
-import { useSearchText } from '@/hooks/useSearchText';
 
 /** Searches products and stores. Without a query it lists a category, or every nearby store. */
 export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation(['customer', 'common']);
   const dispatch = useAppDispatch();
   const pin = useBrowsingPin();
+  const searchLabel = useSearchLabel();
   const hasCart = useCartItemCount() > 0;
   const { query, field } = useSearchText();
   const [category, setCategory] = useState(route.params?.category);
@@ -48,7 +50,7 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): 
           <Stack flex>
             <SearchField
               {...field}
-              label={t('home.search')}
+              label={searchLabel}
               autoFocus={route.params === undefined}
               onSubmitEditing={recordSearch}
             />

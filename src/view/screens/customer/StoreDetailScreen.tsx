@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, SearchField, SectionHeader, SkeletonList } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useServerNow } from '@/hooks/useServerNow';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { RootScreenProps } from '@/navigation';
 import { useGetStoreQuery } from '@/shared/api';
 import { productSearchPages, storeProductPages } from '@/shared/api/catalogue';
@@ -16,7 +17,6 @@ import { ProductGrid } from './components/ProductGrid';
 import { formatStoreStatus } from './components/StoreCard';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
 import { NoResults } from './search/SearchResults';
-import { useSearchText } from '@/hooks/useSearchText';
 import { StoreOverview } from './store/StoreOverview';
 
 export function StoreDetailScreen({

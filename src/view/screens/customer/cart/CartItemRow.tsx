@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Note, Row, spacing, Stack, Stepper, Text, Touchable } from '@/design-system';
+import { IconButton, Note, spacing, Stack, Stepper, Text } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { QuotedLine } from '@/shared/api';
 import { useAppDispatch } from '@/shared/redux';
 import { cartQuantityChanged, MAX_LINE_QUANTITY, type CartItem } from '@/shared/redux/cartSlice';
 import { formatKwacha } from '@/shared/utils';
-import { Thumbnail } from '@/view/elements';
+import { ProductListRow } from '@/view/elements';
 
 interface CartItemRowProps {
   item: CartItem;
@@ -65,48 +65,43 @@ export function CartItemRow({ item, line }: CartItemRowProps): ReactNode {
   const isUnavailable = line?.stock === 0;
   const changeQuantity = (value: number): unknown =>
     dispatch(cartQuantityChanged({ productId, quantity: value }));
+  const control = isUnavailable ? (
+    <IconButton
+      icon={Trash}
+      label={t('cart.removeItem', { name })}
+      variant="danger"
+      size={36}
+      style={styles.removeButton}
+      onPress={() => changeQuantity(0)}
+    />
+  ) : (
+    <Stepper
+      label={name}
+      value={quantity}
+      max={Math.min(line?.stock ?? Infinity, MAX_LINE_QUANTITY)}
+      onChange={changeQuantity}
+    />
+  );
 
   return (
     <Stack gap="sm" style={styles.row}>
-      <Row gap="sm">
-        <Touchable
-          style={styles.link}
-          onPress={() => navigation.navigate('ProductDetail', { productId })}
+      <ProductListRow
+        name={name}
+        photoUrl={item.photoUrl}
+        control={control}
+        onPress={() => navigation.navigate('ProductDetail', { productId })}
+      >
+        <Text
+          variant="title"
+          color={isUnavailable ? 'textTertiary' : 'text'}
+          strikethrough={isUnavailable}
         >
-          <Thumbnail url={item.photoUrl} size={60} />
-          <Stack gap="none" flex>
-            <Text variant="label" numberOfLines={2}>
-              {name}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {t('cart.each', { price: formatKwacha(priceNgwee) })}
-            </Text>
-            <Text
-              variant="title"
-              color={isUnavailable ? 'textTertiary' : 'text'}
-              strikethrough={isUnavailable}
-            >
-              {formatKwacha(priceNgwee * quantity)}
-            </Text>
-          </Stack>
-        </Touchable>
-        {isUnavailable ? (
-          <IconButton
-            icon={Trash}
-            label={t('cart.removeItem', { name })}
-            variant="danger"
-            size={36}
-            onPress={() => changeQuantity(0)}
-          />
-        ) : (
-          <Stepper
-            label={name}
-            value={quantity}
-            max={Math.min(line?.stock ?? Infinity, MAX_LINE_QUANTITY)}
-            onChange={changeQuantity}
-          />
-        )}
-      </Row>
+          {formatKwacha(priceNgwee * quantity)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('cart.each', { price: formatKwacha(priceNgwee) })}
+        </Text>
+      </ProductListRow>
       <CartItemNotes item={item} line={line} />
     </Stack>
   );
@@ -114,5 +109,5 @@ export function CartItemRow({ item, line }: CartItemRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  removeButton: { alignSelf: 'flex-end' },
 });

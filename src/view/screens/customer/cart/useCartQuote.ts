@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 import { useQuoteCartQuery, type Cart, type CartQuote } from '@/shared/api';
 import { useAppSelector } from '@/shared/redux';
 
 import { useBrowsingPin } from '../hooks/useBrowsingPin';
-import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 
 interface CartQuoteResult {
   /** The cart as the API takes it. Null while it is empty. */

@@ -1,7 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 
 import type { ProductSummary } from '@/shared/api';
-import { PagedListView, type PagedListResult } from '@/view/elements';
+import { PagedGridView, type PagedListResult } from '@/view/elements';
 
 import { BuyableProductCard } from './BuyableProductCard';
 
@@ -21,9 +21,8 @@ export function ProductGrid({ isStoreHidden, ...listProps }: ProductGridProps): 
   );
 
   return (
-    <PagedListView
+    <PagedGridView
       {...listProps}
-      numColumns={2}
       keyExtractor={product => product.id}
       renderItem={renderProduct}
     />

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Row, Stack, Text } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
+import { Card, Icon, Row, Stack, Text, useIsCompactLayout } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { NearbyStore, StoreSummary } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
@@ -37,6 +37,7 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
   const { t } = useTranslation(['customer', 'common']);
   const navigation = useAppNavigation();
   const now = useServerNow();
+  const isCompactLayout = useIsCompactLayout();
   const isOpen = isTakingOrders(store);
   const fee = !compact && store.feeNgwee ? formatKwacha(store.feeNgwee) : undefined;
   const facts = [
@@ -52,6 +53,13 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
       </Text>
     </>
   );
+  const trailing = actionLabel ? (
+    <Text variant="labelSmall" color="accent" style={styles.action}>
+      {actionLabel}
+    </Text>
+  ) : (
+    <Icon icon={ChevronRight} color="textSecondary" />
+  );
 
   return (
     <Card
@@ -60,10 +68,10 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
       onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
     >
       <Row>
-        <StoreLogo store={store} size={fee ? 56 : 48} />
+        <StoreLogo store={store} size={fee && !isCompactLayout ? 56 : 48} />
         <Stack gap="xxs" style={styles.text}>
           <Row gap="xs">
-            <Text variant={compact ? 'label' : 'title'} numberOfLines={1}>
+            <Text variant={compact ? 'label' : 'title'} numberOfLines={compact ? 1 : 2}>
               {store.name}
             </Text>
             {store.verified && (
@@ -86,13 +94,7 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
             </Text>
           ) : null}
         </Stack>
-        {actionLabel ? (
-          <Text variant="labelSmall" color="accent" style={styles.action}>
-            {actionLabel}
-          </Text>
-        ) : (
-          !compact && <Icon icon={ChevronRight} color="textSecondary" />
-        )}
+        {!compact && !isCompactLayout && trailing}
       </Row>
     </Card>
   );

@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, Stack, Text, type ButtonProps } from '@/design-system';
+import { Button, Row, Stack, Text, useIsCompactLayout, type ButtonProps } from '@/design-system';
 import { formatKwacha } from '@/shared/utils';
 
 interface TotalFooterProps {
@@ -20,9 +20,11 @@ export function TotalFooter({
   isStale,
   action,
 }: TotalFooterProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+
   return (
     <Row wrap>
-      <Stack accessible gap="none" style={styles.amount}>
+      <Stack accessible gap="none" style={!isCompact && styles.amount}>
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
@@ -30,7 +32,7 @@ export function TotalFooter({
           {formatKwacha(amountNgwee)}
         </Text>
       </Stack>
-      <Button trailingIcon={ArrowRight} {...action} style={styles.button} />
+      <Button size={isCompact ? 'medium' : 'large'} trailingIcon={ArrowRight} {...action} style={styles.button} />
     </Row>
   );
 }

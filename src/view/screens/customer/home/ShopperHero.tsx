@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Hero, Illustration, Row, Stack, Text } from '@/design-system';
+import { Button, Hero, Illustration, Row, Stack, Text, useIsCompactLayout } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 
 export function ShopperHero(): ReactNode {
   const { t } = useTranslation('customer');
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Hero>
@@ -25,7 +26,7 @@ export function ShopperHero(): ReactNode {
             onPress={() => navigation.navigate('NewRequest')}
           />
         </Stack>
-        <Illustration name="basket" size={96} />
+        <Illustration name="basket" size={isCompact ? 56 : 96} />
       </Row>
     </Hero>
   );

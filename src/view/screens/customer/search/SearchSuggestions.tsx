@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, Row, SectionHeader, spacing, useBottomClearance } from '@/design-system';
+import { Chip, Row, SectionHeader, spacing, useBottomClearance, useIsCompactLayout } from '@/design-system';
 import { useAppDispatch, useAppSelector } from '@/shared/redux';
 import { recentSearchesCleared } from '@/shared/redux/browsingSlice';
 import { STORE_CATEGORIES, type StoreCategory } from '@/view/elements';
@@ -23,6 +23,7 @@ export function SearchSuggestions({
   const { t } = useTranslation('customer');
   const dispatch = useAppDispatch();
   const recentSearches = useAppSelector(state => state.browsing.recentSearches);
+  const tileWidth = useIsCompactLayout() ? '33.3%' : '25%';
   const paddingBottom = useBottomClearance() + spacing.lg;
 
   return (
@@ -55,7 +56,7 @@ export function SearchSuggestions({
             key={category}
             category={category}
             size={66}
-            style={styles.category}
+            style={[styles.category, { width: tileWidth }]}
             onPress={onSelectCategory}
           />
         ))}
@@ -66,5 +67,5 @@ export function SearchSuggestions({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  category: { width: '25%', marginBottom: spacing.lg },
+  category: { marginBottom: spacing.lg },
 });

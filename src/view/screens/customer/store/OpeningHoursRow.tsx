@@ -16,6 +16,10 @@ export function OpeningHoursRow({ store }: { store: StoreDetail }): ReactNode {
   const today = formatInLusaka(useServerNow(), 'EEEE').toLowerCase() as Weekday;
   const formatHours = (weekday: Weekday): string =>
     store.hours ? formatDayHours(store.hours[weekday]) : t('common:openingHours.allDay');
+  const formatWeekday = (weekday: Weekday): string => {
+    const day = t(`common:weekdays.${weekday}`);
+    return weekday === today ? t('store.today', { day }) : day;
+  };
 
   return (
     <>
@@ -30,13 +34,11 @@ export function OpeningHoursRow({ store }: { store: StoreDetail }): ReactNode {
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title={t('store.hours')}
-        description={store.name}
       >
         {WEEKDAYS.map(weekday => (
           <BillRow
             key={weekday}
-            label={t(`common:weekdays.${weekday}`)}
-            description={weekday === today ? t('common:time.today') : undefined}
+            label={formatWeekday(weekday)}
             value={formatHours(weekday)}
             valueColor={weekday === today ? 'accent' : 'text'}
           />

@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Divider, Hero, Icon, Row, Stack, Text, Touchable } from '@/design-system';
+import { Badge, Divider, Hero, Icon, Row, Stack, Text, Touchable, useIsCompactLayout } from '@/design-system';
 import type { StoreDetail } from '@/shared/api';
 import { formatDistance, formatKwacha } from '@/shared/utils';
 import { StoreLogo } from '@/view/elements';
@@ -42,14 +42,15 @@ interface StoreHeroProps {
 
 export function StoreHero({ store, onOpenReviews }: StoreHeroProps): ReactNode {
   const { t } = useTranslation(['customer', 'common', 'reviews']);
+  const isCompact = useIsCompactLayout();
   const category = t(`common:storeCategories.${store.category}`);
 
   return (
     <Hero>
       <Row>
-        <StoreLogo store={store} size={64} />
+        <StoreLogo store={store} size={isCompact ? 44 : 64} />
         <Stack gap="xs" flex>
-          <Text variant="headline" color="onBrand">
+          <Text variant={isCompact ? 'heading' : 'headline'} color="onBrand">
             {store.name}
           </Text>
           <Text color="onBrandSecondary">

@@ -23,11 +23,13 @@ export function EarningBill({ order }: { order: Order }): ReactNode {
   return (
     <Card>
       <BillRow label={t('detail.products')} value={formatKwacha(order.subtotalNgwee)} />
-      <BillRow
-        label={t('detail.commission')}
-        description={commissionNgwee > 0 ? t('detail.commissionHint') : undefined}
-        value={formatKwacha(-commissionNgwee)}
-      />
+      {commissionNgwee > 0 && (
+        <BillRow
+          label={t('detail.commission')}
+          description={t('detail.commissionHint')}
+          value={formatKwacha(-commissionNgwee)}
+        />
+      )}
       {deliveryNgwee > 0 && (
         <BillRow label={t('detail.delivery')} value={formatKwacha(deliveryNgwee)} />
       )}

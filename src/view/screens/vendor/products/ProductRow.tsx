@@ -5,12 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Card,
-  Row,
   spacing,
-  Stack,
   Stepper,
   Text,
-  Touchable,
+  useIsCompactLayout,
   type Tone,
 } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
@@ -25,15 +23,12 @@ import {
 import type { OutboxEntry } from '@/shared/outbox';
 import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
-import { Thumbnail } from '@/view/elements';
+import { ProductListRow } from '@/view/elements';
 
 import { EntryStatus, QueueStatus } from '../components/QueueStatus';
 import { PRODUCT_LIMITS } from './productInput';
 import { useQueuedProduct } from './useQueuedProduct';
 
-const THUMBNAIL_SIZE = 64;
-const STEPPER_WIDTH = 116;
-const STEPPER_HEIGHT = 36;
 const MARK_TONES: Record<ProductMark, Tone> = {
   hidden: 'neutral',
   lowStock: 'warning',
@@ -60,33 +55,31 @@ export const ProductRow = memo(
 
     return (
       <Card gap="sm" style={styles.card}>
-        <View>
-          <Touchable onPress={openEditor}>
-            <ProductSummary {...product} photoUrl={product.photoUrls[0]}>
-              {mark ? (
-                <Badge
-                  label={t(product.blockReason ? 'products.blocked' : `products.filters.${mark}`)}
-                  tone={product.blockReason ? 'danger' : MARK_TONES[mark]}
-                />
-              ) : (
-                <Text variant="caption" color="textSecondary">
-                  {product.commissionPct > 0
-                    ? t('products.commission', { rate: product.commissionPct })
-                    : t('products.noCommission')}
-                </Text>
-              )}
-            </ProductSummary>
-          </Touchable>
-          <View testID={`stock-${product.id}`} style={styles.stepper}>
-            <Stepper
-              label={t('products.stockOf', { name: product.name })}
-              value={product.stock}
-              size={STEPPER_HEIGHT}
-              max={PRODUCT_LIMITS.maxStock}
-              onChange={stock => dispatch(adjustStock(product, stock - product.stock))}
+        <ProductListRow
+          name={product.name}
+          photoUrl={product.photoUrls[0]}
+          onPress={openEditor}
+          control={
+            <View testID={`stock-${product.id}`}>
+              <Stepper
+                label={t('products.stockOf', { name: product.name })}
+                value={product.stock}
+                max={PRODUCT_LIMITS.maxStock}
+                onChange={stock => dispatch(adjustStock(product, stock - product.stock))}
+              />
+            </View>
+          }
+        >
+          <Text variant="title">{formatKwacha(product.priceNgwee)}</Text>
+          {mark ? (
+            <Badge
+              label={t(product.blockReason ? 'products.blocked' : `products.filters.${mark}`)}
+              tone={product.blockReason ? 'danger' : MARK_TONES[mark]}
             />
-          </View>
-        </View>
+          ) : (
+            <CommissionCaption rate={product.commissionPct} />
+          )}
+        </ProductListRow>
         <QueueStatus queueKey={product.id} />
       </Card>
     );
@@ -99,7 +92,8 @@ export function DraftRow({ entry }: { entry: OutboxEntry<ProductDraft> }): React
 
   return (
     <Card gap="sm" style={styles.card}>
-      <ProductSummary {...entry.payload} photoUrl={entry.photos[0]?.image.uri}>
+      <ProductListRow name={entry.payload.name} photoUrl={entry.photos[0]?.image.uri}>
+        <Text variant="title">{formatKwacha(entry.payload.priceNgwee)}</Text>
         <Badge
           tone="info"
           label={
@@ -108,43 +102,23 @@ export function DraftRow({ entry }: { entry: OutboxEntry<ProductDraft> }): React
               : t('products.draft')
           }
         />
-      </ProductSummary>
+      </ProductListRow>
       <EntryStatus entry={entry} />
     </Card>
   );
 }
 
-interface ProductSummaryProps {
-  name: string;
-  priceNgwee: number;
-  photoUrl: string | undefined;
-  children: ReactNode;
-}
+/** Omitted in a compact layout, where it would push the stepper onto another line. */
+function CommissionCaption({ rate }: { rate: number }): ReactNode {
+  const { t } = useTranslation('vendor');
 
-function ProductSummary({ name, priceNgwee, photoUrl, children }: ProductSummaryProps): ReactNode {
-  return (
-    <Row>
-      <Thumbnail url={photoUrl} size={THUMBNAIL_SIZE} />
-      <Stack gap="xxs" flex>
-        <Text variant="label" numberOfLines={2}>
-          {name}
-        </Text>
-        <Row gap="xs" justify="space-between" wrap>
-          <Stack gap="xxs">
-            <Text variant="title">{formatKwacha(priceNgwee)}</Text>
-            {children}
-          </Stack>
-          <View style={styles.stepperSpace} />
-        </Row>
-      </Stack>
-    </Row>
+  return useIsCompactLayout() ? null : (
+    <Text variant="caption" color="textSecondary">
+      {rate > 0 ? t('products.commission', { rate }) : t('products.noCommission')}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm + spacing.xxs },
-  // Reserves the area of the stepper, which moves below details that are too wide for its line.
-  stepperSpace: { width: STEPPER_WIDTH, height: STEPPER_HEIGHT },
-  // A sibling of the pressable summary, because a pressable must not contain another.
-  stepper: { position: 'absolute', right: 0, bottom: 0, minWidth: STEPPER_WIDTH },
 });
