@@ -32,6 +32,18 @@ def test_thumbnail_is_small(customer):
     assert image.size == (320, 160)
 
 
+@pytest.mark.parametrize(("purpose", "max_bytes"), [("product_photo", 8000), ("store_logo", 3000)])
+def test_thumbnail_of_a_detailed_photo_fits_its_byte_limit(customer, purpose, max_bytes):
+    buffer = BytesIO()
+    Image.effect_noise((640, 480), 60).save(buffer, "JPEG")
+    url = customer.post_media(purpose, buffer.getvalue()).json["url"]
+
+    response = customer.get(f"{url}?size=thumbnail")
+
+    assert response.content_type == "image/webp"
+    assert len(response.data) <= max_bytes
+
+
 def test_image_is_turned_upright(customer):
     assert upload_and_download(customer, encode_rotated_photo()).size == (40, 80)
 

@@ -11,12 +11,17 @@ from PIL import Image, ImageOps, UnidentifiedImageError
 
 from tumako.core.context import run_blocking
 from tumako.core.errors import InvalidInputError, UnavailableError
-from tumako.media.models import ImageSize
+from tumako.media.models import ImageSize, MediaPurpose
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-# Largest first: each size is reduced from the one before.
-MAX_EDGE_PIXELS = {ImageSize.FULL: 1600, ImageSize.THUMBNAIL: 320}
+MAX_EDGE_PIXELS = 1600
 JPEG_QUALITY = 72
+# A thumbnail takes the first of these sizes at which it fits the byte limit of its purpose.
+THUMBNAIL_EDGE_PIXELS = (320, 272, 232, 196, 160, 128, 96)
+THUMBNAIL_QUALITY = 55
+# Customer Home loads about 6 logos and 12 product photos, within 150 KB.
+THUMBNAIL_MAX_BYTES = {MediaPurpose.STORE_LOGO: 3_000, MediaPurpose.PRODUCT_PHOTO: 8_000}
+DEFAULT_THUMBNAIL_MAX_BYTES = 20_000
 # JPEG's own limit. Resizing a longer, narrow PNG takes gigabytes for its filter coefficients.
 MAX_SOURCE_EDGE_PIXELS = 65_535
 # Decoding takes up to 16 bytes a pixel, so a process decodes one image above this size at a time.
@@ -34,11 +39,13 @@ class ImageTooLargeError(InvalidInputError):
         super().__init__("image_too_large", message, field="file", max_pixels=max_pixels)
 
 
-def encode_image_sizes(stream: IO[bytes], max_pixels: int) -> dict[ImageSize, bytes]:
+def encode_image_sizes(
+    stream: IO[bytes], purpose: MediaPurpose, max_pixels: int
+) -> dict[ImageSize, bytes]:
     try:
         is_small = run_blocking(partial(is_small_image, stream))
         with nullcontext() if is_small else hold_large_image_lock():
-            return run_blocking(lambda: encode_jpegs(decode_image(stream, max_pixels)))
+            return run_blocking(lambda: encode_sizes(decode_image(stream, max_pixels), purpose))
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(max_pixels) from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -67,22 +74,33 @@ def is_small_image(stream: IO[bytes]) -> bool:
     return header.width * header.height <= LARGE_IMAGE_PIXELS
 
 
-def encode_jpegs(image: Image.Image) -> dict[ImageSize, bytes]:
-    contents = {}
-    for size, max_edge in MAX_EDGE_PIXELS.items():
-        image.thumbnail((max_edge, max_edge))
+def encode_sizes(image: Image.Image, purpose: MediaPurpose) -> dict[ImageSize, bytes]:
+    buffer = BytesIO()
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    max_bytes = THUMBNAIL_MAX_BYTES.get(purpose, DEFAULT_THUMBNAIL_MAX_BYTES)
+    return {
+        ImageSize.FULL: buffer.getvalue(),
+        ImageSize.THUMBNAIL: encode_thumbnail(image, max_bytes),
+    }
+
+
+def encode_thumbnail(image: Image.Image, max_bytes: int) -> bytes:
+    """Reduce `image` in place until its WebP encoding is at most `max_bytes`."""
+    for max_edge in THUMBNAIL_EDGE_PIXELS:
+        image.thumbnail((max_edge, max_edge), Image.Resampling.LANCZOS)
         buffer = BytesIO()
-        image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
-        contents[size] = buffer.getvalue()
-    return contents
+        # method=2 takes half the CPU time of the default, for a file about 4% larger.
+        image.save(buffer, "WEBP", quality=THUMBNAIL_QUALITY, method=2)
+        if buffer.tell() <= max_bytes:
+            break
+    return buffer.getvalue()
 
 
 def decode_image(stream: IO[bytes], max_pixels: int) -> Image.Image:
     source = Image.open(stream, formats=ACCEPTED_FORMATS)
     if source.width * source.height > max_pixels or max(source.size) > MAX_SOURCE_EDGE_PIXELS:
         raise ImageTooLargeError(max_pixels)
-    max_edge = MAX_EDGE_PIXELS[ImageSize.FULL]
-    source.thumbnail((max_edge, max_edge))
+    source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
     upright = ImageOps.exif_transpose(source).convert("RGBA")
     # Pasting onto a new canvas drops the metadata and turns transparency white.
     canvas = Image.new("RGB", upright.size, "white")

@@ -12,7 +12,7 @@ from tumako.media.storage import delete_images, write_image
 
 
 def store_image(owner_id: UUID, purpose: MediaPurpose, stream: IO[bytes]) -> Media:
-    contents = encode_image_sizes(stream, get_settings().image_max_pixels)
+    contents = encode_image_sizes(stream, purpose, get_settings().image_max_pixels)
     media = insert_row(Media(owner_id=owner_id, purpose=purpose))
     for size, content in contents.items():
         write_image(media, size, content)

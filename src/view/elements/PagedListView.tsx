@@ -19,6 +19,8 @@ import { isAccessError, isRefreshError, QueryError, StaleContentBanner } from '.
 const CELL_PADDING = spacing.md / 2;
 /** Without this, a row inserted at the top would land above the visible area. */
 const CONTENT_POSITION = { disabled: true };
+/** Rows within this many dp of the visible area are rendered, and download their pictures. */
+const DRAW_DISTANCE = 250;
 
 /** The part of `usePagedList`'s result that `PagedListView` reads. */
 export interface PagedListResult<Item> {
@@ -79,6 +81,7 @@ export function PagedListView<Item>({
         data={items}
         renderItem={renderCell}
         numColumns={numColumns}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={CONTENT_POSITION}
