@@ -132,6 +132,12 @@ def test_replayed_stock_change_applies_once(vendor):
     assert get_stock(product_id) == 5
 
 
+def test_list_reports_the_last_applied_edit(vendor):
+    patch_product(vendor, create_product(vendor), {"stockDelta": 2, "editId": "entry-1"})
+
+    assert get_page(vendor)["items"][0]["lastEditId"] == "entry-1"
+
+
 def test_stock_stops_at_zero(vendor):
     response = patch_product(vendor, create_product(vendor, stock=3), {"stockDelta": -10})
 

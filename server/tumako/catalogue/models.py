@@ -146,6 +146,8 @@ class Product(Entity):
     # Set while an admin hides the product. The vendor reads it and cannot clear it.
     block_reason: Mapped[str | None]
     deleted_at: Mapped[datetime | None]
+    # Tells the app that an edit whose response was lost has been applied.
+    last_edit_id: Mapped[str | None]
     search_name: Mapped[str] = mapped_column(deferred=True)
     search_description: Mapped[str] = mapped_column(default="", deferred=True)
     search_vector: Mapped[str] = mapped_column(

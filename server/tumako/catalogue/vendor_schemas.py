@@ -89,9 +89,13 @@ class NewProductSchema(ProductFieldsSchema):
 
 
 class ProductChangesSchema(PatchSchema, ProductFieldsSchema):
-    """stockDelta is added to the stock at the time of the request. The result stops at zero."""
+    """stockDelta is added to the stock at the time of the request. The result stops at zero.
+
+    editId is the client's id for this edit, which the product then reports as lastEditId.
+    """
 
     stock_delta = fields.Integer(strict=True, validate=Range(-MAX_STOCK, MAX_STOCK))
+    edit_id = TextField(attribute="last_edit_id", max_length=100)
 
 
 class VendorProductSchema(ResponseSchema):
@@ -105,6 +109,7 @@ class VendorProductSchema(ResponseSchema):
     commission_pct = fields.Float()
     hidden = fields.Boolean()
     block_reason = fields.String(allow_none=True)
+    last_edit_id = fields.String(allow_none=True)
 
 
 class InventoryQuerySchema(PageQuerySchema):

@@ -26,7 +26,7 @@ interface ProductTarget {
 }
 
 export interface ProductUpdate extends ProductTarget {
-  changes: Omit<ProductChanges, 'photoIds'>;
+  changes: Omit<ProductChanges, 'photoIds' | 'editId'>;
   photoSlots?: PhotoSlots;
 }
 
@@ -144,9 +144,13 @@ export const updateProductAction = defineOutboxAction({
   type: 'vendor/updateProduct',
   endpoint: api.endpoints.updateProduct,
   getQueueKey: ({ productId }: ProductUpdate) => productId,
-  buildArgument: ({ productId, changes, photoSlots }, { media }) => ({
+  buildArgument: ({ productId, changes, photoSlots }, { entryId, media }) => ({
     productId,
-    body: { ...changes, photoIds: photoSlots && fillPhotoSlots(photoSlots, media) },
+    body: {
+      ...changes,
+      editId: entryId,
+      photoIds: photoSlots && fillPhotoSlots(photoSlots, media),
+    },
   }),
   describe: ({ productName }) => i18n.t('vendor:outbox.updateProduct', { name: productName }),
   updateCache: (product, _update, { dispatch }) => {

@@ -27,7 +27,7 @@ async function renderEditor(overrides?: Partial<VendorProduct>) {
 async function saveChanges() {
   await pressButton('Save changes');
   await screen.findByText('Product saved');
-  return fakeApi.getRequests(UPDATE_ROUTE)[0]?.body;
+  return { ...fakeApi.getRequests(UPDATE_ROUTE)[0]?.body, editId: undefined };
 }
 
 async function sellDownTo(stock: number) {

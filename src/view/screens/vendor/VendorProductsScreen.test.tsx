@@ -1,6 +1,8 @@
 import { createErrorResponse, fakeApi, renderScreen } from '@testing';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { api } from '@/shared/api';
+
 import {
   buildInventoryPage,
   buildVendorProduct,
@@ -51,6 +53,21 @@ test('offline stock steps are sent as one difference', async () => {
 
   await waitFor(() => expect(store.getState().outbox.entries).toEqual([]));
   expect(fakeApi.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { stockDelta: 3 } }]);
+});
+
+test('a stock step that the server applied counts once while its entry is queued', async () => {
+  fakeApi.stub(UPDATE_ROUTE, createErrorResponse(504, 'gateway_timeout'));
+  const { store } = await renderProducts();
+  await stepStock('Increase');
+  await screen.findByText(/^Waiting to be sent/);
+  const lastEditId = String(fakeApi.getRequests(UPDATE_ROUTE)[0]?.body.editId);
+  const updatedProduct = buildVendorProduct({ stock: 7, lastEditId });
+  fakeApi.stub('GET /vendor/products', buildInventoryPage([updatedProduct]));
+
+  await act(async () => store.dispatch(api.util.invalidateTags(['Inventory'])));
+
+  await waitFor(() => expect(screen.queryByText('Onions')).not.toBeOnTheScreen());
+  expect(screen.getByTestId('stock-product-1')).toHaveTextContent('7');
 });
 
 test('a refused stock step is undone and explained', async () => {

@@ -36,6 +36,7 @@ export function buildVendorProduct(overrides: Partial<VendorProduct> = {}): Vend
     commissionPct: 0,
     hidden: false,
     blockReason: null,
+    lastEditId: null,
     ...overrides,
   };
 }

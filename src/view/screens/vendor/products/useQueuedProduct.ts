@@ -21,5 +21,8 @@ function applyQueuedUpdate(
 
 export function useQueuedProduct(storedProduct: VendorProduct): QueuedProduct {
   const entries = useOutboxEntries(updateProductAction, storedProduct.id);
-  return { product: entries.reduce(applyQueuedUpdate, storedProduct), entries };
+  // After a lost response, `storedProduct` can already include an entry that is still queued.
+  const unappliedEntries = entries.filter(({ id }) => id !== storedProduct.lastEditId);
+
+  return { product: unappliedEntries.reduce(applyQueuedUpdate, storedProduct), entries };
 }
