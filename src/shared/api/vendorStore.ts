@@ -1,6 +1,7 @@
 import { api, type NewStore, type OwnStore, type StoreChanges } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { defineOutboxAction } from '@/shared/outbox';
+import { browsingAreaChanged } from '@/shared/redux/browsingSlice';
 import type { StoreApi } from '@/shared/redux/types';
 
 const QUEUE_KEY = 'store';
@@ -16,6 +17,12 @@ function cacheOwnStore(ownStore: OwnStore, _payload: unknown, { dispatch }: Stor
   dispatch(api.util.invalidateTags(['Store', 'Product']));
 }
 
+/** Centres Customer Home on the store, unless the vendor has an address or allows location. */
+function cacheNewStore(ownStore: OwnStore, { lat, lng }: NewStore, storeApi: StoreApi): void {
+  storeApi.dispatch(browsingAreaChanged({ name: null, lat, lng }));
+  cacheOwnStore(ownStore, undefined, storeApi);
+}
+
 /** Its optional photo is the logo. */
 export const createStoreAction = defineOutboxAction({
   type: 'vendor/createStore',
@@ -23,7 +30,7 @@ export const createStoreAction = defineOutboxAction({
   getQueueKey: (_store: NewStore) => QUEUE_KEY,
   buildArgument: (store, { media }) => ({ body: { ...store, logoId: media[0]?.id } }),
   describe: ({ name }) => i18n.t('vendor:outbox.createStore', { name }),
-  updateCache: cacheOwnStore,
+  updateCache: cacheNewStore,
 });
 
 /** Its optional photo is the new logo. */

@@ -6,7 +6,7 @@ const MAX_RECENT_SEARCH_COUNT = 8;
 
 /** Where a customer without a saved address looks for stores. */
 export interface BrowsingArea extends Coordinates {
-  /** The chosen neighbourhood, or null for the phone's position. */
+  /** The chosen neighbourhood, or null for the position of the phone or the user's own store. */
   name: string | null;
 }
 

@@ -53,6 +53,20 @@ test('a new store needs a name and a category', async () => {
   expect(screen.getByText('Choose what you sell.')).toBeOnTheScreen();
 });
 
+test('a new store becomes the centre of its vendor’s Customer Home', async () => {
+  stubOwnStore(null);
+  fakeApi.stub('POST /vendor/store', { store: buildVendorStore() });
+  const { store } = await renderScreen(StoreSetupScreen, { user: VENDOR_USER });
+  await fireEventAsync.changeText(await screen.findByLabelText('Store name'), 'Kabwata Fresh');
+  await pressControl('radio', 'Bakery');
+
+  await pressControl('button', 'Open my store');
+
+  await screen.findByText(/^Your store is open/);
+  const { lat, lng } = fakeApi.getRequests('POST /vendor/store')[0]?.body ?? {};
+  expect(store.getState().browsing.area).toEqual({ name: null, lat, lng });
+});
+
 test('saves a preset with one day changed to close after midnight', async () => {
   await renderSettings();
   await pressControl('radio', 'Shop');
