@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   arrangeCatalogueOrder,
+  buildPosition,
   createAccount,
   createEarner,
   createProduct,
@@ -135,4 +136,30 @@ test('offline catalogue edits survive a restart, a sale and a lost response', as
   await expect
     .poll(() => vendor.api.call('getVendorProduct', { productId }))
     .toMatchObject({ stock: 13 });
+});
+
+test('a vendor scrolls through 300 products and restocks the last', async ({ openApp, server }) => {
+  // The store is out of delivery range, so that its products stay out of other tests' feeds.
+  const vendor = await createVendor(server, buildPosition(50_000));
+  const { id: productId, photoIds } = await createProduct(vendor, { stock: 0 });
+  for (let productNumber = 2; productNumber <= 300; productNumber++) {
+    const body = { name: `Chitenge ${productNumber}`, priceNgwee: 9000, stock: 20, photoIds };
+    await vendor.api.call('createProduct', { body });
+  }
+  const page = await openApp(vendor);
+  await page.getByRole('tab', { name: 'Products' }).click();
+  await page.getByRole('button', { name: /^Chitenge 300/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(page.getByTestId(`stock-${productId}`)).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+  await pressButton(page, 'Increase stock of Pineapple');
+
+  expect(await page.getByTestId(/^stock-/).count()).toBeLessThan(40);
+  await expect
+    .poll(() => vendor.api.call('getVendorProduct', { productId }))
+    .toMatchObject({ stock: 1 });
+  await page.getByRole('searchbox').fill('chitenge 2');
+  await expect(page.getByRole('button', { name: /^Chitenge 299/ })).toBeInViewport();
 });

@@ -39,6 +39,7 @@ export function Stepper({
         label={t('stepper.decrease', { label })}
         size={size}
         disabled={value <= min}
+        style={styles.decrement}
         onPress={() => onChange(value - 1)}
       />
       <Text aria-live="polite" variant="label" align="center" style={styles.value}>
@@ -58,5 +59,6 @@ export function Stepper({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   stepper: { borderRadius: radii.input, backgroundColor: colors.inset },
-  value: { minWidth: 24 },
+  decrement: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  value: { minWidth: 32 },
 }));

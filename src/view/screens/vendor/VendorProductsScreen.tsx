@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ChipRow, EmptyState, Screen, SearchField } from '@/design-system';
 import { useOutboxEntries } from '@/hooks/useOutbox';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation';
 import type { VendorProduct, VendorStore } from '@/shared/api';
 import { createProductAction } from '@/shared/api/vendorProducts';
 import { PagedListView, TabHeader } from '@/view/elements';
 
-import { PRODUCT_LIMITS } from './products/productInput';
 import { DraftRow, ProductRow } from './products/ProductRow';
 import { useInventory, type InventoryFilter } from './products/useInventory';
 import { PausedBanner } from './store/PausedBanner';
@@ -33,11 +33,11 @@ function Inventory({ store }: { store: VendorStore }): ReactNode {
   const { t } = useTranslation('vendor');
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<InventoryFilter>('all');
-  const [searchText, setSearchText] = useState('');
-  const list = useInventory(filter, searchText);
+  const { query, field } = useSearchText();
+  const list = useInventory(filter, query);
   const drafts = useOutboxEntries(createProductAction);
   const lowStockThreshold = list.firstPage?.lowStockThreshold ?? 0;
-  const isNarrowed = filter !== 'all' || searchText !== '';
+  const isNarrowed = filter !== 'all' || field.value !== '';
   const hasNoProducts = !isNarrowed && list.items?.length === 0 && drafts.length === 0;
   const isPaused = store.status === 'paused';
   const addAction = {
@@ -55,7 +55,7 @@ function Inventory({ store }: { store: VendorStore }): ReactNode {
 
   function showAllProducts(): void {
     setFilter('all');
-    setSearchText('');
+    field.onChangeText('');
   }
 
   const emptyState = isNarrowed ? (
@@ -85,17 +85,12 @@ function Inventory({ store }: { store: VendorStore }): ReactNode {
     <Screen
       scroll={false}
       header={<TabHeader icon={Package} title={t('products.title')} subtitle={store.name} />}
-      footer={!hasNoProducts && searchText === '' && <Button {...addAction} size="medium" />}
+      footer={!hasNoProducts && field.value === '' && <Button {...addAction} size="medium" />}
     >
-      {!hasNoProducts && (
-        <SearchField
-          label={t('products.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-          maxLength={PRODUCT_LIMITS.maxNameLength}
-        />
-      )}
+      {!hasNoProducts && <SearchField {...field} label={t('products.search')} />}
       <PagedListView
+        // The key resets the scroll offset, so that a search starts at its first result.
+        key={query}
         list={list}
         renderItem={renderRow}
         keyExtractor={product => product.id}

@@ -21,10 +21,6 @@ export function ProductGrid({ isStoreHidden, ...listProps }: ProductGridProps): 
   );
 
   return (
-    <PagedGridView
-      {...listProps}
-      keyExtractor={product => product.id}
-      renderItem={renderProduct}
-    />
+    <PagedGridView {...listProps} keyExtractor={product => product.id} renderItem={renderProduct} />
   );
 }

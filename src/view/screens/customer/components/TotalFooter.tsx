@@ -32,7 +32,12 @@ export function TotalFooter({
           {formatKwacha(amountNgwee)}
         </Text>
       </Stack>
-      <Button size={isCompact ? 'medium' : 'large'} trailingIcon={ArrowRight} {...action} style={styles.button} />
+      <Button
+        size={isCompact ? 'medium' : 'large'}
+        trailingIcon={ArrowRight}
+        {...action}
+        style={styles.button}
+      />
     </Row>
   );
 }

@@ -3,7 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, Row, SectionHeader, spacing, useBottomClearance, useIsCompactLayout } from '@/design-system';
+import {
+  Chip,
+  Row,
+  SectionHeader,
+  spacing,
+  useBottomClearance,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useAppDispatch, useAppSelector } from '@/shared/redux';
 import { recentSearchesCleared } from '@/shared/redux/browsingSlice';
 import { STORE_CATEGORIES, type StoreCategory } from '@/view/elements';

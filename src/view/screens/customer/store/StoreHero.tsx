@@ -4,7 +4,17 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Divider, Hero, Icon, Row, Stack, Text, Touchable, useIsCompactLayout } from '@/design-system';
+import {
+  Badge,
+  Divider,
+  Hero,
+  Icon,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsCompactLayout,
+} from '@/design-system';
 import type { StoreDetail } from '@/shared/api';
 import { formatDistance, formatKwacha } from '@/shared/utils';
 import { StoreLogo } from '@/view/elements';

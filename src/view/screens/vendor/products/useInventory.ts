@@ -1,14 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import type { ListVendorProductsApiArg, VendorProduct, VendorProductPage } from '@/shared/api';
 import { deleteProductAction, inventoryPages } from '@/shared/api/vendorProducts';
 
 const PAGE_SIZE = 50;
-const SEARCH_DELAY_MS = 300;
 
 export type InventoryFilter = NonNullable<ListVendorProductsApiArg['inventoryFilter']>;
 
@@ -24,9 +22,8 @@ function searchLoadedProducts(
 /** Lists the vendor's products. Until the server answers a search, the loaded rows are searched. */
 export function useInventory(
   inventoryFilter: InventoryFilter,
-  searchText: string,
+  query: string,
 ): PagedList<VendorProductPage> {
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const argument = { inventoryFilter, limit: PAGE_SIZE };
   const fullList = usePagedList(inventoryPages, argument);
   const searchList = usePagedList(inventoryPages, query ? { ...argument, query } : skipToken);

@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Illustration, radii, Row, sizes, spacing, Text } from '@/design-system';
+import {
+  Card,
+  Illustration,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  useIsCompactLayout,
+} from '@/design-system';
 import { STORE_CATEGORIES, STORE_CATEGORY_ARTWORK, type StoreCategory } from '@/view/elements';
 
 interface CategoryPickerProps {
@@ -12,6 +21,7 @@ interface CategoryPickerProps {
 
 export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactNode {
   const { t } = useTranslation(['vendor', 'common']);
+  const isCompact = useIsCompactLayout();
 
   return (
     <Row role="radiogroup" aria-label={t('setup.category')} align="stretch" gap="sm" wrap>
@@ -22,12 +32,12 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
           aria-checked={category === value}
           highlighted={category === value}
           padding="sm"
-          gap="sm"
+          gap={isCompact ? 'xxs' : 'sm'}
           onPress={() => onChange(category)}
-          style={styles.option}
+          style={[styles.option, !isCompact && styles.horizontal]}
         >
           <Illustration name={STORE_CATEGORY_ARTWORK[category].illustration} size={28} />
-          <Text variant="labelSmall" flex>
+          <Text variant="labelSmall" flex={!isCompact}>
             {t(`common:storeCategories.${category}`)}
           </Text>
         </Card>
@@ -40,10 +50,9 @@ const styles = StyleSheet.create({
   option: {
     flexBasis: '45%',
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.md,
     borderRadius: radii.button,
   },
+  horizontal: { flexDirection: 'row', paddingLeft: spacing.md },
 });

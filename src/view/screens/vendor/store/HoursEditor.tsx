@@ -8,6 +8,7 @@ import {
   FieldMessage,
   Row,
   sizes,
+  spacing,
   Stack,
   Switch,
   Text,
@@ -111,5 +112,5 @@ function WeekEditor({
 }
 
 const styles = StyleSheet.create({
-  day: { minHeight: sizes.touchTarget },
+  day: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });

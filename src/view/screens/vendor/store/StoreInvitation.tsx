@@ -1,16 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Hero,
-  IconTile,
-  Illustration,
-  ListGroup,
-  ListRow,
-  Row,
-  Stack,
-  Text,
-} from '@/design-system';
+import { IconTile, ListGroup, ListRow } from '@/design-system';
+import { IntroductionHero } from '@/view/elements';
 
 const STEPS = [
   { name: 'store', illustration: 'pin', tone: 'danger' },
@@ -23,17 +15,11 @@ export function StoreInvitation(): ReactNode {
 
   return (
     <>
-      <Hero>
-        <Row>
-          <Stack gap="xs" flex>
-            <Text role="heading" variant="headline" color="onBrand">
-              {t('invitation.title')}
-            </Text>
-            <Text color="onBrandSecondary">{t('invitation.message')}</Text>
-          </Stack>
-          <Illustration name="store" size={96} />
-        </Row>
-      </Hero>
+      <IntroductionHero
+        illustration="store"
+        title={t('invitation.title')}
+        message={t('invitation.message')}
+      />
       <ListGroup>
         {STEPS.map(({ name, ...artwork }) => (
           <ListRow
