@@ -1002,6 +1002,7 @@ def upgrade() -> None:
         sa.Column("hidden", sa.Boolean(), nullable=False),
         sa.Column("block_reason", sa.Text(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_edit_id", sa.Text(), nullable=True),
         sa.Column("search_name", sa.Text(), nullable=False),
         sa.Column("search_description", sa.Text(), nullable=False),
         sa.Column(

@@ -2877,6 +2877,7 @@ export type VendorProduct = {
   description: string;
   hidden: boolean;
   id: string;
+  lastEditId: string | null;
   name: string;
   photoIds: string[];
   photoUrls: string[];
@@ -2901,6 +2902,7 @@ export type NewProduct = {
 export type ProductChanges = {
   commissionPct?: number;
   description?: string;
+  editId?: string;
   hidden?: boolean;
   name?: string;
   photoIds?: string[];
