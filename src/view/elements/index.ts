@@ -2,6 +2,7 @@ export * from './AddressOptions';
 export * from './AmountField';
 export * from './CapRaiseCard';
 export * from './CategoryChips';
+export * from './CenteredHeadline';
 export * from './ChatButton';
 export * from './ApplicationStatusCard';
 export * from './DateField';

@@ -9,10 +9,9 @@ import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { api } from '@/shared/api';
 import { getOrderTag } from '@/shared/api/orders';
 import { useAppDispatch } from '@/shared/redux';
-import { ChatButton, getFirstName, StackHeader } from '@/view/elements';
+import { CenteredHeadline, ChatButton, getFirstName, StackHeader } from '@/view/elements';
 import type { JobProps } from '@/view/elements/job';
 
-import { Headline } from './components/Headline';
 import { JobLoader } from './components/JobLoader';
 import { SyncNote } from './components/QueueStatus';
 
@@ -90,7 +89,7 @@ function CodeForm({ job }: JobProps): ReactNode {
         </>
       }
     >
-      <Headline
+      <CenteredHeadline
         artwork={<IconTile illustration="key" size={88} round />}
         title={t('deliveryCode.prompt', { name: getFirstName(job.customer) })}
         message={t('deliveryCode.explanation')}
@@ -124,7 +123,7 @@ function LockedCode({ job }: JobProps): ReactNode {
         />
       }
     >
-      <Headline
+      <CenteredHeadline
         artwork={<IconTile illustration="lock" tone="danger" size={88} round />}
         title={t('deliveryCode.lockedTitle')}
         message={t('deliveryCode.lockedMessage')}

@@ -14,10 +14,9 @@ import {
 } from '@/design-system';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { formatKwacha } from '@/shared/utils';
-import { getFirstName, ReviewPrompt } from '@/view/elements';
+import { CenteredHeadline, getFirstName, ReviewPrompt } from '@/view/elements';
 import { calculateEarnings, SettlementCard, type JobProps } from '@/view/elements/job';
 
-import { Headline } from './components/Headline';
 import { JobLoader } from './components/JobLoader';
 
 export function JobCompleteScreen({ route }: RootScreenProps<'JobComplete'>): ReactNode {
@@ -51,7 +50,7 @@ function CompletedJob({ job }: JobProps): ReactNode {
         </Row>
       }
     >
-      <Headline
+      <CenteredHeadline
         artwork={<SuccessMark />}
         title={t('complete.title')}
         message={t('complete.message', {

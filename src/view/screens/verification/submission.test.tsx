@@ -41,6 +41,14 @@ test('submits the identity, shows the status and erases the draft', async () => 
   await waitFor(async () => expect(await services.secureStore.getItem(DRAFT_KEY)).toBe('{}'));
 });
 
+test('the name can be corrected before sending', async () => {
+  const { navigationActions } = await renderApplication(COMPLETE_DRAFT);
+
+  await pressButton(/^Name/);
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'ProfileEditor' } }]);
+});
+
 test('a shopper must confirm an Android phone', async () => {
   await renderApplication(COMPLETE_DRAFT);
 

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconTile, ListGroup, SuccessMark } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { formatDateTime } from '@/shared/utils';
-import { getFirstName, ProblemReportRow, ReviewPrompt } from '@/view/elements';
+import { CenteredHeadline, getFirstName, ProblemReportRow, ReviewPrompt } from '@/view/elements';
 import { SettlementCard, type JobProps } from '@/view/elements/job';
 
 import { ReadOnlyChecklist } from '../components/Checklist';
-import { Headline } from '../components/Headline';
 import { JobScreen } from '../components/JobScreen';
 import { ReceiptList } from '../components/ReceiptList';
 
@@ -24,13 +23,13 @@ export function ClosedStage({ job }: JobProps): ReactNode {
       footer={<Button label={t('common:actions.done')} onPress={() => navigation.popToTop()} />}
     >
       {job.closeReason === null ? (
-        <Headline
+        <CenteredHeadline
           artwork={<SuccessMark size={88} />}
           title={t('closed.deliveredTitle', { name })}
           message={formatDateTime(job.closedAt ?? job.createdAt)}
         />
       ) : (
-        <Headline
+        <CenteredHeadline
           artwork={<IconTile illustration="noEntry" tone="danger" size={88} round />}
           title={t(job.status === 'failed' ? 'closed.failedTitle' : 'closed.cancelledTitle')}
           message={t(`closed.reasons.${job.closeReason}`, {

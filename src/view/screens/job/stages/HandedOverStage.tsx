@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Divider, Hero, ListGroup, Note, SuccessMark } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
-import { ProblemReportRow } from '@/view/elements';
+import { CenteredHeadline, ProblemReportRow } from '@/view/elements';
 import { ContactCard, type JobProps } from '@/view/elements/job';
 
 import { ReadOnlyChecklist } from '../components/Checklist';
-import { Headline } from '../components/Headline';
 import { HeroAmounts } from '../components/HeroAmounts';
 import { JobScreen } from '../components/JobScreen';
 import { ReceiptList } from '../components/ReceiptList';
@@ -23,7 +22,7 @@ export function HandedOverStage({ job }: JobProps): ReactNode {
       job={job}
       footer={<Button label={t('findAnotherJob')} onPress={() => navigation.popToTop()} />}
     >
-      <Headline
+      <CenteredHeadline
         artwork={<SuccessMark size={88} />}
         title={t('handedOver.title')}
         message={t('handedOver.message')}

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import {
-  Badge,
-  IconTile,
-  spacing,
-  Stack,
-  SuccessMark,
-  Text,
-  type IllustrationName,
-  type Tone,
-} from '@/design-system';
+import { Badge, IconTile, SuccessMark, type IllustrationName, type Tone } from '@/design-system';
+import { CenteredHeadline } from '@/view/elements';
 
 interface OutcomeProps {
   /** Without one, a success mark is shown. */
@@ -29,26 +20,16 @@ export function Outcome({
   title,
   message,
 }: OutcomeProps): ReactNode {
-  return (
-    <Stack align="center" style={styles.outcome}>
+  const artwork = (
+    <>
       {illustration ? (
         <IconTile illustration={illustration} tone={tone} size={104} round />
       ) : (
         <SuccessMark />
       )}
       <Badge label={badgeLabel} tone={tone} />
-      <Stack gap="xs">
-        <Text role="heading" variant="headline" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </Stack>
-    </Stack>
+    </>
   );
-}
 
-const styles = StyleSheet.create({
-  outcome: { paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
-});
+  return <CenteredHeadline artwork={artwork} title={title} message={message} />;
+}

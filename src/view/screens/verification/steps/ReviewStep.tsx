@@ -20,6 +20,7 @@ import {
 } from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useCurrentUser } from '@/hooks/useSession';
+import { useAppNavigation } from '@/navigation';
 import { api } from '@/shared/api';
 import { formatDate } from '@/shared/utils';
 
@@ -85,6 +86,7 @@ export function ReviewStep({ flow }: StepProps): ReactNode {
 
 function ApplicationSummary({ flow }: StepProps): ReactNode {
   const { t } = useTranslation('verification');
+  const navigation = useAppNavigation();
   const user = useCurrentUser();
   const { dob, nrcNumber } = flow.draft;
   const { isIdentityRequired, assessment } = flow.verification;
@@ -114,7 +116,12 @@ function ApplicationSummary({ flow }: StepProps): ReactNode {
 
   return (
     <ListGroup>
-      <ListRow icon={User} title={t('review.name')} subtitle={user?.name} />
+      <ListRow
+        icon={User}
+        title={t('review.name')}
+        subtitle={user?.name}
+        onPress={() => navigation.navigate('ProfileEditor')}
+      />
       {identityRows.map(row => (
         <ListRow key={row.title} {...row} />
       ))}

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { spacing, Stack, Text } from '@/design-system';
 
-interface HeadlineProps {
+interface CenteredHeadlineProps {
   artwork: ReactNode;
   title: string;
   message: string;
 }
 
 /** Centred artwork, a heading and one sentence at the top of a screen. */
-export function Headline({ artwork, title, message }: HeadlineProps): ReactNode {
+export function CenteredHeadline({ artwork, title, message }: CenteredHeadlineProps): ReactNode {
   return (
     <Stack align="center" style={styles.headline}>
       {artwork}
