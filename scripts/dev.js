@@ -6,6 +6,8 @@ const { concurrently } = require('concurrently');
 if (existsSync('.env')) {
   process.loadEnvFile('.env');
 }
+// A line per request would bury the sign-in codes that the fake SMS gateway logs.
+process.env.LOG_LEVEL ??= 'WARNING';
 const { API_PORT = '8000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
 const apiUrl = `http://localhost:${API_PORT}`;
 const POETRY_RUN = 'poetry -C server run';

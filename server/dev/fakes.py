@@ -46,7 +46,7 @@ class FakeSmsGateway:
         self._key = f"{namespace}:fake:sms"
 
     def send(self, phone: str, text: str) -> None:
-        logger.info("fake_sms", phone=phone, text=text)
+        logger.warning("fake_sms", phone=phone, text=text)
         self._redis.lpush(self._key, json.dumps({"id": uuid4().hex, "phone": phone, "text": text}))
         self._redis.ltrim(self._key, 0, MAX_RECORD_COUNT - 1)
 
