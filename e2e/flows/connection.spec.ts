@@ -9,6 +9,7 @@ import {
   restartApp,
   test,
 } from '../support';
+import { enterCode, submitPhoneForCode } from '../support/signInSteps';
 
 async function addPromoterRole(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -55,4 +56,28 @@ test('the socket reconnects after a server restart and reports an ended session'
   await account.api.call('signOut');
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
+test('an action queued in an ended session is sent after the next sign-in', async ({
+  server,
+  openApp,
+}) => {
+  const account = await createAccount(server);
+  const page = await openApp(account);
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  await goOffline(page);
+  await addPromoterRole(page);
+  await account.api.call('signOut');
+
+  await goOnline(page);
+  await expect(page.getByText(/^1 change is still saved on this phone/)).toBeVisible();
+  // Resets the limit of one sign-in code per 30 seconds.
+  await server.advanceClock(0);
+  const code = await submitPhoneForCode(page, server, String(account.user.phone));
+  const [response] = await Promise.all([
+    page.waitForResponse(each => each.request().method() === 'PATCH'),
+    enterCode(page, code),
+  ]);
+
+  expect(await response.json()).toMatchObject({ lastRole: 'promoter' });
 });

@@ -1,4 +1,4 @@
-import type { ApiResult } from '@/shared/api/core/apiError';
+import { createNetworkError, type ApiResult } from '@/shared/api/core/apiError';
 import { waitForRunningQueries } from '@/shared/api/core/cache';
 import { sendMutation, type MutationEndpoint } from '@/shared/api/core/mutation';
 import type { ImageUpload, UploadedMedia } from '@/shared/api/media';
@@ -68,7 +68,11 @@ export function defineOutboxAction<Payload, Argument, Result>(
       const { token } = getState().session;
       const argument = buildArgument(payload, context);
       const result = await dispatch(sendMutation(endpoint, argument, context.entryId));
-      if (result.error || getState().session.token !== token) {
+      if (getState().session.token !== token) {
+        // The end of a session aborts its mutations, which is not a refusal.
+        return result.error ? { error: createNetworkError('The session ended') } : result;
+      }
+      if (result.error) {
         return result;
       }
       if (updateCache) {

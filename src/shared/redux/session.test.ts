@@ -91,15 +91,16 @@ test('sign-out revokes the token and keeps the theme', async () => {
   });
 });
 
-describe('an outbox whose session expired', () => {
+describe.each(['POST /media', 'PUT /notes/:id'])('an outbox that got a 401 from %s', route => {
   let app: TestApp;
 
   beforeEach(async () => {
-    fakeApi.stub('POST /media', createErrorResponse(401, 'unauthorized'));
+    fakeApi.stub('POST /media', { id: 'media-1' });
+    fakeApi.stub(route, createErrorResponse(401, 'unauthorized'));
     app = await startTestStore();
     await app.store.dispatch(enqueueSecret);
     await waitFor(() => expect(app.store.getState().outbox.entries[0]?.failureCount).toBe(1));
-    fakeApi.stub('POST /media', { id: 'media-1' });
+    fakeApi.stub(route, { id: 'resource-1' });
   });
 
   test('is sent when the same user signs in', async () => {
