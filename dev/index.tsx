@@ -3,10 +3,13 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { getAppStore } from '@/shared/redux/store';
 
 import { BannerHost, connectBanners } from './preview/banners';
 import { GalleryHost } from './preview/camera/gallery';
 import { createPreview } from './preview/createPreview';
+import { loadDeviceState } from './preview/deviceState';
+import { createHeadlessHandle } from './preview/headless';
 import { loadFonts } from './preview/loadFonts';
 import { consumePageOptions } from './preview/pageOptions';
 import { Workbench } from './preview/panel/Workbench';
@@ -27,13 +30,19 @@ function startApp(): void {
     apiUrl: options.apiUrl,
     socketTransports: ['polling' as const, 'websocket' as const],
   };
-  registerRootComponent(() => (
-    <>
-      <App services={services} config={config} />
-      <GalleryHost />
-      <BannerHost />
-    </>
-  ));
+  const renderScreens = (): void =>
+    registerRootComponent(() => (
+      <>
+        <App services={services} config={config} />
+        <GalleryHost />
+        <BannerHost />
+      </>
+    ));
+  if (loadDeviceState().isHeadless) {
+    window.tumakoHeadless = createHeadlessHandle(getAppStore(services, config), renderScreens);
+  } else {
+    renderScreens();
+  }
 }
 
 function startWorkbench(): void {

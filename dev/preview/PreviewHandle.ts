@@ -28,6 +28,8 @@ export interface DeviceState {
   isConnected: boolean;
   /** Read when a screen renders. */
   isMapAvailable: boolean;
+  /** Read at launch. The store starts without the screens; see `HeadlessHandle`. */
+  isHeadless: boolean;
   locationPermission: PermissionSetting | 'approximate';
   cameraPermission: PermissionSetting;
   notificationPermission: PermissionSetting;
@@ -56,8 +58,17 @@ export interface PreviewHandle {
   getActivity(): DeviceActivity;
 }
 
+/** Drives the app's store while no screen is rendered, as behind an Android foreground service. */
+export interface HeadlessHandle {
+  /** Keeps the order's chat current, as its screen would. */
+  subscribeToThread(orderId: string): Promise<void>;
+  queueMessages(orderId: string, texts: string[]): void;
+  renderScreens(): void;
+}
+
 declare global {
   interface Window {
     tumakoPreview: PreviewHandle;
+    tumakoHeadless: HeadlessHandle;
   }
 }

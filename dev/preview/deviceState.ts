@@ -8,6 +8,7 @@ const DEFAULT_STATE: DeviceState = {
   isGpsEnabled: true,
   isConnected: true,
   isMapAvailable: true,
+  isHeadless: false,
   locationPermission: 'granted',
   cameraPermission: 'granted',
   notificationPermission: 'granted',

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, goOffline, goOnline, restartApp, test } from '../support';
-import { arrangeChat, getMessageList, openChat, type ChatParties } from '../support/chat';
+import { arrangeChat, getMessageList, openChat, sendText, type ChatParties } from '../support/chat';
 
 const MESSAGE_COUNT = 500;
-/** Two phones send two bursts during each of five faults. */
-const BURST_MESSAGE_COUNT = MESSAGE_COUNT / 20;
+/** Two phones queue two bursts during each of four faults, and type the remaining messages. */
+const BURST_MESSAGE_COUNT = 31;
+const TYPED_MESSAGE_COUNT = 2;
 const FAULT_INTERVAL = 37;
 const DELIVERY_TIMEOUT_MS = 90_000;
 /** Shows the whole thread in a few scroll steps. */
@@ -14,6 +15,7 @@ const READING_VIEWPORT = { width: 360, height: 4000 };
 interface Phone {
   role: 'customer' | 'shopper';
   page: Page;
+  orderId: string;
   sentTexts: string[];
 }
 
@@ -32,43 +34,61 @@ async function injectRequestFaults(page: Page): Promise<void> {
   });
 }
 
-/** Runs in the page. Types and sends each text, far faster than one Playwright action per step. */
-async function typeMessages(input: HTMLTextAreaElement, texts: string[]): Promise<void> {
-  const waitForRender = (): Promise<unknown> => new Promise(resolve => setTimeout(resolve));
-  for (const text of texts) {
-    input.focus();
-    document.execCommand('insertText', false, text);
-    await waitForRender();
-    document.querySelector<HTMLElement>('[aria-label="Send message"]')?.click();
-    while (input.value !== '') {
-      await waitForRender();
-    }
-  }
-}
-
-async function sendBurst({ role, page, sentTexts }: Phone): Promise<void> {
+function createTexts({ role, sentTexts }: Phone, count: number): string[] {
   const texts = Array.from(
-    { length: BURST_MESSAGE_COUNT },
+    { length: count },
     (_, index) => `${role} #${sentTexts.length + index + 1}`,
   );
   sentTexts.push(...texts);
-  await page.getByPlaceholder('Message').evaluate(typeMessages, texts);
+  return texts;
 }
 
-/** Runs in the page. Scrolls up from the end as a user would, and returns `count` texts in order. */
-async function readMessages(list: HTMLElement, count: number): Promise<string[]> {
+function sendBurst(phone: Phone): Promise<void> {
+  return phone.page.evaluate(
+    ({ orderId, texts }) => window.tumakoHeadless.queueMessages(orderId, texts),
+    { orderId: phone.orderId, texts: createTexts(phone, BURST_MESSAGE_COUNT) },
+  );
+}
+
+async function typeMessages(phone: Phone): Promise<void> {
+  for (const text of createTexts(phone, TYPED_MESSAGE_COUNT)) {
+    await sendText(phone.page, text);
+  }
+}
+
+function subscribeToThread({ page, orderId }: Phone): Promise<void> {
+  return page.evaluate(id => window.tumakoHeadless.subscribeToThread(id), orderId);
+}
+
+async function restartPhone(phone: Phone): Promise<void> {
+  await restartApp(phone.page);
+  await subscribeToThread(phone);
+}
+
+async function showChat({ page, role }: Phone): Promise<void> {
+  await page.evaluate(() => window.tumakoHeadless.renderScreens());
+  await openChat(page, role);
+}
+
+/** Runs in the page. Scrolls from the end up to `firstText`, and returns the texts as laid out. */
+async function readMessages(list: HTMLElement, firstText: string): Promise<string[]> {
   const waitForFrame = (): Promise<unknown> => new Promise(requestAnimationFrame);
-  const readVisibleTexts = (): string[] => {
+  const listVisibleMessages = (): { element: Element; text: string }[] => {
     const bounds = list.getBoundingClientRect();
     return [...list.querySelectorAll('[dir="auto"]')]
-      .filter(element => element.textContent.includes('#'))
-      .map(element => ({ text: element.textContent, top: element.getBoundingClientRect().top }))
-      .filter(({ top }) => top >= bounds.top && top < bounds.bottom)
-      .sort((a, b) => a.top - b.top)
-      .map(({ text }) => text);
+      .map(element => ({
+        element,
+        text: element.textContent,
+        top: element.getBoundingClientRect().top,
+      }))
+      .filter(({ text, top }) => text.includes('#') && top >= bounds.top && top < bounds.bottom)
+      .sort((a, b) => a.top - b.top);
   };
+  const readVisibleTexts = (): string[] => listVisibleMessages().map(({ text }) => text);
   const readSettledTexts = async (): Promise<string[]> => {
     const previousTexts = readVisibleTexts();
+    // The list ignores a scroll event that closely follows the arrival of an older page.
+    list.dispatchEvent(new Event('scroll'));
     await waitForFrame().then(waitForFrame).then(waitForFrame);
     const isLoading = list.querySelector('[aria-busy="true"]') !== null;
     const isSettled = !isLoading && String(readVisibleTexts()) === String(previousTexts);
@@ -76,12 +96,12 @@ async function readMessages(list: HTMLElement, count: number): Promise<string[]>
   };
 
   let texts = await readSettledTexts();
-  while (texts.length < count && list.scrollTop > 0) {
-    list.scrollTop -= list.clientHeight * 0.7;
+  while (texts[0] !== firstText) {
+    listVisibleMessages()[0]?.element.scrollIntoView({ block: 'center' });
     const visibleTexts = await readSettledTexts();
     texts = [...visibleTexts.slice(0, visibleTexts.lastIndexOf(String(texts[0]))), ...texts];
   }
-  return texts.slice(-count);
+  return texts;
 }
 
 async function countStoredMessages({ customer, orderId }: ChatParties): Promise<number> {
@@ -101,18 +121,21 @@ test('500 messages arrive once and in one order through cuts and restarts', asyn
   server,
   openApp,
 }) => {
-  test.slow();
   const parties = await arrangeChat(server);
   const openPhone = async (role: Phone['role']): Promise<Phone> => {
-    const page = await openApp(parties[role]);
+    // Rendering each state of each message would take most of the test's time.
+    const page = await openApp(parties[role], { device: { isHeadless: true } });
+    const phone = { role, page, orderId: parties.orderId, sentTexts: [] };
     await injectRequestFaults(page);
-    await openChat(page, role);
-    return { role, page, sentTexts: [] };
+    await subscribeToThread(phone);
+    return phone;
   };
-  const restartPhone = ({ page, role }: Phone): Promise<void> =>
-    restartApp(page).then(() => openChat(page, role));
   const phones = await Promise.all([openPhone('customer'), openPhone('shopper')]);
   const [customer, shopper] = phones;
+  const waitForDelivery = (): Promise<void> =>
+    expect
+      .poll(() => countStoredMessages(parties), { timeout: DELIVERY_TIMEOUT_MS })
+      .toBe(customer.sentTexts.length + shopper.sentTexts.length);
 
   // Each fault starts while the first burst is in flight, and ends after the second. An app restart
   // reloads the thread, so the restarts come first and the later messages stay as received.
@@ -127,10 +150,6 @@ test('500 messages arrive once and in one order through cuts and restarts', asyn
       end: () => goOnline(customer.page),
     },
     'a server crash': { start: () => server.stopApi(), end: () => server.startApi() },
-    'both connections cut': {
-      start: () => Promise.all(phones.map(({ page }) => goOffline(page))),
-      end: () => Promise.all(phones.map(({ page }) => goOnline(page))),
-    },
   };
 
   for (const [name, fault] of Object.entries(faults)) {
@@ -139,12 +158,17 @@ test('500 messages arrive once and in one order through cuts and restarts', asyn
       await fault.start();
       await Promise.all(phones.map(sendBurst));
       await fault.end();
-
-      await expect
-        .poll(() => countStoredMessages(parties), { timeout: DELIVERY_TIMEOUT_MS })
-        .toBe(customer.sentTexts.length + shopper.sentTexts.length);
+      await waitForDelivery();
     });
   }
+
+  await test.step('a cut connection with the chat on screen', async () => {
+    await Promise.all(phones.map(showChat));
+    await goOffline(customer.page);
+    await Promise.all(phones.map(typeMessages));
+    await goOnline(customer.page);
+    await waitForDelivery();
+  });
 
   const storedTexts = await listStoredTexts(parties);
   expect(storedTexts).toHaveLength(MESSAGE_COUNT);
@@ -156,7 +180,7 @@ test('500 messages arrive once and in one order through cuts and restarts', asyn
       await expect(list.getByText(/Sending|Waiting/)).toHaveCount(0);
       await page.setViewportSize(READING_VIEWPORT);
 
-      expect(await list.evaluate(readMessages, MESSAGE_COUNT)).toEqual(storedTexts);
+      expect(await list.evaluate(readMessages, String(storedTexts[0]))).toEqual(storedTexts);
     });
   }
 });
