@@ -93,6 +93,9 @@ test('sign-out revokes the token and keeps the theme', async () => {
 
 describe.each(['POST /media', 'PUT /notes/:id'])('an outbox that got a 401 from %s', route => {
   let app: TestApp;
+  let refusedSaveCount: number;
+
+  const sendNoteAfterExpiry = async () => (await sendOwnNote(app)).slice(refusedSaveCount);
 
   beforeEach(async () => {
     fakeApi.stub('POST /media', { id: 'media-1' });
@@ -101,12 +104,13 @@ describe.each(['POST /media', 'PUT /notes/:id'])('an outbox that got a 401 from 
     await app.store.dispatch(enqueueSecret);
     await waitFor(() => expect(app.store.getState().outbox.entries[0]?.failureCount).toBe(1));
     fakeApi.stub(route, { id: 'resource-1' });
+    refusedSaveCount = fakeApi.getRequests('PUT /notes/:id').length;
   });
 
   test('is sent when the same user signs in', async () => {
     await signIn(app, buildUser());
 
-    expect(await sendOwnNote(app)).toEqual(['secret', 'own']);
+    expect(await sendNoteAfterExpiry()).toEqual(['secret', 'own']);
   });
 
   test('survives a restart with its photos', async () => {
@@ -115,13 +119,13 @@ describe.each(['POST /media', 'PUT /notes/:id'])('an outbox that got a 401 from 
 
     await signIn(app, buildUser());
 
-    expect(await sendOwnNote(app)).toEqual(['secret', 'own']);
+    expect(await sendNoteAfterExpiry()).toEqual(['secret', 'own']);
   });
 
   test('is erased when another user signs in', async () => {
     await signIn(app, SECOND_USER);
 
-    expect(await sendOwnNote(app)).toEqual(['own']);
+    expect(await sendNoteAfterExpiry()).toEqual(['own']);
     const { storage, fileStore } = await killApp(app);
     expect(fileStore.savedUris.size).toBe(0);
     expect(JSON.stringify([...storage.entries])).not.toMatch(/secret|user-1/);
