@@ -8,7 +8,6 @@ from tumako.accounts.schemas import (
     CodeVerificationSchema,
     SessionSchema,
     UserSchema,
-    UserUpdateSchema,
 )
 from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_settings
@@ -48,16 +47,6 @@ def sign_out() -> str:
 @blueprint.output(UserSchema)
 def get_me() -> User:
     return services.get_user(get_caller_id())
-
-
-@blueprint.patch("/me")
-@blueprint.input(UserUpdateSchema)
-@blueprint.output(UserSchema)
-def update_me(json_data: Payload) -> User:
-    """Set the caller's name, photo or current role. Setting `lastRole` also adds that role."""
-    if "photo_id" in json_data:
-        services.replace_profile_photo(get_caller_id(), json_data.pop("photo_id"))
-    return services.update_user(get_caller_id(), **json_data)
 
 
 @blueprint.put("/me/location-consent")

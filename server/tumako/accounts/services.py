@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
-
 from tumako.accounts.models import Role, User
 from tumako.accounts.schemas import UserSchema
 from tumako.core.context import get_now
@@ -9,8 +7,6 @@ from tumako.core.database import db
 from tumako.core.errors import ConflictError, ForbiddenError, NotFoundError
 from tumako.core.events import SocketEvent
 from tumako.core.queries import lock_row
-from tumako.media.models import Media, MediaPurpose
-from tumako.media.services import attach_media, delete_media
 
 # Sent when someone other than the user changes their account, as an approval does.
 ACCOUNT_UPDATED = SocketEvent("account:updated", UserSchema)
@@ -38,17 +34,6 @@ def update_user(user_id: UUID, name: str | None = None, last_role: Role | None =
         add_role(user, last_role)
         user.last_role = last_role
     return user
-
-
-def replace_profile_photo(user_id: UUID, photo_id: UUID | None) -> None:
-    """Delete the previous photo. A `photo_id` of None leaves the user without one."""
-    user = lock_user(user_id)
-    purpose = MediaPurpose.PROFILE_PHOTO
-    previous_url = user.photo_url
-    user.photo_url = attach_media(user_id, photo_id, purpose, "photo_id").url if photo_id else None
-    for media in db.session.scalars(select(Media).filter_by(owner_id=user_id, purpose=purpose)):
-        if media.url == previous_url and media.id != photo_id:
-            delete_media(media)
 
 
 def add_role(user: User, role: Role) -> None:

@@ -1,4 +1,4 @@
-{% extends "account_closure/page.html" %}
+{% extends "deletion_page/page.html" %}
 
 {% block title %}{{ 'This account is suspended' if is_suspended else 'Nothing to delete' }}{% endblock %}
 

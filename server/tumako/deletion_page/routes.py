@@ -48,7 +48,7 @@ class DeletionForm(ConsoleForm):
 def render_step(step: str, **context: object) -> str:
     settings = get_settings()
     return render_template(
-        f"account_closure/{step}.html",
+        f"deletion_page/{step}.html",
         support_phone=settings.support_phone,
         support_email=settings.support_email,
         **context,

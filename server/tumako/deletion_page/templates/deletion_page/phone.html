@@ -1,4 +1,4 @@
-{% extends "account_closure/page.html" %}
+{% extends "deletion_page/page.html" %}
 {% import "admin/macros.html" as ui %}
 
 {% block title %}Delete your account{% endblock %}
