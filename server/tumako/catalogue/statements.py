@@ -42,6 +42,7 @@ QUERY = bindparam("query", type_=Text)
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
 FEED_STORE_COUNT = bindparam("feed_store_count", type_=Integer)
 SEARCH_STORE_COUNT = bindparam("search_store_count", type_=Integer)
+MAX_DISTANCE_METERS = bindparam("max_distance_meters", type_=Integer)
 CURSOR_ID = bindparam("cursor_id", type_=Uuid)
 PIN = (bindparam("lat", type_=Double), bindparam("lng", type_=Double))
 DISTANCE_METERS = cast(func.distance_meters(Store.lat, Store.lng, *PIN), Integer)
@@ -73,11 +74,11 @@ def build_optional_filter(column: InstrumentedAttribute[Any], name: str) -> Colu
     return parameter.is_(None) | (column == parameter)
 
 
-DELIVERING_STORE_FILTERS = (
+# The exact range is checked afterwards, so that each store's distance is calculated once.
+CANDIDATE_STORE_FILTERS = (
     Store.status == StoreStatus.ACTIVE,
     Store.lat.between(bindparam("south"), bindparam("north")),
     Store.lng.between(bindparam("west"), bindparam("east")),
-    bindparam("max_distance_meters", type_=Integer) >= DISTANCE_METERS,
     build_optional_filter(Store.category, "category"),
 )
 
@@ -119,9 +120,9 @@ def build_rank_filter(
     return CURSOR_ID.is_(None) | (tuple_(rank, id_column) > cursor)
 
 
-def select_delivering_stores(*conditions: ColumnElement[bool]) -> StoreSelect:
+def select_candidate_stores(*conditions: ColumnElement[bool]) -> StoreSelect:
     columns = (*PRODUCT_STORE_COLUMNS, DISTANCE_METERS.label("distance_meters"))
-    return select(*columns).where(*DELIVERING_STORE_FILTERS, *conditions)
+    return select(*columns).where(*CANDIDATE_STORE_FILTERS, *conditions)
 
 
 def limit_to_nearest(stores: StoreSelect, store_count: ColumnElement[int]) -> CTE:
@@ -143,17 +144,17 @@ def select_newest_products(
     )
 
 
-def build_feed_cutoff(stores: CTE) -> ColumnElement[datetime]:
+def build_feed_cutoff(stores: CTE, *conditions: ColumnElement[bool]) -> ColumnElement[datetime]:
     """If one product from each store fills the page, no older product can be on it."""
-    newest = select_newest_products(stores, row_limit=1)
+    newest = select_newest_products(stores, 1, *conditions)
     times = select(newest.c.sort_key).join_from(stores, newest, true()).correlate(None)
     cutoff = times.order_by(newest.c.sort_key.desc()).offset(ROW_LIMIT - 1).limit(1)
     return func.coalesce(cutoff.scalar_subquery(), literal_column("'-infinity'"))
 
 
-def build_feed_statement(stores: CTE) -> Executable:
-    is_recent = Product.created_at >= build_feed_cutoff(stores)
-    products = select_newest_products(stores, ROW_LIMIT, is_recent)
+def build_feed_statement(stores: CTE, *conditions: ColumnElement[bool]) -> Executable:
+    is_recent = Product.created_at >= build_feed_cutoff(stores, *conditions)
+    products = select_newest_products(stores, ROW_LIMIT, is_recent, *conditions)
     return (
         select(products, stores)
         .join_from(stores, products, true())
@@ -166,7 +167,7 @@ def build_feed_statement(stores: CTE) -> Executable:
 def build_product_search_statement(
     matcher: Matcher, store_count: ColumnElement[int] | None
 ) -> Executable:
-    candidates = select_delivering_stores(build_optional_filter(Store.id, "store_id"))
+    candidates = select_candidate_stores(build_optional_filter(Store.id, "store_id"))
     stores = candidates.cte() if store_count is None else limit_to_nearest(candidates, store_count)
     # The join implies this filter. It keeps a common word from reading other stores' products.
     store_ids = func.array(select(stores.c.store_id).correlate(None).scalar_subquery())
@@ -176,6 +177,7 @@ def build_product_search_statement(
     return (
         select(*PRODUCT_COLUMNS, stores, rank)
         .join_from(Product, stores, Product.store_id == stores.c.store_id)
+        .where(stores.c.distance_meters <= MAX_DISTANCE_METERS)
         .where(Product.is_listed, is_near, match.condition, build_rank_filter(rank, Product.id))
         .order_by(rank, Product.id)
         .limit(ROW_LIMIT)
@@ -187,7 +189,8 @@ def build_store_list_statement(matcher: Matcher) -> Executable:
     rank = (match.penalty * PENALTY_WEIGHT + DISTANCE_METERS).label("sort_key")
     return (
         select(*STORE_COLUMNS, DISTANCE_METERS.label("distance_meters"), rank)
-        .where(*DELIVERING_STORE_FILTERS, match.condition, build_rank_filter(rank, Store.id))
+        .where(*CANDIDATE_STORE_FILTERS, DISTANCE_METERS <= MAX_DISTANCE_METERS)
+        .where(match.condition, build_rank_filter(rank, Store.id))
         .order_by(rank, Store.id)
         .limit(ROW_LIMIT)
     )
@@ -203,8 +206,11 @@ STORE_DETAIL = select(
 
 # A vendor's own store is in their feed whenever it delivers to their pin.
 OWN_STORE_FIRST = (Store.vendor_id == bindparam("viewer_id")).desc()
+FEED_STORES = limit_to_nearest(
+    select_candidate_stores().order_by(OWN_STORE_FIRST), FEED_STORE_COUNT
+)
 NEARBY_PRODUCTS = build_feed_statement(
-    limit_to_nearest(select_delivering_stores().order_by(OWN_STORE_FIRST), FEED_STORE_COUNT)
+    FEED_STORES, FEED_STORES.c.distance_meters <= MAX_DISTANCE_METERS
 )
 STORE_PRODUCTS = build_feed_statement(
     select(*PRODUCT_STORE_COLUMNS).where(IS_REQUESTED_STORE).cte()

@@ -46,7 +46,7 @@ LOCATION_UPDATE = SocketEvent("location:update", LocationUpdateSchema)
 
 
 class TrackedOrder(NamedTuple):
-    order: Order
+    id: UUID
     is_position_visible: bool
 
 
@@ -83,11 +83,11 @@ USER_ID = bindparam("user_id", type_=Uuid())
 IS_POSITION_VISIBLE = Order.courier_id.is_distinct_from(USER_ID) | Order.status.in_(
     IN_TRANSIT_STATUSES
 )
-SELECT_TRACKED_ORDERS = select(Order, IS_POSITION_VISIBLE).where(build_tracking_filter(USER_ID))
+SELECT_TRACKED_ORDERS = select(Order.id, IS_POSITION_VISIBLE).where(build_tracking_filter(USER_ID))
 
 
 def list_tracked_orders(user_id: UUID) -> list[TrackedOrder]:
-    rows = db.session.execute(SELECT_TRACKED_ORDERS, {"user_id": user_id})
+    rows = db.session.connection().execute(SELECT_TRACKED_ORDERS, {"user_id": user_id})
     return [TrackedOrder._make(row) for row in rows]
 
 
@@ -112,9 +112,9 @@ def update_position(user_id: UUID, lat: float, lng: float, recorded_at: datetime
 
 def publish_position(presence: ShopperPresence, orders: list[TrackedOrder]) -> None:
     position = {"lat": presence.lat, "lng": presence.lng, "recorded_at": presence.recorded_at}
-    for order, is_position_visible in orders:
+    for order_id, is_position_visible in orders:
         if is_position_visible:
-            emit_to_order_room(LOCATION_UPDATE, order, **position)
+            emit_to_order_room(LOCATION_UPDATE, db.session.get_one(Order, order_id), **position)
 
 
 @register_periodic_task(timedelta(seconds=30))
