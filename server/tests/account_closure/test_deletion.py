@@ -1,5 +1,6 @@
 import pytest
 
+from tests.fakes.faulty_provider import Fault
 from tests.support.catalogue import create_product
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error
@@ -18,6 +19,7 @@ from tests.support.orders import (
     create_delivered_request,
     create_draft_request,
     create_posted_request,
+    get_balances,
     get_order,
 )
 from tests.support.referrals import create_link, open_link
@@ -171,6 +173,33 @@ def test_a_failed_payment_that_succeeds_after_deletion_alerts_the_admin(faulty_p
     advance_time(hours=1)
 
     assert list_open_alert_kinds() == ["payment_after_deletion"]
+
+
+def test_a_charge_that_the_provider_indexes_late_reaches_the_wallet(faulty_provider, customer):
+    faulty_provider.faults = {Fault.TIMEOUT_AFTER_RECORDING, Fault.STATUS_NOT_INDEXED}
+    create_posted_request(customer)
+    request_deletion(customer)
+    advance_time(minutes=1)
+    assert get_row(Payment).status == "failed"
+    assert not is_deleted(customer)
+
+    faulty_provider.faults.clear()
+    advance_time(hours=1)
+
+    assert get_balances(customer) == (44_500, 0)
+
+
+def test_a_charge_that_the_provider_never_recorded_blocks_for_7_days(faulty_provider, customer):
+    faulty_provider.faults = {Fault.TIMEOUT_BEFORE_RECORDING}
+    create_posted_request(customer)
+    request_deletion(customer)
+    advance_time(minutes=1)
+
+    advance_time(days=6)
+    assert not is_deleted(customer)
+
+    advance_time(days=1)
+    assert is_deleted(customer)
 
 
 def test_a_deleted_customer_cannot_be_refunded(customer, shopper, console):

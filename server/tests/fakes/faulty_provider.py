@@ -39,7 +39,10 @@ class FakeFaultyProvider:
         self.faults = set()
         # The outcome of each transfer that is recorded from now on.
         self.outcome = TransferOutcome.SUCCESS
+        self.failure_reason = FailureReason.DECLINED
         self.records = {}
+        # Unlike `sent_requests`, this includes the calls that crashed before they were sent.
+        self.attempted_references = []
         self.sent_requests = []
         self.query_count = 0
         self.was_called_in_transaction = False
@@ -60,6 +63,7 @@ class FakeFaultyProvider:
         return [each.request.amount_ngwee for each in records if each.outcome == "success"]
 
     def send_transfer(self, request):
+        self.attempted_references.append(request.reference)
         if Fault.CRASH_BEFORE_CALL in self.faults:
             raise SimulatedCrashError
         self.sent_requests.append(request)
@@ -92,5 +96,5 @@ class FakeFaultyProvider:
         if outcome == TransferOutcome.SUCCESS:
             return TransferResult(outcome, external_ref="MP240108")
         if outcome == TransferOutcome.FAILED:
-            return TransferResult(outcome, failure_reason=FailureReason.DECLINED)
+            return TransferResult(outcome, failure_reason=self.failure_reason)
         return TransferResult(outcome)

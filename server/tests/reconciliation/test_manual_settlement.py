@@ -109,6 +109,20 @@ def test_settled_payout_is_polled_but_never_resent(withdrawal_id, faulty_provide
     assert withdrawal_id not in faulty_provider.records
 
 
+@pytest.mark.parametrize(
+    ("is_paid", "expected_kinds"), [(True, ["transfer_unconfirmed"]), (False, [])]
+)
+def test_only_a_paid_settlement_that_the_provider_never_records_alerts_the_admin(
+    withdrawal_id, faulty_provider, is_paid, expected_kinds
+):
+    del faulty_provider.records[withdrawal_id]
+    settle_transfer(withdrawal_id, is_paid)
+
+    advance_time(days=7)
+
+    assert list_open_alert_kinds() == expected_kinds
+
+
 def test_agreeing_result_changes_nothing(customer, withdrawal_id, faulty_provider):
     settle_transfer(withdrawal_id, is_paid=True)
 

@@ -9,7 +9,7 @@ from tests.support.money import (
     list_open_alert_kinds,
 )
 from tests.support.orders import get_balances
-from tumako.gateways.interfaces import TransferOutcome
+from tumako.gateways.interfaces import FailureReason, TransferOutcome
 from tumako.wallet import withdrawals
 
 
@@ -67,6 +67,16 @@ def test_refusal_of_a_first_send_restores_the_balance(customer, faulty_provider)
     create_withdrawal(customer, 4_000)
 
     assert get_withdrawal_state(customer) == ("failed", 10_000)
+
+
+def test_empty_payout_account_raises_one_alert(customer, faulty_provider):
+    faulty_provider.outcome = TransferOutcome.FAILED
+    faulty_provider.failure_reason = FailureReason.INSUFFICIENT_FUNDS
+
+    create_withdrawal(customer, 4_000)
+    create_withdrawal(customer, 5_000)
+
+    assert list_open_alert_kinds() == ["payout_account_empty"]
 
 
 def test_refusal_of_a_resend_does_not_restore_a_payout_that_was_made(customer, faulty_provider):

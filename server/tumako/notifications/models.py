@@ -98,6 +98,8 @@ class AlertKind(StrEnum):
     PAYMENT_OVERDUE = auto()
     WITHDRAWAL_OVERDUE = auto()
     TRANSFER_CONTRADICTED = auto()
+    TRANSFER_UNCONFIRMED = auto()
+    PAYOUT_ACCOUNT_EMPTY = auto()
     LEDGER_MISMATCH = auto()
     PARTY_SUSPENDED = auto()
     PAYMENT_AFTER_DELETION = auto()

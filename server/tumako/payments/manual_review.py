@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from tumako.accounts.services import lock_user
 from tumako.core.context import get_now
 from tumako.core.errors import ConflictError
-from tumako.core.money import format_kwacha
 from tumako.core.queries import lock_row
 from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind
 from tumako.payments.models import Transfer, TransferStatus
-from tumako.payments.transfers import complete_transfer
+from tumako.payments.transfers import complete_transfer, describe_transfer
 
 
 @dataclass(frozen=True)
@@ -51,6 +50,6 @@ def flag_contradiction(transfer: Transfer) -> None:
     alert_admin(
         AlertKind.TRANSFER_CONTRADICTED,
         transfer.id,
-        f"{type(transfer).__name__} of {format_kwacha(transfer.amount_ngwee)}: "
+        f"{describe_transfer(transfer)}: "
         f"the provider reports {transfer.provider_status}, contrary to the recorded result",
     )

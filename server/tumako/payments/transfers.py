@@ -10,9 +10,10 @@ from sqlalchemy import ColumnElement, Select, bindparam, select
 
 from tumako.core.context import get_gateways, get_now
 from tumako.core.database import commit_transaction, db
+from tumako.core.money import format_kwacha
 from tumako.core.queries import build_lock_statement, lock_row
 from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
-from tumako.notifications.alerts import resolve_alerts
+from tumako.notifications.alerts import alert_admin, resolve_alerts
 from tumako.notifications.models import AlertKind
 from tumako.payments.models import Payment, Transfer, TransferStatus
 
@@ -23,8 +24,15 @@ MAX_POLL_DELAY = timedelta(minutes=5)
 # A result that is not the provider's own success is queried again throughout this period.
 VERIFICATION_PERIOD = timedelta(days=7)
 MIN_VERIFICATION_DELAY = timedelta(minutes=1)
+UNSENT_CHARGE_RESULT = TransferResult(
+    TransferOutcome.FAILED, failure_reason=FailureReason.PROMPT_EXPIRED
+)
 
 TransferT = TypeVar("TransferT", bound=Transfer)
+
+
+class PresumedFailure(TransferResult):
+    """Ends a charge without a status from the provider, so an earlier send may still succeed."""
 
 
 class Attempt(NamedTuple):
@@ -76,7 +84,7 @@ def calculate_next_attempt_time(transfer: Transfer) -> datetime | None:
     elapsed = now - transfer.completed_at
     if transfer.provider_status == TransferStatus.SUCCESS or elapsed >= VERIFICATION_PERIOD:
         return None
-    return now + max(elapsed, MIN_VERIFICATION_DELAY)
+    return now + min(max(elapsed, MIN_VERIFICATION_DELAY), VERIFICATION_PERIOD - elapsed)
 
 
 def run_attempt(transfer: Transfer, may_send: bool = True) -> Attempt:
@@ -99,16 +107,15 @@ def call_provider(transfer: Transfer, may_send: bool) -> TransferResult:
     is_resend = transfer.attempt_count > 1
     if is_resend and (result := get_status(transfer.id)).outcome != TransferOutcome.NOT_FOUND:
         return result
-    if not may_send:
-        return TransferResult(TransferOutcome.FAILED, failure_reason=FailureReason.PROMPT_EXPIRED)
-    if is_charge:
-        return provider.charge(transfer.to_request())
+    send_transfer = provider.charge if is_charge else provider.payout
+    result = send_transfer(transfer.to_request()) if may_send else UNSENT_CHARGE_RESULT
+    if not is_resend or result.outcome != TransferOutcome.FAILED:
+        return result
 
-    result = provider.payout(transfer.to_request())
-    if is_resend and result.outcome == TransferOutcome.FAILED:
-        # The refusal says nothing about an earlier send, so only a status can restore the balance.
-        return get_status(transfer.id)
-    return result
+    # This failure says nothing about an earlier send, so only a status can restore a balance.
+    if is_charge:
+        return PresumedFailure(result.outcome, failure_reason=result.failure_reason)
+    return get_status(transfer.id)
 
 
 def record_attempt(transfer: Transfer, attempt: Attempt) -> TransferChange:
@@ -119,19 +126,37 @@ def record_attempt(transfer: Transfer, attempt: Attempt) -> TransferChange:
         return TransferChange.NONE
     transfer.lease_expires_at = None
     if attempt.result.outcome in (TransferOutcome.PENDING, TransferOutcome.NOT_FOUND):
+        alert_if_unconfirmed(transfer, attempt.result.outcome)
         return TransferChange.NONE
 
-    provider_status = TransferStatus(attempt.result.outcome)
-    if provider_status == transfer.provider_status:
-        return TransferChange.NONE
-    transfer.provider_status = provider_status
+    is_presumed = isinstance(attempt.result, PresumedFailure)
+    provider_status = None if is_presumed else TransferStatus(attempt.result.outcome)
     if transfer.status == TransferStatus.PENDING:
+        transfer.provider_status = provider_status
         complete_transfer(transfer, attempt.result)
         return TransferChange.COMPLETED
+    if is_presumed or provider_status == transfer.provider_status:
+        return TransferChange.NONE
+    transfer.provider_status = provider_status
     transfer.next_attempt_at = calculate_next_attempt_time(transfer)
     if provider_status == transfer.status:
         return TransferChange.NONE
     return TransferChange.CONTRADICTED
+
+
+def alert_if_unconfirmed(transfer: Transfer, outcome: TransferOutcome) -> None:
+    """Alert the admin if the last poll has left the recorded status unsupported by the provider."""
+    is_consistent = (transfer.status, outcome) == (TransferStatus.FAILED, TransferOutcome.NOT_FOUND)
+    if transfer.next_attempt_at is None and transfer.provider_status is None and not is_consistent:
+        alert_admin(
+            AlertKind.TRANSFER_UNCONFIRMED,
+            transfer.id,
+            f"{describe_transfer(transfer)}: the provider never confirmed the recorded result",
+        )
+
+
+def describe_transfer(transfer: Transfer) -> str:
+    return f"{type(transfer).__name__} of {format_kwacha(transfer.amount_ngwee)}"
 
 
 def complete_transfer(transfer: Transfer, result: TransferResult) -> None:

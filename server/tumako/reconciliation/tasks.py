@@ -5,12 +5,12 @@ from sqlalchemy.dialects.postgresql import insert
 from tumako.core.database import db
 from tumako.core.due_rows import process_due_rows
 from tumako.core.local_time import get_local_date
-from tumako.core.money import format_kwacha
 from tumako.core.tasks import register_periodic_task
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind
 from tumako.orders.ledger import list_mismatches
 from tumako.payments.models import Payment, Transfer, Withdrawal
+from tumako.payments.transfers import describe_transfer
 from tumako.reconciliation.models import LedgerCheck
 from tumako.reconciliation.services import TRANSFER_MODELS, build_overdue_condition
 
@@ -27,10 +27,8 @@ def alert_on_overdue_transfers() -> None:
 
 
 def alert_on_overdue_transfer(transfer: Transfer) -> None:
-    model = type(transfer)
-    amount = format_kwacha(transfer.amount_ngwee)
-    message = f"{model.__name__} of {amount} has no result from the provider"
-    alert_admin(OVERDUE_ALERT_KINDS[model], transfer.id, message)
+    message = f"{describe_transfer(transfer)} has no result from the provider"
+    alert_admin(OVERDUE_ALERT_KINDS[type(transfer)], transfer.id, message)
 
 
 @register_periodic_task(timedelta(minutes=1))

@@ -8,10 +8,11 @@ from sqlalchemy import select
 from tumako.accounts.services import lock_user
 from tumako.core.database import db
 from tumako.core.errors import ConflictError
-from tumako.core.queries import lock_row
+from tumako.core.queries import has_row, lock_row
 from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
-from tumako.gateways.interfaces import TransferOutcome, TransferResult
-from tumako.notifications.models import NotificationType
+from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
+from tumako.notifications.alerts import alert_admin
+from tumako.notifications.models import AdminAlert, AlertKind, NotificationType
 from tumako.notifications.services import notify_user
 from tumako.payments.manual_review import (
     ManualSettlement,
@@ -50,8 +51,17 @@ def apply_payout_attempt(withdrawal: Withdrawal, attempt: Attempt) -> None:
     change = record_attempt(withdrawal, attempt)
     if change == TransferChange.COMPLETED:
         apply_withdrawal_status(withdrawal)
+        if withdrawal.failure_reason == FailureReason.INSUFFICIENT_FUNDS:
+            alert_on_empty_payout_account(withdrawal)
     elif change == TransferChange.CONTRADICTED:
         handle_contradiction(withdrawal, attempt.result)
+
+
+def alert_on_empty_payout_account(withdrawal: Withdrawal) -> None:
+    """Every payout fails until the account is topped up, so keep one alert for each provider."""
+    message = f"Withdrawals are failing. Top up the {withdrawal.provider.upper()} payout account."
+    if not has_row(AdminAlert.resolved_at.is_(None), AdminAlert.message == message):
+        alert_admin(AlertKind.PAYOUT_ACCOUNT_EMPTY, withdrawal.id, message)
 
 
 def settle_withdrawal(withdrawal: Withdrawal, settlement: ManualSettlement) -> None:
