@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.database import get_row
 from tests.support.orders import (
     ADDRESS,
@@ -58,6 +59,17 @@ def test_a_refused_resolution_changes_nothing_and_keeps_the_note(customer, conso
     assert "That outcome does not apply" in response.text
     assert "Nobody home.</textarea>" in response.text
     assert get_order(customer, order_id)["status"] == "posted"
+
+
+@pytest.mark.parametrize(("status", "expected_ngwee"), [("ready", 0), ("picked_up", 10_000)])
+def test_a_vendor_is_reimbursed_only_for_goods_that_left_the_store(
+    customer, vendor, console, status, expected_ngwee
+):
+    order_id = create_catalogue_order(customer, vendor, status)
+
+    console.post(f"/orders/{order_id}/close", resolution="refund_and_reimburse", note="Lost.")
+
+    assert get_balances(vendor) == (0, expected_ngwee)
 
 
 def test_closing_twice_refunds_once(customer, console):

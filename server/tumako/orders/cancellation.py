@@ -9,6 +9,7 @@ from tumako.orders.enums import (
     FailureResolution,
     ItemStatus,
     OrderAction,
+    OrderType,
     Party,
 )
 from tumako.orders.models import Order
@@ -55,11 +56,17 @@ def report_nothing_available(shopper_id: UUID, order_id: UUID) -> Order:
     return order
 
 
+def is_resolution_applicable(order: Order, resolution: FailureResolution) -> bool:
+    if resolution == FailureResolution.REFUND or order.status in IN_TRANSIT_STATUSES:
+        return True
+    # Before transit a shopper may have paid at the till, whereas a vendor still has the goods.
+    return resolution == FailureResolution.REFUND_AND_REIMBURSE and order.type == OrderType.REQUEST
+
+
 def fail_order(order_id: UUID, resolution: FailureResolution, note: str) -> Order:
     """Close an active order as the admin."""
     with apply_action(order_id, OrderAction.FAIL, Party.ADMIN, note) as order:
-        is_in_transit = order.status in IN_TRANSIT_STATUSES
-        if resolution == FailureResolution.SETTLE_AS_DELIVERED and not is_in_transit:
+        if not is_resolution_applicable(order, resolution):
             raise InvalidInputError(
                 "resolution_not_applicable",
                 f"resolution {resolution} needs an order in transit, but it is {order.status}",

@@ -28,7 +28,8 @@ from tumako.wallet.models import WalletTxn
 RESOLUTION_LABELS = {
     FailureResolution.REFUND: "Refund the customer in full. Nobody else is paid.",
     FailureResolution.REFUND_AND_REIMBURSE: (
-        "Goods were lost: refund the customer, and Tumako pays the shopper or vendor for them."
+        "Goods were lost: refund the customer, and Tumako pays the shopper or vendor for them. "
+        "A store order must be on its way."
     ),
     FailureResolution.SETTLE_AS_DELIVERED: (
         "Customer was absent: pay everyone as if delivered. Only for an order on its way."
