@@ -17,7 +17,8 @@ from tests.support.jobs import post_substitute_answer, propose_substitute
 from tests.support.money import advance_time, create_withdrawal, pay_order
 from tests.support.sms import extract_code, record_sms
 from tests.support.verification import DOB, NRC_NUMBER, submit_application
-from tumako.core.database import Base, db
+from tumako.accounts.services import update_user
+from tumako.core.database import Base, db, run_in_transaction
 from tumako.media.models import Media
 from tumako.orders.ledger import list_mismatches
 from tumako.payments.models import Withdrawal
@@ -66,6 +67,7 @@ def act_as_customer(user, shopper, console):
     orders.run_action(shopper, order_id, "start-delivery")
     orders.deliver_order(shopper, user, order_id)
     write_order_content(user, shopper, order_id, console)
+    send_text(shopper, order_id, f"Namukolo, I am at {HOME['address']}")
     orders.run_action(user, orders.create_posted_request(user), "cancel", {"reason": MARKER})
     return order_id
 
@@ -140,7 +142,27 @@ def test_the_other_parties_keep_their_order_history(scenario, shopper, customer)
     for order_id, client in scenario.other_parties.items():
         for path in ("", "/digital-receipt", "/review", "/disputes"):
             assert client.get(f"/orders/{order_id}{path}").status_code == 200
-        assert list_texts(client, order_id) == [None, None, "Thank you"]
+
+
+def test_only_the_chat_of_a_purchase_loses_the_messages_of_other_parties(scenario):
+    delete_account(scenario.user)
+
+    purchase_texts, sale_texts = (
+        list_texts(client, order_id) for order_id, client in scenario.other_parties.items()
+    )
+    assert purchase_texts == [None] * 4
+    assert sale_texts == [None, None, "Thank you"]
+
+
+def test_a_photo_that_was_sent_to_the_customer_is_deleted(customer, shopper):
+    order_id = orders.create_accepted_request(customer, shopper)
+    send_photo(shopper, order_id)
+    orders.run_action(customer, order_id, "cancel")
+    create_withdrawal(customer, 44_500)
+
+    delete_account(customer)
+
+    assert list_rows(Media) == []
 
 
 def test_the_money_records_stay_and_open_in_the_console(scenario, console):
@@ -155,6 +177,17 @@ def test_the_money_records_stay_and_open_in_the_console(scenario, console):
         *(f"/orders/{order_id}" for order_id in scenario.other_parties),
     ):
         assert "Deleted user" in console.get_text(path)
+
+
+def test_a_write_that_raced_the_deletion_is_erased(customer):
+    delete_account(customer)
+    with run_in_transaction():
+        update_user(customer.user_id, name=MARKER)
+    assert search_tables(MARKER) == {"users.name"}
+
+    advance_time(minutes=10)
+
+    assert search_tables(MARKER) == set()
 
 
 def test_the_number_registers_afresh(customer, anonymous, gateways, monkeypatch):

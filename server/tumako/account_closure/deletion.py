@@ -14,6 +14,7 @@ from tumako.accounts.services import ACCOUNT_UPDATED, ensure_not_deleted, get_us
 from tumako.catalogue.stores import pause_store
 from tumako.core.context import get_gateways, get_now
 from tumako.core.database import db, run_after_commit
+from tumako.core.due_rows import process_due_rows
 from tumako.core.errors import ConflictError
 from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
 from tumako.gateways.interfaces import ProviderName
@@ -24,6 +25,8 @@ from tumako.presence.services import go_offline
 from tumako.wallet.withdrawals import request_closing_payout
 
 COMPLETION_SMS = "Your Tumako account and personal data have been deleted, as you asked."
+# Longer than any request can run.
+ERASURE_REPEAT_DELAY = timedelta(minutes=10)
 
 
 @dataclass(frozen=True)
@@ -102,4 +105,16 @@ def complete_deletion(user_id: UUID) -> None:
     if user.phone and user.deletion_requested_at and find_blockers(user).is_empty:
         send_confirmation = partial(get_gateways().sms.send, user.phone, COMPLETION_SMS)
         erase_user(user)
+        user.erasure_due_at = get_now() + ERASURE_REPEAT_DELAY
         run_after_commit(send_confirmation)
+
+
+@register_periodic_task(timedelta(minutes=1))
+def repeat_due_erasures() -> None:
+    process_due_rows(User, User.erasure_due_at <= get_now(), repeat_erasure)
+
+
+def repeat_erasure(locked_user: User) -> None:
+    """Erase the writes of requests that were authenticated before the sessions ended."""
+    erase_user(locked_user)
+    locked_user.erasure_due_at = None

@@ -11,6 +11,7 @@ from tumako.addresses.models import Address
 from tumako.catalogue.models import Product
 from tumako.catalogue.stores import find_own_store
 from tumako.chat.erasure import erase_user_messages
+from tumako.chat.models import Message
 from tumako.core.context import get_now
 from tumako.core.database import Base, db
 from tumako.disputes.models import Dispute
@@ -51,6 +52,7 @@ def erase_user(locked_user: User) -> None:
     erase_user_messages(user_id)
     erase_referral_data(user_id)
     erase_purchase_details(user_id)
+    erase_purchase_chats(user_id)
     erase_order_notes(user_id)
     erase_transfer_details(user_id)
     erase_store(user_id)
@@ -68,6 +70,13 @@ def erase_purchase_details(user_id: UUID) -> None:
     update_rows(OrderItem, is_list_item, name=ERASED_TEXT)
     has_substitute = OrderItem.substitute_name.is_not(None)
     update_rows(OrderItem, is_list_item, has_substitute, substitute_name=ERASED_TEXT)
+
+
+def erase_purchase_chats(user_id: UUID) -> None:
+    """Other parties' messages repeat a customer's name, address and list, or show their home."""
+    is_purchase_message = Message.order_id.in_(select(Order.id).filter_by(customer_id=user_id))
+    update_rows(Message, is_purchase_message, text=None)
+    delete_photos(Media.id.in_(select(Message.photo_id).where(is_purchase_message)))
 
 
 def erase_order_notes(user_id: UUID) -> None:
@@ -127,7 +136,10 @@ def erase_photos(user_id: UUID) -> None:
     is_party_item = OrderItem.order_id.in_(select(Order.id).where(is_party))
     for column in (OrderItem.product_photo_id, OrderItem.substitute_photo_id):
         update_rows(OrderItem, is_party_item, column.in_(media_ids), **{column.key: None})
+    delete_photos(Media.owner_id == user_id)
 
+
+def delete_photos(condition: ColumnElement[bool]) -> None:
     # The files go before the commit: after a crash, their rows remain for the retry to find.
-    for media in db.session.scalars(delete(Media).filter_by(owner_id=user_id).returning(Media)):
+    for media in db.session.scalars(delete(Media).where(condition).returning(Media)):
         delete_images(media)

@@ -66,6 +66,8 @@ class User(RatingMixin, Entity):
     deletion_requested_at: Mapped[datetime | None]
     # Once set, the deletion request cannot be cancelled.
     closing_payout_at: Mapped[datetime | None]
+    # When the erasure of a deleted account runs a second time.
+    erasure_due_at: Mapped[datetime | None]
 
     @property
     def is_deleted(self) -> bool:
@@ -78,6 +80,7 @@ class User(RatingMixin, Entity):
 
 IS_AWAITING_DELETION = User.deletion_requested_at.is_not(None) & User.phone.is_not(None)
 Index(None, User.deletion_requested_at, postgresql_where=IS_AWAITING_DELETION)
+Index(None, User.erasure_due_at, postgresql_where=User.erasure_due_at.is_not(None))
 
 
 class SignInChallenge(Base):

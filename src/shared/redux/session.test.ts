@@ -91,6 +91,18 @@ test('sign-out revokes the token and keeps the theme', async () => {
   });
 });
 
+test('the outbox of a deleted account is erased when its session ends', async () => {
+  const user = buildUser({ deletionRequestedAt: '2026-03-04T08:52:00Z' });
+  fakeApi.stub('GET /me', user);
+  fakeApi.stub('POST /media', createErrorResponse(401, 'unauthorized'));
+  const { store } = await startTestStore({ user });
+
+  await store.dispatch(enqueueSecret);
+
+  await waitFor(() => expect(store.getState().session.user).toBeNull());
+  expect(store.getState().outbox.entries).toEqual([]);
+});
+
 describe.each(['POST /media', 'PUT /notes/:id'])('an outbox that got a 401 from %s', route => {
   let app: TestApp;
   let refusedSaveCount: number;

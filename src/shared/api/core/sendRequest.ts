@@ -46,7 +46,9 @@ function readResponse<Data>(
 
     dispatch(responseReceived({ clockOffsetMs: serverTime - Date.now() }));
     if (status === 401 && requestToken !== null && requestToken === getState().session.token) {
-      dispatch(signedOut({ isExpired: true }));
+      // An expired session keeps its outbox for the next sign-in. A deleted account must not.
+      const isDeleted = Boolean(getState().session.user?.deletionRequestedAt);
+      dispatch(signedOut(isDeleted ? undefined : { isExpired: true }));
     }
     return status < 300 ? { data } : { error: createResponseError(status, data) };
   };

@@ -56,6 +56,15 @@ test('a refused closing payout shows the reason', async () => {
   expect(await screen.findByText(/Your wallet or orders have changed/)).toBeOnTheScreen();
 });
 
+test('a closing payout that the provider refused can be collected again', async () => {
+  const overrides = { isClosingPayoutDue: true, isCancellable: false };
+  fakeApi.stub('GET /me/deletion', buildDeletionState({ availableNgwee: 1500 }, overrides));
+  await renderScreen(DataDeletionScreen);
+
+  expect(await screen.findByText('We could not send your K15')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Collect K15 and finish' })).toBeOnTheScreen();
+});
+
 test('offers no cancellation after the closing payout', async () => {
   const state = buildDeletionState({ hasUnresolvedTransfer: true }, { isCancellable: false });
   fakeApi.stub('GET /me/deletion', state);

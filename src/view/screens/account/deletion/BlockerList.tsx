@@ -21,10 +21,19 @@ const ICONS = {
   balance: Wallet,
   smallBalance: Wallet,
   lastBalance: Wallet,
+  failedPayout: Wallet,
   pendingBalance: Clock,
   transfer: ArrowLeftRight,
   blockedWallet: Lock,
 };
+
+function getSmallBalanceKind(state: DeletionState): keyof typeof ICONS {
+  if (!state.isClosingPayoutDue) {
+    return 'smallBalance';
+  }
+  // Only a confirmed closing payout makes a request irrevocable.
+  return state.isCancellable ? 'lastBalance' : 'failedPayout';
+}
 
 /** Everything that blocks the deletion, each with its way forward. */
 export function BlockerList({ state }: { state: DeletionState }): ReactNode {
@@ -35,7 +44,7 @@ export function BlockerList({ state }: { state: DeletionState }): ReactNode {
   const balance = formatKwacha(blockers.availableNgwee);
 
   const balanceRow = blockers.isBalanceBelowMinimum ? (
-    <BlockerRow kind={state.isClosingPayoutDue ? 'lastBalance' : 'smallBalance'} value={balance} />
+    <BlockerRow kind={getSmallBalanceKind(state)} value={balance} />
   ) : (
     <BlockerRow kind="balance" value={balance} onPress={() => navigation.navigate('Withdrawal')} />
   );
