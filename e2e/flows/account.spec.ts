@@ -34,7 +34,10 @@ test('a dispute is refunded from pending credits', async ({ server, openApp, con
   await expect(page.getByText('The photo shows the damage.')).toBeVisible();
   // K55 of unspent cap, and the K20 that the shopper's K36 paid.
   expect(await customer.api.call('getWallet')).toMatchObject({ availableNgwee: 7500 });
-  expect(await shopper.api.call('getWallet')).toMatchObject({ pendingNgwee: 1600 });
+  expect(await shopper.api.call('getWallet')).toMatchObject({
+    pendingNgwee: 1600,
+    nextCredit: { deductedNgwee: 2000 },
+  });
 });
 
 test('a deletion waits for an order, then for K15, and completes', async ({ server, openApp }) => {

@@ -94,6 +94,7 @@ def deduct_from_credits(dispute: Dispute, credit_ids: Collection[UUID]) -> int:
         remaining_credit_ngwee -= entry.amount_ngwee
         if share_ngwee:
             entry.amount_ngwee -= share_ngwee
+            entry.deducted_ngwee += share_ngwee
             dispute.deductions.append(
                 DisputeDeduction(entry_id=entry.id, user_id=entry.user_id, amount_ngwee=share_ngwee)
             )

@@ -81,6 +81,8 @@ class WalletTxn(Entity):
     reason: Mapped[EntryReason]
     # Never negative: `kind` gives the direction.
     amount_ngwee: Mapped[int]
+    # What dispute refunds have taken from a credit. `amount_ngwee` already excludes it.
+    deducted_ngwee: Mapped[int] = mapped_column(default=0, server_default="0")
     status: Mapped[EntryStatus]
     # The order, cap raise, payment, dispute or withdrawal that caused the entry.
     source_id: Mapped[UUID]

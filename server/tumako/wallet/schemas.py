@@ -26,6 +26,7 @@ class WalletTxnSchema(ResponseSchema):
     kind = EnumField(EntryKind)
     reason = EnumField(EntryReason)
     amount_ngwee = fields.Integer()
+    deducted_ngwee = fields.Integer()
     status = EnumField(EntryStatus)
     order_id = fields.UUID(allow_none=True)
     order_reference = fields.String(allow_none=True)

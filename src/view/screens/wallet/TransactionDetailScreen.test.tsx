@@ -18,6 +18,12 @@ test('promises no date for a credit that a dispute holds', async () => {
   expect(screen.queryByText('Becomes available')).not.toBeOnTheScreen();
 });
 
+test('explains a credit that a dispute reduced', async () => {
+  await renderDetail(buildEntry({ amountNgwee: 1600, deductedNgwee: 2000 }));
+
+  expect(await screen.findByText(/This was K36.*K20 of it went back/)).toBeOnTheScreen();
+});
+
 test('does not link a promoter to the buyer’s receipt', async () => {
   await renderDetail(buildEntry({ reason: 'commission' }));
 

@@ -16,6 +16,7 @@ import {
 } from '@/design-system';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import type { WalletTxn } from '@/shared/api';
+import { formatKwacha } from '@/shared/utils';
 import { QueryView, StackHeader } from '@/view/elements';
 
 import { EntryFacts, WithdrawalFailureBanner } from './components/EntryFacts';
@@ -42,7 +43,7 @@ export function TransactionDetailScreen({
 function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
   const { t } = useTranslation('wallet');
   const navigation = useAppNavigation();
-  const { orderId, reason } = entry;
+  const { orderId, reason, amountNgwee, deductedNgwee } = entry;
   const state = getEntryState(entry);
   const { icon, iconTone, statusTone } = ENTRY_APPEARANCES[state];
 
@@ -71,6 +72,14 @@ function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
         </Text>
       </Card>
       {state === 'held' && <Banner tone="warning" message={t('transaction.heldMessage')} />}
+      {deductedNgwee > 0 && (
+        <Banner
+          message={t('transaction.deductedMessage', {
+            original: formatKwacha(amountNgwee + deductedNgwee),
+            deducted: formatKwacha(deductedNgwee),
+          })}
+        />
+      )}
       <WithdrawalFailureBanner entry={entry} />
       <EntryTimeline entry={entry} />
       <EntryFacts entry={entry} />

@@ -27,6 +27,7 @@ export function buildEntry(overrides: Partial<WalletTxn> = {}): WalletTxn {
     reason: 'shopping_earning',
     status: 'pending',
     amountNgwee: 3600,
+    deductedNgwee: 0,
     orderId: 'order-1',
     orderReference: '4F7K2',
     availableAt: '2026-03-05T08:52:00Z',
