@@ -12,6 +12,9 @@ from tumako.gateways.interfaces import TransferOutcome
 from tumako.orders.models import Order
 from tumako.payments.models import Payment, TransferStatus, Withdrawal
 
+# Amounts are drawn from lists. Into a wide integer range, Hypothesis mixes the constants of
+# whichever modules are imported, and one seed would then give different histories.
+
 # A rule draws an index, and `select_item` applies it to whatever exists when the rule runs.
 INDEXES = st.integers(0, 5)
 FINAL_OUTCOMES = [TransferOutcome.SUCCESS, TransferOutcome.FAILED]
@@ -58,8 +61,9 @@ class MarketplaceState(RuleBasedStateMachine):
         return [each for each in reversed(self.order_customers) if each in matching_ids]
 
     def list_transfers(self, **column_values):
+        """Return the matching transfers in order of creation. Their `created_at` can be equal."""
         transfers = [*list_rows(Payment, **column_values), *list_rows(Withdrawal, **column_values)]
-        return sorted(transfers, key=lambda each: (each.created_at, each.amount_ngwee))
+        return sorted(transfers, key=lambda each: self.provider.attempted_references.index(each.id))
 
     def is_transferred(self, transfer):
         """Return whether the provider has really moved the money."""

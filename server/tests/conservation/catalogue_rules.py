@@ -2,7 +2,6 @@
 
 from collections import Counter
 
-from hypothesis import event
 from hypothesis import strategies as st
 from hypothesis.stateful import initialize, invariant, rule
 
@@ -27,6 +26,7 @@ from tumako.orders.enums import ACTIVE_STATUSES, OrderStatus, OrderType
 from tumako.orders.models import Order
 
 INITIAL_STOCKS = [4, 8, 40]
+PRICES_NGWEE = st.sampled_from([1, 99, 4_999, 12_347, 100_000])
 CARTS = st.dictionaries(st.integers(0, len(INITIAL_STOCKS) - 1), st.integers(1, 3), min_size=1)
 IS_ACTIVE_SALE = (Order.type == OrderType.CATALOGUE) & Order.status.in_(ACTIVE_STATUSES)
 RESTOCKED_STATUSES = (OrderStatus.REJECTED, OrderStatus.CANCELLED)
@@ -65,7 +65,7 @@ class CatalogueRules(PaymentRules):
             self.order_customers[order["id"]] = buyer
             self.post_payment(order["id"], behaviour, useWallet=use_wallet)
 
-    @rule(index=INDEXES, price_ngwee=st.integers(1, 100_000), is_hidden=st.booleans())
+    @rule(index=INDEXES, price_ngwee=PRICES_NGWEE, is_hidden=st.booleans())
     def edit_product(self, index, price_ngwee, is_hidden):
         product_id = select_item(self.product_ids, index)
         catalogue.update_product(self.vendor, product_id, price_ngwee=price_ngwee, hidden=is_hidden)
@@ -95,7 +95,6 @@ class CatalogueRules(PaymentRules):
         """Every unit is either in stock or in an order that was paid and not called off."""
         sold_counts = Counter()
         for order in list_rows(Order, type=OrderType.CATALOGUE):
-            event("Catalogue order", str(order.close_reason or order.status))
             if order.paid_at and order.status not in RESTOCKED_STATUSES:
                 sold_counts.update({str(item.product_id): item.quantity for item in order.items})
         unit_counts = [catalogue.get_stock(each) + sold_counts[each] for each in self.product_ids]

@@ -1,7 +1,7 @@
 """Users who ask for deletion while their money is still moving."""
 
 from hypothesis import strategies as st
-from hypothesis.stateful import invariant, rule
+from hypothesis.stateful import initialize, invariant, rule
 
 from tests.conservation.base import PROVIDER_BEHAVIOURS, MarketplaceState, expect_status
 from tests.support.client import expect_success
@@ -14,6 +14,8 @@ from tumako.core.database import run_in_transaction
 from tumako.orders.models import Order
 from tumako.wallet.services import get_wallet
 
+REMAINDERS_NGWEE = st.sampled_from([1_500, 0, 1, 1_999, 2_000])
+
 
 class DeletionRules(MarketplaceState):
     def __init__(self, *arguments):
@@ -21,7 +23,11 @@ class DeletionRules(MarketplaceState):
         # Separate from `clients`, because the other rules expect their sessions to stay valid.
         self.deletion_clients = []
 
-    @rule(behaviour=PROVIDER_BEHAVIOURS, remainder_ngwee=st.sampled_from([1_500, 0, 1, 1_999]))
+    @initialize(behaviour=PROVIDER_BEHAVIOURS, remainder_ngwee=REMAINDERS_NGWEE)
+    def request_first_deletion(self, behaviour, remainder_ngwee):
+        self.request_deletion(behaviour, remainder_ngwee)
+
+    @rule(behaviour=PROVIDER_BEHAVIOURS, remainder_ngwee=REMAINDERS_NGWEE)
     def request_deletion(self, behaviour, remainder_ngwee):
         client = self.create_client()
         self.deletion_clients.append(client)
@@ -30,7 +36,7 @@ class DeletionRules(MarketplaceState):
         expect_success(client.put("/me/deletion"))
         self.empty_closing_wallets(behaviour, remainder_ngwee)
 
-    @rule(behaviour=PROVIDER_BEHAVIOURS, remainder_ngwee=st.integers(0, 2_000))
+    @rule(behaviour=PROVIDER_BEHAVIOURS, remainder_ngwee=REMAINDERS_NGWEE)
     def empty_closing_wallets(self, behaviour, remainder_ngwee):
         self.set_provider_behaviour(behaviour)
         for client in self.deletion_clients:

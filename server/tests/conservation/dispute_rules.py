@@ -2,7 +2,7 @@ from contextlib import suppress
 from uuid import UUID
 
 from hypothesis import strategies as st
-from hypothesis.stateful import invariant, rule
+from hypothesis.stateful import initialize, invariant, rule
 
 from tests.conservation.base import INDEXES, expect_status, select_item
 from tests.conservation.request_rules import RequestRules
@@ -37,6 +37,10 @@ class DisputeRules(RequestRules):
                 else:
                     amount_ngwee = (order.paid_ngwee - order.refund_ngwee) * refund_percent // 100
                     refund_dispute(dispute.id, amount_ngwee, credit_ids[:credit_count], "Upheld")
+
+    @initialize(refund_percent=REFUND_PERCENTS, credit_count=CREDIT_COUNTS)
+    def dispute_first_job(self, refund_percent, credit_count):
+        self.deliver_disputed_job(True, refund_percent, credit_count)
 
     @rule(index=INDEXES)
     def report_problem(self, index):

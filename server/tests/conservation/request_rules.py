@@ -24,6 +24,7 @@ from tumako.orders.cancellation import fail_order
 from tumako.orders.enums import ACTIVE_STATUSES, FailureResolution
 from tumako.orders.models import HAS_BUSY_SHOPPER, Order
 
+SPENT_PERCENTS = st.sampled_from([67, 1, 33, 99, 100])
 UNRESOLVED_BEHAVIOURS = [
     (TransferOutcome.FAILED, frozenset()),
     (TransferOutcome.PENDING, frozenset()),
@@ -56,12 +57,12 @@ class RequestRules(PaymentRules):
         orders.mark_all_found(self.shopper, order_id)
         return orders.get_order(self.shopper, order_id)
 
-    @initialize(spent_percent=st.integers(1, 100), is_declared=st.booleans())
+    @initialize(spent_percent=SPENT_PERCENTS, is_declared=st.booleans())
     def deliver_first_request(self, spent_percent, is_declared):
         self.finish_shopping(spent_percent, is_declared, ending="deliver")
 
     @rule(
-        cap_ngwee=st.integers(2_000, 250_000),
+        cap_ngwee=st.sampled_from([2_000, 12_347, 40_000, 99_999, 250_000]),
         use_wallet=st.booleans(),
         behaviour=PROVIDER_BEHAVIOURS,
     )
@@ -72,7 +73,7 @@ class RequestRules(PaymentRules):
             self.post_payment(order["id"], behaviour, useWallet=use_wallet)
 
     @rule(
-        increase_ngwee=st.integers(1, 50_000),
+        increase_ngwee=st.sampled_from([1, 999, 5_001, 50_000]),
         use_wallet=st.booleans(),
         behaviour=PROVIDER_BEHAVIOURS,
     )
@@ -84,7 +85,7 @@ class RequestRules(PaymentRules):
             (cap_raise_id,) = (each["id"] for each in cap_raises if each["status"] == "open")
             self.post_payment(job["id"], behaviour, capRaiseId=cap_raise_id, useWallet=use_wallet)
 
-    @rule(spent_percent=st.integers(1, 100), is_declared=st.booleans())
+    @rule(spent_percent=SPENT_PERCENTS, is_declared=st.booleans())
     def add_receipt(self, spent_percent, is_declared):
         job = self.get_job()
         if "add_receipt" in job["allowedActions"]:
@@ -97,7 +98,7 @@ class RequestRules(PaymentRules):
                 )
 
     @rule(
-        spent_percent=st.integers(1, 100),
+        spent_percent=SPENT_PERCENTS,
         is_declared=st.booleans(),
         ending=st.sampled_from(["deliver", "hand_over", "stay_in_transit"]),
     )

@@ -17,11 +17,28 @@ from tests.conservation.referral_rules import ReferralRules
 from tests.conservation.request_rules import RequestRules
 from tests.conservation.withdrawal_rules import WithdrawalRules
 from tests.fakes.faulty_provider import FakeFaultyProvider
-from tests.support.database import delete_all_rows
+from tests.support.database import delete_all_rows, list_rows
+from tumako.accounts.models import User
+from tumako.disputes.models import DisputeDeduction
 from tumako.gateways.interfaces import ProviderName
+from tumako.wallet.models import WalletTxn
 
 SEED = int(os.environ.get("CONSERVATION_SEED", "260"))
 EXAMPLE_COUNT = int(os.environ.get("CONSERVATION_EXAMPLE_COUNT", "15"))
+# The first example draws the first value of every strategy, with which the `initialize` rules
+# reach all of these whatever the seed.
+REQUIRED_STATES = {
+    "shopping_earning",
+    "delivery_earning",
+    "sale",
+    "commission",
+    "unspent_cap",
+    "order_refund",
+    "dispute_refund",
+    "dispute_deduction",
+    "withdrawal",
+    "deleted_user",
+}
 
 
 class MarketplaceMachine(
@@ -35,9 +52,18 @@ class MarketplaceMachine(
     pass
 
 
+def list_reached_states():
+    states = {entry.reason for entry in list_rows(WalletTxn)}
+    states |= {"dispute_deduction" for _ in list_rows(DisputeDeduction)}
+    return states | {"deleted_user" for _ in list_rows(User, phone=None)}
+
+
 def test_money_is_conserved_at_every_step(create_client, settings, gateways, clock, monkeypatch):
+    reached_states = set()
+
     @hypothesis.seed(SEED)
     def create_machine():
+        reached_states.update(list_reached_states())
         delete_all_rows()
         delete_redis_keys(settings)
         clock.reset()
@@ -59,3 +85,5 @@ def test_money_is_conserved_at_every_step(create_client, settings, gateways, clo
             suppress_health_check=list(hypothesis.HealthCheck),
         ),
     )
+
+    assert REQUIRED_STATES - reached_states - list_reached_states() == set()
