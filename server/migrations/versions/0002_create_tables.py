@@ -22,6 +22,8 @@ def upgrade() -> None:
                 "payment_overdue",
                 "withdrawal_overdue",
                 "transfer_contradicted",
+                "transfer_unconfirmed",
+                "payout_account_empty",
                 "ledger_mismatch",
                 "party_suspended",
                 "payment_after_deletion",
@@ -119,6 +121,7 @@ def upgrade() -> None:
         sa.Column("withdrawals_blocked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closing_payout_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("erasure_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("rating_sum", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
@@ -130,6 +133,13 @@ def upgrade() -> None:
         ["deletion_requested_at"],
         unique=False,
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND phone IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_users_erasure_due_at"),
+        "users",
+        ["erasure_due_at"],
+        unique=False,
+        postgresql_where=sa.text("erasure_due_at IS NOT NULL"),
     )
     op.create_table(
         "addresses",
@@ -1476,6 +1486,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("amount_ngwee", sa.Integer(), nullable=False),
+        sa.Column("deducted_ngwee", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -1908,6 +1919,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_admin_sessions_admin_id"), table_name="admin_sessions")
     op.drop_table("admin_sessions")
     op.drop_table("addresses")
+    op.drop_index(
+        op.f("ix_users_erasure_due_at"),
+        table_name="users",
+        postgresql_where=sa.text("erasure_due_at IS NOT NULL"),
+    )
     op.drop_index(
         op.f("ix_users_deletion_requested_at"),
         table_name="users",

@@ -1891,6 +1891,7 @@ export type WalletTxn = {
   amountNgwee: number;
   availableAt: string | null;
   createdAt: string;
+  deductedNgwee: number;
   id: string;
   isHeld: boolean;
   kind: 'credit' | 'refund' | 'payment' | 'withdrawal';
