@@ -28,12 +28,13 @@ export function GreetingHeader({ role, isApproved }: GreetingHeaderProps): React
   const user = useCurrentUser();
   const period = getDayPeriod(getLusakaHour(useServerNow(60_000)));
   const name = user?.name?.split(' ')[0] ?? '';
-  const isShort = useIsCompactLayout() || name.length > MAX_GREETED_NAME_LENGTH;
+  const isCompact = useIsCompactLayout();
+  const isShort = isCompact || name.length > MAX_GREETED_NAME_LENGTH;
   const status = isApproved ? t(`${role}.verified`) : t(`common:roles.${role}`);
 
   return (
     <TabHeader
-      leading={user && <UserAvatar user={user} size={44} />}
+      leading={user && !isCompact && <UserAvatar user={user} size={44} />}
       title={t(`greeting.${isShort ? 'short' : period}`, { name })}
       subtitle={
         user?.ratingAvg
