@@ -98,6 +98,16 @@ def test_search_pages_without_gaps_or_repeats(customer, create_vendor, query):
     assert read_all_pages(customer, "/products/search", query=query) == expected_names
 
 
+def test_feed_includes_the_callers_store_beyond_the_nearest(create_vendor, settings, monkeypatch):
+    monkeypatch.setattr(settings, "feed_store_count", 2)
+    create_product(create_vendor(100), name="Bread")
+    create_product(create_vendor(200), name="Eggs")
+    distant_vendor = create_vendor(9000)
+    create_product(distant_vendor, name="Kapenta")
+
+    assert sorted(list_names(distant_vendor, "/products")) == ["Bread", "Kapenta"]
+
+
 def test_search_reaches_stores_beyond_the_feed(customer, create_vendor, settings, monkeypatch):
     monkeypatch.setattr(settings, "feed_store_count", 1)
     monkeypatch.setattr(settings, "search_store_count", 1)
