@@ -3,7 +3,6 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  SkeletonGrid,
   SkeletonList,
   spacing,
   Spinner,
@@ -15,8 +14,6 @@ import {
 
 import { isAccessError, isRefreshError, QueryError, StaleContentBanner } from './QueryError';
 
-/** Each cell carries half of the gap between columns, and the list the rest of the margin. */
-const CELL_PADDING = spacing.md / 2;
 /** Without this, a row inserted at the top would land above the visible area. */
 const CONTENT_POSITION = { disabled: true };
 /** Rows within this many dp of the visible area are rendered, and download their pictures. */
@@ -34,7 +31,7 @@ export interface PagedListResult<Item> {
 
 interface PagedListViewProps<Item> extends Pick<
   FlashListProps<Item>,
-  'numColumns' | 'getItemType' | 'extraData' | 'testID'
+  'getItemType' | 'extraData' | 'testID'
 > {
   list: PagedListResult<Item>;
   renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
@@ -55,8 +52,7 @@ export function PagedListView<Item>({
   list,
   renderItem,
   empty,
-  numColumns = 1,
-  skeleton = numColumns > 1 ? <SkeletonGrid /> : <SkeletonList />,
+  skeleton = <SkeletonList />,
   header,
   gap = 'md',
   ...listProps
@@ -80,7 +76,6 @@ export function PagedListView<Item>({
         {...listProps}
         data={items}
         renderItem={renderCell}
-        numColumns={numColumns}
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         refreshControl={refreshControl}
@@ -91,14 +86,14 @@ export function PagedListView<Item>({
         tabIndex={0}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Stack style={[styles.fixedCell, (Boolean(header) || isStale) && styles.header]}>
+          <Stack style={(Boolean(header) || isStale) && styles.header}>
             {isStale && <StaleContentBanner onRetry={refresh} />}
             {header}
           </Stack>
         }
         ListEmptyComponent={<View style={styles.cell}>{items ? empty : placeholder}</View>}
         ListFooterComponent={
-          <View style={[styles.fixedCell, { paddingBottom: clearance + spacing.md }]}>
+          <View style={{ paddingBottom: clearance + spacing.md }}>
             {isLoadingMore && <Spinner />}
             {isStale && hasMore && <StaleContentBanner onRetry={loadMore} />}
           </View>
@@ -111,8 +106,7 @@ export function PagedListView<Item>({
 const styles = StyleSheet.create({
   // The list extends over the screen's margins, so that it does not clip the rows' shadows.
   container: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg - CELL_PADDING, paddingTop: spacing.sm },
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
-  fixedCell: { paddingHorizontal: CELL_PADDING },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  cell: { flexGrow: 1 },
   header: { paddingBottom: spacing.md },
 });

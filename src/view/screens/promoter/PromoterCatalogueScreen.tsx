@@ -8,7 +8,7 @@ import { useSearchText } from '@/hooks/useSearchText';
 import { useGetPromoterStatsQuery, type PromotableProduct } from '@/shared/api';
 import { promotableProductPages } from '@/shared/api/referrals';
 import { formatKwacha } from '@/shared/utils';
-import { CategoryChips, PagedListView, TabHeader, type StoreCategory } from '@/view/elements';
+import { CategoryChips, PagedGridView, TabHeader, type StoreCategory } from '@/view/elements';
 
 import { ProductSheet } from './catalogue/ProductSheet';
 import { PromotableProductCard } from './catalogue/PromotableProductCard';
@@ -57,10 +57,9 @@ export function PromoterCatalogueScreen(): ReactNode {
       </Row>
       <CategoryChips value={category} onChange={setCategory} />
       {selectedProduct && <ProductSheet {...visibility} product={selectedProduct} />}
-      <PagedListView
+      <PagedGridView
         key={`${sort}:${category}:${query}`}
         list={list}
-        numColumns={2}
         keyExtractor={product => product.id}
         renderItem={renderProduct}
         empty={
