@@ -19,7 +19,7 @@ JPEG_QUALITY = 72
 # A thumbnail takes the first of these sizes at which it fits the byte limit of its purpose.
 THUMBNAIL_EDGE_PIXELS = (320, 272, 232, 196, 160, 128, 96)
 THUMBNAIL_QUALITY = 55
-# Customer Home loads about 6 logos and 12 product photos, within 150 KB.
+# Customer Home loads 6 logos and about 10 product photos, within 150 KB.
 THUMBNAIL_MAX_BYTES = {MediaPurpose.STORE_LOGO: 3_000, MediaPurpose.PRODUCT_PHOTO: 8_000}
 DEFAULT_THUMBNAIL_MAX_BYTES = 20_000
 # JPEG's own limit. Resizing a longer, narrow PNG takes gigabytes for its filter coefficients.
