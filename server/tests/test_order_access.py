@@ -14,26 +14,29 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from dev.settings import SERVER_DIRECTORY
-from tests.support.chat import release_job, send_photo
+from tests.support.chat import send_photo
 from tests.support.client import expect_success, get_error
 from tests.support.database import list_rows
 from tests.support.disputes import get_only_dispute, open_dispute
+from tests.support.jobs import (
+    REASON,
+    SUBSTITUTE,
+    post_substitute_answer,
+    propose_substitute,
+    release_job,
+)
 from tests.support.orders import (
     bring_online,
     create_accepted_request,
-    get_courier_code,
-    get_order,
+    hand_over_order,
     mark_all_found,
-    post_handover,
     post_receipt,
     run_action,
 )
 from tumako.core.events import socketio
 from tumako.media.models import Media
 
-REASON = {"reason": "I cannot make it"}
 PHOTO = {"photoId": str(uuid4())}
-SUBSTITUTE = {"name": "500 g chisense", "priceNgwee": 17_000}
 
 ROUTE_BODIES = {
     "GET /orders/{order_id}": None,
@@ -109,7 +112,7 @@ def scenario(create_client, customer, shopper, courier, stranger, anonymous):
     run_action(former_courier, order_id, "accept-delivery")
     messages.append(send_photo(former_courier, order_id))
     run_action(former_courier, order_id, "release-delivery", REASON)
-    order = expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
+    order = hand_over_order(shopper, courier, order_id)
     open_dispute(customer, order_id, photoId=customer.upload_image("dispute_photo"))
     dispute = get_only_dispute(customer, order_id)
     return SimpleNamespace(
@@ -139,11 +142,8 @@ def scenario(create_client, customer, shopper, courier, stranger, anonymous):
 
 
 def substitute_first_item(customer, shopper, order_id):
-    path = f"items/{get_order(shopper, order_id)['items'][0]['id']}/substitute"
-    proposal = SUBSTITUTE | {"photoId": shopper.upload_image("substitute_photo")}
-    item = expect_success(shopper.put(f"/orders/{order_id}/{path}", proposal))["items"][0]
-    answer = {"isApproved": True, "proposedAt": item["substituteProposedAt"]}
-    run_action(customer, order_id, f"{path}/answer", answer)
+    item = propose_substitute(shopper, order_id, photoId=shopper.upload_image("substitute_photo"))
+    expect_success(post_substitute_answer(customer, order_id, item))
     return item
 
 

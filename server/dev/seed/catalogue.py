@@ -7,17 +7,14 @@ from itertools import groupby, zip_longest
 from operator import itemgetter
 from pathlib import Path
 
-from sqlalchemy import select
-
 from dev.seed.accounts import VENDOR_PHONE, create_account, get_account
 from dev.seed.illustrations import Tint, store_illustration
 from dev.seed.support import advance_clock
 from tumako.accounts.models import Role
 from tumako.catalogue.hours import WEEKDAYS, DayHours
-from tumako.catalogue.models import Product, Store, StoreCategory
+from tumako.catalogue.models import Store, StoreCategory
 from tumako.catalogue.products import create_product
 from tumako.catalogue.stores import create_store
-from tumako.core.database import db
 from tumako.media.models import MediaPurpose
 
 CsvRow = dict[str, str]
@@ -76,7 +73,3 @@ def seed_product(store: Store, row: CsvRow, extra_styles: list[tuple[Tint, int]]
         "commission_pct": Decimal(row["commission_pct"]),
     }
     create_product(store.vendor_id, column_values)
-
-
-def get_seeded_product(name: str) -> Product:
-    return db.session.scalars(select(Product).filter_by(name=name)).one()

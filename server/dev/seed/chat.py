@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from dev.seed.illustrations import Tint, store_illustration
+from dev.seed.illustrations import BAGS_ASSET, Tint, store_illustration
 from dev.seed.support import rewind_clock
 from tumako.chat.members import mark_messages_read
 from tumako.chat.schemas import MAX_SEQUENCE
@@ -20,7 +20,6 @@ from tumako.orders.models import Order
 
 MAX_ORDER_AGE = timedelta(days=7)
 LINE_INTERVAL = timedelta(seconds=40)
-BAGS_ASSET = "1f6cd-fe0f"
 PHOTO_CAPTION = "All packed and ready."
 
 # The lines that follow each status. The earner speaks first, and the customer every second line.

@@ -3,11 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from dev.seed.accounts import (
-    COURIER_PHONE,
-    get_account,
-)
-from dev.seed.illustrations import Tint, store_illustration
+from dev.seed.accounts import COURIER_PHONE, get_account
+from dev.seed.illustrations import BAGS_ASSET, Tint, store_illustration
 from dev.seed.support import advance_clock
 from tumako.accounts.models import Role
 from tumako.core.context import get_now
@@ -18,8 +15,6 @@ from tumako.orders.couriers import hand_over_order
 from tumako.orders.delivery import deliver_order, start_delivery
 from tumako.orders.models import Order
 from tumako.presence.services import go_online, stop_sharing_location
-
-BAGS_ASSET = "1f6cd-fe0f"
 
 
 def deliver_packed_order(sender_id: UUID, order: Order, is_handed_over: bool) -> None:

@@ -11,6 +11,7 @@ from tumako.media.models import MediaPurpose
 from tumako.media.services import store_image
 
 ASSET_DIRECTORY = Path(__file__).parents[3] / "node_modules/@lobehub/fluent-emoji-3d/assets"
+BAGS_ASSET = "1f6cd-fe0f"
 CANVAS_PIXELS = 400
 
 

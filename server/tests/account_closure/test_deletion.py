@@ -4,15 +4,11 @@ from tests.fakes.faulty_provider import Fault
 from tests.support.catalogue import create_product
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error
+from tests.support.clock import advance_time
 from tests.support.database import get_row
 from tests.support.disputes import open_dispute, post_dismissal, post_refund
-from tests.support.money import (
-    advance_time,
-    create_withdrawal,
-    fund_wallet,
-    list_open_alert_kinds,
-    post_withdrawal,
-)
+from tests.support.money import create_withdrawal, fund_wallet, post_withdrawal
+from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import (
     MOBILE_MONEY,
     REQUEST,

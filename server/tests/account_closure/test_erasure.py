@@ -11,10 +11,11 @@ from tests.support.catalogue import create_product, create_store
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.chat import list_texts, send_photo, send_text
 from tests.support.client import expect_success
+from tests.support.clock import advance_time
 from tests.support.database import get_row, list_rows
 from tests.support.disputes import open_dispute, post_dismissal
 from tests.support.jobs import post_substitute_answer, propose_substitute
-from tests.support.money import advance_time, create_withdrawal, pay_order
+from tests.support.money import create_withdrawal, pay_order
 from tests.support.sms import extract_code, record_sms
 from tests.support.verification import DOB, NRC_NUMBER, submit_application
 from tumako.accounts.services import update_user

@@ -1,7 +1,7 @@
 from tests.support.client import get_error
 from tests.support.database import get_row
 from tests.support.jobs import create_assigned_request
-from tests.support.money import list_open_alert_kinds
+from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import create_accepted_request, create_shopping_request, get_order
 from tests.support.sms import extract_code, record_sms
 from tumako.accounts.models import User

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.fakes.mobile_money import ProviderMode
-from tests.support.client import expect_success
 from tests.support.database import get_row
+from tests.support.money import create_withdrawal
 from tests.support.orders import (
     MOBILE_MONEY,
     bring_online,
@@ -20,16 +20,12 @@ from tumako.payments.models import Payment, Withdrawal
 EVIDENCE = {"external_ref": "MP240101", "note": "Confirmed on the statement."}
 
 
-def withdraw_k100(client):
-    expect_success(client.post("/wallet/withdrawals", MOBILE_MONEY | {"amountNgwee": 10_000}))
-
-
 @pytest.fixture
 def withdrawal_path(customer, shopper, provider, clock):
     """The console path of an overdue K100 withdrawal from a balance of K345.50."""
     create_delivered_request(customer, shopper)
     provider.set_mode(ProviderMode.UNRESPONSIVE)
-    withdraw_k100(shopper)
+    create_withdrawal(shopper, 10_000)
     clock.advance(minutes=30)
     run_periodic_tasks()
     return f"/transfers/{get_row(Withdrawal).id}"
@@ -100,7 +96,7 @@ def test_the_overview_totals_only_the_current_lusaka_day(customer, shopper, cloc
     create_delivered_request(customer, shopper)
     clock.advance(minutes=1)
     create_delivered_request(customer, shopper)
-    withdraw_k100(shopper)
+    create_withdrawal(shopper, 10_000)
 
     assert calculate_figures() == {
         "collected_ngwee": 44_500,

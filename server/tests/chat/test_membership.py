@@ -2,21 +2,14 @@
 
 import pytest
 
-from tests.support.chat import (
-    get_unread_counts,
-    list_texts,
-    mark_read,
-    release_job,
-    send_photo,
-    send_text,
-)
+from tests.support.chat import get_unread_counts, list_texts, mark_read, send_photo, send_text
 from tests.support.client import expect_success, get_error
+from tests.support.jobs import release_job
 from tests.support.orders import (
     bring_online,
     create_packed_request,
-    get_courier_code,
+    hand_over_order,
     post_action,
-    post_handover,
     run_action,
 )
 from tumako.chat.erasure import erase_user_messages
@@ -72,7 +65,7 @@ def test_earlier_messages_never_count_as_unread(customer, order_id, replace_shop
 def test_a_courier_reads_from_the_handover(customer, shopper, courier):
     order_id = create_packed_request(customer, shopper)
     send_text(customer, order_id, "Before")
-    expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
+    hand_over_order(shopper, courier, order_id)
 
     send_text(courier, order_id, "After")
 

@@ -1,13 +1,13 @@
 """Real sockets on two server processes, which share only PostgreSQL and Redis."""
 
 import pytest
-import requests
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
-from tests.support.chat import list_texts, mark_read, release_job, send_text
+from tests.support.chat import list_texts, mark_read, send_text
 from tests.support.client import expect_success
 from tests.support.database import get_row, list_rows
-from tests.support.live_server import TIMEOUT_SECONDS, wait_until
+from tests.support.jobs import release_job
+from tests.support.live_server import wait_until
 from tests.support.orders import bring_online, run_action
 from tests.support.presence import send_position
 from tumako.accounts.models import SocketConnection
@@ -30,16 +30,13 @@ def join_order(connect_socket, live_server, order_id):
 
 
 def post_to_server(server, client, path, body=None):
-    headers = {"Authorization": f"Bearer {client.token}"}
-    response = requests.post(server.url + path, json=body, headers=headers, timeout=TIMEOUT_SECONDS)
+    response = server.send_request(client, "POST", path, json=body)
     assert response.ok, response.text
 
 
 def drain_event_names(socket):
     """Return and forget the names of the socket's events, once all earlier ones have arrived."""
-    socketio.emit("barrier", {"ok": True}, to=socket.get_sid())
-    socket.wait_for_event("barrier")
-    names = {name for name, _payload in socket.events} - {"barrier"}
+    names = {name for name, _payload in socket.wait_for_pending_events()}
     socket.events.clear()
     return names
 

@@ -14,8 +14,8 @@ from tests.conservation.base import (
     expect_status,
     select_item,
 )
+from tests.support.clock import advance_time
 from tests.support.database import list_rows
-from tests.support.money import advance_time
 from tumako.core.database import run_in_transaction
 from tumako.core.errors import ConflictError
 from tumako.gateways.interfaces import TransferOutcome

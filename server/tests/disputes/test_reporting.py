@@ -2,8 +2,9 @@ import pytest
 from sqlalchemy import text
 
 from tests.support.client import get_error
+from tests.support.clock import advance_time
 from tests.support.disputes import REPORT, get_only_dispute, open_dispute, post_dispute
-from tests.support.money import advance_time, count_notifications, list_open_alert_kinds
+from tests.support.notifications import count_notifications, list_open_alert_kinds
 from tests.support.orders import (
     create_delivered_request,
     create_delivering_request,

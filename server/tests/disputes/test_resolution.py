@@ -8,6 +8,7 @@ import pytest
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.chat import send_photo, send_text
 from tests.support.client import run_concurrently
+from tests.support.clock import advance_time
 from tests.support.console import ConsoleClient
 from tests.support.database import get_row, list_rows
 from tests.support.disputes import (
@@ -17,7 +18,7 @@ from tests.support.disputes import (
     post_dismissal,
     post_refund,
 )
-from tests.support.money import advance_time, list_open_alert_kinds
+from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import create_delivered_request, create_posted_request, get_balances
 from tumako.admin.models import AuditEntry
 from tumako.admin.views.overview import calculate_figures

@@ -4,7 +4,8 @@ import pytest
 
 from tests.fakes.faulty_provider import Fault
 from tests.fakes.provider_servers import FakeAirtelServer, FakeMtnServer
-from tests.support.money import advance_time, create_withdrawal, fund_wallet, get_withdrawal_entry
+from tests.support.clock import advance_time
+from tests.support.money import create_withdrawal, fund_wallet, get_withdrawal_entry
 from tests.support.orders import get_balances
 from tumako.gateways import provider_client
 from tumako.gateways.interfaces import ProviderName, TransferOutcome, TransferResult

@@ -9,6 +9,7 @@ from tests.support.client import get_error, run_concurrently
 from tests.support.database import list_rows
 from tests.support.orders import (
     MOBILE_MONEY,
+    NOT_ALLOWED,
     create_accepted_request,
     create_draft_request,
     create_posted_request,
@@ -77,7 +78,7 @@ def test_cancellation_frees_the_shopper(customer, shopper):
 def test_cancellation_is_refused_once_shopping_has_started(customer, shopper):
     response = post_action(customer, create_shopping_request(customer, shopper), "cancel")
 
-    assert get_error(response) == (409, "action_not_allowed")
+    assert get_error(response) == NOT_ALLOWED
     assert get_balances(customer) == (0, 0)
 
 

@@ -4,9 +4,11 @@ from tests.fakes.mobile_money import ProviderMode
 from tests.support.catalogue import get_stock
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error, run_concurrently
+from tests.support.clock import advance_time
 from tests.support.database import list_rows
 from tests.support.orders import (
     MOBILE_MONEY,
+    NOT_ALLOWED,
     create_accepted_request,
     create_delivered_request,
     create_delivering_request,
@@ -20,24 +22,12 @@ from tests.support.orders import (
     post_action,
     run_action,
 )
-from tumako.core.tasks import run_periodic_tasks
 from tumako.notifications.models import AdminAlert, AlertKind
 from tumako.orders import deadlines
 
 
 @pytest.fixture
-def advance_time(clock):
-    """Return a function that moves the clock and then runs the periodic tasks."""
-
-    def advance_and_run_tasks(**duration):
-        clock.advance(**duration)
-        run_periodic_tasks()
-
-    return advance_and_run_tasks
-
-
-@pytest.fixture
-def read_statuses_at_deadline(advance_time, customer):
+def read_statuses_at_deadline(customer):
     """Return a function that reads the status one second before `minutes` pass, and then."""
 
     def read_statuses(order_id, minutes):
@@ -58,7 +48,7 @@ def test_draft_expires_30_minutes_after_creation(customer, read_statuses_at_dead
 
 
 def test_draft_expires_30_minutes_after_its_first_failed_payment(
-    customer, provider, advance_time, read_statuses_at_deadline
+    customer, provider, read_statuses_at_deadline
 ):
     provider.set_mode(ProviderMode.REFUSE)
     order_id = create_draft_request(customer)
@@ -69,13 +59,13 @@ def test_draft_expires_30_minutes_after_its_first_failed_payment(
     assert read_statuses_at_deadline(order_id, 10) == ("draft", "expired")
 
 
-def test_expired_draft_cannot_be_paid(customer, advance_time):
+def test_expired_draft_cannot_be_paid(customer):
     order_id = create_draft_request(customer)
     advance_time(minutes=30)
 
     response = post_action(customer, order_id, "payments", MOBILE_MONEY)
 
-    assert get_error(response) == (409, "action_not_allowed")
+    assert get_error(response) == NOT_ALLOWED
 
 
 def test_unaccepted_request_is_refunded_after_60_minutes(customer, read_statuses_at_deadline):
@@ -105,9 +95,7 @@ def test_unstarted_job_is_posted_again_after_45_minutes(
     assert shopper.get(f"/orders/{order_id}").status_code == 404
 
 
-def test_released_request_has_another_60_minutes(
-    customer, shopper, advance_time, read_statuses_at_deadline
-):
+def test_released_request_has_another_60_minutes(customer, shopper, read_statuses_at_deadline):
     order_id = create_accepted_request(customer, shopper)
     advance_time(minutes=40)
     run_action(shopper, order_id, "release", {"reason": "Puncture"})
@@ -118,9 +106,7 @@ def test_released_request_has_another_60_minutes(
 @pytest.mark.parametrize(
     "create_order", [create_shopping_request, create_packed_request, create_delivering_request]
 )
-def test_order_unchanged_for_3_hours_alerts_the_admin_once(
-    customer, shopper, advance_time, create_order
-):
+def test_order_unchanged_for_3_hours_alerts_the_admin_once(customer, shopper, create_order):
     create_order(customer, shopper)
     alert_counts = []
 
@@ -131,7 +117,7 @@ def test_order_unchanged_for_3_hours_alerts_the_admin_once(
     assert alert_counts == [0, 1, 1]
 
 
-def test_accepted_catalogue_order_becomes_overdue_and_stays_open(customer, vendor, advance_time):
+def test_accepted_catalogue_order_becomes_overdue_and_stays_open(customer, vendor):
     order_id = create_catalogue_order(customer, vendor)
     run_action(vendor, order_id, "accept")
 
@@ -140,7 +126,7 @@ def test_accepted_catalogue_order_becomes_overdue_and_stays_open(customer, vendo
     assert (get_order(customer, order_id)["status"], count_overdue_alerts()) == ("accepted", 1)
 
 
-def test_overdue_order_stops_sharing_the_position(customer, shopper, advance_time):
+def test_overdue_order_stops_sharing_the_position(customer, shopper):
     order_id = create_shopping_request(customer, shopper)
 
     advance_time(hours=3)
@@ -148,7 +134,7 @@ def test_overdue_order_stops_sharing_the_position(customer, shopper, advance_tim
     assert get_order(customer, order_id)["position"] is None
 
 
-def test_progress_resolves_the_overdue_alert(customer, shopper, advance_time):
+def test_progress_resolves_the_overdue_alert(customer, shopper):
     order_id = create_shopping_request(customer, shopper)
     advance_time(hours=3)
 
@@ -157,7 +143,7 @@ def test_progress_resolves_the_overdue_alert(customer, shopper, advance_time):
     assert (get_order(customer, order_id)["overdueAt"], count_overdue_alerts()) == (None, 0)
 
 
-def test_customer_settings_do_not_resume_position_sharing(customer, shopper, advance_time):
+def test_customer_settings_do_not_resume_position_sharing(customer, shopper):
     order_id = create_delivering_request(customer, shopper)
     advance_time(hours=3)
 
@@ -181,7 +167,7 @@ def test_concurrent_workers_refund_once(app, customer, clock):
     assert get_balances(customer) == (44_500, 0)
 
 
-def test_failure_on_one_order_does_not_block_the_others(customer, advance_time, monkeypatch):
+def test_failure_on_one_order_does_not_block_the_others(customer, monkeypatch):
     def raise_error(_order_id):
         raise RuntimeError("Injected failure")
 

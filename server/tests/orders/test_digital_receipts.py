@@ -1,12 +1,11 @@
-from tests.support.client import expect_success, get_error
+from tests.support.client import get_error
 from tests.support.money import fund_wallet, pay_order
 from tests.support.orders import (
     create_delivered_request,
     create_draft_request,
     create_packed_request,
     create_posted_request,
-    get_courier_code,
-    post_handover,
+    hand_over_order,
     run_action,
 )
 from tumako.gateways.interfaces import TransferOutcome
@@ -65,6 +64,6 @@ def test_shopper_does_not_see_how_the_customer_paid(customer, shopper):
 
 def test_courier_and_stranger_cannot_read_the_receipt(customer, shopper, courier, stranger):
     order_id = create_packed_request(customer, shopper)
-    expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
+    hand_over_order(shopper, courier, order_id)
 
     assert [get_receipt(each, order_id).status_code for each in (courier, stranger)] == [404, 404]

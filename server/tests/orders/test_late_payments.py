@@ -3,13 +3,10 @@
 import pytest
 
 from tests.fakes.faulty_provider import Fault
-from tests.support.money import (
-    advance_time,
-    count_notifications,
-    fund_wallet,
-    list_open_alert_kinds,
-    pay_order,
-)
+from tests.support.clock import advance_time
+from tests.support.jobs import request_cap_raise
+from tests.support.money import fund_wallet, pay_order
+from tests.support.notifications import count_notifications, list_open_alert_kinds
 from tests.support.orders import (
     create_draft_request,
     create_shopping_request,
@@ -24,8 +21,7 @@ from tumako.gateways.interfaces import TransferOutcome
 def cap_raise(customer, shopper, faulty_provider):
     """Return the ids of an order and of its open cap raise of K100."""
     order_id = create_shopping_request(customer, shopper)
-    order = run_action(shopper, order_id, "cap-raises", {"newCapNgwee": 50_000})
-    return order_id, order["capRaises"][0]["id"]
+    return order_id, request_cap_raise(shopper, order_id)
 
 
 def test_success_after_the_draft_expired_goes_to_the_wallet_once(customer, faulty_provider):

@@ -4,8 +4,10 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
+from tests.support.clock import advance_time
 from tests.support.database import list_rows
-from tests.support.money import advance_time, create_withdrawal, list_open_alert_kinds
+from tests.support.money import create_withdrawal
+from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import create_delivered_request, create_posted_request
 from tumako.core.database import db
 from tumako.reconciliation import tasks

@@ -4,9 +4,12 @@ import pytest
 
 from tests.fakes.faulty_provider import Fault
 from tests.support.client import get_error, run_concurrently
-from tests.support.money import advance_time, count_notifications, fund_wallet, pay_order
+from tests.support.clock import advance_time
+from tests.support.money import fund_wallet, pay_order
+from tests.support.notifications import count_notifications
 from tests.support.orders import (
     MOBILE_MONEY,
+    NOT_ALLOWED,
     create_draft_request,
     get_balances,
     get_order,
@@ -99,7 +102,7 @@ def test_expired_draft_cannot_be_paid(customer, order_id):
 
     response = post_action(customer, order_id, "payments", MOBILE_MONEY)
 
-    assert get_error(response) == (409, "action_not_allowed")
+    assert get_error(response) == NOT_ALLOWED
 
 
 @pytest.mark.parametrize(

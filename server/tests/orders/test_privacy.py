@@ -18,15 +18,13 @@ from tests.support.orders import (
     create_posted_request,
     create_shopping_request,
     deliver_order,
-    get_courier_code,
     get_order,
+    hand_over_order,
     mark_all_found,
     post_action,
-    post_handover,
     post_receipt,
     run_action,
 )
-from tumako.core.events import get_user_room, socketio
 from tumako.orders.models import Order
 
 LIST_PATHS = [
@@ -62,20 +60,9 @@ def list_visible_data(client):
     return find_private_data([response.json for response in responses])
 
 
-def drain_events(client, socket):
-    """Return the events that were emitted to `socket` before this call."""
-    socketio.server.emit("sentinel", {}, to=get_user_room(client.user_id))
-    socket.wait_for_event("sentinel")
-    return [event for event in socket.events if event[0] != "sentinel"]
-
-
 def set_call_permission(customer, order_id, is_allowed=True):
     body = {"isCallAllowed": is_allowed}
     expect_success(customer.put(f"/orders/{order_id}/call-permission", body))
-
-
-def hand_over(shopper, order_id, courier):
-    expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
 
 
 def test_customer_sees_their_own_data(customer):
@@ -130,7 +117,7 @@ def test_courier_sees_only_the_address_and_only_during_their_job(customer, shopp
     offered_data = list_visible_data(courier)
     run_action(courier, order_id, "accept-delivery")
     accepted_data = list_visible_data(courier)
-    hand_over(shopper, order_id, courier)
+    hand_over_order(shopper, courier, order_id)
     deliver_order(courier, customer, order_id)
 
     assert (offered_data, accepted_data) == (set(), {"address", "pin"})
@@ -190,7 +177,7 @@ def test_call_permission_applies_to_the_courier_after_a_handover(customer, shopp
     order_id = create_packed_request(customer, shopper)
     set_call_permission(customer, order_id)
 
-    hand_over(shopper, order_id, courier)
+    hand_over_order(shopper, courier, order_id)
 
     assert "phone" in list_visible_data(courier)
     assert "phone" not in list_visible_data(shopper)
@@ -218,7 +205,7 @@ def test_position_follows_the_goods_until_the_order_closes(customer, shopper, st
     courier = bring_online(stranger, "courier", distance_meters=1_000)
     order_id = create_packed_request(customer, shopper)
     shopper_position = get_order(customer, order_id)["position"]
-    hand_over(shopper, order_id, courier)
+    hand_over_order(shopper, courier, order_id)
     courier_position = get_order(customer, order_id)["position"]
 
     deliver_order(courier, customer, order_id)
@@ -256,7 +243,7 @@ def test_events_of_a_whole_job_carry_nothing_private(customer, shopper, connect_
     deliver_order(shopper, customer, order_id)
 
     wait_until(lambda: len(socket.list_payloads("status:changed")) == 4)
-    assert find_private_data(drain_events(shopper, socket)) == set()
+    assert find_private_data(socket.wait_for_pending_events()) == set()
 
 
 def test_other_user_cannot_join_the_room(customer, shopper, stranger, connect_socket):
@@ -267,7 +254,7 @@ def test_other_user_cannot_join_the_room(customer, shopper, stranger, connect_so
     run_action(shopper, order_id, "start-shopping")
 
     assert acknowledgement == {"ok": False, "code": "order_not_found"}
-    assert drain_events(stranger, socket) == []
+    assert socket.wait_for_pending_events() == []
 
 
 def test_released_shopper_leaves_the_room(customer, shopper, connect_socket):
@@ -280,4 +267,4 @@ def test_released_shopper_leaves_the_room(customer, shopper, connect_socket):
 
     assert socket.wait_for_event("order:removed") == {"orderId": order_id}
     cancellation = ("status:changed", {"orderId": order_id, "status": "cancelled"})
-    assert cancellation not in drain_events(shopper, socket)
+    assert cancellation not in socket.wait_for_pending_events()

@@ -1,12 +1,10 @@
-from tests.support.client import expect_success
 from tests.support.orders import (
     create_delivered_request,
     create_packed_request,
     create_posted_request,
     deliver_order,
     get_balances,
-    get_courier_code,
-    post_handover,
+    hand_over_order,
     run_action,
 )
 from tumako.core.tasks import run_periodic_tasks
@@ -36,7 +34,7 @@ def test_credit_becomes_available_after_24_hours(customer, shopper, clock):
 
 def test_courier_receives_the_rest_of_the_fee_after_a_handover(customer, shopper, courier):
     order_id = create_packed_request(customer, shopper)
-    expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
+    hand_over_order(shopper, courier, order_id)
 
     deliver_order(courier, customer, order_id)
 

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.client import expect_success, get_error
 from tests.support.orders import (
+    NOT_ALLOWED,
     create_accepted_request,
     create_delivered_request,
     create_delivering_request,
@@ -77,7 +78,7 @@ def test_customer_cannot_confirm_their_own_delivery(customer, shopper):
 
     response = post_action(customer, order_id, "deliver", {"code": code})
 
-    assert get_error(response) == (409, "action_not_allowed")
+    assert get_error(response) == NOT_ALLOWED
 
 
 def test_action_that_skips_a_status_changes_nothing(customer, shopper):
@@ -86,7 +87,7 @@ def test_action_that_skips_a_status_changes_nothing(customer, shopper):
 
     response = post_action(shopper, order_id, "start-delivery")
 
-    assert get_error(response) == (409, "action_not_allowed")
+    assert get_error(response) == NOT_ALLOWED
     assert get_order(customer, order_id) == expected_order
 
 

@@ -4,7 +4,7 @@ from tests.support.catalogue import create_product, create_store, get_stock
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error, run_concurrently
 from tests.support.database import count_queries
-from tests.support.orders import get_balances, get_order, post_action, run_action
+from tests.support.orders import NOT_ALLOWED, get_balances, get_order, post_action, run_action
 from tumako.orders.ledger import list_mismatches
 
 REASON = {"reason": "Out of stock"}
@@ -124,13 +124,13 @@ def test_cancelling_a_ready_order_restocks_and_tells_the_customer_why(vendor, cu
 def test_action_is_refused_in_the_wrong_status(vendor, customer, status, path):
     order_id = create_catalogue_order(customer, vendor, status)
 
-    assert get_error(post_action(vendor, order_id, path, REASON)) == (409, "action_not_allowed")
+    assert get_error(post_action(vendor, order_id, path, REASON)) == NOT_ALLOWED
 
 
 def test_customer_cannot_accept_their_order(vendor, customer):
     response = post_action(customer, create_catalogue_order(customer, vendor), "accept")
 
-    assert get_error(response) == (409, "action_not_allowed")
+    assert get_error(response) == NOT_ALLOWED
 
 
 @pytest.mark.parametrize("path", ["accept", "reject", "start-preparing", "mark-ready", "cancel"])

@@ -2,15 +2,14 @@ from functools import partial
 
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import get_error, run_concurrently
-from tests.support.money import advance_time
+from tests.support.clock import advance_time
 from tests.support.orders import (
     build_position,
     create_delivered_request,
     create_packed_request,
     create_shopping_request,
-    get_courier_code,
     get_order,
-    post_handover,
+    hand_over_order,
     run_action,
 )
 from tests.support.presence import get_work_summary, put_position, send_position
@@ -68,7 +67,7 @@ def test_courier_is_tracked_from_acceptance_and_visible_from_the_handover(
     assert send_position(courier, 2500) is True
     assert get_visible_position(customer, order_id) == build_position(3000)
 
-    post_handover(shopper, order_id, get_courier_code(courier))
+    hand_over_order(shopper, courier, order_id)
 
     assert get_visible_position(customer, order_id) == build_position(2500)
 

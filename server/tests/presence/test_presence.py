@@ -3,8 +3,9 @@ from functools import partial
 import pytest
 
 from tests.support.client import get_error, run_concurrently
+from tests.support.clock import advance_time
 from tests.support.database import get_row
-from tests.support.money import advance_time, count_notifications
+from tests.support.notifications import count_notifications
 from tests.support.orders import approve_earner, build_position, create_accepted_request, get_order
 from tests.support.presence import get_stored_position, put_position, put_presence, send_position
 from tumako.notifications.models import NotificationType

@@ -1,8 +1,6 @@
-from uuid import uuid4
-
 import pytest
 
-from tests.support.money import advance_time
+from tests.support.clock import advance_time
 from tests.support.orders import (
     bring_online,
     build_position,
@@ -11,19 +9,15 @@ from tests.support.orders import (
     create_packed_request,
     create_posted_request,
     deliver_order,
-    get_courier_code,
-    post_handover,
+    hand_over_order,
     run_action,
 )
 from tests.support.presence import list_offers, send_position
-from tumako.core.events import socketio
 
 
 def list_events(socket, event_name):
     """Return the payloads of `event_name`, once everything emitted so far has arrived."""
-    barrier = uuid4().hex
-    socketio.emit(barrier, {"ok": True}, to=socket.get_sid())
-    socket.wait_for_event(barrier)
+    socket.wait_for_pending_events()
     return socket.list_payloads(event_name)
 
 
@@ -162,7 +156,7 @@ def test_position_is_not_broadcast_after_the_delivery(customer, shopper, join_or
 def test_only_the_courier_is_broadcast_after_a_handover(customer, shopper, courier, join_order):
     order_id = create_packed_request(customer, shopper)
     socket = join_order(customer, order_id)
-    post_handover(shopper, order_id, get_courier_code(courier))
+    hand_over_order(shopper, courier, order_id)
 
     send_position(shopper, 4000)
     send_position(courier, 1000)

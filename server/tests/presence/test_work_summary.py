@@ -6,8 +6,7 @@ from tests.support.orders import (
     create_delivered_request,
     create_packed_request,
     deliver_order,
-    get_courier_code,
-    post_handover,
+    hand_over_order,
 )
 from tests.support.presence import get_work_summary, put_presence
 
@@ -16,7 +15,7 @@ NO_EARNINGS = {"earnedNgwee": 0, "jobCount": 0}
 
 def create_handed_over_request(customer, shopper, courier):
     order_id = create_packed_request(customer, shopper)
-    post_handover(shopper, order_id, get_courier_code(courier))
+    hand_over_order(shopper, courier, order_id)
     return order_id
 
 

@@ -4,7 +4,9 @@ from uuid import uuid4
 import pytest
 
 from tests.support.client import run_concurrently
-from tests.support.money import advance_time, count_notifications, get_withdrawal_entry
+from tests.support.clock import advance_time
+from tests.support.money import get_withdrawal_entry
+from tests.support.notifications import count_notifications
 from tests.support.orders import get_balances, get_order
 from tumako.core.tasks import run_periodic_tasks
 from tumako.gateways.interfaces import TransferOutcome

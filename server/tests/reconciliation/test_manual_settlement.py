@@ -2,14 +2,14 @@ import pytest
 
 from tests.fakes.faulty_provider import Fault
 from tests.support.client import get_error
+from tests.support.clock import advance_time
 from tests.support.money import (
-    advance_time,
     create_withdrawal,
     fund_wallet,
     get_withdrawal_entry,
-    list_open_alert_kinds,
     post_withdrawal,
 )
+from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import get_balances, get_order
 from tumako.core.database import run_in_transaction
 from tumako.core.errors import ConflictError, InvalidInputError

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.support.client import run_concurrently
+from tests.support.clock import advance_time
 from tests.support.database import get_row, list_rows
-from tests.support.money import advance_time
 from tests.support.referrals import Browser, get_totals, open_link
 from tumako.core.database import commit_transaction
 from tumako.referrals.erasure import erase_referral_data

@@ -5,7 +5,9 @@ import pytest
 
 from tests.support.catalogue import create_product, update_product
 from tests.support.catalogue_orders import advance_catalogue_order, create_catalogue_order
-from tests.support.money import advance_time, count_notifications, list_entries
+from tests.support.clock import advance_time
+from tests.support.money import list_entries
+from tests.support.notifications import count_notifications
 from tests.support.orders import get_order
 from tests.support.referrals import open_link
 from tumako.core.database import run_in_transaction

@@ -5,8 +5,8 @@ import pytest
 from tests.support.catalogue import create_product, delete_product
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success
+from tests.support.clock import advance_time
 from tests.support.database import count_queries
-from tests.support.money import advance_time
 from tests.support.referrals import Browser, create_link, get_stats, get_totals, open_link
 
 EXPECTED_RESULTS = {

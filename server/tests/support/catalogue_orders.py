@@ -7,9 +7,8 @@ from tests.support.orders import (
     MOBILE_MONEY,
     PIN,
     deliver_order,
-    get_courier_code,
     get_order,
-    post_handover,
+    hand_over_order,
     run_action,
 )
 from tumako.catalogue.stores import get_own_store
@@ -57,7 +56,7 @@ def advance_catalogue_order(customer, vendor, order_id, status, courier=None):
         elif status == "cancelled":
             run_action(customer, order_id, "cancel", {})
         elif current_status == "ready" and courier:
-            expect_success(post_handover(vendor, order_id, get_courier_code(courier)))
+            hand_over_order(vendor, courier, order_id)
         elif current_status == "picked_up":
             deliver_order(courier or vendor, customer, order_id)
         else:

@@ -29,8 +29,3 @@ def mark_read(client, order_id, sequence):
 def get_unread_counts(client):
     threads = expect_success(client.get("/chat/unread"))["items"]
     return {thread["orderId"]: thread["unreadCount"] for thread in threads}
-
-
-def release_job(shopper, order_id):
-    response = post_action(shopper, order_id, "release", {"reason": "My bicycle broke"})
-    assert response.status_code == 204

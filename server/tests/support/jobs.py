@@ -37,17 +37,16 @@ def request_cap_raise(shopper, order_id, new_cap_ngwee=50_000):
     return next(each["id"] for each in order["capRaises"] if each["status"] == "open")
 
 
+def release_job(shopper, order_id):
+    assert post_action(shopper, order_id, "release", REASON).status_code == 204
+
+
 def create_assigned_request(customer, shopper, courier):
     """Return a packed request that `courier` has accepted and not yet collected."""
     order_id = create_packed_request(customer, shopper)
     run_action(shopper, order_id, "courier-offer")
     run_action(courier, order_id, "accept-delivery")
     return order_id
-
-
-def list_offered_order_ids(client, role):
-    offers = expect_success(client.get("/offers", query_string={"role": role}))["items"]
-    return [offer["orderId"] for offer in offers]
 
 
 def has_stored_photo(photo_id):

@@ -4,12 +4,14 @@ import os
 import subprocess
 import sys
 import time
+from uuid import uuid4
 
 import requests
 import socketio
 
 from dev.processes import find_free_port
 from dev.settings import SERVER_DIRECTORY
+from tumako.core.events import socketio as socket_server
 
 TIMEOUT_SECONDS = 90
 
@@ -83,3 +85,10 @@ class SocketClient(socketio.Client):
 
     def wait_for_event(self, event_name):
         return wait_until(lambda: self.list_payloads(event_name))[0]
+
+    def wait_for_pending_events(self):
+        """Return the recorded events, once everything emitted before this call has arrived."""
+        barrier_name = uuid4().hex
+        socket_server.emit(barrier_name, {"ok": True}, to=self.get_sid())
+        self.events.remove((barrier_name, self.wait_for_event(barrier_name)))
+        return list(self.events)

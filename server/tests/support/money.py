@@ -3,11 +3,7 @@
 from uuid import UUID
 
 from tests.support.client import expect_success
-from tests.support.database import list_rows
 from tests.support.orders import MOBILE_MONEY, create_posted_request, get_order, run_action
-from tumako.core.context import get_gateways
-from tumako.core.tasks import run_periodic_tasks
-from tumako.notifications.models import AdminAlert, Notification
 
 REQUEST_FEE_NGWEE = 4_500
 
@@ -42,17 +38,3 @@ def list_entries(client, **query):
 def get_withdrawal_entry(client):
     (entry,) = list_entries(client, kind="withdrawal")
     return entry
-
-
-def advance_time(**duration):
-    """Move the clock, then run the periodic tasks once."""
-    get_gateways().clock.advance(**duration)
-    run_periodic_tasks()
-
-
-def count_notifications(client, notification_type):
-    return len(list_rows(Notification, user_id=client.user_id, type=notification_type))
-
-
-def list_open_alert_kinds():
-    return [alert.kind for alert in list_rows(AdminAlert, resolved_at=None)]

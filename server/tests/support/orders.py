@@ -10,6 +10,7 @@ from tumako.verification.models import ApplicationPurpose, ShopperApplication
 PIN = {"lat": -15.4350, "lng": 28.3087}
 ADDRESS = "Plot 1234, Chilimbulu Road, opposite the clinic"
 MOBILE_MONEY = {"provider": "airtel", "phone": "0971234567"}
+NOT_ALLOWED = (409, "action_not_allowed")
 # K400 cap + K45 fee; the shopper earns K36.
 REQUEST = {
     "storeType": "market",
@@ -109,6 +110,10 @@ def post_handover(sender, order_id, courier_code):
 
 def get_courier_code(courier):
     return expect_success(courier.get("/presence"))["courierCode"]
+
+
+def hand_over_order(sender, courier, order_id):
+    return expect_success(post_handover(sender, order_id, get_courier_code(courier)))
 
 
 def deliver_order(agent, customer, order_id):

@@ -1,13 +1,9 @@
 import pytest
 
 from tests.fakes.faulty_provider import Fault
-from tests.support.money import (
-    advance_time,
-    create_withdrawal,
-    fund_wallet,
-    get_withdrawal_entry,
-    list_open_alert_kinds,
-)
+from tests.support.clock import advance_time
+from tests.support.money import create_withdrawal, fund_wallet, get_withdrawal_entry
+from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import get_balances
 from tumako.gateways.interfaces import FailureReason, TransferOutcome
 from tumako.wallet import withdrawals

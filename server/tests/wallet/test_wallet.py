@@ -1,12 +1,8 @@
 from datetime import datetime, timedelta
 
-from tests.support.money import (
-    advance_time,
-    count_notifications,
-    create_withdrawal,
-    fund_wallet,
-    list_entries,
-)
+from tests.support.clock import advance_time
+from tests.support.money import create_withdrawal, fund_wallet, list_entries
+from tests.support.notifications import count_notifications
 from tests.support.orders import create_delivered_request, get_balances
 
 

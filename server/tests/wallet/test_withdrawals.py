@@ -5,12 +5,12 @@ import pytest
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.money import (
-    count_notifications,
     create_withdrawal,
     fund_wallet,
     get_withdrawal_entry,
     post_withdrawal,
 )
+from tests.support.notifications import count_notifications
 from tests.support.orders import (
     create_delivered_request,
     create_draft_request,

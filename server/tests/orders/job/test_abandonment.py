@@ -1,23 +1,17 @@
-from tests.support.client import expect_success, get_error
+from tests.support.client import get_error
 from tests.support.jobs import REASON, create_assigned_request
-from tests.support.money import count_notifications, list_open_alert_kinds
+from tests.support.notifications import count_notifications, list_open_alert_kinds
 from tests.support.orders import (
+    NOT_ALLOWED,
     create_accepted_request,
     create_packed_request,
     create_posted_request,
     deliver_order,
     get_balances,
-    get_courier_code,
+    hand_over_order,
     post_action,
-    post_handover,
     run_action,
 )
-
-NOT_ALLOWED = (409, "action_not_allowed")
-
-
-def hand_over_request(shopper, courier, order_id):
-    return expect_success(post_handover(shopper, order_id, get_courier_code(courier)))
 
 
 def test_abandoning_alerts_the_admin_and_moves_no_money(customer, shopper, order_id):
@@ -41,7 +35,7 @@ def test_shopper_can_take_another_job_only_after_abandoning(customer, shopper, o
 
 def test_abandoning_notifies_the_other_parties(customer, shopper, courier):
     order_id = create_packed_request(customer, shopper)
-    hand_over_request(shopper, courier, order_id)
+    hand_over_order(shopper, courier, order_id)
 
     run_action(courier, order_id, "abandon", REASON)
 
@@ -86,22 +80,22 @@ def test_handover_resumes_an_abandoned_job(customer, shopper, courier):
     run_action(shopper, order_id, "abandon", REASON)
     create_accepted_request(customer, shopper)
 
-    assert hand_over_request(shopper, courier, order_id)["abandonedAt"] is None
+    assert hand_over_order(shopper, courier, order_id)["abandonedAt"] is None
     assert list_open_alert_kinds() == []
 
 
 def test_courier_can_take_another_job_after_abandoning(customer, shopper, courier):
     order_id = create_packed_request(customer, shopper)
-    hand_over_request(shopper, courier, order_id)
+    hand_over_order(shopper, courier, order_id)
     run_action(courier, order_id, "abandon", REASON)
 
-    next_order = hand_over_request(shopper, courier, create_packed_request(customer, shopper))
+    next_order = hand_over_order(shopper, courier, create_packed_request(customer, shopper))
 
     assert next_order["status"] == "handed_over"
 
 
 def test_shopper_cannot_abandon_after_the_handover(customer, shopper, courier):
     order_id = create_packed_request(customer, shopper)
-    hand_over_request(shopper, courier, order_id)
+    hand_over_order(shopper, courier, order_id)
 
     assert get_error(post_action(shopper, order_id, "abandon", REASON)) == NOT_ALLOWED

@@ -3,10 +3,13 @@ from functools import partial
 import pytest
 
 from tests.support.client import expect_success, get_error, run_concurrently
+from tests.support.clock import advance_time
 from tests.support.jobs import REASON, request_cap_raise
-from tests.support.money import advance_time, count_notifications, fund_wallet, pay_order
+from tests.support.money import fund_wallet, pay_order
+from tests.support.notifications import count_notifications
 from tests.support.orders import (
     MOBILE_MONEY,
+    NOT_ALLOWED,
     deliver_order,
     get_balances,
     get_order,
@@ -16,8 +19,6 @@ from tests.support.orders import (
     run_action,
 )
 from tumako.orders.ledger import list_mismatches
-
-NOT_ALLOWED = (409, "action_not_allowed")
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ import pytest
 from tests.support.client import expect_success, get_error
 from tests.support.jobs import get_first_item, propose_substitute, put_first_item
 from tests.support.orders import (
+    NOT_ALLOWED,
     create_accepted_request,
     create_delivering_request,
     create_packed_request,
@@ -16,7 +17,6 @@ from tests.support.orders import (
 from tumako.orders.ledger import list_mismatches
 
 FOUND = {"status": "found", "priceNgwee": 4_000}
-NOT_ALLOWED = (409, "action_not_allowed")
 
 
 def test_customer_sees_a_found_item_with_its_price(customer, shopper, order_id):

@@ -2,20 +2,19 @@ from functools import partial
 
 import pytest
 
-from tests.support.client import expect_success, get_error, run_concurrently
-from tests.support.jobs import REASON, create_assigned_request, list_offered_order_ids
-from tests.support.money import count_notifications
+from tests.support.client import get_error, run_concurrently
+from tests.support.jobs import REASON, create_assigned_request
+from tests.support.notifications import count_notifications
 from tests.support.orders import (
+    NOT_ALLOWED,
     bring_online,
     create_packed_request,
-    get_courier_code,
     get_order,
+    hand_over_order,
     post_action,
-    post_handover,
     run_action,
 )
-
-NOT_ALLOWED = (409, "action_not_allowed")
+from tests.support.presence import list_offer_ids
 
 
 @pytest.fixture
@@ -35,8 +34,8 @@ def delete_offer(shopper, order_id):
 
 
 def test_offer_is_listed_for_couriers_only(courier, other_shopper, offered_order_id):
-    assert list_offered_order_ids(courier, "courier") == [offered_order_id]
-    assert list_offered_order_ids(other_shopper, "shopper") == []
+    assert list_offer_ids(courier, "courier") == [offered_order_id]
+    assert list_offer_ids(other_shopper, "shopper") == []
 
 
 def test_request_without_a_receipt_cannot_be_offered(shopper, order_id):
@@ -51,7 +50,7 @@ def test_withdrawn_offer_lets_the_shopper_deliver(shopper, courier, offered_orde
     order = delete_offer(shopper, offered_order_id).json
 
     assert "start_delivery" in order["allowedActions"]
-    assert list_offered_order_ids(courier, "courier") == []
+    assert list_offer_ids(courier, "courier") == []
 
 
 def test_withdrawal_removes_a_courier_who_accepted(shopper, courier, assigned_order_id):
@@ -83,12 +82,12 @@ def test_party_cannot_accept_as_the_courier(request, offered_order_id, party):
 def test_released_delivery_is_offered_again(shopper, courier, other_courier, assigned_order_id):
     post_action(courier, assigned_order_id, "release-delivery", REASON)
 
-    assert list_offered_order_ids(other_courier, "courier") == [assigned_order_id]
+    assert list_offer_ids(other_courier, "courier") == [assigned_order_id]
     assert count_notifications(shopper, "courier_released") == 1
 
 
 def test_neither_side_can_back_out_after_pickup(shopper, courier, assigned_order_id):
-    expect_success(post_handover(shopper, assigned_order_id, get_courier_code(courier)))
+    hand_over_order(shopper, courier, assigned_order_id)
 
     responses = [
         post_action(courier, assigned_order_id, "release-delivery", REASON),

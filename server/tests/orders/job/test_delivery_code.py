@@ -4,8 +4,9 @@ from functools import partial
 import pytest
 
 from tests.support.client import get_error, run_concurrently
-from tests.support.money import count_notifications, list_open_alert_kinds
+from tests.support.notifications import count_notifications, list_open_alert_kinds
 from tests.support.orders import (
+    NOT_ALLOWED,
     create_delivering_request,
     get_balances,
     get_order,
@@ -102,13 +103,13 @@ def test_reissue_revokes_the_previous_code(customer, order_id, post_code, code):
 
 
 def test_delivery_agent_cannot_reissue(shopper, order_id, lockout_responses):
-    assert get_error(post_action(shopper, order_id, "delivery-code")) == (409, "action_not_allowed")
+    assert get_error(post_action(shopper, order_id, "delivery-code")) == NOT_ALLOWED
 
 
 def test_customer_cannot_confirm_the_delivery(customer, order_id, code):
     response = post_action(customer, order_id, "deliver", {"code": code})
 
-    assert get_error(response) == (409, "action_not_allowed")
+    assert get_error(response) == NOT_ALLOWED
 
 
 def test_concurrent_right_codes_settle_once(shopper, post_code, code):

@@ -5,7 +5,6 @@ import pytest
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error, run_concurrently
 from tests.support.database import get_row
-from tests.support.jobs import list_offered_order_ids
 from tests.support.orders import (
     bring_online,
     create_packed_request,
@@ -15,6 +14,7 @@ from tests.support.orders import (
     post_handover,
     run_action,
 )
+from tests.support.presence import list_offer_ids
 from tumako.accounts.models import User
 from tumako.core.database import db
 from tumako.verification.models import ApplicationStatus, ShopperApplication
@@ -79,7 +79,7 @@ def test_on_site_handover_closes_an_open_offer(shopper, other_courier, order_id,
 
     expect_success(post_handover(shopper, order_id, code))
 
-    assert list_offered_order_ids(other_courier, "courier") == []
+    assert list_offer_ids(other_courier, "courier") == []
 
 
 def test_used_code_is_refused_and_its_successor_works(customer, shopper, courier, order_id, code):

@@ -2,8 +2,9 @@ from functools import partial
 
 from tests.support.client import expect_success, get_error, run_concurrently
 from tests.support.jobs import create_assigned_request, has_stored_photo
-from tests.support.money import count_notifications
+from tests.support.notifications import count_notifications
 from tests.support.orders import (
+    NOT_ALLOWED,
     create_delivering_request,
     create_shopping_request,
     deliver_order,
@@ -157,4 +158,4 @@ def test_receipts_are_final_once_delivery_starts(customer, shopper):
 
     responses = [delete_first_receipt(shopper, order_id), post_receipt(shopper, order_id, 100)]
 
-    assert [get_error(response) for response in responses] == [(409, "action_not_allowed")] * 2
+    assert [get_error(response) for response in responses] == [NOT_ALLOWED] * 2

@@ -3,10 +3,11 @@ from functools import partial
 import pytest
 
 from tests.support.client import get_error, run_concurrently
+from tests.support.clock import advance_time
 from tests.support.jobs import REASON, create_assigned_request
 from tests.support.live_server import wait_until
-from tests.support.money import advance_time
 from tests.support.orders import (
+    NOT_ALLOWED,
     create_accepted_request,
     create_posted_request,
     get_order,
@@ -107,10 +108,7 @@ def test_replayed_release_leaves_the_next_shopper_assigned(shopper, other_shoppe
 def test_job_cannot_be_released_once_shopping(shopper, order_id):
     run_action(shopper, order_id, "start-shopping")
 
-    assert get_error(post_action(shopper, order_id, "release", REASON)) == (
-        409,
-        "action_not_allowed",
-    )
+    assert get_error(post_action(shopper, order_id, "release", REASON)) == NOT_ALLOWED
 
 
 def test_start_racing_a_cancellation_has_one_winner(customer, shopper, order_id):

@@ -11,7 +11,7 @@ from tests.support.jobs import (
     propose_substitute,
     put_first_item,
 )
-from tests.support.money import count_notifications
+from tests.support.notifications import count_notifications
 
 
 @pytest.fixture
