@@ -69,7 +69,7 @@ export class FakeLocation
       return new LocationError('gps_off');
     }
     const accuracyMeters = this.permission === 'approximate' ? 2000 : 12;
-    return { ...this.coordinates, accuracyMeters, timestamp: Date.now() };
+    return { ...this.coordinates, accuracyMeters };
   }
 }
 

@@ -1,4 +1,4 @@
-const JPEG_QUALITY = 0.75;
+const DEFAULT_QUALITY = 0.75;
 
 export type Painter = (context: CanvasRenderingContext2D) => void | Promise<void>;
 
@@ -10,7 +10,12 @@ export async function loadImage(uri: string): Promise<HTMLImageElement> {
 }
 
 /** Resolves to the data URL of what `paint` draws on a white canvas. */
-export async function renderJpeg(width: number, height: number, paint: Painter): Promise<string> {
+export async function renderJpeg(
+  width: number,
+  height: number,
+  paint: Painter,
+  quality = DEFAULT_QUALITY,
+): Promise<string> {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
   if (!context) {
@@ -19,5 +24,5 @@ export async function renderJpeg(width: number, height: number, paint: Painter):
   context.fillStyle = '#FFFFFF';
   context.fillRect(0, 0, width, height);
   await paint(context);
-  return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+  return canvas.toDataURL('image/jpeg', quality);
 }

@@ -1,22 +1,24 @@
 import axios from 'axios';
 
 import type { FileStore, ImageResizer, ImageTransport } from '@/services';
+import { IMAGE_ENCODINGS, MAX_UPLOAD_BYTES } from '@/services/imageEncodings';
 
-import { loadImage, renderJpeg } from './canvas';
-
-const MAX_EDGE_PIXELS = 1280;
+import { loadImage, renderJpeg, type Painter } from './canvas';
 
 export const fakeCanvasResizer: ImageResizer = {
-  async resizeImage({ uri }) {
-    const image = await loadImage(uri);
-    const scale = Math.min(1, MAX_EDGE_PIXELS / Math.max(image.width, image.height));
-    const width = Math.round(image.width * scale);
-    const height = Math.round(image.height * scale);
-    return {
-      uri: await renderJpeg(width, height, context =>
-        context.drawImage(image, 0, 0, width, height),
-      ),
-    };
+  async resizeImage(image, preset) {
+    const source = await loadImage(image.uri);
+    for (const { maxEdgePixels, quality } of IMAGE_ENCODINGS[preset]) {
+      const scale = Math.min(1, maxEdgePixels / Math.max(source.width, source.height));
+      const width = Math.round(source.width * scale);
+      const height = Math.round(source.height * scale);
+      const drawSource: Painter = context => context.drawImage(source, 0, 0, width, height);
+      const uri = await renderJpeg(width, height, drawSource, quality);
+      if ((await fetchBlob(uri)).size <= MAX_UPLOAD_BYTES) {
+        return { uri };
+      }
+    }
+    throw new Error(`No encoding of preset=${preset} fits in ${MAX_UPLOAD_BYTES} bytes`);
   },
 };
 

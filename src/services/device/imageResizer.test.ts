@@ -34,7 +34,7 @@ beforeEach(() => {
 
 test.each([
   ['photo', 960],
-  ['document', 1500],
+  ['document', 1200],
 ] as const)(
   'a portrait %s is scaled by its longer edge to a JPEG %d wide',
   async (preset, width) => {

@@ -8,8 +8,6 @@ export interface Coordinates {
 
 export interface Position extends Coordinates {
   accuracyMeters: number;
-  /** Time of the fix, in milliseconds since the Unix epoch. */
-  timestamp: number;
 }
 
 /** `approximate` is a coarse-only grant; requesting again offers the upgrade to precise. */

@@ -83,7 +83,7 @@ export class PositionWatcher {
     return this.latestFix !== null && Math.abs(Date.now() - this.latestFix.receivedAt) < durationMs;
   }
 
-  private handleFix = ({ coords, timestamp }: GeolocationResponse): void => {
+  private handleFix = ({ coords }: GeolocationResponse): void => {
     this.clearFailure();
     if (this.hasFixWithin(MIN_UPDATE_INTERVAL_MS)) {
       return;
@@ -92,7 +92,6 @@ export class PositionWatcher {
       lat: coords.latitude,
       lng: coords.longitude,
       accuracyMeters: coords.accuracy,
-      timestamp,
     };
     this.latestFix = { position, receivedAt: Date.now() };
     [...this.subscribers].forEach(subscriber => subscriber.onPosition(position));

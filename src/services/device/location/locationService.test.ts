@@ -74,7 +74,7 @@ test('subscribers share one native watch', async () => {
 
   emitFix();
 
-  const expected = { lat: -15.435, lng: 28.3087, accuracyMeters: 9, timestamp: 1000 };
+  const expected = { lat: -15.435, lng: 28.3087, accuracyMeters: 9 };
   expect(nativeWatch).toHaveBeenCalledTimes(1);
   expect(first.onPosition).toHaveBeenCalledWith(expected);
   expect(second.onPosition).toHaveBeenCalledWith(expected);
