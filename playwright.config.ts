@@ -31,5 +31,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: ['flows/**/*.spec.ts', 'acceptance/**/*.spec.ts'] },
     { name: 'screenshots', testMatch: 'screenshots/**/*.spec.ts' },
+    { name: 'budgets', testMatch: 'budgets/**/*.spec.ts' },
   ],
 });

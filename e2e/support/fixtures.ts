@@ -23,6 +23,8 @@ interface OpenAppOptions {
   device?: Partial<DeviceState>;
   /** The deep link that launches the app. */
   link?: string;
+  /** A proxy to use instead of the server's own URL. */
+  apiUrl?: string;
 }
 
 /** Opens the app on a device of its own, signed in as `account` or else signed out. */
@@ -115,7 +117,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     const pages: Page[] = [];
     const errors: string[] = [];
 
-    await provide(async (account, { device = {}, link } = {}) => {
+    await provide(async (account, { device = {}, link, apiUrl = server.url } = {}) => {
       const page = await (await browser.newContext()).newPage();
       pages.push(page);
       collectErrors(page, errors);
@@ -125,7 +127,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
         ...(account && { [TOKEN_STORAGE_KEY]: account.token }),
       });
       await page.goto(
-        `${previewUrl}/?${new URLSearchParams({ api: server.url, ...(link && { link }) })}`,
+        `${previewUrl}/?${new URLSearchParams({ api: apiUrl, ...(link && { link }) })}`,
       );
       await waitForAppStart(page);
       return page;
