@@ -9,7 +9,7 @@ const DEBUG_API_URL = 'http://localhost:8000';
 
 /** Returns the phone's settings. Babel inlines `EXPO_PUBLIC_API_URL` when the bundle is built. */
 export function getBuildConfig(): AppConfig {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? (__DEV__ ? DEBUG_API_URL : undefined);
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL || (__DEV__ ? DEBUG_API_URL : undefined);
   if (!apiUrl) {
     throw new Error('EXPO_PUBLIC_API_URL was not set when this release bundle was built');
   }
