@@ -62,7 +62,7 @@ async function waitForPaint(): Promise<void> {
   await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
-export async function waitForImages(page: Page): Promise<void> {
+async function waitForImages(page: Page): Promise<void> {
   await page.evaluate(waitForPaint);
   await expect.poll(() => pendingMediaRequests.get(page)?.size ?? 0).toBe(0);
   await page.evaluate(waitForPaint);
