@@ -72,3 +72,30 @@ test('data-deletion and deletion-page', async ({ server, openApp }) => {
   await page.goto(`${server.url}/delete-account`);
   await captureScreen(page, 'deletion-page');
 });
+
+test('closing payout, admin-deletions and admin-user', async ({ server, openApp, consolePage }) => {
+  const customer = await createAccount(server);
+  const { phone } = customer.user;
+  const order = await arrangeRequest('posted', { customer });
+  await customer.api.call('cancelOrder', { orderId: order.id, body: {} });
+  await customer.api.call('requestWithdrawal', {
+    body: { provider: 'airtel', phone, amountNgwee: 43_000 },
+  });
+  const page = await openApp(customer);
+  await requestDeletion(page);
+  await expect(page.getByText('Request received.')).toBeHidden();
+  await page.getByRole('button', { name: 'Collect K15 and finish' }).click();
+  await expect(page.getByRole('button', { name: 'Send K15 and delete' })).toBeVisible();
+  await captureScreen(page, 'data-deletion', 'closing-payout');
+  await page.close();
+
+  await openConsoleSection(consolePage, 'Deletions', phone);
+  await captureScreen(consolePage, 'admin-deletions');
+  await consolePage.getByRole('table').getByRole('link').click();
+  await consolePage.getByText('Suspend this user').click();
+  await consolePage.getByLabel('Reason').fill('Three shoppers reported threats in the chat.');
+  await captureScreen(consolePage, 'admin-user');
+  await consolePage.getByRole('button', { name: 'Suspend', exact: true }).click();
+  await expect(consolePage.getByRole('button', { name: 'Lift the suspension' })).toBeVisible();
+  await captureScreen(consolePage, 'admin-user', 'suspended');
+});

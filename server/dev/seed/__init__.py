@@ -8,6 +8,7 @@ from dev.seed.addresses import seed_addresses
 from dev.seed.catalogue import seed_catalogue
 from dev.seed.catalogue_orders import seed_catalogue_orders
 from dev.seed.chat import seed_chats
+from dev.seed.disputes import seed_disputes
 from dev.seed.earners import seed_earners
 from dev.seed.referrals import seed_referrals
 from dev.seed.reviews import seed_reviews
@@ -27,6 +28,7 @@ SEED_STEPS = [
     seed_referrals,
     seed_shopping_requests,
     seed_reviews,
+    seed_disputes,
     seed_chats,
     # Keep this step last.
     seed_wallets,
