@@ -103,6 +103,7 @@ def test_the_overview_totals_only_the_current_lusaka_day(customer, shopper, cloc
         "paid_out_ngwee": 10_000,
         "credited_ngwee": 3_600,
         "refunded_ngwee": 40_000,
+        "dispute_refund_ngwee": 0,
         "revenue_ngwee": 900,
         "expense_ngwee": 0,
         "available_ngwee": 70_000,
