@@ -46,6 +46,10 @@ class FakeApi {
     return this.requests.filter(request => matchesRoute(route, request));
   }
 
+  getRequestBodies(route: string): FakeRequest['body'][] {
+    return this.getRequests(route).map(({ body }) => body);
+  }
+
   async handleRequest(request: FakeRequest): Promise<FakeResponse> {
     this.requests.push(request);
     const stub = this.stubs.find(({ route }) => matchesRoute(route, request));

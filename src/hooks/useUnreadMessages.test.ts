@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { fakeApi, fakeSocket, renderAppHook } from '@testing';
+import { fakeApi, fakeSocket, renderAppHook, setConnected } from '@testing';
 
 import { enqueueReadMark } from '@/shared/api/chat/actions';
 import { buildMessage } from '@/shared/api/chat/chat.fixtures';
@@ -34,7 +34,7 @@ test("a new message raises the order's count and the role's", async () => {
 
 test('a read mark clears the count while it is still queued', async () => {
   const { result, services, store } = await renderCounts();
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   await act(async () => store.dispatch(enqueueReadMark({ orderId: 'order-1', sequence: 2 })));
 

@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Text } from '@/design-system';
 import { selectCurrentRole } from '@/shared/api/roles';
 import { signedIn, signedOut, type User } from '@/shared/redux/sessionSlice';
-import { buildUser, fakeApi, renderElement, TEST_TOKEN } from '@testing';
+import { buildUser, fakeApi, renderElement, setConnected, TEST_TOKEN } from '@testing';
 
 import { navigationRef, openScreen, useUnsavedChangesGuard } from '.';
 import { RootNavigator } from './RootNavigator';
@@ -80,7 +80,7 @@ test("shows the role's tabs in order, with their badge counts", async () => {
 test('shows the banner while offline', async () => {
   const { services } = await renderNavigator();
 
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   expect(screen.getByText('No connection')).toBeOnTheScreen();
 });

@@ -29,5 +29,5 @@ export function stubAddresses(addresses: Address[]): void {
 }
 
 export function listSavedBodies(): AddressDetails[] {
-  return fakeApi.getRequests('PUT /addresses/:id').map(request => request.body as AddressDetails);
+  return fakeApi.getRequestBodies('PUT /addresses/:id') as AddressDetails[];
 }

@@ -27,7 +27,7 @@ export const PRODUCT: PromotableProduct = {
   linkUrl: null,
 };
 
-export const RESULTS: ReferralResults = {
+const RESULTS: ReferralResults = {
   clickCount: 40,
   orderCount: 6,
   conversionPct: 15,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { renderElement, TEST_TOKEN } from '@testing';
+import { renderElement, setConnected, TEST_TOKEN } from '@testing';
 
 import { RemoteImage } from './RemoteImage';
 
@@ -42,7 +42,7 @@ test('shows the fallback after a failure, until the connection returns', async (
   fireEvent(screen.getByTestId('image'), 'error', { nativeEvent: { error: 'Offline' } });
   expect(screen.getByText('CM')).toBeOnTheScreen();
 
-  await act(async () => services.connectivity.setConnected(true));
+  await setConnected(services, true);
 
   expect(screen.getByTestId('image')).toBeOnTheScreen();
 });

@@ -70,7 +70,7 @@ test('a new value moves the picker without reporting a change', () => {
   expect(onChange).not.toHaveBeenCalled();
 });
 
-test('the agent marker glides to a new position and the camera follows', () => {
+test('the agent marker animates to a new position and the camera follows', () => {
   renderReadyMap(createTracker());
 
   screen.rerender(createTracker(CHILENJE));

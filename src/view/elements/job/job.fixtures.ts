@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildUser, fakeApi, fakeSocket, pressButton, renderScreen } from '@testing';
+import { act } from '@testing-library/react-native';
+import { buildUser, fakeApi, fakeSocket, renderScreen } from '@testing';
 
 import type { Order, Receipt } from '@/shared/api';
 import { buildOrder, buildOrderItem, buildPublicUser } from '@/shared/api/orders.fixtures';
@@ -72,27 +72,8 @@ export async function renderJobScreen(
   });
 }
 
-export async function fillField(label: string, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
-
-export async function takePhoto(label: string): Promise<void> {
-  await pressButton(`Add photo: ${label}`);
-  await pressButton('Take photo');
-  await pressButton('Use photo');
-}
-
-export function setConnected({ services }: RenderedScreen, isConnected: boolean): Promise<void> {
-  return act(async () => services.connectivity.setConnected(isConnected));
-}
-
 /** Changes the order on the server and announces it over the socket. */
 export function publishOrder(order: Order): Promise<void> {
   fakeApi.stub('GET /orders/:id', order);
   return act(async () => fakeSocket.emitToApp('order:updated', { orderId: order.id }));
-}
-
-export function listRequestBodies(route: string): unknown[] {
-  return fakeApi.getRequests(route).map(({ body }) => body);
 }

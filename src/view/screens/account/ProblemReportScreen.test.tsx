@@ -2,7 +2,14 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildOrder } from '@/shared/api/orders.fixtures';
 import { ProblemReportRow } from '@/view/elements';
-import { createErrorResponse, fakeApi, fakeSocket, pressButton, renderScreen } from '@testing';
+import {
+  createErrorResponse,
+  fakeApi,
+  fakeSocket,
+  pressButton,
+  renderScreen,
+  setConnected,
+} from '@testing';
 
 import { buildDispute } from './account.fixtures';
 import { ProblemReportScreen } from './ProblemReportScreen';
@@ -49,7 +56,7 @@ test('sends the report and then shows its status', async () => {
 test('queues the report while offline', async () => {
   const { services } = await renderScreen(ProblemReportScreen, options);
   await fillReport();
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   await pressButton('Send report');
 

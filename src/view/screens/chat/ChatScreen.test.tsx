@@ -45,10 +45,6 @@ function sendMessage(text: string) {
   fireEvent.press(screen.getByRole('button', { name: 'Send message' }));
 }
 
-function listBodies(route: string) {
-  return fakeApi.getRequests(route).map(({ body }) => body);
-}
-
 beforeEach(() => {
   stubOrder();
   stubThread(buildMessages(2));
@@ -64,16 +60,19 @@ test('a message is marked sending, then sent, then read', async () => {
   await fakeSocket.emitToApp('message:read', mark);
 
   expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
-  expect(listBodies(SEND_ROUTE)).toMatchObject([{ text: 'Zikomo' }]);
+  expect(fakeApi.getRequestBodies(SEND_ROUTE)).toMatchObject([{ text: 'Zikomo' }]);
 });
 
 test('a message whose event arrives before its response shows once', async () => {
   fakeApi.stub(SEND_ROUTE, createDeferred().promise);
   await openChat();
   sendMessage('Is it fresh?');
-  await waitFor(() => expect(listBodies(SEND_ROUTE)).toHaveLength(1));
+  await waitFor(() => expect(fakeApi.getRequestBodies(SEND_ROUTE)).toHaveLength(1));
 
-  const message = buildMessage(3, { senderId: 'user-1', ...listBodies(SEND_ROUTE)[0] });
+  const message = buildMessage(3, {
+    senderId: 'user-1',
+    ...fakeApi.getRequestBodies(SEND_ROUTE)[0],
+  });
   await fakeSocket.emitToApp('message:new', message);
 
   await screen.findByLabelText('Sent');
@@ -120,7 +119,7 @@ test('a new message renders only its own bubble', async () => {
   const formatTime = jest.spyOn(dates, 'formatTime');
 
   await fakeSocket.emitToApp('message:new', buildMessage(3));
-  await waitFor(() => expect(listBodies(READ_ROUTE)).toContainEqual({ sequence: 3 }));
+  await waitFor(() => expect(fakeApi.getRequestBodies(READ_ROUTE)).toContainEqual({ sequence: 3 }));
 
   // Each render of a bubble formats its time once.
   expect(formatTime.mock.calls).toEqual([[buildMessage(3).sentAt]]);
@@ -128,15 +127,17 @@ test('a new message renders only its own bubble', async () => {
 
 test('a message received in the background is marked read only on return', async () => {
   await openChat();
-  await waitFor(() => expect(listBodies(READ_ROUTE)).toEqual([{ sequence: 2 }]));
+  await waitFor(() => expect(fakeApi.getRequestBodies(READ_ROUTE)).toEqual([{ sequence: 2 }]));
   await setAppState('background');
   await fakeSocket.emitToApp('message:new', buildMessage(3));
   await screen.findByText('Message 3');
-  expect(listBodies(READ_ROUTE)).toHaveLength(1);
+  expect(fakeApi.getRequestBodies(READ_ROUTE)).toHaveLength(1);
 
   await setAppState('active');
 
-  await waitFor(() => expect(listBodies(READ_ROUTE)).toEqual([{ sequence: 2 }, { sequence: 3 }]));
+  await waitFor(() =>
+    expect(fakeApi.getRequestBodies(READ_ROUTE)).toEqual([{ sequence: 2 }, { sequence: 3 }]),
+  );
 });
 
 test('returning to the foreground fetches missed messages', async () => {
@@ -179,7 +180,7 @@ test.each<[Partial<Order>, string]>([
 
   fireEvent.press(await screen.findByRole('button', { name: text }));
 
-  await waitFor(() => expect(listBodies(SEND_ROUTE)).toMatchObject([{ text }]));
+  await waitFor(() => expect(fakeApi.getRequestBodies(SEND_ROUTE)).toMatchObject([{ text }]));
 });
 
 test('a double tap on a quick reply queues it once', async () => {
@@ -190,7 +191,7 @@ test('a double tap on a quick reply queues it once', async () => {
   fireEvent.press(button);
 
   await waitFor(() => expect(store.getState().outbox.entries).toEqual([]));
-  expect(listBodies(SEND_ROUTE)).toHaveLength(1);
+  expect(fakeApi.getRequestBodies(SEND_ROUTE)).toHaveLength(1);
 });
 
 test('a read-only chat has no composer', async () => {

@@ -3,7 +3,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildQuote, buildStore } from '@/shared/api/catalogue.fixtures';
 import { buildOrder, buildOrderItem } from '@/shared/api/orders.fixtures';
 import { cartDraftChanged, cartReplaced } from '@/shared/redux/cartSlice';
-import { createErrorResponse, fakeApi, NETWORK_FAILURE, renderScreen } from '@testing';
+import {
+  createErrorResponse,
+  fakeApi,
+  NETWORK_FAILURE,
+  renderScreen,
+  setConnected,
+} from '@testing';
 
 import { CartDraftWatcher } from './cart/CartDraftWatcher';
 import { CartScreen } from './CartScreen';
@@ -76,7 +82,7 @@ describe('Cart', () => {
   test('stays editable without a connection', async () => {
     fakeApi.stub('POST /cart/quote', NETWORK_FAILURE);
     const { services } = await renderWithCart(CartScreen);
-    await act(async () => services.connectivity.setConnected(false));
+    await setConnected(services, false);
 
     await pressWhenEnabled('Increase Tomatoes');
 

@@ -1,15 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi, fakeSocket, pressButton } from '@testing';
+import {
+  createErrorResponse,
+  fakeApi,
+  fakeSocket,
+  fillField,
+  pressButton,
+  setConnected,
+} from '@testing';
 
 import type { Order } from '@/shared/api';
 import { selectCachedOrder } from '@/shared/api/orders';
 import {
   DELIVERING_ORDER,
-  fillField,
-  listRequestBodies,
   publishOrder,
   renderJobScreen,
-  setConnected,
   SHOPPING_ORDER,
 } from '@/view/elements/job/job.fixtures';
 
@@ -25,7 +29,7 @@ const ACCEPTED_ORDER: Order = {
 test('starting to shop needs a connection', async () => {
   const app = await renderJobScreen(ActiveJobScreen, ACCEPTED_ORDER);
   await screen.findByText('Start shopping');
-  await setConnected(app, false);
+  await setConnected(app.services, false);
 
   await pressButton('Start shopping');
 
@@ -42,7 +46,7 @@ test('a release sends its reason and leaves the screen', async () => {
   await pressButton('Release job');
 
   await waitFor(() =>
-    expect(listRequestBodies('POST /orders/:id/release')).toEqual([{ reason: 'Flat tyre' }]),
+    expect(fakeApi.getRequestBodies('POST /orders/:id/release')).toEqual([{ reason: 'Flat tyre' }]),
   );
   expect(navigationActions).toMatchObject([{ type: 'POP_TO_TOP' }]);
 });
@@ -50,7 +54,7 @@ test('a release sends its reason and leaves the screen', async () => {
 test('a release that is queued offline can be undone', async () => {
   const app = await renderJobScreen(ActiveJobScreen, ACCEPTED_ORDER);
   await pressButton(/Release this job/);
-  await setConnected(app, false);
+  await setConnected(app.services, false);
   await fillField('In your own words', 'Flat tyre');
   await pressButton('Release job');
   expect(screen.getByRole('button', { name: 'Start shopping' })).toBeDisabled();

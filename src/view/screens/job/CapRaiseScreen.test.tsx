@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, pressButton } from '@testing';
+import { fakeApi, fillField, pressButton } from '@testing';
 
-import {
-  fillField,
-  listRequestBodies,
-  MARKED_ORDER,
-  renderJobScreen,
-} from '@/view/elements/job/job.fixtures';
+import { MARKED_ORDER, renderJobScreen } from '@/view/elements/job/job.fixtures';
 
 import { CapRaiseScreen } from './CapRaiseScreen';
 
@@ -21,7 +16,7 @@ test('the required cap is prefilled and sent with the note', async () => {
   await pressButton('Ask Chanda');
 
   await waitFor(() =>
-    expect(listRequestBodies(CAP_RAISES_ROUTE)).toEqual([
+    expect(fakeApi.getRequestBodies(CAP_RAISES_ROUTE)).toEqual([
       { newCapNgwee: 43_250, note: 'Eggs have gone up' },
     ]),
   );

@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi, NETWORK_FAILURE, pressButton } from '@testing';
+import { createErrorResponse, fakeApi, fillField, NETWORK_FAILURE, pressButton } from '@testing';
 
-import {
-  DELIVERING_ORDER,
-  fillField,
-  publishOrder,
-  renderJobScreen,
-} from '@/view/elements/job/job.fixtures';
+import { DELIVERING_ORDER, publishOrder, renderJobScreen } from '@/view/elements/job/job.fixtures';
 
 import { DeliveryCodeScreen } from './DeliveryCodeScreen';
 

@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi, pressButton } from '@testing';
-
 import {
+  createErrorResponse,
+  fakeApi,
   fillField,
-  PACKED_ORDER,
-  renderJobScreen,
+  pressButton,
   setConnected,
   takePhoto,
-} from '@/view/elements/job/job.fixtures';
+} from '@testing';
+
+import { PACKED_ORDER, renderJobScreen } from '@/view/elements/job/job.fixtures';
 
 import { HandoverScreen } from './HandoverScreen';
 
@@ -52,7 +53,8 @@ test('a corrected code hands over without uploading the photo again', async () =
 });
 
 test('without a connection the form says so and keeps the code', async () => {
-  await setConnected(await renderFilledForm(), false);
+  const { services } = await renderFilledForm();
+  await setConnected(services, false);
 
   await pressButton('Confirm handover');
 

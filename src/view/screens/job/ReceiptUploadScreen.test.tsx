@@ -1,14 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, pressButton } from '@testing';
+import { fakeApi, fillField, pressButton, takePhoto } from '@testing';
 
 import {
-  fillField,
-  listRequestBodies,
   MARKED_ORDER,
   PACKED_ORDER,
   publishOrder,
   renderJobScreen,
-  takePhoto,
 } from '@/view/elements/job/job.fixtures';
 
 import { ReceiptUploadScreen } from './ReceiptUploadScreen';
@@ -22,7 +19,9 @@ async function submitTillReceipt(amount: string) {
 }
 
 function waitForReceipt(expectedBody: object) {
-  return waitFor(() => expect(listRequestBodies(RECEIPTS_ROUTE)).toMatchObject([expectedBody]));
+  return waitFor(() =>
+    expect(fakeApi.getRequestBodies(RECEIPTS_ROUTE)).toMatchObject([expectedBody]),
+  );
 }
 
 beforeEach(() => fakeApi.stub(RECEIPTS_ROUTE, PACKED_ORDER));

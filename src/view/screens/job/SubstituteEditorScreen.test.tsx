@@ -1,14 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, pressButton } from '@testing';
+import { fakeApi, fillField, pressButton, takePhoto } from '@testing';
 
-import {
-  fillField,
-  KAPENTA,
-  listRequestBodies,
-  renderJobScreen,
-  SHOPPING_ORDER,
-  takePhoto,
-} from '@/view/elements/job/job.fixtures';
+import { KAPENTA, renderJobScreen, SHOPPING_ORDER } from '@/view/elements/job/job.fixtures';
 
 import { SubstituteEditorScreen } from './SubstituteEditorScreen';
 
@@ -32,7 +25,7 @@ test('a substitute is sent with its name, price and photo', async () => {
   await pressButton('Suggest to Chanda');
 
   await waitFor(() =>
-    expect(listRequestBodies(SUBSTITUTE_ROUTE)).toMatchObject([
+    expect(fakeApi.getRequestBodies(SUBSTITUTE_ROUTE)).toMatchObject([
       { name: '500 g chisense', priceNgwee: 17_000, photoId: 'media-2' },
     ]),
   );
@@ -60,7 +53,7 @@ test('correcting the price keeps the name and the photo', async () => {
   await pressButton('Suggest to Chanda');
 
   await waitFor(() =>
-    expect(listRequestBodies(SUBSTITUTE_ROUTE)).toEqual([
+    expect(fakeApi.getRequestBodies(SUBSTITUTE_ROUTE)).toEqual([
       { name: '500 g chisense', priceNgwee: 16_000, keepPhoto: true },
     ]),
   );

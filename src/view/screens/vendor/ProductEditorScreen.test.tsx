@@ -1,4 +1,13 @@
-import { createErrorResponse, fakeApi, fakeSocket, NETWORK_FAILURE, renderScreen } from '@testing';
+import {
+  createErrorResponse,
+  fakeApi,
+  fakeSocket,
+  fillField,
+  NETWORK_FAILURE,
+  pressButton,
+  renderScreen,
+  setConnected,
+} from '@testing';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { VendorProduct } from '@/shared/api';
@@ -7,10 +16,6 @@ import { ProductEditorScreen } from './ProductEditorScreen';
 import { buildVendorProduct, VENDOR_USER } from './vendor.fixtures';
 
 const UPDATE_ROUTE = 'PATCH /vendor/products/:id';
-
-const pressButton = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
-const enterText = (label: string, text: string) =>
-  fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 async function renderEditor(overrides?: Partial<VendorProduct>) {
   const product = buildVendorProduct(overrides);
@@ -40,9 +45,9 @@ async function renderFilledNewProduct() {
   fakeApi.stub('POST /vendor/products', buildVendorProduct());
   const app = await renderScreen(ProductEditorScreen, { user: VENDOR_USER });
   await pressButton('Gallery');
-  await enterText('Product name', '  Mangoes,  6 ');
-  await enterText('Price', 'K33,33');
-  await enterText('In stock', '3');
+  await fillField('Product name', '  Mangoes,  6 ');
+  await fillField('Price', 'K33,33');
+  await fillField('In stock', '3');
   return app;
 }
 
@@ -59,7 +64,7 @@ test('an empty form names each missing value', async () => {
 test('shows what the vendor keeps after commission', async () => {
   await renderFilledNewProduct();
 
-  await enterText('Promoter commission', '12,5');
+  await fillField('Promoter commission', '12,5');
 
   expect(screen.getByText('K4.16')).toBeOnTheScreen();
   expect(screen.getByText('K29.17')).toBeOnTheScreen();
@@ -82,7 +87,7 @@ test('a failed upload can be retried, and then lists the product', async () => {
 
 test('without a network the product stays queued and the editor closes', async () => {
   const { navigationActions, services, store } = await renderFilledNewProduct();
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   await pressButton('List product');
 
@@ -103,7 +108,7 @@ test('a refusal keeps the input and leaves nothing queued', async () => {
 
 test('an untouched stock follows a sale and is not sent', async () => {
   await renderEditor();
-  await enterText('Price', '60');
+  await fillField('Price', '60');
 
   await sellDownTo(7);
 
@@ -113,7 +118,7 @@ test('an untouched stock follows a sale and is not sent', async () => {
 
 test('an edited stock is sent as a difference, so a later sale is kept', async () => {
   await renderEditor();
-  await enterText('In stock', '15');
+  await fillField('In stock', '15');
 
   await sellDownTo(7);
 

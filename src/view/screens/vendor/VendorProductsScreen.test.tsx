@@ -1,4 +1,4 @@
-import { createErrorResponse, fakeApi, renderScreen } from '@testing';
+import { createErrorResponse, fakeApi, renderScreen, setConnected } from '@testing';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { api } from '@/shared/api';
@@ -33,7 +33,7 @@ function stepStock(direction: 'Increase' | 'Decrease') {
 
 test('a queued stock step marks the product as low at once', async () => {
   const { services } = await renderProducts();
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   await stepStock('Decrease');
 
@@ -44,12 +44,12 @@ test('a queued stock step marks the product as low at once', async () => {
 test('offline stock steps are sent as one difference', async () => {
   fakeApi.stub(UPDATE_ROUTE, buildVendorProduct({ stock: 9 }));
   const { services, store } = await renderProducts();
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
   await stepStock('Increase');
   await stepStock('Increase');
   await stepStock('Increase');
 
-  await act(async () => services.connectivity.setConnected(true));
+  await setConnected(services, true);
 
   await waitFor(() => expect(store.getState().outbox.entries).toEqual([]));
   expect(fakeApi.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { stockDelta: 3 } }]);
@@ -82,7 +82,7 @@ test('a refused stock step is undone and explained', async () => {
 
 test('searches the loaded products without a connection', async () => {
   const { services } = await renderProducts();
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   fireEvent.changeText(screen.getByLabelText('Search your products'), ' ONI');
 

@@ -2,7 +2,15 @@ import { act, fireEventAsync, screen, within } from '@testing-library/react-nati
 import { Image } from 'expo-image';
 
 import { signedOut } from '@/shared/redux/sessionSlice';
-import { createErrorResponse, fakeApi, killApp, pressButton, renderScreen } from '@testing';
+import {
+  createErrorResponse,
+  fakeApi,
+  killApp,
+  pressButton,
+  renderScreen,
+  setConnected,
+  takePhoto,
+} from '@testing';
 
 import { DETAILS, renderApplication } from './application.fixtures';
 import { ShopperApplicationScreen } from './ApplicationScreens';
@@ -15,12 +23,6 @@ async function enterDetails(dob: string, nrcNumber: string) {
   await pressButton(/^Date of birth/);
   await fireEventAsync(screen.getByTestId('date-picker'), 'confirm', dob);
   await fireEventAsync.changeText(screen.getByLabelText('NRC number'), nrcNumber);
-}
-
-async function takeSelfie() {
-  await pressButton('Add photo: Selfie');
-  await pressButton('Take photo');
-  await pressButton('Use photo');
 }
 
 test('formats the NRC number as it is typed', async () => {
@@ -104,7 +106,7 @@ test('keeps no copy of an uploaded photo', async () => {
   const { services } = await renderApplication({ step: 'photos', ...DETAILS });
   const deleteImage = jest.spyOn(services.fileStore, 'deleteImage');
 
-  await takeSelfie();
+  await takePhoto('Selfie');
   await screen.findByText('Uploaded');
 
   expect(deleteImage.mock.calls.map(([image]) => image.uri)).toEqual([
@@ -120,8 +122,8 @@ test('uploads a photo that was taken offline after a restart', async () => {
   fakeApi.stub('POST /media', MEDIA);
   const app = await renderApplication({ step: 'photos', ...DETAILS });
   await screen.findByText('Your photos');
-  await act(async () => app.services.connectivity.setConnected(false));
-  await takeSelfie();
+  await setConnected(app.services, false);
+  await takePhoto('Selfie');
   expect(await screen.findByText(/uploads when you’re back online/)).toBeOnTheScreen();
 
   const services = await killApp(app);
@@ -134,7 +136,7 @@ test('uploads a photo that was taken offline after a restart', async () => {
 test('retries a failed upload without a new photo', async () => {
   fakeApi.stub('POST /media', createErrorResponse(500, 'internal_server_error'));
   await renderApplication({ step: 'photos', ...DETAILS });
-  await takeSelfie();
+  await takePhoto('Selfie');
   await screen.findByText(/Something went wrong/);
 
   fakeApi.stub('POST /media', MEDIA);

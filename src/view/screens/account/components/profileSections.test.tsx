@@ -1,7 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { selectCurrentRole, switchRoleAction } from '@/shared/api/roles';
-import { buildUser, fakeApi, renderElement } from '@testing';
+import { buildUser, fakeApi, renderElement, setConnected } from '@testing';
 
 import { RoleSection } from './RoleSection';
 import { SignOutRow } from './SignOutRow';
@@ -11,7 +11,7 @@ test('a role switch takes effect while offline', async () => {
   const { store, services } = await renderElement(
     <RoleSection heldRoles={['customer', 'vendor']} />,
   );
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   await fireEventAsync.press(screen.getByRole('button', { name: /Vendor/ }));
 
@@ -38,7 +38,7 @@ test('the selected theme becomes the preference', async () => {
 
 test('sign-out warns about queued actions', async () => {
   const { store, services } = await renderElement(<SignOutRow />);
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
   await act(() => store.dispatch(switchRoleAction.enqueue('vendor')));
 
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));

@@ -1,18 +1,23 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createDeferred, createErrorResponse, fakeApi, killApp, pressButton } from '@testing';
+import {
+  createDeferred,
+  createErrorResponse,
+  fakeApi,
+  fillField,
+  killApp,
+  pressButton,
+  setConnected,
+} from '@testing';
 
 import { addReceiptAction } from '@/shared/api/job';
 import { buildCapRaise, buildPublicUser } from '@/shared/api/orders.fixtures';
 import {
   DELIVERING_ORDER,
-  fillField,
   KAPENTA,
-  listRequestBodies,
   MARKED_ORDER,
   PACKED_ORDER,
   RECEIPT,
   renderJobScreen,
-  setConnected,
   SHOPPING_ORDER,
 } from '@/view/elements/job/job.fixtures';
 
@@ -21,7 +26,7 @@ import { ActiveJobScreen } from '../ActiveJobScreen';
 async function renderOffline(order = SHOPPING_ORDER) {
   const app = await renderJobScreen(ActiveJobScreen, order);
   await screen.findByText('Checklist');
-  await setConnected(app, false);
+  await setConnected(app.services, false);
   return app;
 }
 
@@ -60,10 +65,10 @@ test('an offline mark survives a restart and is sent on reconnection', async () 
   const services = await killApp(app);
   const restartedApp = await renderJobScreen(ActiveJobScreen, SHOPPING_ORDER, { services });
   expect(await screen.findByText('K360 left')).toBeOnTheScreen();
-  await setConnected(restartedApp, true);
+  await setConnected(restartedApp.services, true);
 
   await waitFor(() =>
-    expect(listRequestBodies('PUT /orders/order-1/items/item-1')).toEqual([
+    expect(fakeApi.getRequestBodies('PUT /orders/order-1/items/item-1')).toEqual([
       { status: 'found', priceNgwee: 4000 },
     ]),
   );

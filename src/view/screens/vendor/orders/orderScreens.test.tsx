@@ -1,5 +1,5 @@
-import { fakeApi, fakeSocket, renderScreen } from '@testing';
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fakeApi, fakeSocket, pressButton, renderScreen, setConnected } from '@testing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Order } from '@/shared/api';
 import { buildPublicUser } from '@/shared/api/orders.fixtures';
@@ -7,8 +7,6 @@ import { buildPublicUser } from '@/shared/api/orders.fixtures';
 import { buildVendorOrder, stubOwnStore, VENDOR_USER } from '../vendor.fixtures';
 import { VendorOrderDetailScreen } from '../VendorOrderDetailScreen';
 import { VendorOrdersScreen } from '../VendorOrdersScreen';
-
-const pressButton = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 function stubNewOrders(items: Order[]) {
   fakeApi.stub('GET /vendor/orders', { items, nextCursor: null });
@@ -60,7 +58,7 @@ test('rejecting needs a reason', async () => {
 
 test('accepting is not queued without a connection', async () => {
   const { services, store } = await renderDetail();
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   await pressButton('Accept');
 
@@ -73,7 +71,7 @@ test('preparation steps are queued in order without a connection', async () => {
     status: 'accepted',
     allowedActions: ['start_preparing'],
   });
-  await act(async () => services.connectivity.setConnected(false));
+  await setConnected(services, false);
 
   await pressButton('Start preparing');
   await pressButton('Mark as ready');
