@@ -16,7 +16,7 @@ export class FakeStorage implements SecureStore {
   clear = async (): Promise<void> => this.entries.clear();
 }
 
-export const TOKEN_KEY = 'token';
+const TOKEN_KEY = 'token';
 
 export class FakeTokenStore implements TokenStore {
   constructor(private readonly storage: KeyValueStorage = new FakeStorage()) {}

@@ -13,7 +13,7 @@ export function convertToDeepLink(url: string): string | null {
   return code ? `tumako://r/${code}` : null;
 }
 
-function readRememberedParameter(query: URLSearchParams, name: string): string | null {
+function readPersistedParameter(query: URLSearchParams, name: string): string | null {
   const value = query.get(name);
   if (value !== null) {
     sessionStorage.setItem(`preview:${name}`, value);
@@ -25,11 +25,11 @@ function readRememberedParameter(query: URLSearchParams, name: string): string |
 export function consumePageOptions(): PageOptions {
   const { pathname, search } = window.location;
   const query = new URLSearchParams(search);
-  const banners = readRememberedParameter(query, 'banners');
+  const banners = readPersistedParameter(query, 'banners');
   window.history.replaceState(null, '', '/');
   return {
     apiUrl:
-      readRememberedParameter(query, 'api') ??
+      readPersistedParameter(query, 'api') ??
       process.env.EXPO_PUBLIC_API_URL ??
       'http://localhost:8000',
     areBannersEnabled: banners === null ? !navigator.webdriver : banners === 'on',

@@ -10,16 +10,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A check box and its `label`, pressable as one row. */
-export function Checkbox({ label, value, onChange, disabled = false }: ToggleProps): ReactNode {
+export function Checkbox({ label, value, onChange }: Omit<ToggleProps, 'disabled'>): ReactNode {
   const styles = useStyles();
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, disabled && styles.disabled]}
+      style={styles.row}
     >
       <View style={[styles.box, value && styles.boxChecked]}>
         {value && <Icon icon={Check} color="onAccent" size={16} strokeWidth={3} />}
@@ -46,5 +45,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
   },
   boxChecked: { backgroundColor: colors.accent, borderColor: colors.accent },
-  disabled: { opacity: 0.5 },
 }));

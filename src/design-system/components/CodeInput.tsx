@@ -20,7 +20,6 @@ interface CodeInputProps extends Pick<
   /** Called when an edit produces a code of `length` digits. */
   onComplete?: (code: string) => void;
   error?: string;
-  disabled?: boolean;
 }
 
 /** Returns the code within `text`, which may be a whole pasted message containing other numbers. */
@@ -37,12 +36,11 @@ export function CodeInput({
   onChangeText,
   onComplete,
   error,
-  disabled = false,
   ...inputProps
 }: CodeInputProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused && !disabled ? Math.min(value.length, length - 1) : -1;
+  const activeIndex = isFocused ? Math.min(value.length, length - 1) : -1;
 
   function handleChangeText(text: string): void {
     const code = extractCode(text, length);
@@ -58,7 +56,7 @@ export function CodeInput({
   return (
     <Stack gap="sm">
       <View>
-        <Row aria-hidden gap="sm" justify="center" style={disabled && styles.disabled}>
+        <Row aria-hidden gap="sm" justify="center">
           {Array.from({ length }, (_, index) => (
             <View
               key={index}
@@ -79,7 +77,6 @@ export function CodeInput({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          editable={!disabled}
           inputMode="numeric"
           caretHidden
           style={styles.input}
@@ -104,7 +101,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   active: { backgroundColor: colors.accentTint, borderColor: colors.accent, borderWidth: 2 },
   invalid: { backgroundColor: tones.danger.background, borderColor: colors.danger },
-  disabled: { opacity: 0.5 },
   // At opacity 0, iOS stops delivering touches and TalkBack skips the input.
   input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.transparent },
 }));

@@ -41,7 +41,8 @@ export function EmptyState({
   );
 }
 
-interface ErrorStateProps extends Partial<Pick<EmptyStateProps, 'illustration' | 'title'>> {
+interface ErrorStateProps {
+  illustration?: IllustrationName;
   /** Names the problem. */
   message: string;
   onRetry: () => unknown;
@@ -50,7 +51,6 @@ interface ErrorStateProps extends Partial<Pick<EmptyStateProps, 'illustration' |
 /** A failed load, with a Retry button. */
 export function ErrorState({
   illustration = 'warning',
-  title,
   message,
   onRetry,
 }: ErrorStateProps): ReactNode {
@@ -60,7 +60,7 @@ export function ErrorState({
     <EmptyState
       illustration={illustration}
       tone="danger"
-      title={title ?? t('errorState.title')}
+      title={t('errorState.title')}
       message={message}
       action={{ label: t('actions.retry'), icon: RotateCw, variant: 'secondary', onPress: onRetry }}
     />

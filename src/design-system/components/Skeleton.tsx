@@ -53,7 +53,7 @@ export function SkeletonGroup({ children }: { children: ReactNode }): ReactNode 
 }
 
 /** The placeholder for a card with a tile, two lines of text and a value. */
-export function SkeletonRow(): ReactNode {
+function SkeletonRow(): ReactNode {
   return (
     <Card>
       <Row>
@@ -86,7 +86,7 @@ export function SkeletonList({ rowCount = 5, heroHeight }: SkeletonListProps): R
 }
 
 /** The placeholder for a product card. */
-export function SkeletonTile(): ReactNode {
+function SkeletonTile(): ReactNode {
   return (
     <Card flex padding="sm" gap="sm">
       <Skeleton height={104} radius="tile" />

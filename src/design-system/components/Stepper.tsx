@@ -14,7 +14,6 @@ interface StepperProps {
   label: string;
   value: number;
   onChange: (value: number) => void;
-  min?: number;
   max?: number;
   /** Width and height of each button. */
   size?: number;
@@ -25,7 +24,6 @@ export function Stepper({
   label,
   value,
   onChange,
-  min = 0,
   max = Infinity,
   size = 36,
 }: StepperProps): ReactNode {
@@ -38,7 +36,7 @@ export function Stepper({
         icon={Minus}
         label={t('stepper.decrease', { label })}
         size={size}
-        disabled={value <= min}
+        disabled={value <= 0}
         style={styles.decrement}
         onPress={() => onChange(value - 1)}
       />

@@ -8,7 +8,7 @@ import { Text } from '../components/Text';
 import { Icon } from '../icons';
 import { GradientFill } from '../surfaces/GradientFill';
 
-export function LogoMark({ size = 40 }: { size?: number }): ReactNode {
+function LogoMark({ size = 40 }: { size?: number }): ReactNode {
   return (
     <View style={[styles.mark, { width: size, height: size }]}>
       <GradientFill borderRadius={size * 0.33} />

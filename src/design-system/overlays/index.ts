@@ -1,3 +1,3 @@
 export { OverlayHost, OverlayProvider } from './OverlayProvider';
-export { requestConfirmation, showToast, type ConfirmationOptions } from './overlayStore';
+export { requestConfirmation, showToast } from './overlayStore';
 export * from './Sheet';

@@ -10,7 +10,6 @@ export const spacing = {
   lg: 16,
   xl: 24,
   xxl: 32,
-  xxxl: 48,
 } as const;
 
 export type SpacingName = keyof typeof spacing;

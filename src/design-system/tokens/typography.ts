@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 /** One family per weight: Android does not select a linked font file by `fontWeight`. */
-export const fonts = {
+const fonts = {
   regular: 'DMSans-Regular',
   medium: 'DMSans-Medium',
   semiBold: 'DMSans-SemiBold',

@@ -23,7 +23,7 @@ const STATUS_BY_NATIVE_STATUS: Record<NativeStatus, PermissionStatus> = {
 };
 
 /** Android reports `blocked` only from a request, so the last result is applied to later reads. */
-function rememberBlockedStatus<Status extends LocationPermissionStatus>(
+function cacheBlockedStatus<Status extends LocationPermissionStatus>(
   gate: PermissionGate<Status>,
 ): PermissionGate<Status | 'blocked'> {
   let isBlocked = false;
@@ -44,14 +44,14 @@ function rememberBlockedStatus<Status extends LocationPermissionStatus>(
 export function createCameraPermission(): PermissionGate {
   const permission =
     Platform.OS === 'android' ? PERMISSIONS.ANDROID.CAMERA : PERMISSIONS.IOS.CAMERA;
-  return rememberBlockedStatus({
+  return cacheBlockedStatus({
     getPermission: async () => STATUS_BY_NATIVE_STATUS[await check(permission)],
     requestPermission: async () => STATUS_BY_NATIVE_STATUS[await request(permission)],
   });
 }
 
 export function createNotificationPermission(): PermissionGate {
-  return rememberBlockedStatus({
+  return cacheBlockedStatus({
     getPermission: async () => STATUS_BY_NATIVE_STATUS[(await checkNotifications()).status],
     requestPermission: async () =>
       STATUS_BY_NATIVE_STATUS[(await requestNotifications(['alert', 'sound'])).status],
@@ -79,7 +79,7 @@ async function queryIosLocation(query: PermissionQuery): Promise<LocationPermiss
 
 export function createLocationPermission(): PermissionGate<LocationPermissionStatus> {
   const queryLocation = Platform.OS === 'android' ? queryAndroidLocation : queryIosLocation;
-  return rememberBlockedStatus({
+  return cacheBlockedStatus({
     getPermission: () => queryLocation(checkMultiple),
     requestPermission: () => queryLocation(requestMultiple),
   });

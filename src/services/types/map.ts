@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Coordinates } from './location';
 
-/** An `agent` marker glides to its new coordinates; the other kinds move at once. */
+/** An `agent` marker animates to its new coordinates; the other kinds move at once. */
 export type MapMarkerKind = 'destination' | 'store' | 'agent';
 
 export interface MapMarker {

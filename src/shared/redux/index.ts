@@ -1,3 +1,3 @@
 export { useAppDispatch, useAppSelector } from './hooks';
 export { startAppListening } from './listenerMiddleware';
-export type { AppDispatch, AppThunk, RootState, StoreApi } from './types';
+export type { AppThunk, RootState } from './types';

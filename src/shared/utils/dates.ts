@@ -8,7 +8,7 @@ export type Timestamp = string | number | Date;
 
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
+export const DAY_SECONDS = 24 * HOUR_SECONDS;
 const JUST_NOW_SECONDS = 5;
 // Africa/Lusaka is UTC+2 all year. A fixed offset avoids Intl time zones, which vary on Hermes.
 const LUSAKA_OFFSET_MS = 2 * HOUR_SECONDS * 1000;

@@ -1,8 +1,6 @@
 import type { DayHours, OpeningStatus, WeeklyHours } from '../api/generated';
 import { i18n } from '../i18n/i18n';
-import { formatInLusaka, formatTime, getSecondsUntil, type Timestamp } from './dates';
-
-const DAY_SECONDS = 24 * 60 * 60;
+import { DAY_SECONDS, formatInLusaka, formatTime, getSecondsUntil, type Timestamp } from './dates';
 
 export type Weekday = keyof WeeklyHours;
 

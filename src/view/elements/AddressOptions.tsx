@@ -80,7 +80,7 @@ export function AddressOptions({ onDone }: { onDone?: () => void }): ReactNode {
   );
 }
 
-export function AddressSheet(props: Pick<SheetProps, 'visible' | 'onClose'>): ReactNode {
+function AddressSheet(props: Pick<SheetProps, 'visible' | 'onClose'>): ReactNode {
   const { t } = useTranslation('addresses');
 
   return (

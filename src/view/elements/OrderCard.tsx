@@ -14,8 +14,6 @@ import { Thumbnail } from './Thumbnail';
 interface OrderCardProps {
   order: OrderSummary;
   onPress: () => void;
-  /** Defaults to the store's name or type. */
-  title?: string;
   /** `earning` shows what the reader earns instead of what the customer pays. */
   amount?: 'total' | 'earning';
   /** Shown after the status, such as an unread count. */
@@ -35,7 +33,6 @@ export function OrderArtwork({ order }: { order: OrderSummary }): ReactNode {
 export function OrderCard({
   order,
   onPress,
-  title = getOrderTitle(order),
   amount = 'total',
   badge,
   children,
@@ -55,7 +52,7 @@ export function OrderCard({
             {!isCompact && <OrderArtwork order={order} />}
             <Stack gap="xxs" flex>
               <Text variant="title" numberOfLines={2}>
-                {title}
+                {getOrderTitle(order)}
               </Text>
               <Text variant="caption" color="textSecondary">
                 {order.reference} · {formatDayAndTime(order.createdAt, now)}

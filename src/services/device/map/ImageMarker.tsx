@@ -4,7 +4,7 @@ import { Marker, type MapMarker as NativeMarker } from 'react-native-maps';
 
 import type { BaseMapProps, MapMarker, MapMarkerKind } from '../../types/map';
 
-const GLIDE_DURATION_MS = 1000;
+const ANIMATION_DURATION_MS = 1000;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 // Android draws a marker with child views partially, so each marker is an image.
@@ -38,7 +38,7 @@ export function ImageMarker({ marker, colorScheme, isGliding }: ImageMarkerProps
       (latitude !== target.current.latitude || longitude !== target.current.longitude)
     ) {
       target.current = { latitude, longitude };
-      markerRef.current?.animateMarkerToCoordinate(target.current, GLIDE_DURATION_MS);
+      markerRef.current?.animateMarkerToCoordinate(target.current, ANIMATION_DURATION_MS);
     }
   }, [isGliding, latitude, longitude]);
 

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Badge,
@@ -47,7 +47,6 @@ export interface PhotoFieldProps {
   hint?: string;
   error?: string;
   height?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A labelled tile that shows one photo, and opens `PhotoCapture` to add or replace it. */
@@ -63,7 +62,6 @@ export function PhotoField({
   hint,
   error,
   height = 148,
-  style,
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation('verification');
   const styles = useStyles();
@@ -73,7 +71,7 @@ export function PhotoField({
   );
 
   return (
-    <Stack gap="sm" style={style}>
+    <Stack gap="sm">
       <Text variant="label">{label}</Text>
       <View>
         <Touchable

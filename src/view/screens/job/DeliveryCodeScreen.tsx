@@ -13,7 +13,7 @@ import { CenteredHeadline, ChatButton, getFirstName, StackHeader } from '@/view/
 import type { JobProps } from '@/view/elements/job';
 
 import { JobLoader } from './components/JobLoader';
-import { SyncNote } from './components/QueueStatus';
+import { SyncNote } from './components/SyncNote';
 
 const DELIVERY_CODE_LENGTH = 4;
 

@@ -21,7 +21,7 @@ import { getFirstName, PhotoField, StackHeader, UserAvatar } from '@/view/elemen
 import { isSynchronized, type JobProps } from '@/view/elements/job';
 
 import { JobLoader } from './components/JobLoader';
-import { SyncNote } from './components/QueueStatus';
+import { SyncNote } from './components/SyncNote';
 import { COURIER_CODE_LENGTH, useHandover } from './hooks/useHandover';
 
 /** The shopper or the vendor gives the goods to a courier. */

@@ -19,8 +19,8 @@ function getStage(state: DeletionState): 'initial' | 'blocked' | 'finishing' {
   if (state.requestedAt === null) {
     return 'initial';
   }
-  const isPayoutOnItsWay = !state.isCancellable && state.blockers.hasUnresolvedTransfer;
-  return state.blockers.isEmpty || isPayoutOnItsWay ? 'finishing' : 'blocked';
+  const isPayoutPending = !state.isCancellable && state.blockers.hasUnresolvedTransfer;
+  return state.blockers.isEmpty || isPayoutPending ? 'finishing' : 'blocked';
 }
 
 export function DeletionSummary({ state }: { state: DeletionState }): ReactNode {

@@ -29,7 +29,7 @@ export function ChatHeader({ orderId, order }: ChatHeaderProps): ReactNode {
 
   const recipients = listRecipients(order);
   const [recipient] = recipients;
-  const typist = recipients.find(({ id }) => id === typingUserId);
+  const typingUser = recipients.find(({ id }) => id === typingUserId);
   const reference = t('orderReference', { reference: order.reference });
   const orderButton = (
     <IconButton
@@ -44,7 +44,7 @@ export function ChatHeader({ orderId, order }: ChatHeaderProps): ReactNode {
       <StackHeader
         leading={<IconTile icon={UsersRound} size={AVATAR_SIZE} round />}
         title={recipients.map(getFirstName).join(', ') || t('title')}
-        subtitle={typist ? t('userTyping', { name: getFirstName(typist) }) : reference}
+        subtitle={typingUser ? t('userTyping', { name: getFirstName(typingUser) }) : reference}
         trailing={orderButton}
       />
     );
@@ -58,7 +58,7 @@ export function ChatHeader({ orderId, order }: ChatHeaderProps): ReactNode {
     <StackHeader
       leading={<UserAvatar user={recipient} size={AVATAR_SIZE} />}
       title={recipient.name}
-      subtitle={typist ? t('typing') : summary}
+      subtitle={typingUser ? t('typing') : summary}
       trailing={orderButton}
     />
   );

@@ -31,7 +31,7 @@ export function CartItemNotes({ item, line }: CartItemRowProps): ReactNode {
     const text = t(line.problem === 'product_removed' ? 'product.removedTitle' : 'product.soldOut');
     return <Note bold color="danger" icon={CircleAlert} text={text} />;
   }
-  const hasRisen = (line.priceNgwee ?? 0) > item.priceNgwee;
+  const hasPriceIncreased = (line.priceNgwee ?? 0) > item.priceNgwee;
   const price = formatKwacha(item.priceNgwee);
 
   return (
@@ -39,9 +39,9 @@ export function CartItemNotes({ item, line }: CartItemRowProps): ReactNode {
       {line.hasPriceChanged && (
         <Note
           bold
-          color={hasRisen ? 'warning' : 'success'}
-          icon={hasRisen ? TrendingUp : TrendingDown}
-          text={t(hasRisen ? 'cart.priceRose' : 'cart.priceFell', { price })}
+          color={hasPriceIncreased ? 'warning' : 'success'}
+          icon={hasPriceIncreased ? TrendingUp : TrendingDown}
+          text={t(hasPriceIncreased ? 'cart.priceRose' : 'cart.priceFell', { price })}
         />
       )}
       {(line.isLowStock || item.quantity >= line.stock) && (

@@ -15,7 +15,7 @@ import {
 } from '@/view/elements';
 import type { JobProps } from '@/view/elements/job';
 
-import { RefusedEntryCard } from './QueueStatus';
+import { RefusedEntryCard } from './RefusedEntryCard';
 
 interface JobScreenProps extends JobProps {
   /** Defaults to the label of the order's status. */

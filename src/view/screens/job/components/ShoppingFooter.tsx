@@ -21,7 +21,7 @@ import {
 } from '@/view/elements/job';
 
 import { useNothingAvailableReport } from '../hooks/useNothingAvailableReport';
-import { SyncNote } from './QueueStatus';
+import { SyncNote } from './SyncNote';
 
 /** The shopper's next step in the shop, or what it waits for. */
 export function ShoppingFooter({ job }: JobProps): ReactNode {

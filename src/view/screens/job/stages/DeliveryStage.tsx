@@ -10,9 +10,9 @@ import { ContactCard, JobOptions, useExternalApps, type JobProps } from '@/view/
 
 import { ReadOnlyChecklist } from '../components/Checklist';
 import { JobScreen } from '../components/JobScreen';
-import { SyncNote } from '../components/QueueStatus';
 import { ReceiptList } from '../components/ReceiptList';
 import { RouteMap } from '../components/RouteMap';
+import { SyncNote } from '../components/SyncNote';
 
 /** The shopper or the courier takes the goods to the customer. */
 export function DeliveryStage({ job }: JobProps): ReactNode {

@@ -5,14 +5,14 @@ import type { en } from '@/shared/i18n/en';
 import { formatDayAndTime, formatKwacha, formatTime } from '@/shared/utils';
 import { getFirstName } from '@/view/elements';
 
-type Situation = keyof typeof en.orders.tracking.situations;
+type Phase = keyof typeof en.orders.tracking.phases;
 
 /** Returns whoever is shopping for the order or carrying it. */
 export function getAgent(order: Order): PublicUser | null {
   return isInTransit(order) ? (order.courier ?? order.shopper ?? order.vendor) : order.shopper;
 }
 
-function getSituation(order: Order): Situation {
+function getPhase(order: Order): Phase {
   const { status } = order;
   switch (status) {
     case 'draft':
@@ -42,7 +42,7 @@ function getSituation(order: Order): Situation {
 
 /** Describes the order's state to its customer. */
 export function describeStatus(order: Order, now: Date): { title: string; message: string } {
-  const situation = getSituation(order);
+  const phase = getPhase(order);
   const agent = getAgent(order);
   const values = {
     name: agent && getFirstName(agent),
@@ -53,7 +53,7 @@ export function describeStatus(order: Order, now: Date): { title: string; messag
     subtotal: formatKwacha(order.subtotalNgwee),
   };
   return {
-    title: i18n.t(`orders:tracking.situations.${situation}.title`, values),
-    message: i18n.t(`orders:tracking.situations.${situation}.message`, values),
+    title: i18n.t(`orders:tracking.phases.${phase}.title`, values),
+    message: i18n.t(`orders:tracking.phases.${phase}.message`, values),
   };
 }

@@ -28,7 +28,7 @@ import {
 } from '@/view/elements';
 
 const MAX_TEXT_LENGTH = 500;
-const PICTURE_SIZE = 76;
+const IMAGE_SIZE = 76;
 
 interface ReviewFormProps {
   header: ReactNode;
@@ -69,13 +69,9 @@ export function ReviewForm({ header, order, target, initialStars }: ReviewFormPr
       <Card padding="xl">
         <Stack align="center">
           {target.role === 'vendor' ? (
-            <Thumbnail
-              url={order.store?.logoUrl}
-              size={PICTURE_SIZE}
-              artwork={ROLE_ARTWORK.vendor}
-            />
+            <Thumbnail url={order.store?.logoUrl} size={IMAGE_SIZE} artwork={ROLE_ARTWORK.vendor} />
           ) : (
-            <UserAvatar user={target.user} size={PICTURE_SIZE} />
+            <UserAvatar user={target.user} size={IMAGE_SIZE} />
           )}
           <Text role="heading" variant="heading" align="center">
             {t(`question.${target.role === 'customer' ? 'customer' : 'earner'}`, { name })}

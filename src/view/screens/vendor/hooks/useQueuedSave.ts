@@ -18,10 +18,10 @@ interface QueuedSaveOptions {
 
 export interface QueuedSave {
   /** Takes the result of an outbox action's `enqueue`. */
-  submit: (enqueueEntry: AppThunk<Promise<string>>) => Promise<void>;
+  submitEntry: (enqueueEntry: AppThunk<Promise<string>>) => Promise<void>;
   /** Goes back without asking about unsaved changes. */
   leaveScreen: () => void;
-  /** Set from `submit` until the server answers. */
+  /** Set from `submitEntry` until the server answers. */
   entry: OutboxEntry | undefined;
   errorMessage: string | undefined;
 }
@@ -71,11 +71,11 @@ export function useQueuedSave({ hasUnsavedChanges, onAccepted }: QueuedSaveOptio
     }
   }, [entryId, entry?.status, hasNetwork, isFocused]);
 
-  async function submit(enqueueEntry: AppThunk<Promise<string>>): Promise<void> {
+  async function submitEntry(enqueueEntry: AppThunk<Promise<string>>): Promise<void> {
     Keyboard.dismiss();
     setErrorMessage(undefined);
     await dispatch(enqueueEntry).then(setEntryId, () => setErrorMessage(t('saving.photoFailed')));
   }
 
-  return { submit, leaveScreen, entry, errorMessage };
+  return { submitEntry, leaveScreen, entry, errorMessage };
 }

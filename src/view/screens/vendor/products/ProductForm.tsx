@@ -91,7 +91,7 @@ export function ProductForm({ product, hasQueuedPhotos = false }: ProductFormPro
       }
       save={save}
       submitLabel={t(`editor.${mode}.submit`)}
-      onSubmit={handleSubmit(values => save.submit(enqueueProduct(original, values)))}
+      onSubmit={handleSubmit(values => save.submitEntry(enqueueProduct(original, values)))}
       validationMessage={
         (errors.photos ?? errors.name ?? errors.price ?? errors.stockEdit ?? errors.commission)
           ?.message

@@ -111,7 +111,7 @@ export function StoreForm({ store }: { store: VendorStore | null }): ReactNode {
         lat,
         lng,
       };
-      await save.submit(enqueueStore(original, fields, values.logoUrl));
+      await save.submitEntry(enqueueStore(original, fields, values.logoUrl));
     }
   });
 

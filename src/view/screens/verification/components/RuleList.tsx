@@ -7,7 +7,7 @@ import type { Artwork } from '@/view/elements';
 
 type Topic = AssessmentQuestion['topic'];
 
-export const TOPIC_ARTWORK: Record<Topic, Artwork> = {
+const TOPIC_ARTWORK: Record<Topic, Artwork> = {
   budget_cap: { illustration: 'moneyBag', tone: 'warning' },
   receipts: { illustration: 'receipt', tone: 'accent' },
   substitutes: { illustration: 'basket', tone: 'success' },
