@@ -1,4 +1,12 @@
-import { createCustomerWithAddress, createProduct, createVendor, expect, test } from '../support';
+import {
+  createCustomerWithAddress,
+  createProduct,
+  createVendor,
+  expect,
+  openTab,
+  pressButton,
+  test,
+} from '../support';
 import { addToCart, getProductCard, payForCart } from '../support/buyingSteps';
 import { openOrderStage } from '../support/vendorSteps';
 
@@ -13,8 +21,8 @@ test('buying all 3 units shows the product as sold out, and the order under New'
   await addToCart(customerPage, 'Mwinilunga pineapple', 3);
   await payForCart(customerPage);
 
-  await customerPage.getByRole('button', { name: 'Back', exact: true }).click();
-  await customerPage.getByRole('tab', { name: 'Home' }).click();
+  await pressButton(customerPage, 'Back');
+  await openTab(customerPage, 'Home');
   await expect(getProductCard(customerPage, 'Mwinilunga pineapple')).toContainText('Sold out');
   const vendorPage = await openApp(vendor);
   await openOrderStage(vendorPage, 'New');

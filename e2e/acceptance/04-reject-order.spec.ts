@@ -4,6 +4,7 @@ import {
   createProduct,
   createVendor,
   expect,
+  openTab,
   test,
 } from '../support';
 import { openOrderStage } from '../support/vendorSteps';
@@ -18,7 +19,7 @@ test('rejecting an order restores the stock and refunds the customer', async ({
     { productId, quantity: 3 },
   ]);
   const vendorPage = await openApp(vendor);
-  await vendorPage.getByRole('tab', { name: 'Products' }).click();
+  await openTab(vendorPage, 'Products');
   await expect(vendorPage.getByRole('button', { name: /^Pineapple.*Sold out/ })).toBeVisible();
 
   await openOrderStage(vendorPage, 'New');
@@ -27,10 +28,10 @@ test('rejecting an order restores the stock and refunds the customer', async ({
   await vendorPage.getByRole('button', { name: 'Reject and refund' }).click();
 
   await expect(vendorPage.getByText('No new orders')).toBeVisible();
-  await vendorPage.getByRole('tab', { name: 'Products' }).click();
+  await openTab(vendorPage, 'Products');
   await expect(vendorPage.getByTestId(`stock-${productId}`)).toHaveText('3');
   const customerPage = await openApp(customer);
-  await customerPage.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(customerPage, 'Orders');
   await customerPage.getByRole('button', { name: reference }).first().click();
   await expect(customerPage.getByText('Refund succeeded')).toBeVisible();
   await expect(customerPage.getByText('We are closing')).toBeVisible();

@@ -6,6 +6,7 @@ import {
   createVendor,
   expect,
   getDeviceActivity,
+  openTab,
   test,
 } from '../support';
 import { payAtCheckout } from '../support/buyingSteps';
@@ -56,7 +57,7 @@ test('a shared link brings one click and a commission that is available after 24
   await server.advanceClock(DAY_SECONDS);
 
   await expectResults(promoterPage, { clicks: '1', pendingNgwee: 'K0', availableNgwee: 'K12' });
-  await promoterPage.getByRole('tab', { name: 'Wallet' }).click();
+  await openTab(promoterPage, 'Wallet');
   await expect(promoterPage.getByTestId('available-balance')).toHaveText('K12');
   await promoterPage.getByRole('button', { name: /^Notifications/ }).click();
   await expect(promoterPage.getByRole('button', { name: /earned K12 commission/ })).toBeVisible();

@@ -1,5 +1,5 @@
-import { createAccount, expect, test } from '../support';
-import { AGE_17_DOB, enterIdentityDetails, pressButton } from '../support/applicationSteps';
+import { createAccount, expect, pressButton, test } from '../support';
+import { AGE_17_DOB, enterIdentityDetails } from '../support/applicationSteps';
 
 test('a 17-year-old cannot submit a shopper application', async ({ server, openApp }) => {
   const applicant = await createAccount(server, { role: 'shopper' });

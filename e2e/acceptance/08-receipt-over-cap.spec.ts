@@ -1,5 +1,13 @@
-import { arrangeRequest, createAccount, createEarner, expect, test } from '../support';
-import { fillField, markNextItemFound, pressButton, uploadReceipt } from '../support/jobSteps';
+import {
+  arrangeRequest,
+  createAccount,
+  createEarner,
+  expect,
+  fillField,
+  pressButton,
+  test,
+} from '../support';
+import { markNextItemFound, uploadReceipt } from '../support/jobSteps';
 
 test('a receipt total above the cap is refused with a message about the cap', async ({
   openApp,

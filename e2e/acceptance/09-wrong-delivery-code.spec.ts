@@ -1,12 +1,14 @@
 import {
   arrangeRequest,
+  buildWrongCode,
   createAccount,
   createEarner,
   expect,
   openConsoleSection,
+  pressButton,
   test,
 } from '../support';
-import { buildWrongCode, enterDeliveryCode, pressButton } from '../support/jobSteps';
+import { enterDeliveryCode } from '../support/jobSteps';
 
 test('five wrong delivery codes keep the status and alert the admin', async ({
   openApp,

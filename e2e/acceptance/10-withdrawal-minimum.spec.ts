@@ -1,10 +1,10 @@
-import { expect, SEED_PHONES, signIn, test } from '../support';
-import { getAvailableBalance, openWallet, submitWithdrawal } from '../support/walletSteps';
+import { expect, openTab, SEED_PHONES, signIn, test } from '../support';
+import { getAvailableBalance, submitWithdrawal } from '../support/walletSteps';
 
 test('a wallet holding K15 is blocked by the K20 minimum', async ({ server, openApp }) => {
   const account = await signIn(server, SEED_PHONES.lowBalance);
   const page = await openApp(account);
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   await expect(getAvailableBalance(page)).toHaveText('K15');
 
   await submitWithdrawal(page, '15');

@@ -1,10 +1,5 @@
-import { arrangeRequest, createAccount, expect, test } from '../support';
-import {
-  confirmWithdrawal,
-  getAvailableBalance,
-  openWallet,
-  submitWithdrawal,
-} from '../support/walletSteps';
+import { arrangeRequest, createAccount, expect, openTab, test } from '../support';
+import { confirmWithdrawal, getAvailableBalance, submitWithdrawal } from '../support/walletSteps';
 
 test('a refused withdrawal shows as failed and restores the balance', async ({
   server,
@@ -13,7 +8,7 @@ test('a refused withdrawal shows as failed and restores the balance', async ({
   const customer = await createAccount(server);
   await arrangeRequest('cancelled', { customer });
   const page = await openApp(customer);
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   await server.setProviderMode('slow');
   await submitWithdrawal(page, '200');
   await confirmWithdrawal(page);

@@ -1,5 +1,12 @@
-import { arrangeCatalogueOrder, createAccount, createVendor, expect, test } from '../support';
-import { fillReview, getVisibleText, openReviewEditor } from '../support/buyingSteps';
+import {
+  arrangeCatalogueOrder,
+  createAccount,
+  createVendor,
+  expect,
+  getVisibleText,
+  test,
+} from '../support';
+import { fillReview, openReviewEditor } from '../support/buyingSteps';
 
 test('a review of a delivered order is saved, and a second one is refused', async ({
   openApp,

@@ -5,17 +5,19 @@ import type { Page } from '@playwright/test';
 import {
   advanceRequest,
   arrangeRequest,
-  test as baseTest,
   buildPosition,
   createAccount,
   createEarner,
   expect,
+  fillField,
   getDeviceActivity,
+  pressButton,
   SEED_PHONES,
   signIn,
+  test as baseTest,
   updateDevice,
 } from '../support';
-import { fillField, markNextItemFound, pressButton } from '../support/jobSteps';
+import { markNextItemFound } from '../support/jobSteps';
 import { renderReceiptPhoto } from './receiptPhoto';
 import { TrafficMeter } from './TrafficMeter';
 

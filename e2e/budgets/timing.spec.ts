@@ -1,8 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, SEED_PHONES, signIn, test } from '../support';
+import { expect, pressButton, SEED_PHONES, signIn, test } from '../support';
 import { arrangeChat, getChatButton, getMessageList } from '../support/chat';
-import { pressButton } from '../support/jobSteps';
 
 const CPU_THROTTLING_RATE = 4;
 const MESSAGE_COUNT = 500;

@@ -1,4 +1,12 @@
-import { createAccount, expect, generatePhone, goOffline, goOnline, test } from '../support';
+import {
+  createAccount,
+  expect,
+  generatePhone,
+  goOffline,
+  goOnline,
+  openTab,
+  test,
+} from '../support';
 import { enterCode, submitPhoneForCode } from '../support/signInSteps';
 
 test('a new user joins, signs out, and returns to the same role', async ({ openApp, server }) => {
@@ -10,20 +18,20 @@ test('a new user joins, signs out, and returns to the same role', async ({ openA
   await page.getByRole('textbox', { name: 'Full name' }).fill('Natasha Phiri');
   await page.getByRole('button', { name: 'Get started' }).click();
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await server.advanceClock(0);
   await enterCode(page, await submitPhoneForCode(page, server, phone));
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await expect(page.getByText('Using Tumako as Promoter')).toBeVisible();
 });
 
 test('a role added offline reaches the server after reconnecting', async ({ openApp, server }) => {
   const account = await createAccount(server);
   const page = await openApp(account);
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await goOffline(page);
 
   await page.getByRole('button', { name: /^Add a role/ }).click();
@@ -31,7 +39,7 @@ test('a role added offline reaches the server after reconnecting', async ({ open
     .getByRole('dialog')
     .getByRole('button', { name: /^Promoter/ })
     .click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await expect(page.getByText('Using Tumako as Promoter')).toBeVisible();
   await goOnline(page);
 

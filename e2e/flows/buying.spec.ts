@@ -8,8 +8,11 @@ import {
   createProduct,
   createVendor,
   expect,
+  getVisibleText,
   goOffline,
   goOnline,
+  openTab,
+  pressButton,
   restartApp,
   SEED_PHONES,
   signIn,
@@ -19,7 +22,6 @@ import {
   addToCart,
   fillReview,
   getProductCard,
-  getVisibleText,
   openReviewEditor,
   searchFromHome,
 } from '../support/buyingSteps';
@@ -45,7 +47,7 @@ test('a returning customer goes from a product to paying in five taps', async ({
 
   await expect(page.getByRole('heading', { name: 'Waiting for Musonda Fruits' })).toBeVisible();
   expect(await counter.jsonValue()).toEqual({ tapCount: 5 });
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Your cart is empty' })).toBeVisible();
 });
 
@@ -69,7 +71,7 @@ test('a new customer finds a misspelt product, swipes its photos and adds an add
   await page.getByRole('button', { name: 'Add to cart' }).click();
   await page.getByRole('button', { name: 'View cart' }).click();
   await page.getByRole('button', { name: 'Check out' }).click();
-  await page.getByRole('button', { name: 'Add address', exact: true }).click();
+  await pressButton(page, 'Add address');
   await page.getByRole('textbox').first().fill('House 5, Burma Road, by the mango tree');
   await page.getByRole('button', { name: /^Save/ }).click();
   await page.getByRole('button', { name: 'Go to payment' }).click();
@@ -90,7 +92,7 @@ test('a cart survives a restart and a price change, and leaves one order to pay'
   await expect(page.getByRole('tab', { name: 'Cart, 2' })).toBeVisible();
   await page.waitForFunction(() => Object.values(sessionStorage).join().includes('quantity\\":2'));
   await restartApp(page);
-  await page.getByRole('tab', { name: 'Cart, 2' }).click();
+  await openTab(page, 'Cart, 2');
   await page.getByRole('button', { name: 'Check out' }).click();
   const submitButton = page.getByRole('button', { name: 'Go to payment' });
   await submitButton.click({ trial: true });
@@ -104,7 +106,7 @@ test('a cart survives a restart and a price change, and leaves one order to pay'
   await submitButton.click();
   await expect(page.getByRole('button', { name: 'Pay K144' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
   await page.getByRole('button', { name: 'Decrease Guavas' }).click();
   await page.getByRole('button', { name: 'Check out' }).click();
   await submitButton.click();
@@ -141,17 +143,15 @@ test('an offline review reaches the store’s page, and the order can be repeate
   await expect(getVisibleText(page, 'Very sweet pineapples.')).toBeVisible();
 });
 
-function isPicture(response: Response): boolean {
+function isImage(response: Response): boolean {
   return response.url().includes('/media/');
 }
 
-/** Counts a picture at the server's byte limit, because photos are larger than the seed's art. */
+/** Counts an image at the server's byte limit, because photos are larger than the seed's art. */
 async function getWorstCaseByteCount(response: Response, logoUrls: unknown[]): Promise<number> {
   const { responseHeadersSize, responseBodySize } = await response.request().sizes();
-  const maxPictureBytes = logoUrls.includes(new URL(response.url()).pathname) ? 3000 : 8000;
-  return (
-    responseHeadersSize + Math.max(responseBodySize, isPicture(response) ? maxPictureBytes : 0)
-  );
+  const maxImageBytes = logoUrls.includes(new URL(response.url()).pathname) ? 3000 : 8000;
+  return responseHeadersSize + Math.max(responseBodySize, isImage(response) ? maxImageBytes : 0);
 }
 
 test('the first load of Home transfers at most 150 KB', async ({ openApp, server }, testInfo) => {
@@ -181,11 +181,11 @@ test('the first load of Home transfers at most 150 KB', async ({ openApp, server
     responses.map(response => getWorstCaseByteCount(response, logoUrls)),
   );
   const byteCount = byteCounts.reduce((sum, count) => sum + count);
-  const pictureCount = responses.filter(isPicture).length;
+  const imageCount = responses.filter(isImage).length;
   testInfo.annotations.push({
     type: 'bytes',
-    description: `${byteCount}, ${pictureCount} pictures`,
+    description: `${byteCount}, ${imageCount} images`,
   });
-  expect(pictureCount).toBeGreaterThan(0);
+  expect(imageCount).toBeGreaterThan(0);
   expect(byteCount).toBeLessThanOrEqual(150_000);
 });

@@ -6,6 +6,8 @@ import {
   getDeviceActivity,
   goOffline,
   goOnline,
+  openTab,
+  pressButton,
   restartApp,
   test,
 } from '../support';
@@ -102,7 +104,7 @@ test('a second user on the phone gets nothing of the first one’s chat or queue
   await page.getByPlaceholder('Message').fill('Secret draft');
   await restartApp(page);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText(/not been sent yet/)).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
@@ -110,7 +112,7 @@ test('a second user on the phone gets nothing of the first one’s chat or queue
   // Resets the limit of one sign-in code per 30 seconds.
   await server.advanceClock(0);
   await enterCode(page, await submitPhoneForCode(page, server, String(secondUser.user.phone)));
-  await page.getByRole('button', { name: 'Notifications', exact: true }).click();
+  await pressButton(page, 'Notifications');
 
   await expect(page.getByText('Nothing here yet')).toBeVisible();
   const storage = await page.evaluate(() => JSON.stringify([sessionStorage, localStorage]));

@@ -6,13 +6,14 @@ import {
   expect,
   goOffline,
   goOnline,
+  openTab,
   restartApp,
   test,
 } from '../support';
 import { enterCode, submitPhoneForCode } from '../support/signInSteps';
 
 async function addPromoterRole(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Add a role' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Promoter' }).click();
 }

@@ -4,10 +4,12 @@ import {
   createEarner,
   expect,
   openConsoleSection,
+  openTab,
+  pressButton,
   test,
 } from '../support';
 import { arrangeOverdueWithdrawal, lockDeliveryCode } from '../support/incidents';
-import { enterDeliveryCode, pressButton } from '../support/jobSteps';
+import { enterDeliveryCode } from '../support/jobSteps';
 
 test.use({ isolatedServer: 'console' });
 
@@ -41,7 +43,7 @@ test('an overdue withdrawal is settled by hand', async ({ server, openApp, conso
   await arrangeRequest('delivered', { customer: await createAccount(server), shopper });
   await arrangeOverdueWithdrawal(server, shopper);
   const page = await openApp(shopper);
-  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await openTab(page, 'Wallet');
   await expect(page.getByText('K245', { exact: true })).toBeVisible();
 
   await openConsoleSection(consolePage, 'Alerts');

@@ -6,20 +6,21 @@ import {
   createEarner,
   dropNextResponse,
   expect,
+  fillField,
   goOffline,
   goOnline,
+  openTab,
+  pressButton,
   restartApp,
+  takePhoto,
   test,
 } from '../support';
 import { openApplicationInConsole, submitApplication } from '../support/applicationSteps';
 import {
   enterDeliveryCode,
-  fillField,
   fillSubstitute,
   markNextItemFound,
-  pressButton,
   readDisplayedCode,
-  takePhoto,
   uploadReceipt,
 } from '../support/jobSteps';
 
@@ -62,7 +63,7 @@ test('an applicant becomes a shopper, works a job and hands it to a courier', as
 
   const { id: orderId } = await arrangeRequest('posted', { customer }, { items: ITEMS });
   const customerPage = await openApp(customer);
-  await customerPage.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(customerPage, 'Orders');
   await pressButton(customerPage, /Finding a shopper/);
 
   await test.step('accept, and get a substitute approved', async () => {

@@ -4,6 +4,8 @@ import {
   dropNextResponse,
   expect,
   getDeviceActivity,
+  openTab,
+  pressButton,
   restartApp,
   test,
 } from '../support';
@@ -11,7 +13,6 @@ import {
   confirmWithdrawal,
   getAvailableBalance,
   openDraftPayment,
-  openWallet,
   submitWithdrawal,
 } from '../support/walletSteps';
 
@@ -26,7 +27,7 @@ test('a split payment survives a refusal and a restart, and ends with a receipt'
   await openDraftPayment(page);
 
   await server.setProviderMode('refuse');
-  await page.getByRole('button', { name: 'Pay K345', exact: true }).click();
+  await pressButton(page, 'Pay K345');
   await expect(page.getByText(/There is not enough money on/)).toBeVisible();
   await expect(page.getByText(/We’ll hold this order for (30|29):/)).toBeVisible();
 
@@ -44,7 +45,7 @@ test('a split payment survives a refusal and a restart, and ends with a receipt'
   await expect(successHeading).toBeHidden();
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   await expect(getAvailableBalance(page)).toHaveText('K0');
   await page.getByRole('button', { name: /Order payment/ }).click();
   await page.getByRole('button', { name: 'View receipt' }).click();
@@ -59,7 +60,7 @@ test('a withdrawal retried after a lost response is paid once', async ({ server,
   const customer = await createAccount(server);
   await arrangeRequest('cancelled', { customer });
   const page = await openApp(customer);
-  await openWallet(page);
+  await openTab(page, 'Wallet');
 
   await dropNextResponse(page, '/wallet/withdrawals');
   await submitWithdrawal(page, 'K 200,50');

@@ -9,6 +9,7 @@ import {
   getDeviceActivity,
   goOffline,
   goOnline,
+  openTab,
   restartApp,
   test,
   updateDevice,
@@ -102,6 +103,6 @@ test('a job is tracked while offline and after a restart, until it ends', async 
   await advanceRequest(orderId, 'delivered', { customer, shopper });
   await expect(page.getByRole('group', { name: 'Earned today: K36' })).toBeVisible();
   await expectForegroundTasks(page, []);
-  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await openTab(page, 'Jobs');
   await expect(page.getByRole('button', { name: /^Market/ })).toContainText('Delivered');
 });

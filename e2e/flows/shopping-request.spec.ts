@@ -9,9 +9,13 @@ import {
   createVendor,
   dropNextResponse,
   expect,
+  fillField,
   generatePhone,
+  getVisibleText,
   goOffline,
   goOnline,
+  openTab,
+  pressButton,
   restartApp,
   SAMPLE_REQUEST,
   test,
@@ -19,9 +23,7 @@ import {
 } from '../support';
 import {
   enterDeliveryCode,
-  fillField,
   markNextItemFound,
-  pressButton,
   readDisplayedCode,
   uploadReceipt,
 } from '../support/jobSteps';
@@ -32,11 +34,7 @@ function expectHeading(page: Page, name: string): Promise<void> {
 }
 
 function expectText(page: Page, text: string | RegExp): Promise<void> {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
+  return expect(getVisibleText(page, text)).toBeVisible();
 }
 
 test('a new customer sends a shopper, and both wallets settle to the ngwee', async ({

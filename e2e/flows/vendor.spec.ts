@@ -12,11 +12,13 @@ import {
   getDeviceActivity,
   goOffline,
   goOnline,
+  openTab,
+  pressButton,
   restartApp,
   test,
   type Account,
 } from '../support';
-import { confirmHandover, enterDeliveryCode, pressButton } from '../support/jobSteps';
+import { confirmHandover, enterDeliveryCode } from '../support/jobSteps';
 import { fillProductForm, openOrderStage, openVendorOrder } from '../support/vendorSteps';
 
 async function confirmDelivery(page: Page, customer: Account, orderId: string): Promise<void> {
@@ -60,7 +62,7 @@ test('a vendor is alerted to an order, prepares it and delivers it', async ({
   await expect(page.getByRole('heading', { name: 'Delivered' })).toBeVisible();
   expect(await vendor.api.call('getWallet')).toMatchObject({ pendingNgwee: 11_920 });
   await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   const chart = page.getByRole('slider', { name: 'Revenue by day' });
   await expect(chart).toHaveAttribute('aria-valuetext', /K100 from 1 order/);
   await chart.click({ position: { x: 10, y: 60 } });
@@ -109,7 +111,7 @@ test('offline catalogue edits survive a restart, a sale and a lost response', as
   const [customer, vendor] = await Promise.all([createAccount(server), createVendor(server)]);
   const { id: productId } = await createProduct(vendor, { stock: 10 });
   const page = await openApp(vendor);
-  await page.getByRole('tab', { name: 'Products' }).click();
+  await openTab(page, 'Products');
   const stock = page.getByTestId(`stock-${productId}`);
   await expect(stock).toHaveText('10');
 
@@ -124,7 +126,7 @@ test('offline catalogue edits survive a restart, a sale and a lost response', as
   await expect(page.getByText('Not listed yet')).toBeVisible();
   await arrangeCatalogueOrder('placed', { customer, vendor }, [{ productId, quantity: 3 }]);
   await restartApp(page);
-  await page.getByRole('tab', { name: 'Products' }).click();
+  await openTab(page, 'Products');
   await expect(stock).toHaveText('16');
 
   await dropNextResponse(page, `/vendor/products/${productId}`);
@@ -147,7 +149,7 @@ test('a vendor scrolls through 300 products and restocks the last', async ({ ope
     await vendor.api.call('createProduct', { body });
   }
   const page = await openApp(vendor);
-  await page.getByRole('tab', { name: 'Products' }).click();
+  await openTab(page, 'Products');
   await page.getByRole('button', { name: /^Chitenge 300/ }).hover();
 
   await expect(async () => {

@@ -1,5 +1,5 @@
-import { createAccount, expect, test } from '../support';
-import { pressButton, rejectApplication, submitApplication } from '../support/applicationSteps';
+import { createAccount, expect, pressButton, test } from '../support';
+import { rejectApplication, submitApplication } from '../support/applicationSteps';
 
 test('a rejected courier reads the note and the date to reapply', async ({
   server,

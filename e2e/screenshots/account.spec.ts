@@ -5,6 +5,8 @@ import {
   createEarner,
   expect,
   openConsoleSection,
+  openTab,
+  pressButton,
   SEED_PHONES,
   signIn,
   test,
@@ -18,7 +20,7 @@ import {
 
 test('verified profile, profile-editor and help', async ({ server, openApp }) => {
   const page = await openApp(await signIn(server, SEED_PHONES.shopper));
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await expect(page.getByText('Apply to deliver')).toBeVisible();
   await captureScreen(page, 'profile', 'verified');
 
@@ -95,7 +97,7 @@ test('closing payout, admin-deletions and admin-user', async ({ server, openApp,
   await consolePage.getByText('Suspend this user').click();
   await consolePage.getByLabel('Reason').fill('Three shoppers reported threats in the chat.');
   await captureScreen(consolePage, 'admin-user');
-  await consolePage.getByRole('button', { name: 'Suspend', exact: true }).click();
+  await pressButton(consolePage, 'Suspend');
   await expect(consolePage.getByRole('button', { name: 'Lift the suspension' })).toBeVisible();
   await captureScreen(consolePage, 'admin-user', 'suspended');
 });

@@ -1,4 +1,12 @@
-import { captureScreen, createAccount, expect, generatePhone, goOffline, test } from '../support';
+import {
+  captureScreen,
+  createAccount,
+  expect,
+  generatePhone,
+  goOffline,
+  openTab,
+  test,
+} from '../support';
 import { enterCode, submitPhone, submitPhoneForCode } from '../support/signInSteps';
 
 test('sign-in', async ({ openApp }) => {
@@ -61,7 +69,7 @@ for (const [screen, title] of [
 test('profile and crash-fallback', async ({ openApp, server }) => {
   const account = await createAccount(server);
   const page = await openApp(account);
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await expect(page.getByText('Using Tumako as Customer')).toBeVisible();
   await captureScreen(page, 'profile');
 

@@ -5,6 +5,9 @@ import {
   captureScreen,
   createAccount,
   expect,
+  getVisibleText,
+  openTab,
+  pressButton,
   SEED_PHONES,
   signIn,
   test,
@@ -13,7 +16,6 @@ import {
   addToCart,
   fillReview,
   getProductCard,
-  getVisibleText,
   openReviewEditor,
   searchFromHome,
 } from '../support/buyingSteps';
@@ -22,10 +24,6 @@ test.use({ isolatedServer: 'customer-screenshots' });
 
 const HOUR_MS = 3_600_000;
 const LUSAKA_OFFSET_MS = 2 * HOUR_MS;
-
-function goBack(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Back', exact: true }).click();
-}
 
 async function openStore(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${name}.* km`) }).click();
@@ -66,8 +64,8 @@ test('search', async ({ openApp, server }) => {
     openList: () => searchFromHome(page, 'chikanda'),
   });
 
-  await goBack(page);
-  await page.getByRole('button', { name: 'See all', exact: true }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'See all');
   await expect(getVisibleText(page, 'K24 delivery')).toBeVisible();
   await captureScreen(page, 'search', 'stores');
 });
@@ -77,16 +75,16 @@ test('store-detail, product-detail, cart and checkout', async ({ openApp, server
   const page = await openApp(await signIn(server, SEED_PHONES.customer));
   await expect(page.getByRole('button', { name: /Preparing/ })).toBeVisible();
   await captureScreen(page, 'customer-home', 'active-order');
-  await page.getByRole('tab', { name: 'Cart' }).click();
+  await openTab(page, 'Cart');
   await captureScreen(page, 'cart', 'empty');
 
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await openStore(page, 'Kabwata Fresh');
   await captureScreen(page, 'store-detail');
   await getProductCard(page, 'Tomatoes').click();
   await expect(getVisibleText(page, 'In stock')).toBeVisible();
   await captureScreen(page, 'product-detail');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await addToCart(page, 'Tomatoes, 1 kg', 3);
   await addToCart(page, 'Mangoes, 6');
   await addToCart(page, 'Onions, 1 kg', 2);
@@ -96,7 +94,7 @@ test('store-detail, product-detail, cart and checkout', async ({ openApp, server
   await expect(page.getByRole('button', { name: 'Find similar' })).toBeVisible();
   await captureScreen(page, 'product-detail', 'sold-out');
 
-  await goBack(page);
+  await pressButton(page, 'Back');
   await page.getByRole('button', { name: 'View cart' }).click();
   await expect(getVisibleText(page, 'K169')).toBeVisible();
   await captureScreen(page, 'cart');
@@ -107,7 +105,7 @@ test('store-detail, product-detail, cart and checkout', async ({ openApp, server
   const { items } = await vendor.api.call('listVendorProducts', { query: 'tomatoes' });
   const productId = String(items[0]?.id);
   await vendor.api.call('updateProduct', { productId, body: { priceNgwee: 2400 } });
-  await goBack(page);
+  await pressButton(page, 'Back');
   await expect(getVisibleText(page, 'Price went up from K20')).toBeVisible();
   await captureScreen(page, 'cart', 'price-changed');
 });
@@ -138,8 +136,8 @@ test('review-list and review-editor', async ({ openApp, server }) => {
   await page.getByRole('button', { name: /^Reviews/ }).click();
   await expect(page.getByRole('progressbar', { name: '5 stars' })).toBeVisible();
   await captureScreen(page, 'review-list');
-  await goBack(page);
-  await goBack(page);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await searchFromHome(page, 'night grill');
   await openStore(page, 'Mtendere Night Grill');

@@ -3,23 +3,23 @@ import type { Page } from '@playwright/test';
 import {
   arrangeRequest,
   buildPosition,
+  buildWrongCode,
   captureScreen,
   createAccount,
   createEarner,
   expect,
+  fillField,
   goOffline,
   goOnline,
+  pressButton,
+  takePhoto,
   test,
 } from '../support';
 import {
-  buildWrongCode,
   enterDeliveryCode,
-  fillField,
   fillSubstitute,
   markNextItemFound,
-  pressButton,
   readDisplayedCode,
-  takePhoto,
 } from '../support/jobSteps';
 
 const DEVICE = { position: buildPosition(900) };

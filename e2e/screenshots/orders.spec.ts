@@ -8,6 +8,7 @@ import {
   advanceRequest,
   arrangeCatalogueOrder,
   arrangeRequest,
+  buildWrongCode,
   captureListStates,
   captureScreen,
   createAccount,
@@ -16,18 +17,15 @@ import {
   expect,
   goOffline,
   goOnline,
+  openTab,
+  pressButton,
   SAMPLE_REQUEST,
   test,
   updateDevice,
 } from '../support';
-import { buildWrongCode, pressButton } from '../support/jobSteps';
-
-function openOrderList(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Orders' }).click();
-}
 
 async function openTracking(page: Page, order: Order): Promise<void> {
-  await openOrderList(page);
+  await openTab(page, 'Orders');
   await page.getByRole('button', { name: `${order.reference} ·` }).click();
 }
 
@@ -39,7 +37,7 @@ async function captureTracking(page: Page, heading: string, state: string): Prom
 test('new request and addresses', async ({ openApp, server }) => {
   await createEarner(server);
   const page = await openApp(await createAccount(server));
-  await openOrderList(page);
+  await openTab(page, 'Orders');
   await pressButton(page, 'New shopping request');
 
   await page.getByRole('radio', { name: 'Pharmacy' }).click();
@@ -85,7 +83,7 @@ test('new request and addresses', async ({ openApp, server }) => {
 
 test('address list', async ({ openApp, server }) => {
   const page = await openApp(await createAccount(server));
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await pressButton(page, /^Saved addresses/);
   await expect(page.getByText('No addresses yet')).toBeVisible();
   await captureScreen(page, 'address-list', 'empty');
@@ -194,7 +192,7 @@ test('order tracking and order list', async ({ openApp, server }) => {
   await captureScreen(page, 'order-list');
   await captureListStates(page, 'order-list', {
     apiPath: '/orders',
-    openList: () => openOrderList(page),
+    openList: () => openTab(page, 'Orders'),
   });
 });
 

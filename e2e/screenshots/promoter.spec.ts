@@ -3,6 +3,7 @@ import {
   captureScreen,
   createCustomerWithAddress,
   expect,
+  openTab,
   SEED_PHONES,
   signIn,
   test,
@@ -33,7 +34,7 @@ test('promoter-catalogue', async ({ openApp, server }) => {
 
 test('promoter-stats', async ({ openApp, server }) => {
   const page = await openApp(await signIn(server, SEED_PHONES.promoter));
-  const openList = () => page.getByRole('tab', { name: 'Stats' }).click();
+  const openList = () => openTab(page, 'Stats');
   await openList();
   const totalsHeading = page.getByText('Earned from all your links');
   await expect(totalsHeading).toBeVisible();

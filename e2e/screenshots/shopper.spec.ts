@@ -8,6 +8,7 @@ import {
   createAccount,
   createEarner,
   expect,
+  openTab,
   SAMPLE_REQUEST,
   SEED_PHONES,
   signIn,
@@ -29,7 +30,7 @@ async function switchOnline(page: Page): Promise<void> {
 // Runs before the tests that advance the clock, which would date a job tomorrow.
 test('job list', async ({ openApp, server }) => {
   const page = await openApp(await signIn(server, SEED_PHONES.shopper));
-  const openList = (): Promise<void> => page.getByRole('tab', { name: 'Jobs' }).click();
+  const openList = (): Promise<void> => openTab(page, 'Jobs');
 
   await openList();
   await expect(page.getByText('Delivered').first()).toBeVisible();

@@ -6,6 +6,8 @@ import {
   createAccount,
   createVendor,
   expect,
+  openTab,
+  pressButton,
   SEED_PHONES,
   signIn,
   test,
@@ -69,7 +71,7 @@ test('vendor-dashboard', async ({ openApp, server }) => {
   await page.getByRole('button', { name: 'Store settings' }).click();
   await expect(page.getByRole('switch', { name: 'Take orders' })).toBeVisible();
   await captureScreen(page, 'store-setup', 'edit');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
 
   await captureListStates(page, 'vendor-dashboard', {
     apiPath: '/vendor/sales',
@@ -79,7 +81,7 @@ test('vendor-dashboard', async ({ openApp, server }) => {
 
 test('vendor-products', async ({ openApp, server }) => {
   const page = await openApp(await signIn(server, SEED_PHONES.vendor));
-  const openList = () => page.getByRole('tab', { name: 'Products' }).click();
+  const openList = () => openTab(page, 'Products');
   await openList();
   const productRow = page.getByRole('button', { name: /^Tomatoes/ });
   await expect(productRow).toBeVisible();
@@ -93,7 +95,7 @@ test('vendor-products', async ({ openApp, server }) => {
   await captureScreen(page, 'product-editor');
   await page.getByRole('button', { name: 'Delete this product' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'product-editor', 'commission');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
 
   await captureListStates(page, 'vendor-products', { apiPath: '/vendor/products', openList });
 });
@@ -114,7 +116,7 @@ test('vendor-orders', async ({ openApp, server }) => {
   await page.getByRole('radio', { name: 'Out of stock' }).click();
   await captureScreen(page, 'vendor-order-detail', 'reject');
   await page.getByRole('button', { name: 'Close', exact: true }).last().click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
 
   await captureListStates(page, 'vendor-orders', {
     apiPath: /^\/vendor\/order/,

@@ -1,10 +1,17 @@
-import { captureScreen, createAccount, expect, test, updateDevice } from '../support';
+import {
+  captureScreen,
+  createAccount,
+  expect,
+  openTab,
+  pressButton,
+  test,
+  updateDevice,
+} from '../support';
 import {
   AGE_17_DOB,
   approveApplication,
   enterIdentityDetails,
   passAssessment,
-  pressButton,
   rejectApplication,
   selectCorrectOption,
   submitApplication,
@@ -79,7 +86,7 @@ test('courier application and verified badge', async ({ server, openApp }) => {
   await captureScreen(page, 'courier-application');
 
   await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Get the verified badge' }).click();
   await expect(page.getByText('Show people it’s really you')).toBeVisible();
   await captureScreen(page, 'identity-verification');

@@ -7,16 +7,13 @@ import {
   expect,
   goOffline,
   goOnline,
+  openTab,
+  pressButton,
   SEED_PHONES,
   signIn,
   test,
 } from '../support';
-import {
-  confirmWithdrawal,
-  openDraftPayment,
-  openWallet,
-  submitWithdrawal,
-} from '../support/walletSteps';
+import { confirmWithdrawal, openDraftPayment, submitWithdrawal } from '../support/walletSteps';
 
 test('payment and digital receipt', async ({ server, openApp }) => {
   const customer = await createAccount(server);
@@ -24,7 +21,7 @@ test('payment and digital receipt', async ({ server, openApp }) => {
   await arrangeRequest('draft', { customer });
   const page = await openApp(customer);
 
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   await page.getByRole('button', { name: /Unspent budget/ }).click();
   await page.getByRole('button', { name: 'View receipt' }).click();
   await expect(page.getByRole('button', { name: 'Share receipt' })).toBeVisible();
@@ -42,7 +39,7 @@ test('payment and digital receipt', async ({ server, openApp }) => {
   await goOnline(page);
 
   await server.setProviderMode('refuse');
-  await page.getByRole('button', { name: 'Pay K390', exact: true }).click();
+  await pressButton(page, 'Pay K390');
   await expect(page.getByText('The payment didn’t go through')).toBeVisible();
   await captureScreen(page, 'payment', 'failed');
 
@@ -56,7 +53,7 @@ test('payment and digital receipt', async ({ server, openApp }) => {
 
 test('wallet and transaction detail', async ({ server, openApp }) => {
   const page = await openApp(await signIn(server, SEED_PHONES.shopper));
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   const pendingCredit = page.getByRole('button', { name: /Shopping job.*Pending/ }).first();
   await expect(pendingCredit).toBeVisible();
   await captureScreen(page, 'wallet');
@@ -77,14 +74,14 @@ test('wallet and transaction detail', async ({ server, openApp }) => {
 
   await captureListStates(page, 'wallet', {
     apiPath: '/wallet/transactions',
-    openList: () => openWallet(page),
+    openList: () => openTab(page, 'Wallet'),
     buildEmptyBody: null,
   });
 });
 
 test('empty wallet', async ({ server, openApp }) => {
   const page = await openApp(await createAccount(server));
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   await expect(page.getByText('No money has moved yet')).toBeVisible();
   await captureScreen(page, 'wallet', 'empty');
 });
@@ -93,7 +90,7 @@ test('withdrawal', async ({ server, openApp }) => {
   const customer = await createAccount(server);
   await arrangeRequest('cancelled', { customer }, { budgetCapNgwee: 123_950 });
   const page = await openApp(customer);
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   await submitWithdrawal(page, '500');
   await expect(page.getByText('Send K500?')).toBeVisible();
   await captureScreen(page, 'withdrawal', 'confirm');
@@ -120,7 +117,7 @@ test('withdrawal', async ({ server, openApp }) => {
 
 test('withdrawal below the minimum', async ({ server, openApp }) => {
   const page = await openApp(await signIn(server, SEED_PHONES.lowBalance));
-  await openWallet(page);
+  await openTab(page, 'Wallet');
   await submitWithdrawal(page, '15');
   await expect(page.getByText('The minimum withdrawal is K20.')).toBeVisible();
   await captureScreen(page, 'withdrawal', 'below-minimum');

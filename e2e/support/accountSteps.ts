@@ -1,13 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 
+import { openTab } from './pageSteps';
+
 export async function openProfileRow(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name }).click();
 }
 
 /** Opens the customer's `SAMPLE_REQUEST` and fills in its problem report, without sending it. */
 export async function fillProblemReport(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /^Orders/ }).click();
+  await openTab(page, /^Orders/);
   await page.getByRole('button', { name: /Market.*5 items/ }).click();
   await page.getByRole('button', { name: 'Report a problem' }).click();
   await page.getByRole('radio', { name: 'Damaged items' }).click();

@@ -6,7 +6,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Account } from './accounts';
 import { openConsoleSection } from './console';
 import { SERVER_DIRECTORY } from './environment';
-import { pressButton, takePhoto } from './jobSteps';
+import { pressButton, takePhoto } from './pageSteps';
 
 export { pressButton };
 

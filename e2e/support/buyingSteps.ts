@@ -1,8 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true }).first();
-}
+import { openTab } from './pageSteps';
 
 /** Matches a product card's pressable area, whose name begins with the product's. */
 export function getProductCard(page: Page, name: string): Locator {
@@ -24,7 +22,7 @@ export async function searchFromHome(page: Page, query: string): Promise<void> {
 
 /** Starts on any tab, and ends on Order Tracking. */
 export async function payForCart(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Cart' }).click();
+  await openTab(page, 'Cart');
   await page.getByRole('button', { name: 'Check out' }).click();
   await payAtCheckout(page);
 }
@@ -38,7 +36,7 @@ export async function payAtCheckout(page: Page): Promise<void> {
 }
 
 export async function openReviewEditor(page: Page, reference: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await page.getByRole('button', { name: reference }).first().click();
   await page.getByRole('button', { name: /^Rate / }).click();
 }

@@ -4,6 +4,7 @@ import type { Order } from '@/shared/api/generated';
 
 import { createAccount, type Account } from './accounts';
 import { arrangeRequest, createEarner } from './orders';
+import { openTab } from './pageSteps';
 import type { TestServer } from './TestServer';
 
 export interface ChatParties {
@@ -34,7 +35,7 @@ export function getMessageList(page: Page): Locator {
 /** Goes from the home tab to the chat of the user's only order. */
 export async function openChat(page: Page, role: 'customer' | 'shopper'): Promise<void> {
   if (role === 'customer') {
-    await page.getByRole('tab', { name: /^Orders/ }).click();
+    await openTab(page, /^Orders/);
     await page.getByRole('button', { name: /Market.*5 items/ }).click();
   } else {
     await page.getByRole('button', { name: 'Continue job' }).click();

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import type { Order } from '@/shared/api/generated';
 
 import type { Account } from './accounts';
+import { buildWrongCode } from './orders';
 import type { TestServer } from './TestServer';
 
 const MAX_CODE_ATTEMPTS = 5;
@@ -10,7 +11,7 @@ const TRANSFER_OVERDUE_SECONDS = 31 * 60;
 
 /** `order` is the customer's view of it, which includes the delivery code. */
 export async function lockDeliveryCode(agent: Account, order: Order): Promise<void> {
-  const body = { code: order.deliveryCode === '0000' ? '1111' : '0000' };
+  const body = { code: buildWrongCode(order.deliveryCode) };
   for (let attemptCount = 1; attemptCount <= MAX_CODE_ATTEMPTS; attemptCount++) {
     await expect(agent.api.call('deliverOrder', { orderId: order.id, body })).rejects.toThrow(
       attemptCount < MAX_CODE_ATTEMPTS ? 'wrong_delivery_code' : 'delivery_code_locked',

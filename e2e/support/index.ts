@@ -1,13 +1,13 @@
 export { expect } from '@playwright/test';
 
 export * from './accounts';
-export { ApiCallError, type ApiClient } from './ApiClient';
 export * from './catalogue';
 export * from './catalogueOrders';
 export { openConsoleSection } from './console';
 export * from './device';
-export { test, type OpenApp } from './fixtures';
+export { test } from './fixtures';
 export { captureListStates } from './listStates';
 export * from './orders';
+export * from './pageSteps';
 export { captureScreen } from './screenshots';
 export type { TestServer } from './TestServer';

@@ -1,20 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-/** Fills the `PhotoField` named `label` from the camera. */
-export async function takePhoto(page: Page, label: string): Promise<void> {
-  await pressButton(page, `Add photo: ${label}`);
-  await pressButton(page, 'Take photo');
-  await pressButton(page, 'Use photo');
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
+import { fillField, pressButton, takePhoto } from './pageSteps';
 
 export async function markNextItemFound(page: Page, price: string): Promise<void> {
   await pressButton(page, 'Found');
@@ -55,8 +41,4 @@ export async function enterDeliveryCode(page: Page, code: string): Promise<void>
 export async function readDisplayedCode(page: Page, label: string): Promise<string> {
   const display = page.getByRole('group', { name: `${label}:` });
   return (await display.innerText()).replace(/\D/g, '');
-}
-
-export function buildWrongCode(deliveryCode: string | null): string {
-  return deliveryCode === '1234' ? '4321' : '1234';
 }

@@ -1,6 +1,7 @@
 import { expect, type Page, type Request, type Route } from '@playwright/test';
 
 import { goOffline, goOnline, restartApp } from './device';
+import { getVisibleText } from './pageSteps';
 import { captureScreen } from './screenshots';
 
 interface ListStateOptions {
@@ -43,7 +44,7 @@ export async function captureListStates(
   const retryButton = page.getByRole('button', { name: 'Retry' }).first();
 
   await goOffline(page);
-  await expect(page.getByText('No connection').filter({ visible: true }).first()).toBeVisible();
+  await expect(getVisibleText(page, 'No connection')).toBeVisible();
   await captureScreen(page, screen, 'offline');
   await goOnline(page);
 

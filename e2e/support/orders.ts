@@ -170,3 +170,7 @@ export async function arrangeRequest(
   const draft = await parties.customer.api.call('createRequest', { body });
   return advanceRequest(draft.id, status, parties);
 }
+
+export function buildWrongCode(deliveryCode: string | null): string {
+  return deliveryCode === '1234' ? '4321' : '1234';
+}

@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { openTab, pressButton } from './pageSteps';
+
 /** Starts on a product's screen, and ends on Checkout. */
 export async function checkOutProduct(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add to cart', exact: true }).click();
+  await pressButton(page, 'Add to cart');
   await page.getByRole('button', { name: 'View cart' }).click();
   await page.getByRole('button', { name: 'Check out' }).click();
 }
@@ -17,8 +19,8 @@ export async function expectResults(
   page: Page,
   expectedTexts: Record<string, string>,
 ): Promise<void> {
-  await page.getByRole('tab', { name: 'Promote' }).click();
-  await page.getByRole('tab', { name: 'Stats' }).click();
+  await openTab(page, 'Promote');
+  await openTab(page, 'Stats');
   for (const [name, expectedText] of Object.entries(expectedTexts)) {
     await expect(page.getByTestId(`results-${name}`)).toHaveText(expectedText);
   }

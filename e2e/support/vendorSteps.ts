@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { SampleName } from '../../dev/preview/PreviewHandle';
+import { openTab } from './pageSteps';
 
 interface ProductInput {
   name: string;
@@ -32,7 +33,7 @@ export async function openOrderStage(
   page: Page,
   stage: 'New' | 'Preparing' | 'Ready' | 'Done',
 ): Promise<void> {
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await page.getByRole('radio', { name: stage }).click();
 }
 

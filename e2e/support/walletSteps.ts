@@ -1,16 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { openTab, pressButton } from './pageSteps';
+
 export function getAvailableBalance(page: Page): Locator {
   return page.getByTestId('available-balance');
 }
 
-export async function openWallet(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Wallet' }).click();
-}
-
 /** From the Wallet tab, submits `amount`. The confirmation is left to `confirmWithdrawal`. */
 export async function submitWithdrawal(page: Page, amount: string): Promise<void> {
-  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await pressButton(page, 'Withdraw');
   await page.getByRole('textbox', { name: 'Amount' }).fill(amount);
   await page.getByRole('button', { name: /^Withdraw K/ }).click();
 }
@@ -21,7 +19,7 @@ export async function confirmWithdrawal(page: Page): Promise<void> {
 
 /** Opens the Payment screen of the customer's only draft. */
 export async function openDraftPayment(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await page.getByRole('button', { name: 'Pay now' }).click();
   await page.getByRole('heading', { name: 'Pay with' }).waitFor();
 }
