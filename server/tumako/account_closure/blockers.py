@@ -11,7 +11,7 @@ from tumako.core.database import db
 from tumako.core.queries import has_row
 from tumako.disputes.models import IS_OPEN_DISPUTE, Dispute
 from tumako.orders.access import get_parties, get_primary_role
-from tumako.orders.models import Order
+from tumako.orders.models import PARTY_ID_COLUMNS, Order
 from tumako.payments.models import Payment, Transfer, Withdrawal
 from tumako.wallet.services import SELECT_BALANCES
 
@@ -47,8 +47,7 @@ class DeletionBlockers:
 
 
 def build_party_filter(user_id: UUID) -> ColumnElement[bool]:
-    columns = (Order.customer_id, Order.vendor_id, Order.shopper_id, Order.courier_id)
-    return or_(*(column == user_id for column in columns))
+    return or_(*(column == user_id for column in PARTY_ID_COLUMNS))
 
 
 def list_unfinished_orders(user_id: UUID) -> list[Order]:

@@ -4,6 +4,9 @@ import type { Coordinates, LocationErrorCode, LocationPermissionStatus } from '@
 import { api } from '@/shared/api';
 import { signedOut } from '@/shared/redux/sessionSlice';
 
+/** Four missed position updates. */
+export const STALE_POSITION_SECONDS = 120;
+
 type FixError = Exclude<LocationErrorCode, 'permission_denied'>;
 export type LocationProblem = Exclude<LocationPermissionStatus, 'granted'> | FixError;
 

@@ -46,12 +46,12 @@ export function formatDateTime(timestamp: Timestamp): string {
   return i18n.t('time.dayAndTime', { day: formatDate(timestamp), time: formatTime(timestamp) });
 }
 
-/** Returns the Lusaka calendar day as "2026-03-04", for grouping rows by day. */
-export function getDayKey(timestamp: Timestamp): string {
+/** "2026-03-04" */
+export function formatIsoDate(timestamp: Timestamp): string {
   return formatInLusaka(timestamp, 'yyyy-MM-dd');
 }
 
-/** Returns the Lusaka days since 1970. It formats nothing, so it suits long lists. */
+/** Returns the Lusaka days since 1970, for grouping rows by day. */
 export function getDayIndex(timestamp: Timestamp): number {
   return Math.floor((new Date(timestamp).getTime() + LUSAKA_OFFSET_MS) / (DAY_SECONDS * 1000));
 }

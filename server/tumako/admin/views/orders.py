@@ -21,7 +21,7 @@ from tumako.orders import delivery
 from tumako.orders.cancellation import fail_order
 from tumako.orders.enums import ACTIVE_STATUSES, FailureResolution, Party
 from tumako.orders.ledger import PLATFORM_REVENUE
-from tumako.orders.models import Order
+from tumako.orders.models import PARTY_ID_COLUMNS, Order
 from tumako.orders.transition_table import list_transitions
 from tumako.wallet.models import WalletTxn
 
@@ -50,11 +50,10 @@ class OrderClosureForm(ConsoleForm):
 
 def match_order(text: str) -> Condition:
     user_ids = select(User.id).where(match_user(text))
-    party_columns = (Order.customer_id, Order.vendor_id, Order.shopper_id, Order.courier_id)
     return or_(
         Order.reference == text.upper().removeprefix("ORDER").strip(" #"),
         match_id(Order.id, text),
-        *(column.in_(user_ids) for column in party_columns),
+        *(column.in_(user_ids) for column in PARTY_ID_COLUMNS),
     )
 
 

@@ -1,9 +1,10 @@
-from tumako.orders.models.order import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
+from tumako.orders.models.order import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, PARTY_ID_COLUMNS, Order
 from tumako.orders.models.parts import CapRaise, OrderEvent, OrderItem, Receipt
 
 __all__ = [
     "HAS_BUSY_COURIER",
     "HAS_BUSY_SHOPPER",
+    "PARTY_ID_COLUMNS",
     "CapRaise",
     "Order",
     "OrderEvent",

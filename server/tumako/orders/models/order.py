@@ -154,6 +154,7 @@ HAS_BUSY_SHOPPER = Order.abandoned_at.is_(None) & Order.status.in_(
 )
 HAS_BUSY_COURIER = Order.abandoned_at.is_(None) & Order.closed_at.is_(None)
 IS_OFFERED = Order.offered_at.is_not(None)
+PARTY_ID_COLUMNS = (Order.customer_id, Order.vendor_id, Order.shopper_id, Order.courier_id)
 
 Index("uq_orders_busy_shopper", Order.shopper_id, unique=True, postgresql_where=HAS_BUSY_SHOPPER)
 Index("uq_orders_busy_courier", Order.courier_id, unique=True, postgresql_where=HAS_BUSY_COURIER)

@@ -17,7 +17,7 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useGetWalletQuery, type WalletTxn } from '@/shared/api';
 import { walletTransactionPages } from '@/shared/api/wallet';
-import { formatDay, getDayKey } from '@/shared/utils';
+import { formatDay, getDayIndex } from '@/shared/utils';
 import { PagedListView, TabHeader } from '@/view/elements';
 
 import { BalanceHero } from './components/BalanceHero';
@@ -33,7 +33,7 @@ interface DayRow {
 }
 
 function groupByDay(entries: readonly WalletTxn[]): DayRow[] {
-  const days = entries.map(entry => getDayKey(entry.createdAt));
+  const days = entries.map(entry => getDayIndex(entry.createdAt));
   return entries.map((entry, index) => ({
     entry,
     isFirst: days[index] !== days[index - 1],

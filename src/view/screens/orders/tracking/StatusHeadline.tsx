@@ -6,6 +6,7 @@ import { useAgentPosition } from '@/hooks/useAgentPosition';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Order, Point, Position } from '@/shared/api';
 import { isInTransit } from '@/shared/api/orders';
+import { STALE_POSITION_SECONDS } from '@/shared/location/locationSlice';
 import {
   formatDistance,
   formatRelativeTime,
@@ -14,9 +15,6 @@ import {
 } from '@/shared/utils';
 
 import { describeStatus } from './statusWording';
-
-/** Four missed position updates. */
-const STALE_POSITION_SECONDS = 120;
 
 /** What is happening to an active order. */
 export function StatusHeadline({ order }: { order: Order }): ReactNode {

@@ -20,13 +20,11 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { DailyTotals } from '@/shared/api';
 import { selectHasLocationConsent, selectWorkSummary, type WorkRole } from '@/shared/api/presence';
+import { STALE_POSITION_SECONDS } from '@/shared/location/locationSlice';
 import { useAppSelector } from '@/shared/redux';
 import { formatKwacha, formatRelativeTime } from '@/shared/utils';
 
 import type { OnlineSwitch } from '../hooks/useOnlineSwitch';
-
-/** Four missed position updates. */
-const STALE_POSITION_AGE_MS = 120_000;
 
 interface PresenceHeroProps {
   role: WorkRole;
@@ -100,7 +98,7 @@ function OnlineStatus({ updatedAt }: Pick<PresenceHeroProps, 'updatedAt'>): Reac
   const now = useServerNow(useIsForeground() ? 1000 : 60_000);
   const acknowledgedAt = useAppSelector(state => state.location.sharedPosition?.sharedAt ?? 0);
   const sharedAt = Math.max(acknowledgedAt, new Date(updatedAt ?? 0).getTime());
-  const isStale = !useIsOnline() || now.getTime() - sharedAt > STALE_POSITION_AGE_MS;
+  const isStale = !useIsOnline() || now.getTime() - sharedAt > STALE_POSITION_SECONDS * 1000;
 
   return (
     <Status

@@ -7,8 +7,8 @@ import { Banner, Button, Card, Icon, Note, TextField } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import {
   formatDate,
+  formatIsoDate,
   formatNrcInput,
-  getDayKey,
   parseNrcNumber,
   translateParseError,
 } from '@/shared/utils';
@@ -54,7 +54,7 @@ export function DetailsStep({ flow }: StepProps): ReactNode {
           onChange={date => flow.updateDraft({ dob: date })}
           initialDate={PICKER_INITIAL_DOB}
           minimumDate={EARLIEST_DOB}
-          maximumDate={getDayKey(now)}
+          maximumDate={formatIsoDate(now)}
           error={isUnderAge ? t('errors.under_age', { minimumAge }) : missingDobError}
         />
         <TextField
