@@ -65,7 +65,7 @@ def test_typed_text_stays_text_on_every_page(create_client, console):
 
 
 def test_typed_text_stays_text_in_a_dispute_and_its_chat(customer, shopper, console):
-    shopper.patch("/me", {"name": MARKUP})
+    console.post(f"/users/{shopper.user_id}/correct-name", full_name=MARKUP)
     order_id = create_delivered_request(customer, shopper)
     send_text(shopper, order_id, MARKUP)
     path = f"/disputes/{open_dispute(customer, order_id)}"

@@ -10,6 +10,9 @@ from tumako.core.schemas import (
     TextField,
 )
 
+MIN_NAME_LENGTH = 2
+MAX_NAME_LENGTH = 60
+
 
 class CodeRequestSchema(RequestSchema):
     phone = PhoneField(required=True)
@@ -25,7 +28,7 @@ class CodeVerificationSchema(CodeRequestSchema):
 
 
 class UserUpdateSchema(RequestSchema):
-    name = TextField(min_length=2, max_length=60)
+    name = TextField(min_length=MIN_NAME_LENGTH, max_length=MAX_NAME_LENGTH)
     last_role = EnumField(Role)
     photo_id = fields.UUID(allow_none=True)
 

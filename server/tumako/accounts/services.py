@@ -1,3 +1,4 @@
+import unicodedata
 from uuid import UUID
 
 from tumako.accounts.models import Role, User
@@ -28,12 +29,28 @@ def lock_user(user_id: UUID) -> User:
 
 def update_user(user_id: UUID, name: str | None = None, last_role: Role | None = None) -> User:
     user = lock_user(user_id)
-    if name:
-        user.name = " ".join(name.split())
+    if name and (new_name := normalize_name(name)) != user.name:
+        if user.verified:
+            raise ConflictError(
+                "name_locked", f"User {user_id} is verified, so name is read-only", field="name"
+            )
+        user.name = new_name
     if last_role:
         add_role(user, last_role)
         user.last_role = last_role
     return user
+
+
+def correct_name(user_id: UUID, name: str) -> None:
+    """Set `name` on an admin's behalf. A verified user stays verified."""
+    user = lock_user(user_id)
+    ensure_not_deleted(user)
+    user.name = normalize_name(name)
+    ACCOUNT_UPDATED.emit_to_users([user_id], user)
+
+
+def normalize_name(name: str) -> str:
+    return " ".join(unicodedata.normalize("NFC", name).split())
 
 
 def add_role(user: User, role: Role) -> None:

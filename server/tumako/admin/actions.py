@@ -55,10 +55,12 @@ def create_text_field(
     description: str = "",
     field_class: type[Field] = TextAreaField,
     max_length: int = MAX_NOTE_LENGTH,
+    min_length: int = 1,
 ) -> Any:
     """Create a required field whose data is trimmed text."""
     validators = [
         DataRequired("Fill this in."),
+        Length(min=min_length, message=f"Use at least {min_length} characters."),
         Length(max=max_length, message=f"Use at most {max_length} characters."),
     ]
     return field_class(label, validators, filters=[clean_text], description=description)

@@ -50,6 +50,7 @@ class AuditAction(StrEnum):
     VIEWED_DISPUTE_PHOTO = auto()
     REFUNDED_DISPUTE = auto()
     DISMISSED_DISPUTE = auto()
+    CORRECTED_NAME = auto()
     SUSPENDED_USER = auto()
     REINSTATED_USER = auto()
     REQUESTED_DELETION = auto()

@@ -11,12 +11,12 @@ api.enhanceEndpoints({
   },
 });
 
-/** Saves the name, and replaces the photo if one is enqueued with it. */
+/** Saves `name` if it is given, and replaces the photo if one is enqueued with it. */
 export const saveProfileAction = defineOutboxAction({
   type: 'profile/save',
   endpoint: api.endpoints.updateMe,
   getQueueKey: () => 'profile',
-  buildArgument: (profile: { name: string; isPhotoRemoved: boolean }, { media }) => ({
+  buildArgument: (profile: { name?: string; isPhotoRemoved: boolean }, { media }) => ({
     body: { name: profile.name, photoId: profile.isPhotoRemoved ? null : media[0]?.id },
   }),
   describe: () => i18n.t('account:editor.outbox'),

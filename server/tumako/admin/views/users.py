@@ -2,10 +2,12 @@ from uuid import UUID
 
 from flask import render_template
 from sqlalchemy import select, true
+from wtforms import StringField
 
 from tumako.account_closure import deletion, suspension
 from tumako.accounts.models import Role, User
-from tumako.accounts.services import get_user
+from tumako.accounts.schemas import MAX_NAME_LENGTH, MIN_NAME_LENGTH
+from tumako.accounts.services import correct_name, get_user
 from tumako.admin.actions import ConsoleForm, create_text_field, get_form, handle_action
 from tumako.admin.console import create_console_blueprint
 from tumako.admin.listing import fetch_listing, match_user
@@ -19,6 +21,12 @@ from tumako.wallet.services import get_wallet, list_entries
 RECENT_ENTRY_COUNT = 10
 
 blueprint = create_console_blueprint("users", __name__)
+
+
+class NameCorrectionForm(ConsoleForm):
+    full_name = create_text_field(
+        "Full name", field_class=StringField, min_length=MIN_NAME_LENGTH, max_length=MAX_NAME_LENGTH
+    )
 
 
 class SuspensionForm(ConsoleForm):
@@ -43,12 +51,21 @@ def show_user(user_id: UUID) -> str:
         "admin/user.html",
         user=user,
         deletion=user.deletion_requested_at and deletion.get_deletion_state(user_id),
+        name_form=get_form(NameCorrectionForm),
         suspension_form=get_form(SuspensionForm),
         wallet=get_wallet(user_id),
         entries=list_entries(user_id, RECENT_ENTRY_COUNT).items,
         store=find_own_store(user_id),
         applications=[row for row in applications if row.status != ApplicationStatus.DRAFT],
     )
+
+
+@blueprint.post("/users/<uuid:user_id>/correct-name")
+@handle_action(
+    AuditAction.CORRECTED_NAME, "Name corrected.", page=show_user, form_class=NameCorrectionForm
+)
+def correct_user_name(user_id: UUID, form: NameCorrectionForm) -> None:
+    correct_name(user_id, form.full_name.data)
 
 
 @blueprint.post("/users/<uuid:user_id>/unblock-withdrawals")

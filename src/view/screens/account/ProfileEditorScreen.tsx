@@ -46,7 +46,10 @@ function ProfileForm({ user }: { user: User }): ReactNode {
   const photoUrl = image === undefined ? user.photoUrl : (image?.uri ?? null);
 
   const saveProfile = handleSubmit(async ({ name }) => {
-    const profile = { name: normalizeName(name), isPhotoRemoved: image === null };
+    const profile = {
+      name: user.verified ? undefined : normalizeName(name),
+      isPhotoRemoved: image === null,
+    };
     const photos = image ? [{ image, purpose: 'profile_photo' as const }] : [];
     try {
       await dispatch(saveProfileAction.enqueue(profile, photos));
@@ -88,18 +91,28 @@ function ProfileForm({ user }: { user: User }): ReactNode {
           </Row>
           <FieldMessage error={formState.errors.root?.message} />
         </Stack>
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('auth:nameEntry.label')}
-          hint={t('auth:nameEntry.privacy')}
-          validate={validateName}
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
-        />
+        {!user.verified && (
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('auth:nameEntry.label')}
+            hint={t('auth:nameEntry.privacy')}
+            validate={validateName}
+            autoCapitalize="words"
+            autoComplete="name"
+            autoCorrect={false}
+          />
+        )}
       </Card>
       <ListGroup>
+        {user.verified && (
+          <ListRow
+            icon={Lock}
+            tone="neutral"
+            title={user.name ?? ''}
+            subtitle={t('editor.verifiedNameHint')}
+          />
+        )}
         <ListRow
           icon={Lock}
           tone="neutral"

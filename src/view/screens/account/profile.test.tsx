@@ -22,6 +22,27 @@ test('the editor saves a normalised name and removes the photo', async () => {
   );
 });
 
+test('the editor shows a verified name read-only, with a hint to contact support', async () => {
+  const user = buildUser({ name: 'Mwila Tembo', verified: true });
+
+  await renderScreen(ProfileEditorScreen, { user });
+
+  expect(screen.getByText('Mwila Tembo')).toBeOnTheScreen();
+  expect(screen.getByText(/contact support/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Full name')).toBeNull();
+});
+
+test('the editor omits the name when a verified user saves', async () => {
+  const user = buildUser({ photoUrl: '/media/photo-1', verified: true });
+  fakeApi.stub('PATCH /me', { ...user, photoUrl: null });
+  await renderScreen(ProfileEditorScreen, { user });
+
+  await pressButton('Remove');
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(fakeApi.getRequests('PATCH /me')[0]?.body).toEqual({ photoId: null }));
+});
+
 test('a name saved while offline shows on the profile', async () => {
   const { result, store, services } = await renderAppHook(useProfile);
 

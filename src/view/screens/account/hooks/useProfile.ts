@@ -13,7 +13,7 @@ export function useProfile(): User | null {
     entries.reduce(
       (profile, { payload, photos }) => ({
         ...profile,
-        name: payload.name,
+        name: payload.name ?? profile.name,
         photoUrl: payload.isPhotoRemoved ? null : (photos[0]?.image.uri ?? profile.photoUrl),
       }),
       user,
