@@ -1,19 +1,17 @@
 """A vendor's changes to their own products."""
 
-from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import Select, select
 
 from tumako.catalogue.models import Product, Store
+from tumako.catalogue.photos import attach_photos, release_photos, replace_photos
 from tumako.catalogue.stores import get_own_store
 from tumako.core.context import get_now
 from tumako.core.database import db
 from tumako.core.errors import NotFoundError
 from tumako.core.queries import insert_row, lock_row
 from tumako.core.schemas import Payload
-from tumako.media.models import MediaPurpose
-from tumako.media.services import attach_media
 
 MAX_STOCK = 99_999
 
@@ -58,19 +56,17 @@ def update_product(
     product = lock_own_product(vendor_id, product_id)
     if product.deleted_at:
         raise NotFoundError("product", product_id)
-    attach_photos(vendor_id, set(column_values.get("photo_ids", [])) - set(product.photo_ids))
     for column_name, value in column_values.items():
-        setattr(product, column_name, value)
+        if column_name == "photo_ids":
+            replace_photos(product, value)
+        else:
+            setattr(product, column_name, value)
     product.stock = min(max(product.stock + stock_delta, 0), MAX_STOCK)
     return product
 
 
 def delete_product(vendor_id: UUID, product_id: UUID) -> None:
-    """Keep the row and its photos, which past orders show. Repeating the call changes nothing."""
+    """Keep the row, which past orders reference. Repeating the call changes nothing."""
     product = lock_own_product(vendor_id, product_id)
     product.deleted_at = product.deleted_at or get_now()
-
-
-def attach_photos(vendor_id: UUID, photo_ids: Iterable[UUID]) -> None:
-    for photo_id in sorted(photo_ids):
-        attach_media(vendor_id, photo_id, MediaPurpose.PRODUCT_PHOTO, "photo_ids")
+    release_photos(product, product.photo_ids)

@@ -9,10 +9,10 @@ from tumako.accounts.services import add_role, ensure_can_trade, lock_user
 from tumako.catalogue.models import Store, StoreStatus
 from tumako.core.database import db
 from tumako.core.errors import ConflictError
-from tumako.core.queries import insert_row
+from tumako.core.queries import has_row, insert_row
 from tumako.core.schemas import Payload
-from tumako.media.models import MediaPurpose
-from tumako.media.services import attach_media
+from tumako.media.models import Media, MediaPurpose
+from tumako.media.services import attach_media, delete_photo
 
 
 def find_own_store(vendor_id: UUID) -> Store | None:
@@ -41,9 +41,11 @@ def update_store(vendor_id: UUID, column_values: Payload) -> Store:
     store = get_own_store(vendor_id)
     if column_values.get("status") == StoreStatus.ACTIVE:
         ensure_can_trade(vendor)
-    attach_logo(vendor_id, column_values.get("logo_id"))
     for column_name, value in column_values.items():
-        setattr(store, column_name, value)
+        if column_name == "logo_id":
+            replace_logo(store, value)
+        else:
+            setattr(store, column_name, value)
     return store
 
 
@@ -57,3 +59,13 @@ def pause_store(vendor_id: UUID) -> None:
 def attach_logo(vendor_id: UUID, logo_id: UUID | None) -> None:
     if logo_id:
         attach_media(vendor_id, logo_id, MediaPurpose.STORE_LOGO, "logo_id")
+
+
+def replace_logo(store: Store, logo_id: UUID | None) -> None:
+    """Delete the previous logo. Skip the id of a deleted logo, which a queued edit can contain."""
+    previous_id = store.logo_id
+    if logo_id == previous_id or (logo_id and not has_row(Media.id == logo_id)):
+        return
+    attach_logo(store.vendor_id, logo_id)
+    store.logo_id = logo_id
+    delete_photo(previous_id)

@@ -59,3 +59,9 @@ def get_readable_media(reader_id: UUID | None, media_id: UUID) -> Media:
 def delete_media(media: Media) -> None:
     db.session.delete(media)
     run_after_commit(partial(delete_images, media))
+
+
+def delete_photo(photo_id: UUID | None) -> None:
+    media = db.session.get(Media, photo_id) if photo_id else None
+    if media:
+        delete_media(media)

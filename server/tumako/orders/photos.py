@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from tumako.core.database import db
 from tumako.core.errors import ConflictError
 from tumako.core.queries import lock_row
 from tumako.media.models import Media, MediaPurpose
-from tumako.media.services import attach_media, delete_media
+from tumako.media.services import attach_media
 
 
 def attach_unused_photo(owner_id: UUID, photo_id: UUID, purpose: MediaPurpose) -> None:
@@ -16,9 +15,3 @@ def attach_unused_photo(owner_id: UUID, photo_id: UUID, purpose: MediaPurpose) -
             "photo_already_used", f"Photo {photo_id} is already attached", field="photo_id"
         )
     attach_media(owner_id, photo_id, purpose, "photo_id")
-
-
-def delete_photo(photo_id: UUID | None) -> None:
-    media = db.session.get(Media, photo_id) if photo_id else None
-    if media:
-        delete_media(media)

@@ -4,12 +4,13 @@ from uuid import UUID
 
 from tumako.core.errors import InvalidInputError, NotFoundError
 from tumako.media.models import MediaPurpose
+from tumako.media.services import delete_photo
 from tumako.notifications.models import NotificationType
 from tumako.orders.couriers import remove_courier_offer
 from tumako.orders.enums import OrderAction, StoreType
 from tumako.orders.models import Order, Receipt
 from tumako.orders.notifications import notify_party
-from tumako.orders.photos import attach_unused_photo, delete_photo
+from tumako.orders.photos import attach_unused_photo
 from tumako.orders.transitions import apply_action
 
 

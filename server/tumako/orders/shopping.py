@@ -6,11 +6,12 @@ from uuid import UUID
 from tumako.core.context import get_now, get_settings
 from tumako.core.errors import ConflictError, NotFoundError
 from tumako.media.models import MediaPurpose
+from tumako.media.services import delete_photo
 from tumako.notifications.models import NotificationType
 from tumako.orders.enums import ItemStatus, OrderAction
 from tumako.orders.models import Order, OrderItem
 from tumako.orders.notifications import notify_party
-from tumako.orders.photos import attach_unused_photo, delete_photo
+from tumako.orders.photos import attach_unused_photo
 from tumako.orders.transitions import apply_action
 
 ANSWER_NOTIFICATIONS = {

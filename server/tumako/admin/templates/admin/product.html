@@ -10,7 +10,7 @@
   <div class="columns">
     {% call ui.card('Listing') %}
       <div class="gallery">
-        {% for photo_url in product.photo_urls %}
+        {% for photo_url in product.photo_urls if not product.deleted_at %}
           <a href="{{ photo_url }}" target="_blank"><img src="{{ photo_url }}" alt="Photo {{ loop.index }}"></a>
         {% endfor %}
       </div>
