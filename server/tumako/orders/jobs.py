@@ -49,7 +49,6 @@ def lock_eligible_earner(order: Order, user_id: UUID, role: Role) -> User:
 def accept_request(shopper_id: UUID, order_id: UUID) -> Order:
     with apply_action(order_id, OrderAction.ACCEPT_REQUEST, Party.CANDIDATE) as order:
         order.shopper = lock_eligible_earner(order, shopper_id, Role.SHOPPER)
-        order.shopper_joined_at = get_now()
         close_offer(order)
     return order
 
@@ -64,7 +63,6 @@ def release_job(actor: Actor, order_id: UUID, reason: str) -> Order:
         # Offered before the shopper is removed, so that it does not alert them again.
         open_offer(order)
         order.shopper = None
-        order.shopper_joined_at = None
     return order
 
 

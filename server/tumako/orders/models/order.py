@@ -46,8 +46,6 @@ class Order(Entity):
     vendor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     shopper_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     courier_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    shopper_joined_at: Mapped[datetime | None]
-    courier_joined_at: Mapped[datetime | None]
 
     budget_cap_ngwee: Mapped[int | None]
     # The products' prices, or the sum of a request's receipts.
