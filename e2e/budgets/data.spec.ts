@@ -84,8 +84,7 @@ test('the first load of Customer Home', async ({ meter, openApp, server }) => {
 
   expect(imageUrls).not.toHaveLength(0);
   reportSize(`Customer Home with ${imageUrls.length} pictures`, meter.byteCount, 150);
-  const worstCaseKilobytes = Math.round((meter.byteCount + unusedByteCount) / 1000);
-  console.log(`The same with every thumbnail at its limit: ${worstCaseKilobytes} KB`);
+  reportSize('The same with every thumbnail at its limit', meter.byteCount + unusedByteCount, 150);
 });
 
 test('an uploaded receipt', async ({ meter, openApp, server }, testInfo) => {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { Row, SkeletonGrid, Stack } from '@/design-system';
 
@@ -28,6 +28,7 @@ export function PagedGridView<Item>({
   keyExtractor,
   ...listProps
 }: PagedGridViewProps<Item>): ReactNode {
+  const [hasScrolled, setHasScrolled] = useState(false);
   const pairs = useMemo(() => list.items && groupInPairs(list.items), [list.items]);
   const renderPair = useCallback(
     ({ item: pair }: { item: Pair<Item> }) => (
@@ -49,6 +50,9 @@ export function PagedGridView<Item>({
       renderItem={renderPair}
       keyExtractor={([firstItem]) => keyExtractor(firstItem)}
       skeleton={<SkeletonGrid />}
+      // Each row downloads two pictures, so none is drawn ahead until the user scrolls.
+      drawDistance={hasScrolled ? undefined : 0}
+      onScroll={() => setHasScrolled(true)}
     />
   );
 }

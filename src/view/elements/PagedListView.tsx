@@ -31,7 +31,7 @@ export interface PagedListResult<Item> {
 
 interface PagedListViewProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'extraData' | 'testID'
+  'drawDistance' | 'extraData' | 'getItemType' | 'onScroll' | 'testID'
 > {
   list: PagedListResult<Item>;
   renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
@@ -53,6 +53,7 @@ export function PagedListView<Item>({
   renderItem,
   empty,
   skeleton = <SkeletonList />,
+  drawDistance = DRAW_DISTANCE,
   header,
   gap = 'md',
   ...listProps
@@ -73,10 +74,10 @@ export function PagedListView<Item>({
   return (
     <View style={styles.container}>
       <FlashList
+        drawDistance={drawDistance}
         {...listProps}
         data={items}
         renderItem={renderCell}
-        drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={CONTENT_POSITION}
