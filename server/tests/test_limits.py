@@ -16,6 +16,7 @@ pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="prlimit exists 
 
 MEBIBYTE = 1024 * 1024
 MEMORY_CAP_BYTES = 1536 * MEBIBYTE
+FAST_WEBP_OPTIONS = {"lossless": True, "method": 0, "quality": 0}
 JSON_HEADERS = {"Content-Type": "application/json"}
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
 FILE_PART_HEADER = (
@@ -89,16 +90,22 @@ def test_image_with_too_many_pixels_is_refused(upload_image, size):
     assert get_refusal(response) == (422, "file exceeds 64000000 pixels, or 65535 along one edge")
 
 
+def test_webp_has_a_lower_pixel_limit(upload_image):
+    response = upload_image(encode_image((4_001, 4_000), "WEBP", **FAST_WEBP_OPTIONS))
+
+    assert get_refusal(response) == (422, "file exceeds 16000000 pixels, or 65535 along one edge")
+
+
 @pytest.mark.parametrize(
-    ("image_format", "mode", "options"),
+    ("image_format", "mode", "edge", "options"),
     [
-        ("JPEG", "CMYK", {"progressive": True}),
-        ("PNG", "RGBA", {"compress_level": 1}),
-        ("WEBP", "RGBA", {"lossless": True, "method": 0, "quality": 0}),
+        ("JPEG", "CMYK", 8_000, {"progressive": True}),
+        ("PNG", "RGBA", 8_000, {"compress_level": 1}),
+        ("WEBP", "RGBA", 4_000, FAST_WEBP_OPTIONS),
     ],
 )
-def test_concurrent_largest_images_fit_in_memory(upload_image, image_format, mode, options):
-    content = encode_image((8_000, 8_000), image_format, mode, **options)
+def test_concurrent_largest_images_fit_in_memory(upload_image, image_format, mode, edge, options):
+    content = encode_image((edge, edge), image_format, mode, **options)
 
     *large_responses, small_response = run_concurrently(
         [partial(upload_image, each) for each in [*repeat(content, 8), encode_image()]]

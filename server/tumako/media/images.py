@@ -19,11 +19,13 @@ JPEG_QUALITY = 72
 # A thumbnail takes the first of these sizes at which it fits the byte limit of its purpose.
 THUMBNAIL_EDGE_PIXELS = (320, 272, 232, 196, 160, 128, 96)
 THUMBNAIL_QUALITY = 55
-# Customer Home loads 6 logos and about 10 product photos, within 150 KB.
+# Customer Home loads 6 logos and the visible product photos within 150 KB.
 THUMBNAIL_MAX_BYTES = {MediaPurpose.STORE_LOGO: 3_000, MediaPurpose.PRODUCT_PHOTO: 8_000}
 DEFAULT_THUMBNAIL_MAX_BYTES = 20_000
 # JPEG's own limit. Resizing a longer, narrow PNG takes gigabytes for its filter coefficients.
 MAX_SOURCE_EDGE_PIXELS = 65_535
+# The WebP decoder holds several copies of the image, over 1 GB at 64 megapixels.
+MAX_WEBP_PIXELS = 16_000_000
 # Decoding takes up to 16 bytes a pixel, so a process decodes one image above this size at a time.
 # The app reduces its photos to less.
 LARGE_IMAGE_PIXELS = 3_000_000
@@ -98,6 +100,8 @@ def encode_thumbnail(image: Image.Image, max_bytes: int) -> bytes:
 
 def decode_image(stream: IO[bytes], max_pixels: int) -> Image.Image:
     source = Image.open(stream, formats=ACCEPTED_FORMATS)
+    if source.format == "WEBP":
+        max_pixels = min(max_pixels, MAX_WEBP_PIXELS)
     if source.width * source.height > max_pixels or max(source.size) > MAX_SOURCE_EDGE_PIXELS:
         raise ImageTooLargeError(max_pixels)
     source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
