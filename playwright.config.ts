@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium, IS_STRESS_PASS } from './e2e/support/environment';
@@ -7,7 +9,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: {
