@@ -127,7 +127,7 @@ test('uploads a photo that was taken offline after a restart', async () => {
   expect(await screen.findByText(/uploads when you’re back online/)).toBeOnTheScreen();
 
   const services = await killApp(app);
-  services.connectivity.setConnected(true);
+  await setConnected(services, true);
   await renderScreen(ShopperApplicationScreen, { services });
 
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
