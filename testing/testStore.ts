@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 
 import type { AppConfig } from '@/config';
 import { STORED_USER_KEY } from '@/shared/redux/sessionLifecycle';
@@ -81,7 +81,7 @@ export async function killApp({ store, services }: TestApp): Promise<FakeService
     services[name].entries.forEach((value, key) => nextServices[name].entries.set(key, value));
   }
   nextServices.connectivity.setConnected(services.connectivity.isConnected);
-  cleanup();
+  await cleanupAsync();
   services.connectivity.setConnected(false);
   return { ...nextServices, tokenStore: services.tokenStore, fileStore: services.fileStore };
 }
