@@ -12,12 +12,13 @@ from tumako.wallet.models import EntryKind, WalletTxn
 from tumako.wallet.withdrawals import WithdrawalLimits, get_withdrawal_limits
 
 # One statement, so that a credit that is being released counts in exactly one of the balances.
-SELECT_BALANCES = select(AVAILABLE_BALANCE, PENDING_BALANCE)
+SELECT_BALANCES = select(AVAILABLE_BALANCE, PENDING_BALANCE).execution_options(prepare=True)
 SELECT_NEXT_CREDIT = (
     select(WalletTxn)
     .where(WalletTxn.user_id == bindparam("user_id"), IS_PENDING_CREDIT, ~WalletTxn.is_held)
     .order_by(WalletTxn.available_at)
     .limit(1)
+    .execution_options(prepare=True)
 )
 
 
@@ -31,7 +32,8 @@ class Wallet:
 
 def get_wallet(user_id: UUID) -> Wallet:
     parameters = {"user_id": user_id}
-    available_ngwee, pending_ngwee = db.session.execute(SELECT_BALANCES, parameters).one()
+    balances = db.session.connection().execute(SELECT_BALANCES, parameters)
+    available_ngwee, pending_ngwee = balances.one()
     next_credit = db.session.scalar(SELECT_NEXT_CREDIT, parameters) if pending_ngwee else None
     return Wallet(available_ngwee, pending_ngwee, next_credit, get_withdrawal_limits(user_id))
 

@@ -24,8 +24,10 @@ WITHDRAWN_TODAY = select(func.coalesce(func.sum(Withdrawal.amount_ngwee), 0)).wh
     Withdrawal.status != TransferStatus.FAILED,
     Withdrawal.created_at >= bindparam("day_start"),
 )
-SELECT_LIMIT_STATE = select(User.withdrawals_blocked_at, WITHDRAWN_TODAY.scalar_subquery()).where(
-    User.id == bindparam("user_id")
+SELECT_LIMIT_STATE = (
+    select(User.withdrawals_blocked_at, WITHDRAWN_TODAY.scalar_subquery())
+    .where(User.id == bindparam("user_id"))
+    .execution_options(prepare=True)
 )
 
 
@@ -39,7 +41,8 @@ class WithdrawalLimits:
 
 def get_withdrawal_limits(user_id: UUID) -> WithdrawalLimits:
     parameters = {"user_id": user_id, "day_start": get_day_start(get_local_date())}
-    blocked_at, withdrawn_ngwee = db.session.execute(SELECT_LIMIT_STATE, parameters).one()
+    limit_state = db.session.connection().execute(SELECT_LIMIT_STATE, parameters)
+    blocked_at, withdrawn_ngwee = limit_state.one()
     settings = get_settings()
     return WithdrawalLimits(
         min_ngwee=settings.withdrawal_min_ngwee,
