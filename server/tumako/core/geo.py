@@ -1,9 +1,11 @@
 """Distances on the ground."""
 
 import math
-from typing import NamedTuple
+from collections.abc import Callable, Sequence
+from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, func
+from sqlalchemy.orm import Bundle
 
 EARTH_RADIUS_METERS = 6_371_000
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
@@ -14,6 +16,21 @@ GRID_CELL_DEGREES = GRID_CELL_METERS / METERS_PER_DEGREE
 class Point(NamedTuple):
     lat: float
     lng: float
+
+
+class PointBundle(Bundle[Point | None]):
+    """Selects a latitude and a longitude column as one `Point`, or None if either is null."""
+
+    def create_row_processor(
+        self, query: object, procs: Sequence[Callable[..., Any]], labels: Sequence[str]
+    ) -> Callable[..., Point | None]:
+        get_lat, get_lng = procs
+
+        def build_point(row: object) -> Point | None:
+            lat, lng = get_lat(row), get_lng(row)
+            return None if lat is None or lng is None else Point(lat, lng)
+
+        return build_point
 
 
 class BoundingBox(NamedTuple):
@@ -65,7 +82,10 @@ def build_distance_expression(
 
 def snap_to_grid(point: Point) -> Point:
     """Return the centre of the 500 m cell that holds `point`, which hides the exact position."""
-    return Point(*(round(degrees / GRID_CELL_DEGREES) * GRID_CELL_DEGREES for degrees in point))
+    return Point(
+        round(point.lat / GRID_CELL_DEGREES) * GRID_CELL_DEGREES,
+        round(point.lng / GRID_CELL_DEGREES) * GRID_CELL_DEGREES,
+    )
 
 
 def build_grid_expression(column: SQLColumnExpression[float | None]) -> ColumnElement[float | None]:

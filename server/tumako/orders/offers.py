@@ -17,13 +17,13 @@ from sqlalchemy import (
     func,
     select,
 )
-from sqlalchemy.orm import load_only
 
 from tumako.accounts.models import Role
 from tumako.core.context import get_settings
 from tumako.core.database import db
 from tumako.core.geo import (
     Point,
+    PointBundle,
     build_distance_expression,
     calculate_bounding_box,
     calculate_distance_meters,
@@ -31,7 +31,7 @@ from tumako.core.geo import (
 )
 from tumako.core.schemas import Payload
 from tumako.orders.enums import OrderType, StoreType
-from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
+from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order, OrderOrRow
 from tumako.orders.pricing import calculate_courier_earning
 from tumako.presence.services import get_online_point
 
@@ -60,11 +60,11 @@ class OfferList:
     radius_meters: int
 
 
-def get_offer_role(order: Order) -> Role:
+def get_offer_role(order: OrderOrRow) -> Role:
     return Role.COURIER if order.pickup_point else Role.SHOPPER
 
 
-def get_offer_point(order: Order) -> Point:
+def get_offer_point(order: OrderOrRow) -> Point:
     """Return the centre of the offer's radius: the pickup for couriers, else the delivery pin."""
     return order.pickup_point or order.point
 
@@ -84,7 +84,7 @@ def build_distance_estimate(
     return cast(distance_meters / 100, Integer) * 100
 
 
-def build_offer(order: Order, distance_meters: int) -> Offer:
+def build_offer(order: OrderOrRow, distance_meters: int) -> Offer:
     pickup = order.pickup_point
     return Offer(
         order_id=order.id,
@@ -101,7 +101,7 @@ def build_offer(order: Order, distance_meters: int) -> Offer:
     )
 
 
-def build_offer_at(order: Order, earner_point: Point) -> Offer:
+def build_offer_at(order: OrderOrRow, earner_point: Point) -> Offer:
     return build_offer(order, estimate_distance_meters(earner_point, get_offer_point(order)))
 
 
@@ -113,22 +113,19 @@ def build_availability_filter(user_id: UUID | SQLColumnExpression[UUID]) -> Colu
     )
 
 
-SELECT_OFFERS = select(Order).options(
-    load_only(
-        Order.type,
-        Order.store_type,
-        Order.neighbourhood,
-        Order.lat,
-        Order.lng,
-        Order.pickup_lat,
-        Order.pickup_lng,
-        Order.item_count,
-        Order.budget_cap_ngwee,
-        Order.fee_ngwee,
-        Order.earning_ngwee,
-        Order.offered_at,
-    )
-)
+SELECT_OFFERS = select(
+    Order.id,
+    Order.type,
+    Order.store_type,
+    Order.neighbourhood,
+    PointBundle("point", Order.lat, Order.lng),
+    PointBundle("pickup_point", Order.pickup_lat, Order.pickup_lng),
+    Order.item_count,
+    Order.budget_cap_ngwee,
+    Order.fee_ngwee,
+    Order.earning_ngwee,
+    Order.offered_at,
+).execution_options(prepare=True)
 USER_ID = bindparam("user_id", type_=Uuid())
 IS_OFFERED_TO_USER = and_(
     Order.offered_at.is_not(None),
@@ -161,8 +158,10 @@ class OfferStatements:
             *conditions,
         )
         is_in_range = distance <= radius
+        # The caller applies the radius, because a WHERE clause would compute each distance twice.
         self.select_nearest = (
-            SELECT_OFFERS.where(is_offered_in_box, is_in_range)
+            SELECT_OFFERS.add_columns(distance.label("exact_distance_meters"))
+            .where(is_offered_in_box)
             .order_by(distance)
             .limit(MAX_OFFER_COUNT + 1)
         )
@@ -187,10 +186,12 @@ def list_offers(user_id: UUID, role: Role) -> OfferList:
     """Return the nearest offers within the radius of the user's last position."""
     point = get_online_point(user_id, role)
     statement = STATEMENTS_BY_ROLE[role].select_nearest
-    orders = db.session.scalars(statement, build_search_parameters(user_id, point)).all()
+    rows = db.session.execute(statement, build_search_parameters(user_id, point)).all()
+    radius_meters = get_settings().offer_radius_meters
+    orders = [row for row in rows if row.exact_distance_meters <= radius_meters]
     offers = [build_offer_at(order, point) for order in orders[:MAX_OFFER_COUNT]]
     offers.sort(key=attrgetter("distance_meters", "offered_at"))
-    return OfferList(offers, len(orders) > MAX_OFFER_COUNT, get_settings().offer_radius_meters)
+    return OfferList(offers, len(orders) > MAX_OFFER_COUNT, radius_meters)
 
 
 def list_range_crossings(

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from tumako.core.context import get_settings
 from tumako.orders.enums import OrderType
-from tumako.orders.models import Order
+from tumako.orders.models import Order, OrderOrRow
 
 
 def calculate_request_fee(item_count: int) -> int:
@@ -17,7 +17,7 @@ def calculate_fee_share(fee_ngwee: int) -> int:
     return fee_ngwee * get_settings().earner_fee_share_percent // 100
 
 
-def calculate_courier_earning(order: Order) -> int:
+def calculate_courier_earning(order: OrderOrRow) -> int:
     """After a shopper's handover the courier receives the rest of the fee."""
     if order.type == OrderType.REQUEST:
         return order.fee_ngwee - order.earning_ngwee

@@ -38,6 +38,7 @@ SELECT_ONLINE_POINT = (
     select(ShopperPresence.lat, ShopperPresence.lng)
     .filter_by(user_id=bindparam("user_id"), role=bindparam("role"))
     .where(IS_ONLINE)
+    .execution_options(prepare=True)
 )
 
 
@@ -133,7 +134,7 @@ def record_update(presence: ShopperPresence, has_moved: bool) -> None:
 def get_online_point(user_id: UUID, role: Role) -> Point:
     """Return the last position of a user who is online in `role`."""
     parameters = {"user_id": user_id, "role": role}
-    coordinates = db.session.execute(SELECT_ONLINE_POINT, parameters).first()
+    coordinates = db.session.connection().execute(SELECT_ONLINE_POINT, parameters).first()
     if coordinates is None:
         raise ConflictError("not_online", f"User {user_id} is not online as a {role}")
     return Point._make(coordinates)

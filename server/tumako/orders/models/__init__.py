@@ -1,4 +1,10 @@
-from tumako.orders.models.order import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, PARTY_ID_COLUMNS, Order
+from tumako.orders.models.order import (
+    HAS_BUSY_COURIER,
+    HAS_BUSY_SHOPPER,
+    PARTY_ID_COLUMNS,
+    Order,
+    OrderOrRow,
+)
 from tumako.orders.models.parts import CapRaise, OrderEvent, OrderItem, Receipt
 
 __all__ = [
@@ -9,5 +15,6 @@ __all__ = [
     "Order",
     "OrderEvent",
     "OrderItem",
+    "OrderOrRow",
     "Receipt",
 ]

@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Any, TypeAlias
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Uuid
+from sqlalchemy import ForeignKey, Index, Row, Uuid, literal_column
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -146,9 +147,14 @@ class Order(Entity):
         return get_order_photo_url(self.id, self.handover_photo_id)
 
 
+# An order, or a result row with some of its attributes, which is cheaper to load.
+OrderOrRow: TypeAlias = Order | Row[*tuple[Any, ...]]
+
 # A shopper is free again after a handover, and anyone is after abandoning the job.
+BUSY_SHOPPER_STATUSES = (OrderStatus.ACCEPTED, *SHOPPING_STATUSES, OrderStatus.DELIVERING)
+# The statuses are SQL literals, so that a prepared statement can use the partial index.
 HAS_BUSY_SHOPPER = Order.abandoned_at.is_(None) & Order.status.in_(
-    [OrderStatus.ACCEPTED, *SHOPPING_STATUSES, OrderStatus.DELIVERING]
+    [literal_column(f"'{status}'") for status in BUSY_SHOPPER_STATUSES]
 )
 HAS_BUSY_COURIER = Order.abandoned_at.is_(None) & Order.closed_at.is_(None)
 IS_OFFERED = Order.offered_at.is_not(None)
