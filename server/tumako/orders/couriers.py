@@ -6,7 +6,6 @@ from sqlalchemy import select
 
 from tumako.accounts.models import Role
 from tumako.accounts.services import get_user
-from tumako.core.context import get_now
 from tumako.core.database import db
 from tumako.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from tumako.core.queries import lock_row

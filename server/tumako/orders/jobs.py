@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from tumako.accounts.models import Role, User
 from tumako.accounts.services import ensure_can_trade, lock_user
-from tumako.core.context import get_now, get_settings
+from tumako.core.context import get_settings
 from tumako.core.database import db
 from tumako.core.errors import ConflictError
 from tumako.core.geo import calculate_distance_meters
