@@ -21,6 +21,8 @@ import type { TabScreenDefinition } from './types';
 
 const BAR_MARGIN = spacing.md;
 const BAR_PADDING = 6;
+/** Keeps a tab with a short label as wide as a touch target. */
+const MIN_TAB_WEIGHT = 6;
 
 export const TAB_BAR_CLEARANCE = sizes.tabBar + BAR_MARGIN;
 
@@ -29,11 +31,15 @@ interface TabBarProps extends BottomTabBarProps {
   tabs: TabScreenDefinition[];
 }
 
-/** The floating tab bar. */
+/** The floating tab bar. In a compact layout, a tab's width follows the length of its label. */
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const bottom = insets.bottom + BAR_MARGIN;
+  const weights = tabs.map(({ name }) =>
+    isCompact ? Math.max(MIN_TAB_WEIGHT, t(`tabs.${name}`).length) : 1,
+  );
 
   function selectTab(name: string, index: number): void {
     const target = state.routes[index]?.key;
@@ -50,13 +56,14 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
         <View role="tablist" style={styles.tabList}>
           <SlidingCapsule
             selectedIndex={state.index}
-            segmentCount={tabs.length}
+            segmentWeights={weights}
             borderRadius={radii.card}
           />
           {tabs.map((tab, index) => (
             <TabButton
               key={tab.name}
               tab={tab}
+              weight={weights[index]}
               selected={index === state.index}
               onPress={() => selectTab(tab.name, index)}
             />
@@ -69,11 +76,12 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
 
 interface TabButtonProps {
   tab: TabScreenDefinition;
+  weight: number | undefined;
   selected: boolean;
   onPress: () => void;
 }
 
-function TabButton({ tab, selected, onPress }: TabButtonProps): ReactNode {
+function TabButton({ tab, weight, selected, onPress }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, useBadgeCount = () => 0 } = tab;
@@ -87,7 +95,7 @@ function TabButton({ tab, selected, onPress }: TabButtonProps): ReactNode {
       aria-label={count > 0 ? t('labelWithCount', { label, count }) : label}
       aria-selected={selected}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, { flex: weight }]}
     >
       <View>
         <Icon icon={TAB_ICONS[name]} color={color} />
@@ -117,6 +125,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   // Hides the strip of scrolling content that would show below the bar.
   backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
   tabList: { flex: 1, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 1 },
   badge: { position: 'absolute', top: -7, left: 16 },
 }));

@@ -32,7 +32,7 @@ export function SegmentedControl<const Value extends string | number>({
       <Row role="radiogroup" aria-label={label} gap="none">
         <SlidingCapsule
           selectedIndex={selectedIndex}
-          segmentCount={options.length}
+          segmentWeights={options.map(() => 1)}
           borderRadius={radii.input}
         />
         {options.map((option, index) => {
