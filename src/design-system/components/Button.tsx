@@ -32,8 +32,7 @@ export interface ButtonAction {
   onPress: () => unknown;
 }
 
-export interface ButtonProps
-  extends ButtonAction, Pick<TouchableProps, 'aria-label' | 'style' | 'testID'> {
+export interface ButtonProps extends ButtonAction, Pick<TouchableProps, 'aria-label' | 'style'> {
   variant?: ButtonVariant;
   size?: keyof typeof DIMENSIONS;
   icon?: IconComponent;

@@ -19,11 +19,8 @@ export interface ChipContent {
 
 interface ChipProps extends ChipContent {
   onPress: () => void;
-  /** Omit for a chip that triggers an action. */
+  /** Makes the chip a radio. Omit it for a chip that triggers an action. */
   selected?: boolean;
-  /** Defaults to `radio` when `selected` is set, and to `button` otherwise. */
-  role?: 'radio' | 'checkbox' | 'button';
-  disabled?: boolean;
 }
 
 export function Chip({
@@ -33,24 +30,17 @@ export function Chip({
   illustration,
   onPress,
   selected,
-  role = selected === undefined ? 'button' : 'radio',
-  disabled = false,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = selected ? 'onAccent' : 'text';
 
   return (
     <Touchable
-      role={role}
+      role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      disabled={disabled}
       onPress={() => onPress()}
       hitSlop={getHitSlop(CHIP_HEIGHT)}
-      style={[
-        styles.chip,
-        selected ? styles.selected : styles.unselected,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.chip, selected ? styles.selected : styles.unselected]}
     >
       {selected && <GradientFill borderRadius={radii.card} />}
       {icon && <Icon icon={icon} color={color} size={16} />}
@@ -78,5 +68,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
   },
   selected: { paddingHorizontal: spacing.card, backgroundColor: colors.accent },
-  disabled: { opacity: 0.5 },
 }));

@@ -17,7 +17,7 @@ const ICON_COLORS = {
   overlay: 'white',
 } as const satisfies Record<string, ColorName>;
 
-export interface IconButtonProps extends Pick<TouchableProps, 'style' | 'testID'> {
+export interface IconButtonProps extends Pick<TouchableProps, 'style'> {
   icon: IconComponent;
   /** The accessible name. A positive `count` is appended to it: "Notifications, 2". */
   label: string;
@@ -40,7 +40,6 @@ export function IconButton({
   count = 0,
   disabled = false,
   style,
-  testID,
 }: IconButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,7 +48,6 @@ export function IconButton({
   return (
     <Touchable
       aria-label={count > 0 ? t('labelWithCount', { label, count }) : label}
-      testID={testID}
       disabled={disabled}
       onPress={() => onPress()}
       hitSlop={getHitSlop(size)}

@@ -42,5 +42,5 @@ export function TextInput({
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { minWidth: 0, padding: 0 },
 });

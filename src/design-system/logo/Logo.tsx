@@ -7,27 +7,22 @@ import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Icon } from '../icons';
 import { GradientFill } from '../surfaces/GradientFill';
-
-function LogoMark({ size = 40 }: { size?: number }): ReactNode {
-  return (
-    <View style={[styles.mark, { width: size, height: size }]}>
-      <GradientFill borderRadius={size * 0.33} />
-      <Icon icon={ShoppingBag} size={size * 0.58} color="onAccent" />
-    </View>
-  );
-}
+import { radii } from '../tokens';
 
 export function Logo(): ReactNode {
   const { t } = useTranslation();
 
   return (
     <Row gap="sm">
-      <LogoMark />
+      <View style={styles.mark}>
+        <GradientFill borderRadius={radii.tile} />
+        <Icon icon={ShoppingBag} size={24} color="onAccent" />
+      </View>
       <Text variant="headline">{t('appName')}</Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center' },
+  mark: { alignItems: 'center', justifyContent: 'center', width: 40, height: 40 },
 });

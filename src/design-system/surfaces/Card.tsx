@@ -15,7 +15,6 @@ export interface CardProps extends ViewProps {
   flex?: boolean;
   /** Makes the whole card one button, which must not contain another. */
   onPress?: () => void;
-  disabled?: boolean;
 }
 
 export function Card({
@@ -24,7 +23,6 @@ export function Card({
   highlighted = false,
   flex = false,
   onPress,
-  disabled,
   style,
   children,
   ...viewProps
@@ -35,7 +33,6 @@ export function Card({
     paddingStyles[padding],
     gapStyles[gap],
     flex && styles.flex,
-    disabled && styles.disabled,
     style,
   ];
   // The highlight is an overlay so that its wider border does not move the content.
@@ -47,7 +44,7 @@ export function Card({
   );
 
   return onPress ? (
-    <Touchable {...viewProps} onPress={onPress} disabled={disabled} style={cardStyle}>
+    <Touchable {...viewProps} onPress={onPress} style={cardStyle}>
       {content}
     </Touchable>
   ) : (
@@ -74,5 +71,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 2,
   },
   flex: { flex: 1 },
-  disabled: { opacity: 0.55 },
 }));

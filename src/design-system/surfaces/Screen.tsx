@@ -76,7 +76,6 @@ function ScrollingScreen({
               ? event => setIsScrolled(event.nativeEvent.contentOffset.y > headerClearance)
               : undefined
           }
-          tabIndex={0}
           contentContainerStyle={[
             styles.scrollContent,
             padded && styles.padded,

@@ -13,7 +13,6 @@ interface SelectableProps {
   title: string;
   selected: boolean;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 interface SelectableCardProps extends SelectableProps {
