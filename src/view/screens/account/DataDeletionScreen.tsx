@@ -19,16 +19,17 @@ import { QueryView, StackHeader } from '@/view/elements';
 
 import { BlockerList } from './deletion/BlockerList';
 import { ClosingPayoutSheet } from './deletion/ClosingPayoutSheet';
-import { DeletionEffects, DeletionSummary } from './deletion/DeletionSummary';
+import { DeletionEffects } from './deletion/DeletionEffects';
+import { DeletionSummary } from './deletion/DeletionSummary';
 
 export function DataDeletionScreen(): ReactNode {
-  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const { t } = useTranslation('account');
   const query = useGetDeletionStateQuery();
   const Footer = query.currentData?.requestedAt ? PendingRequestFooter : NewRequestFooter;
 
   return (
     <Screen
-      header={<StackHeader title={t('title')} subtitle={t('subtitle')} />}
+      header={<StackHeader title={t('deletion.title')} subtitle={t('deletion.subtitle')} />}
       footer={hasAction(query.currentData) && <Footer state={query.currentData} />}
       onRefresh={query.refetch}
     >
@@ -53,51 +54,56 @@ function hasAction(state: DeletionState | undefined): state is DeletionState {
 }
 
 function NewRequestFooter({ state }: { state: DeletionState }): ReactNode {
-  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const { t } = useTranslation('account');
   const request = useOnlineAction(api.endpoints.requestDeletion);
 
   async function confirmRequest(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: Trash,
-      title: t('confirm.title'),
-      message: t(state.blockers.isEmpty ? 'confirm.immediate' : 'confirm.blocked'),
-      confirmLabel: t('confirm.action'),
+      title: t('deletion.confirm.title'),
+      message: t(
+        state.blockers.isEmpty ? 'deletion.confirm.immediate' : 'deletion.confirm.blocked',
+      ),
+      confirmLabel: t('deletion.confirm.action'),
       destructive: true,
     });
     if (isConfirmed && (await request.run({})).ok) {
-      showToast(t('requested'));
+      showToast(t('deletion.requested'));
     }
   }
 
   return (
     <Stack gap="sm">
       <FieldMessage error={request.errorMessage} />
-      <Button label={t('request')} variant="danger" onPress={confirmRequest} />
+      <Button label={t('deletion.request')} variant="danger" onPress={confirmRequest} />
     </Stack>
   );
 }
 
 function PendingRequestFooter({ state }: { state: DeletionState }): ReactNode {
-  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const { t } = useTranslation('account');
   const cancellation = useOnlineAction(api.endpoints.cancelDeletion);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const amountNgwee = state.blockers.availableNgwee;
 
   async function cancelRequest(): Promise<void> {
     const { error } = await cancellation.run({});
-    showToast(error ? translateError(error) : t('cancelled'), error ? 'danger' : 'success');
+    showToast(
+      error ? translateError(error) : t('deletion.cancelled'),
+      error ? 'danger' : 'success',
+    );
   }
 
   return (
     <Stack gap="sm">
       {state.isClosingPayoutDue && (
         <Button
-          label={t('payout.open', { amount: formatKwacha(amountNgwee) })}
+          label={t('deletion.payout.open', { amount: formatKwacha(amountNgwee) })}
           onPress={() => setIsSheetVisible(true)}
         />
       )}
       {state.isCancellable && (
-        <Button label={t('cancel')} variant="secondary" onPress={cancelRequest} />
+        <Button label={t('deletion.cancel')} variant="secondary" onPress={cancelRequest} />
       )}
       <ClosingPayoutSheet
         visible={isSheetVisible && state.isClosingPayoutDue}

@@ -7,7 +7,8 @@ import type { RootScreenProps } from '@/navigation';
 import { useGetOrderQuery } from '@/shared/api';
 import { QueryView, StackHeader } from '@/view/elements';
 
-import { DisputeCard, QueuedReportCard } from './problem/ReportCards';
+import { DisputeCard } from './problem/DisputeCard';
+import { QueuedReportCard } from './problem/QueuedReportCard';
 import { ReportForm } from './problem/ReportForm';
 
 export function ProblemReportScreen({

@@ -13,11 +13,16 @@ beforeEach(() => {
   fakeApi.stub(CREATE_ROUTE, LINK);
 });
 
-test("shows each product's rate and earning, and the week's total", async () => {
+test("shows each product's rate and earning", async () => {
   await renderScreen(PromoterCatalogueScreen);
 
   expect(await screen.findByText('You earn K18 each')).toBeOnTheScreen();
   expect(screen.getByText('15%')).toBeOnTheScreen();
+});
+
+test("shows the week's earnings", async () => {
+  await renderScreen(PromoterCatalogueScreen);
+
   expect(await screen.findByText('K70 earned this week')).toBeOnTheScreen();
 });
 

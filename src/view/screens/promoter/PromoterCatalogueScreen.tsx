@@ -16,17 +16,17 @@ import { SortButton, type ProductSort } from './catalogue/SortButton';
 import { useSheetItem } from './sharing/useSheetItem';
 
 function CatalogueHeader(): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'catalogue' });
+  const { t } = useTranslation('promoter');
   const amountNgwee = useGetPromoterStatsQuery({ dayCount: 7 }).data?.earnings.amountNgwee;
   const subtitle = amountNgwee
-    ? t('earnedThisWeek', { amount: formatKwacha(amountNgwee) })
-    : t('subtitle');
+    ? t('catalogue.earnedThisWeek', { amount: formatKwacha(amountNgwee) })
+    : t('catalogue.subtitle');
 
-  return <TabHeader icon={Megaphone} title={t('title')} subtitle={subtitle} />;
+  return <TabHeader icon={Megaphone} title={t('catalogue.title')} subtitle={subtitle} />;
 }
 
 export function PromoterCatalogueScreen(): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'catalogue' });
+  const { t } = useTranslation('promoter');
   const { query, field } = useSearchText();
   const [category, setCategory] = useState<StoreCategory>();
   const [sort, setSort] = useState<ProductSort>('earnings');
@@ -51,7 +51,7 @@ export function PromoterCatalogueScreen(): ReactNode {
     <Screen scroll={false} header={<CatalogueHeader />}>
       <Row gap="sm">
         <Stack flex>
-          <SearchField {...field} label={t('search')} />
+          <SearchField {...field} label={t('catalogue.search')} />
         </Stack>
         <SortButton value={sort} onChange={setSort} />
       </Row>
@@ -65,10 +65,10 @@ export function PromoterCatalogueScreen(): ReactNode {
         empty={
           <EmptyState
             illustration={isFiltered ? 'search' : 'megaphone'}
-            title={t(`${emptyKey}.title`)}
-            message={t(`${emptyKey}.message`)}
+            title={t(`catalogue.${emptyKey}.title`)}
+            message={t(`catalogue.${emptyKey}.message`)}
             action={{
-              label: t(`${emptyKey}.action`),
+              label: t(`catalogue.${emptyKey}.action`),
               onPress: isFiltered ? clearFilters : list.refresh,
             }}
           />

@@ -31,13 +31,20 @@ test('switches the chart to 30 days', async () => {
   expect(await screen.findByText('K300')).toBeOnTheScreen();
 });
 
-test("a link's sheet shows its code and shares it again", async () => {
+test("a link's sheet shows its rate and code", async () => {
+  await renderStats();
+
+  await pressButton(/Forest honey/);
+
+  expect(screen.getByText(`15% commission · Code ${LINK.code}`)).toBeOnTheScreen();
+});
+
+test("a link's sheet shares it again", async () => {
   const { services } = await renderStats();
 
   await pressButton(/Forest honey/);
   await pressButton('Share');
 
-  expect(screen.getByText(`15% commission · Code ${LINK.code}`)).toBeOnTheScreen();
   expect(services.shareSheet.history).toEqual([expect.stringContaining(LINK.url)]);
 });
 

@@ -11,12 +11,13 @@ import { linkStatsPages } from '@/shared/api/referrals';
 import { PagedListView, QueryView, TabHeader, TrendCard, type DayCount } from '@/view/elements';
 
 import { useSheetItem } from './sharing/useSheetItem';
+import { CommissionStages } from './stats/CommissionStages';
 import { LinkRow } from './stats/LinkRow';
 import { LinkSheet } from './stats/LinkSheet';
-import { CommissionStages, ResultsHero } from './stats/results';
+import { ResultsHero } from './stats/ResultsHero';
 
 export function PromoterStatsScreen({ navigation }: TabScreenProps<'PromoterStats'>): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'stats' });
+  const { t } = useTranslation('promoter');
   const [dayCount, setDayCount] = useState<DayCount>(7);
   const query = useGetPromoterStatsQuery({ dayCount });
   const links = usePagedList(linkStatsPages, {});
@@ -35,9 +36,9 @@ export function PromoterStatsScreen({ navigation }: TabScreenProps<'PromoterStat
       <QueryView query={{ ...query, currentData: query.data }}>
         {({ totals, earnings }) => (
           <>
-            <ResultsHero title={t('totalEarned')} results={totals} />
+            <ResultsHero title={t('stats.totalEarned')} results={totals} />
             <TrendCard
-              title={t('commission')}
+              title={t('stats.commission')}
               trend={earnings}
               pendingDayCount={query.isFetching ? dayCount : undefined}
               onDayCountChange={setDayCount}
@@ -46,14 +47,16 @@ export function PromoterStatsScreen({ navigation }: TabScreenProps<'PromoterStat
           </>
         )}
       </QueryView>
-      <SectionHeader title={t('links')} />
+      <SectionHeader title={t('stats.links')} />
     </>
   );
 
   return (
     <Screen
       scroll={false}
-      header={<TabHeader icon={ChartColumn} title={t('title')} subtitle={t('subtitle')} />}
+      header={
+        <TabHeader icon={ChartColumn} title={t('stats.title')} subtitle={t('stats.subtitle')} />
+      }
     >
       {selectedLink && <LinkSheet {...visibility} link={selectedLink} />}
       <PagedListView
@@ -66,10 +69,10 @@ export function PromoterStatsScreen({ navigation }: TabScreenProps<'PromoterStat
         empty={
           <EmptyState
             illustration="chartUp"
-            title={t('empty.title')}
-            message={t('empty.message')}
+            title={t('stats.empty.title')}
+            message={t('stats.empty.message')}
             action={{
-              label: t('empty.action'),
+              label: t('stats.empty.action'),
               onPress: () => navigation.navigate('PromoterCatalogue'),
             }}
           />

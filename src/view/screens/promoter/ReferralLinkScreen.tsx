@@ -11,7 +11,7 @@ export function ReferralLinkScreen({
   navigation,
   route,
 }: RootScreenProps<'ReferralLink'>): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'link' });
+  const { t } = useTranslation('promoter');
   const query = useGetReferralLinkQuery(route.params);
   const { productId, isOwn } = query.currentData ?? {};
   const skeleton = <SkeletonList heroHeight={298} rowCount={2} />;
@@ -21,18 +21,18 @@ export function ReferralLinkScreen({
       navigation.replace('ProductDetail', { productId });
     }
     if (isOwn) {
-      showToast(t('own'), 'info');
+      showToast(t('link.own'), 'info');
     }
   }, [isOwn, navigation, productId, t]);
 
   return (
-    <Screen header={<StackHeader title={t('title')} />}>
+    <Screen header={<StackHeader title={t('link.title')} />}>
       {query.isError && isAccessError(query.error) ? (
         <EmptyState
           illustration="search"
-          title={t('unknownTitle')}
-          message={t('unknownMessage')}
-          action={{ label: t('search'), onPress: () => navigation.replace('Search') }}
+          title={t('link.unknownTitle')}
+          message={t('link.unknownMessage')}
+          action={{ label: t('link.search'), onPress: () => navigation.replace('Search') }}
         />
       ) : (
         <QueryView query={query} skeleton={skeleton}>

@@ -35,7 +35,7 @@ async function saveChanges() {
   return { ...fakeApi.getRequests(UPDATE_ROUTE)[0]?.body, editId: undefined };
 }
 
-async function sellDownTo(stock: number) {
+async function emitStockChange(stock: number) {
   fakeApi.stub('GET /vendor/products/:id', buildVendorProduct({ stock }));
   await act(async () => fakeSocket.emitToApp('stock:changed', { storeId: 'store-1' }));
 }
@@ -110,7 +110,7 @@ test('an untouched stock follows a sale and is not sent', async () => {
   await renderEditor();
   await fillField('Price', '60');
 
-  await sellDownTo(7);
+  await emitStockChange(7);
 
   await waitFor(() => expect(screen.getByLabelText('In stock')).toHaveDisplayValue('7'));
   expect(await saveChanges()).toEqual({ priceNgwee: 6000 });
@@ -120,7 +120,7 @@ test('an edited stock is sent as a difference, so a later sale is kept', async (
   await renderEditor();
   await fillField('In stock', '15');
 
-  await sellDownTo(7);
+  await emitStockChange(7);
 
   expect(await screen.findByText(/from 10 to 7 .* Saving makes it 12/)).toBeOnTheScreen();
   expect(await saveChanges()).toEqual({ stockDelta: 5 });

@@ -12,10 +12,11 @@ import { ChatButton, QueryView, StackHeader } from '@/view/elements';
 import { buildJob, type Job } from '@/view/elements/job';
 
 import { QueueStatus } from './components/QueueStatus';
+import { AnswerButtons } from './orders/AnswerButtons';
 import { CloseOrderSheet, type ClosingAction } from './orders/CloseOrderSheet';
 import { DispatchActions } from './orders/DispatchActions';
 import { OrderSections } from './orders/OrderSections';
-import { AnswerButtons, PreparationButton } from './orders/PreparationActions';
+import { PreparationButton } from './orders/PreparationButton';
 
 export function VendorOrderDetailScreen({
   navigation,

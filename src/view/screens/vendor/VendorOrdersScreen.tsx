@@ -46,11 +46,11 @@ function StoreOrders({ store }: { store: VendorStore }): ReactNode {
     [store],
   );
 
-  const busyStage = OPEN_STAGES.find(name => name !== stage && counts?.[name]);
-  const emptyAction = busyStage
+  const nonEmptyStage = OPEN_STAGES.find(name => name !== stage && counts?.[name]);
+  const emptyAction = nonEmptyStage
     ? {
-        label: t('orders.goToStage', { stage: t(`orders.stages.${busyStage}.label`) }),
-        onPress: () => setStage(busyStage),
+        label: t('orders.goToStage', { stage: t(`orders.stages.${nonEmptyStage}.label`) }),
+        onPress: () => setStage(nonEmptyStage),
       }
     : {
         label: t('products.open'),
@@ -89,7 +89,7 @@ function StoreOrders({ store }: { store: VendorStore }): ReactNode {
             illustration={EMPTY_ILLUSTRATIONS[stage]}
             title={t(`orders.stages.${stage}.emptyTitle`)}
             message={t(`orders.stages.${stage}.emptyMessage`)}
-            action={{ ...emptyAction, variant: busyStage ? 'primary' : 'secondary' }}
+            action={{ ...emptyAction, variant: nonEmptyStage ? 'primary' : 'secondary' }}
           />
         }
       />

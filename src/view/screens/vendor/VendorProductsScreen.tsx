@@ -37,8 +37,8 @@ function Inventory({ store }: { store: VendorStore }): ReactNode {
   const list = useInventory(filter, query);
   const drafts = useOutboxEntries(createProductAction);
   const lowStockThreshold = list.firstPage?.lowStockThreshold ?? 0;
-  const isNarrowed = filter !== 'all' || field.value !== '';
-  const hasNoProducts = !isNarrowed && list.items?.length === 0 && drafts.length === 0;
+  const isFiltered = filter !== 'all' || field.value !== '';
+  const hasNoProducts = !isFiltered && list.items?.length === 0 && drafts.length === 0;
   const isPaused = store.status === 'paused';
   const addAction = {
     label: t('products.add'),
@@ -58,7 +58,7 @@ function Inventory({ store }: { store: VendorStore }): ReactNode {
     field.onChangeText('');
   }
 
-  const emptyState = isNarrowed ? (
+  const emptyState = isFiltered ? (
     <EmptyState
       illustration="search"
       title={t('products.noMatch.title')}

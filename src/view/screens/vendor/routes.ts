@@ -1,6 +1,7 @@
 import type { FeatureRoutes } from '@/navigation';
 
 import { useOrdersBadgeCount } from './orders/useOrdersBadgeCount';
+import { OpeningStatusRefresher } from './store/OpeningStatusRefresher';
 import { OrderAlertService } from './store/OrderAlertService';
 
 export const vendorRoutes: FeatureRoutes = {
@@ -30,5 +31,5 @@ export const vendorRoutes: FeatureRoutes = {
       getComponent: () => require('./VendorProductsScreen').VendorProductsScreen,
     },
   ],
-  headlessComponents: [OrderAlertService],
+  headlessComponents: [OpeningStatusRefresher, OrderAlertService],
 };

@@ -9,9 +9,7 @@ import {
   type IconComponent,
   type IllustrationName,
 } from '@/design-system';
-import { StackHeader } from '@/view/elements';
-
-import { SummaryHero } from './SummaryHero';
+import { IntroductionHero, StackHeader } from '@/view/elements';
 
 interface LegalDocumentProps<SectionName extends string> {
   content: {
@@ -34,7 +32,7 @@ export function LegalDocument<SectionName extends string>({
 
   return (
     <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
-      <SummaryHero illustration={illustration} title={summaryTitle} message={summary} />
+      <IntroductionHero illustration={illustration} title={summaryTitle} message={summary} />
       {(Object.keys(sections) as SectionName[]).map(name => (
         <Card key={name} gap="sm">
           <Row>

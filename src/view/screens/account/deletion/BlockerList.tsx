@@ -38,7 +38,7 @@ function getSmallBalanceKind(state: DeletionState): keyof typeof ICONS {
 /** Everything that blocks the deletion, each with its way forward. */
 export function BlockerList({ state }: { state: DeletionState }): ReactNode {
   const { blockers } = state;
-  const { t } = useTranslation('account', { keyPrefix: 'deletion.blockers' });
+  const { t } = useTranslation('account');
   const navigation = useAppNavigation();
   const openWallet = (): void => navigation.popTo('Tabs', { screen: 'Wallet' });
   const balance = formatKwacha(blockers.availableNgwee);
@@ -51,7 +51,7 @@ export function BlockerList({ state }: { state: DeletionState }): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('title')} small />
+      <SectionHeader title={t('deletion.blockers.title')} small />
       <ListGroup>
         {blockers.activeOrders.map(({ id, reference, role }) => (
           <BlockerRow
@@ -95,14 +95,14 @@ interface BlockerRowProps {
 }
 
 function BlockerRow({ kind, value = '', onPress }: BlockerRowProps): ReactNode {
-  const { t } = useTranslation('account', { keyPrefix: 'deletion.blockers' });
+  const { t } = useTranslation('account');
 
   return (
     <ListRow
       icon={ICONS[kind]}
       tone="warning"
-      title={t(`${kind}.title`, { value })}
-      subtitle={t(`${kind}.text`)}
+      title={t(`deletion.blockers.${kind}.title`, { value })}
+      subtitle={t(`deletion.blockers.${kind}.text`)}
       onPress={onPress}
     />
   );

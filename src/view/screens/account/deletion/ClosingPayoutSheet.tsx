@@ -20,7 +20,7 @@ export function ClosingPayoutSheet({
   visible,
   onClose,
 }: ClosingPayoutSheetProps): ReactNode {
-  const { t } = useTranslation('account', { keyPrefix: 'deletion.payout' });
+  const { t } = useTranslation('account');
   const ownPhone = useCurrentUser()?.phone ?? '';
   const payout = useOnlineAction(api.endpoints.confirmClosingPayout);
   const form = useForm<MobileMoneyValues>({
@@ -39,14 +39,14 @@ export function ClosingPayoutSheet({
     <Sheet
       visible={visible}
       onClose={onClose}
-      title={t('title', { amount })}
-      description={t('description')}
+      title={t('deletion.payout.title', { amount })}
+      description={t('deletion.payout.description')}
       footer={
         <SubmitFooter
-          label={t('submit', { amount })}
+          label={t('deletion.payout.submit', { amount })}
           variant="danger"
           errorMessage={payout.errorMessage}
-          offlineNote={t('offlineNote')}
+          offlineNote={t('deletion.payout.offlineNote')}
           onPress={form.handleSubmit(submitPayout)}
         />
       }

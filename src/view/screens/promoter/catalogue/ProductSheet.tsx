@@ -15,7 +15,7 @@ interface ProductSheetProps extends SheetVisibility {
 }
 
 export function ProductSheet({ product, ...visibility }: ProductSheetProps): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'product' });
+  const { t } = useTranslation('promoter');
   const description = [product.storeName, product.neighbourhood].filter(Boolean).join(' · ');
 
   return (
@@ -23,16 +23,16 @@ export function ProductSheet({ product, ...visibility }: ProductSheetProps): Rea
       <Row gap="lg">
         <Thumbnail url={product.photoUrl} size={88} />
         <Stack accessible gap="none" flex>
-          <Text color="textSecondary">{t('unitEarning')}</Text>
+          <Text color="textSecondary">{t('product.unitEarning')}</Text>
           <Text variant="metric" color="success">
             {formatKwacha(product.unitCommissionNgwee)}
           </Text>
         </Stack>
       </Row>
-      <BillRow label={t('price')} value={formatKwacha(product.priceNgwee)} />
-      <BillRow label={t('rate')} value={`${product.commissionPct}%`} />
+      <BillRow label={t('product.price')} value={formatKwacha(product.priceNgwee)} />
+      <BillRow label={t('product.rate')} value={`${product.commissionPct}%`} />
       <Divider />
-      <Note icon={Info} text={t('explanation')} />
+      <Note icon={Info} text={t('product.explanation')} />
     </SharingSheet>
   );
 }

@@ -15,7 +15,7 @@ interface SortButtonProps {
 }
 
 export function SortButton({ value, onChange }: SortButtonProps): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'catalogue' });
+  const { t } = useTranslation('promoter');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectSort(sort: ProductSort): void {
@@ -27,18 +27,22 @@ export function SortButton({ value, onChange }: SortButtonProps): ReactNode {
     <>
       <IconButton
         icon={ArrowDownWideNarrow}
-        label={t('sort')}
+        label={t('catalogue.sort')}
         variant="floating"
         size={48}
         round
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title={t('sort')}>
+      <Sheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('catalogue.sort')}
+      >
         {SORTS.map(sort => (
           <SelectableCard
             key={sort}
-            title={t(`sorts.${sort}.title`)}
-            description={t(`sorts.${sort}.description`)}
+            title={t(`catalogue.sorts.${sort}.title`)}
+            description={t(`catalogue.sorts.${sort}.description`)}
             selected={sort === value}
             onPress={() => selectSort(sort)}
           />

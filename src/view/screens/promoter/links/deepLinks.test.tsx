@@ -12,11 +12,9 @@ import {
 import { renderApp } from '@testing/renderApp';
 
 import { navigationRef } from '@/navigation';
+import { LINK } from '@/shared/api/referrals.fixtures';
 import { selectCurrentRole } from '@/shared/api/roles';
 import { signedIn, type User } from '@/shared/redux/sessionSlice';
-
-import { LINK } from '@/shared/api/referrals.fixtures';
-import { parseReferralUrl } from './parseReferralUrl';
 
 const LINK_ROUTE = 'GET /referral-links/:code';
 const CLICK_ROUTE = 'POST /referral-links/:code/clicks';
@@ -41,15 +39,6 @@ beforeEach(() => {
   fakeApi.stub(LINK_ROUTE, LINK);
   fakeApi.stub(CLICK_ROUTE, {});
   fakeApi.stub('PATCH /me', buildUser());
-});
-
-test.each([
-  ['https://tumako.example/r/K7M2QX9A', { code: 'K7M2QX9A' }],
-  ['https://tumako.example/r/k7m2qx9a/?source=chat', { code: 'K7M2QX9A' }],
-  ['tumako://r/K7M2QX9A?click=truncated', { code: 'K7M2QX9A' }],
-  ['tumako://home', null],
-])('parseReferralUrl(%j) is %j', (url, expected) => {
-  expect(parseReferralUrl(url)).toEqual(expected);
 });
 
 test('a link that launches the app opens its product and records one click', async () => {

@@ -18,7 +18,7 @@ export function SharingSheet({
   isShareable = true,
   ...sheetProps
 }: SharingSheetProps): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'sharing' });
+  const { t } = useTranslation('promoter');
   const { copyLink, shareLink } = useLinkSharing(product);
 
   return (
@@ -28,8 +28,14 @@ export function SharingSheet({
       footer={
         isShareable && (
           <Row wrap>
-            <Button label={t('copy')} icon={Link} variant="secondary" grow onPress={copyLink} />
-            <Button label={t('share')} icon={Share2} grow onPress={shareLink} />
+            <Button
+              label={t('sharing.copy')}
+              icon={Link}
+              variant="secondary"
+              grow
+              onPress={copyLink}
+            />
+            <Button label={t('sharing.share')} icon={Share2} grow onPress={shareLink} />
           </Row>
         )
       }

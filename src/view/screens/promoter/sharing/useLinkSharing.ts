@@ -19,7 +19,7 @@ interface LinkSharing {
 
 /** Shares or copies the user's link to `product`. With a `linkUrl`, it works offline. */
 export function useLinkSharing(product: ShareableProduct): LinkSharing {
-  const { t } = useTranslation('promoter', { keyPrefix: 'sharing' });
+  const { t } = useTranslation('promoter');
   const { clipboard, shareSheet } = useDeviceServices();
   const createLink = useOnlineAction(api.endpoints.createReferralLink);
   const { id, name, priceNgwee, storeName, linkUrl } = product;
@@ -36,7 +36,12 @@ export function useLinkSharing(product: ShareableProduct): LinkSharing {
     async shareLink() {
       const url = linkUrl ?? (await createUrl());
       if (url) {
-        const message = t('message', { name, price: formatKwacha(priceNgwee), storeName, url });
+        const message = t('sharing.message', {
+          name,
+          price: formatKwacha(priceNgwee),
+          storeName,
+          url,
+        });
         await shareSheet.shareText({ title: name, message });
       }
     },
@@ -44,7 +49,7 @@ export function useLinkSharing(product: ShareableProduct): LinkSharing {
       const url = linkUrl ?? (await createUrl());
       if (url) {
         clipboard.copyText(url);
-        showToast(t('copied'), 'success');
+        showToast(t('sharing.copied'), 'success');
       }
     },
   };

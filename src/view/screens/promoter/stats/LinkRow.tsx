@@ -7,7 +7,7 @@ import { formatKwacha } from '@/shared/utils';
 import { Thumbnail } from '@/view/elements';
 
 import { AvailabilityBadge } from './AvailabilityBadge';
-import { getEarnedNgwee } from './results';
+import { getEarnedNgwee } from './getEarnedNgwee';
 
 interface LinkRowProps {
   link: LinkStats;
@@ -15,7 +15,7 @@ interface LinkRowProps {
 }
 
 export const LinkRow = memo(function LinkRowContent({ link, onPress }: LinkRowProps): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'stats' });
+  const { t } = useTranslation('promoter');
   const { clickCount, orderCount, awaitingDeliveryNgwee } = link.results;
   const earnedNgwee = getEarnedNgwee(link.results);
 
@@ -28,7 +28,8 @@ export const LinkRow = memo(function LinkRowContent({ link, onPress }: LinkRowPr
             {link.product.name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {t('clickCount', { count: clickCount })} · {t('orderCount', { count: orderCount })}
+            {t('stats.clickCount', { count: clickCount })} ·{' '}
+            {t('stats.orderCount', { count: orderCount })}
           </Text>
           <AvailabilityBadge link={link} />
         </Stack>
@@ -38,7 +39,7 @@ export const LinkRow = memo(function LinkRowContent({ link, onPress }: LinkRowPr
           </Text>
           {awaitingDeliveryNgwee > 0 && (
             <Text variant="caption" color="info">
-              {t('awaiting', { amount: formatKwacha(awaitingDeliveryNgwee) })}
+              {t('stats.awaiting', { amount: formatKwacha(awaitingDeliveryNgwee) })}
             </Text>
           )}
         </Stack>

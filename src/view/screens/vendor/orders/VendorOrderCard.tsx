@@ -11,9 +11,10 @@ import { formatDayAndTime, formatDistance, formatKwacha, getDistanceMeters } fro
 import { OrderStatusBadge, Thumbnail } from '@/view/elements';
 
 import { QueueStatus } from '../components/QueueStatus';
+import { AnswerButtons } from './AnswerButtons';
 import { AnswerDeadline } from './AnswerDeadline';
 import { getOrderPhase } from './orderPhase';
-import { AnswerButtons, PreparationButton } from './PreparationActions';
+import { PreparationButton } from './PreparationButton';
 
 interface VendorOrderCardProps {
   order: VendorOrder;
@@ -48,7 +49,7 @@ export const VendorOrderCard = memo(
     return (
       <Card>
         <Touchable onPress={openOrder}>
-          <OrderTicket order={order} storePin={storePin} />
+          <OrderOverview order={order} storePin={storePin} />
         </Touchable>
         <QueueStatus queueKey={order.id} />
         {action && (
@@ -63,12 +64,12 @@ export const VendorOrderCard = memo(
   },
 );
 
-function OrderTicket({ order, storePin }: Omit<VendorOrderCardProps, 'onReject'>): ReactNode {
+function OrderOverview({ order, storePin }: Omit<VendorOrderCardProps, 'onReject'>): ReactNode {
   const { t } = useTranslation(['vendor', 'orders']);
   const now = useServerNow();
   const unreadCount = useOrderUnreadCount(order.id);
   const phase = getOrderPhase(order);
-  const isVoid = order.refundNgwee === order.totalNgwee;
+  const isFullyRefunded = order.refundNgwee === order.totalNgwee;
   const remainingCount = order.previewItems.reduce(
     (count, item) => count - item.quantity,
     order.itemCount,
@@ -86,7 +87,11 @@ function OrderTicket({ order, storePin }: Omit<VendorOrderCardProps, 'onReject'>
             {order.customerName} · {detail}
           </Text>
         </Stack>
-        <Text variant="headline" color={isVoid ? 'textTertiary' : 'text'} strikethrough={isVoid}>
+        <Text
+          variant="headline"
+          color={isFullyRefunded ? 'textTertiary' : 'text'}
+          strikethrough={isFullyRefunded}
+        >
           {formatKwacha(order.earningNgwee ?? 0)}
         </Text>
       </Row>

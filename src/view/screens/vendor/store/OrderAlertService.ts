@@ -6,21 +6,15 @@ import { useDeviceServices } from '@/services';
 import { useGetVendorStoreQuery } from '@/shared/api';
 import { useAppSelector } from '@/shared/redux';
 
-/** Covers the error of the clock offset, so that the server has passed the same moment. */
-const REFETCH_MARGIN_MS = 5000;
-
 /** Keeps the socket connected in the background while the vendor's store can receive orders. */
 export function OrderAlertService(): null {
   const { t } = useTranslation('vendor');
   const { crashReporter, foregroundService } = useDeviceServices();
   const isVendor = useCurrentUser()?.roles.includes('vendor');
   const isEnabled = useAppSelector(state => state.orderAlerts.isEnabled);
-  const clockOffsetMs = useAppSelector(state => state.connection.clockOffsetMs);
-  const { data, refetch } = useGetVendorStoreQuery(undefined, { skip: !isVendor });
-  const store = data?.store;
+  const store = useGetVendorStoreQuery(undefined, { skip: !isVendor }).data?.store;
   // It also runs outside opening hours: Android does not let it start from the background.
   const isRunning = isEnabled && store?.status === 'active';
-  const nextChangeAt = store?.openingStatus.opensAt ?? store?.openingStatus.closesAt;
 
   useEffect(() => {
     if (!isRunning) {
@@ -38,16 +32,6 @@ export function OrderAlertService(): null {
       foregroundService.stop('orderAlerts');
     };
   }, [crashReporter, foregroundService, isRunning, t]);
-
-  // The cached opening status expires when the store next opens or closes.
-  useEffect(() => {
-    if (!nextChangeAt) {
-      return undefined;
-    }
-    const delayMs = Date.parse(nextChangeAt) - (Date.now() + clockOffsetMs);
-    const timer = setTimeout(refetch, Math.max(0, delayMs) + REFETCH_MARGIN_MS);
-    return () => clearTimeout(timer);
-  }, [clockOffsetMs, nextChangeAt, refetch]);
 
   return null;
 }

@@ -3,23 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, showToast, type ButtonProps } from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
-import { useOutboxEntries } from '@/hooks/useOutbox';
 import { api, type VendorOrder } from '@/shared/api';
-import { markReadyAction, startPreparingAction } from '@/shared/api/vendorOrders';
 import { translateError } from '@/shared/i18n';
-import { useAppDispatch } from '@/shared/redux';
 
-interface ActionProps {
+interface AnswerButtonsProps {
   order: VendorOrder;
   size: ButtonProps['size'];
+  onReject: () => void;
 }
 
 /** The answer to a placed order. */
-export function AnswerButtons({
-  order,
-  size,
-  onReject,
-}: ActionProps & { onReject: () => void }): ReactNode {
+export function AnswerButtons({ order, size, onReject }: AnswerButtonsProps): ReactNode {
   const { t } = useTranslation('vendor');
   const { run } = useOnlineAction(api.endpoints.acceptOrder);
   // A list keeps showing the placed order until it has refetched.
@@ -53,28 +47,5 @@ export function AnswerButtons({
         onPress={acceptOrder}
       />
     </Row>
-  );
-}
-
-/** The next step of an accepted order, counting the steps that are still in the outbox. */
-export function PreparationButton({ order, size }: ActionProps): ReactNode {
-  const { t } = useTranslation('vendor');
-  const dispatch = useAppDispatch();
-  const [startEntry, readyEntry] = [
-    useOutboxEntries(startPreparingAction, order.id),
-    useOutboxEntries(markReadyAction, order.id),
-  ].map(entries => entries.find(({ status }) => status !== 'refused'));
-  const canStart = order.allowedActions.includes('start_preparing') && !startEntry;
-  const action = canStart ? startPreparingAction : markReadyAction;
-  const isSending = startEntry?.status === 'sending' || readyEntry?.status === 'sending';
-
-  return (
-    <Button
-      label={t(canStart ? 'orders.startPreparing' : 'orders.markReady')}
-      size={size}
-      loading={isSending}
-      disabled={readyEntry !== undefined && !isSending}
-      onPress={() => dispatch(action.enqueue({ orderId: order.id, reference: order.reference }))}
-    />
   );
 }

@@ -1,4 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +14,7 @@ import {
   Timeline,
   type TimelineStep,
 } from '@/design-system';
-import type { Dispute, NewDispute } from '@/shared/api';
-import { translateError } from '@/shared/i18n';
-import { discardOutboxEntry, type OutboxEntry } from '@/shared/outbox';
-import { useAppDispatch } from '@/shared/redux';
+import type { Dispute } from '@/shared/api';
 import { formatDateTime } from '@/shared/utils';
 import { describeDisputeOutcome, DISPUTE_TONES, PhotoRow } from '@/view/elements';
 
@@ -73,27 +69,5 @@ export function DisputeCard({ dispute }: { dispute: Dispute }): ReactNode {
         )}
       </ListGroup>
     </>
-  );
-}
-
-export function QueuedReportCard({ entry }: { entry: OutboxEntry<NewDispute> }): ReactNode {
-  const { t } = useTranslation('account', { keyPrefix: 'problem' });
-  const dispatch = useAppDispatch();
-
-  return (
-    <Card>
-      {entry.status === 'refused' ? (
-        <Banner
-          tone="danger"
-          title={t('refused')}
-          message={translateError(entry.error)}
-          action={{ label: t('discard'), onPress: () => dispatch(discardOutboxEntry(entry.id)) }}
-        />
-      ) : (
-        <Banner icon={Clock} title={t('queued')} message={t('queuedMessage')} />
-      )}
-      <Text variant="title">{t(`reasons.${entry.payload.reason}`)}</Text>
-      <Text color="textSecondary">{entry.payload.description}</Text>
-    </Card>
   );
 }
