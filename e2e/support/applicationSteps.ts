@@ -8,8 +8,6 @@ import { openConsoleSection } from './console';
 import { SERVER_DIRECTORY } from './environment';
 import { pressButton, takePhoto } from './pageSteps';
 
-export { pressButton };
-
 const QUESTION_COUNT = 10;
 const PHOTO_LABELS = ['Front of NRC', 'Back of NRC', 'Selfie'];
 

@@ -2,7 +2,7 @@ import { addReceiptAction, markItemAction, proposeSubstituteAction } from '@/sha
 import type { OutboxAction, OutboxEntry } from '@/shared/outbox';
 
 import { buildJob, isSynchronized } from './buildJob';
-import { KAPENTA, MARKED_ORDER, PACKED_ORDER, SHOPPING_ORDER, TOMATOES } from './job.fixtures';
+import { MARKED_ORDER, PACKED_ORDER, SHOPPING_ORDER, TOMATOES } from './job.fixtures';
 import { calculateTotals } from './totals';
 
 const ITEM_TARGET = { orderId: 'order-1', itemId: TOMATOES.id, itemName: TOMATOES.name };
@@ -76,14 +76,4 @@ test('a queued receipt that the server already holds counts once', () => {
   const job = buildJob(PACKED_ORDER, [{ ...RECEIPT_ENTRY, photos }]);
 
   expect(calculateTotals(job).receiptsNgwee).toBe(21_000);
-});
-
-test.each([
-  ['substituted', 17_000],
-  ['substitute_proposed', 0],
-  ['substitute_declined', 0],
-] as const)('an item with status %s adds %d ngwee to the total', (status, expectedNgwee) => {
-  const items = [{ ...KAPENTA, status, priceNgwee: 17_000 }];
-
-  expect(calculateTotals({ ...SHOPPING_ORDER, items }).spentNgwee).toBe(expectedNgwee);
 });

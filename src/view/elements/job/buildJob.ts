@@ -4,6 +4,7 @@ import {
   markItemAction,
   proposeSubstituteAction,
   removeReceiptAction,
+  requestCapRaiseAction,
 } from '@/shared/api/job';
 import { answerSubstituteAction } from '@/shared/api/orders';
 import type { OutboxAction, OutboxEntry } from '@/shared/outbox';
@@ -97,6 +98,12 @@ export function findQueuedEntry<Payload>(
   action: OutboxAction<Payload>,
 ): OutboxEntry<Payload> | undefined {
   return job.queuedEntries.find(action.isOwnEntry);
+}
+
+export function canRequestCapRaise(job: Job): boolean {
+  return (
+    job.allowedActions.includes('request_cap_raise') && !findQueuedEntry(job, requestCapRaiseAction)
+  );
 }
 
 export function hasRefusedReceipt(job: Job): boolean {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BillRow, Button, Card, Chip, Divider, Note, Row, Screen } from '@/design-system';
+import { BillRow, Button, Card, ChipRow, Divider, Note, Screen } from '@/design-system';
 import { useAppNavigation, useUnsavedChangesGuard, type RootScreenProps } from '@/navigation';
 import { requestCapRaiseAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
@@ -87,16 +87,12 @@ function CapRaiseForm({ job, totalNgwee }: JobProps & { totalNgwee: number }): R
         validate={validateIncrease}
         large
       />
-      <Row role="radiogroup" aria-label={t('capRaise.presets')} gap="sm" wrap>
-        {INCREASE_PRESETS_NGWEE.map(presetNgwee => (
-          <Chip
-            key={presetNgwee}
-            label={formatSignedKwacha(presetNgwee)}
-            selected={presetNgwee === increaseNgwee}
-            onPress={() => applyPreset(presetNgwee)}
-          />
-        ))}
-      </Row>
+      <ChipRow
+        label={t('capRaise.presets')}
+        options={INCREASE_PRESETS_NGWEE.map(value => ({ value, label: formatSignedKwacha(value) }))}
+        value={increaseNgwee}
+        onChange={applyPreset}
+      />
       <Card>
         <BillRow label={t('capRaise.currentCap')} value={formatKwacha(capNgwee)} />
         <BillRow

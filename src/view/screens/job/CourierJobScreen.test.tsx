@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fakeApi, pressButton } from '@testing';
 
 import type { Order } from '@/shared/api';
+import { buildPresence } from '@/shared/api/presence.fixtures';
 import { PACKED_ORDER, publishOrder, renderJobScreen } from '@/view/elements/job/job.fixtures';
 
 import { CourierJobScreen } from './CourierJobScreen';
@@ -15,14 +16,7 @@ const ASSIGNED_ORDER: Order = {
   pickup: { lat: -15.41, lng: 28.3 },
 };
 
-beforeEach(() =>
-  fakeApi.stub('GET /presence', {
-    online: false,
-    role: 'courier',
-    updatedAt: null,
-    courierCode: '482913',
-  }),
-);
+beforeEach(() => fakeApi.stub('GET /presence', buildPresence({ courierCode: '482913' })));
 
 test('the courier sees their code and their earning before pickup', async () => {
   await renderJobScreen(CourierJobScreen, ASSIGNED_ORDER);

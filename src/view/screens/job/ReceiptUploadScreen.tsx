@@ -6,9 +6,14 @@ import { Banner, Button, Screen, SegmentedControl } from '@/design-system';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { formatKwacha } from '@/shared/utils';
 import { FormAmountField, getFirstName, PhotoField, StackHeader } from '@/view/elements';
-import { calculateTotals, sumAmounts, type JobProps } from '@/view/elements/job';
+import {
+  calculateTotals,
+  canRequestCapRaise,
+  sumAmounts,
+  type JobProps,
+} from '@/view/elements/job';
 
-import { canRequestCapRaise, CapRaiseStatus } from './components/BudgetSection';
+import { CapRaiseStatus } from './components/CapRaiseStatus';
 import { DeclaredPrices } from './components/DeclaredPrices';
 import { JobLoader } from './components/JobLoader';
 import { useReceiptForm } from './hooks/useReceiptForm';

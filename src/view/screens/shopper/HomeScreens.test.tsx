@@ -34,11 +34,16 @@ beforeEach(() => {
   stubOffers([buildOffer()]);
 });
 
-test('shows today’s totals, and each offer’s payout and cap', async () => {
+test('shows each offer’s payout and cap', async () => {
   await renderHome();
 
   expect(await screen.findByTestId('offer-order-1')).toHaveTextContent(/K36.*Spend up to K400/);
-  expect(screen.getByLabelText('Earned today: K112')).toBeOnTheScreen();
+});
+
+test('shows today’s totals', async () => {
+  await renderHome();
+
+  expect(await screen.findByLabelText('Earned today: K112')).toBeOnTheScreen();
   expect(screen.getByLabelText('Jobs today: 3')).toBeOnTheScreen();
 });
 
@@ -140,13 +145,19 @@ describe('courier', () => {
     expect(await screen.findByLabelText('Your courier code: 7 7 1 9 0 5')).toBeOnTheScreen();
   });
 
-  test('sees both legs of a delivery and accepts it', async () => {
+  test('sees both legs of a delivery', async () => {
     stubOffers([buildOffer({ role: 'courier', orderType: 'catalogue', tripDistanceMeters: 3400 })]);
-    fakeApi.stub('POST /orders/:id/accept-delivery', buildOrder());
-    const { navigationActions } = await renderScreen(CourierHomeScreen, { user: SHOPPER });
+    await renderScreen(CourierHomeScreen, { user: SHOPPER });
+
     expect(await screen.findByTestId('offer-order-1')).toHaveTextContent(
       /Collect 1.2 km away.*Then 3.4 km to Kabwata/,
     );
+  });
+
+  test('opens the delivery after accepting', async () => {
+    stubOffers([buildOffer({ role: 'courier' })]);
+    fakeApi.stub('POST /orders/:id/accept-delivery', buildOrder());
+    const { navigationActions } = await renderScreen(CourierHomeScreen, { user: SHOPPER });
 
     await pressButton(/^Accept/);
 

@@ -21,23 +21,34 @@ import { DRAFT_KEY } from './hooks/useApplicationDraft';
 const SUBMIT_ROUTE = 'POST /verification/applications';
 const COMPLETE_DRAFT = { step: 'review', ...DETAILS, ...UPLOADED_PHOTOS } as const;
 
-test('submits the identity, shows the status and erases the draft', async () => {
+async function submitCompleteDraft() {
   fakeApi.stub(SUBMIT_ROUTE, () => {
     const verification = buildVerification({ shopper: buildApplication() });
     fakeApi.stub('GET /verification', verification);
     return verification;
   });
-  const { services } = await renderApplication(COMPLETE_DRAFT);
-
+  const app = await renderApplication(COMPLETE_DRAFT);
   await fireEventAsync.press(await screen.findByRole('checkbox'));
   await pressButton('Send application');
+  await screen.findByText('We’re checking your details');
+  return app;
+}
 
-  expect(await screen.findByText('We’re checking your details')).toBeOnTheScreen();
-  expect(fakeApi.getRequests(SUBMIT_ROUTE)[0]?.body).toEqual({
-    purpose: 'shopper',
-    hasAndroidPhone: true,
-    identity: { ...DETAILS, nrcFrontId: 'front', nrcBackId: 'back', selfieId: 'selfie' },
-  });
+test('submits the identity and the phone confirmation', async () => {
+  await submitCompleteDraft();
+
+  expect(fakeApi.getRequestBodies(SUBMIT_ROUTE)).toEqual([
+    {
+      purpose: 'shopper',
+      hasAndroidPhone: true,
+      identity: { ...DETAILS, nrcFrontId: 'front', nrcBackId: 'back', selfieId: 'selfie' },
+    },
+  ]);
+});
+
+test('erases the draft once it is submitted', async () => {
+  const { services } = await submitCompleteDraft();
+
   await waitFor(async () => expect(await services.secureStore.getItem(DRAFT_KEY)).toBe('{}'));
 });
 

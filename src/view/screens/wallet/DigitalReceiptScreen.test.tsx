@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { DigitalReceipt } from '@/shared/api';
 import { buildOrder, buildOrderItem } from '@/shared/api/orders.fixtures';
-import { fakeApi, renderScreen } from '@testing';
+import { fakeApi, pressButton, renderScreen } from '@testing';
 
 import { DigitalReceiptScreen } from './DigitalReceiptScreen';
 import { buildEntry } from './wallet.fixtures';
@@ -42,7 +42,7 @@ function renderReceipt(receipt: DigitalReceipt) {
 test('shares the items, fee, payments, refunds and references as text', async () => {
   const { services } = await renderReceipt(RECEIPT);
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  await pressButton('Share receipt');
 
   expect(services.shareSheet.history[0]?.split('\n')).toEqual([
     'Tumako receipt 4F7K2',

@@ -59,7 +59,7 @@ export function DigitalReceiptScreen({ route }: RootScreenProps<'DigitalReceipt'
 }
 
 function ReceiptContent({ receipt }: { receipt: DigitalReceipt }): ReactNode {
-  const { t } = useTranslation('wallet', { keyPrefix: 'receipt' });
+  const { t } = useTranslation('wallet');
   const netPaid = formatKwacha(receipt.netPaidNgwee);
 
   return (
@@ -67,12 +67,12 @@ function ReceiptContent({ receipt }: { receipt: DigitalReceipt }): ReactNode {
       <Hero>
         <Row align="flex-start">
           <Stack accessible gap="none" flex>
-            <Text color="onBrandSecondary">{t('netPaid')}</Text>
+            <Text color="onBrandSecondary">{t('receipt.netPaid')}</Text>
             <Text variant="metric" color="onBrand">
               {netPaid}
             </Text>
           </Stack>
-          <Badge tone="gold" label={t(`states.${receipt.state}`)} />
+          <Badge tone="gold" label={t(`receipt.states.${receipt.state}`)} />
         </Row>
         <Divider color="onBrandBorder" />
         <Row wrap gap="xs" justify="space-between">
@@ -98,7 +98,7 @@ function ReceiptContent({ receipt }: { receipt: DigitalReceipt }): ReactNode {
             <Divider dashed />
           </Fragment>
         ))}
-        <BillRow total label={t('netPaid')} value={netPaid} />
+        <BillRow total label={t('receipt.netPaid')} value={netPaid} />
       </Card>
     </>
   );

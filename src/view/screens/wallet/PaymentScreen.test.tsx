@@ -1,23 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { Order } from '@/shared/api';
 import { buildCapRaise, buildOrder } from '@/shared/api/orders.fixtures';
-import { buildUser, fakeApi, fakeSocket, NETWORK_FAILURE, renderScreen } from '@testing';
+import {
+  buildUser,
+  fakeApi,
+  fakeSocket,
+  NETWORK_FAILURE,
+  pressButton,
+  renderScreen,
+} from '@testing';
 
 import { PaymentScreen } from './PaymentScreen';
-import { buildPayment, buildWallet } from './wallet.fixtures';
+import { buildDraft, buildPayment, buildWallet } from './wallet.fixtures';
 
 const PAY_ROUTE = 'POST /orders/:id/payments';
-
-function buildDraft(overrides: Partial<Order> = {}): Order {
-  return buildOrder({
-    status: 'draft',
-    allowedActions: ['pay'],
-    dueNgwee: 44_500,
-    paidAt: null,
-    ...overrides,
-  });
-}
 
 function renderPayment({ order = buildDraft(), balanceNgwee = 0, phone = '+260971000001' } = {}) {
   fakeApi.stub('GET /orders/:id', order);
@@ -30,7 +26,7 @@ function renderPayment({ order = buildDraft(), balanceNgwee = 0, phone = '+26097
 }
 
 async function submitPayment(buttonName: string) {
-  fireEvent.press(await screen.findByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
   await screen.findByText('Approve the prompt on your phone');
   return fakeApi.getRequests(PAY_ROUTE)[0]?.body;
 }
@@ -68,7 +64,7 @@ test('keeps a service that the user chose against the prefix', async () => {
 test('tells a Zamtel user which services work', async () => {
   await renderPayment({ phone: '+260951234567' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Pay K445' }));
+  await pressButton('Pay K445');
 
   expect(await screen.findByText('Choose Airtel Money or MTN MoMo.')).toBeOnTheScreen();
   expect(screen.getByText(/Zamtel numbers don’t work here/)).toBeOnTheScreen();
@@ -101,20 +97,28 @@ test('pays only the difference for a cap raise', async () => {
   expect(await submitPayment('Pay K60')).toMatchObject({ capRaiseId: 'cap-raise-1' });
 });
 
-test('shows a failure’s reason and the time left, and retries with the same number', async () => {
+describe('after a failed payment', () => {
   const payment = buildPayment({ status: 'failed', failureReason: 'prompt_expired' });
-  const deadlineAt = new Date(Date.now() + 14.9 * 60_000).toISOString();
-  await renderPayment({ order: buildDraft({ payment, deadlineAt }) });
 
-  expect(await screen.findByText(/The prompt expired/)).toBeOnTheScreen();
-  expect(screen.getByText(/We’ll hold this order for 14:/)).toBeOnTheScreen();
-  expect(await submitPayment('Try again · K445')).toMatchObject({ phone: payment.msisdn });
+  beforeEach(async () => {
+    const deadlineAt = new Date(Date.now() + 14.9 * 60_000).toISOString();
+    await renderPayment({ order: buildDraft({ payment, deadlineAt }) });
+  });
+
+  test('shows the reason and the time left', async () => {
+    expect(await screen.findByText(/The prompt expired/)).toBeOnTheScreen();
+    expect(screen.getByText(/We’ll hold this order for 14:/)).toBeOnTheScreen();
+  });
+
+  test('retries with the same number', async () => {
+    expect(await submitPayment('Try again · K445')).toMatchObject({ phone: payment.msisdn });
+  });
 });
 
 test('repeats the idempotency key after a lost response', async () => {
   await renderPayment();
   fakeApi.stub(PAY_ROUTE, NETWORK_FAILURE);
-  fireEvent.press(await screen.findByRole('button', { name: 'Pay K445' }));
+  await pressButton('Pay K445');
   await screen.findByText(/No connection/);
 
   fakeApi.stub(PAY_ROUTE, buildDraft({ revision: 2, payment: buildPayment() }));

@@ -1,7 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { WalletTxn } from '@/shared/api';
-import { fakeApi, renderScreen } from '@testing';
+import { fakeApi, pressButton, renderScreen } from '@testing';
 
 import { TransactionDetailScreen } from './TransactionDetailScreen';
 import { buildEntry, buildWithdrawalEntry } from './wallet.fixtures';
@@ -34,7 +34,7 @@ test('does not link a promoter to the buyer’s receipt', async () => {
 test('copies the reference that the provider was given', async () => {
   const { services } = await renderDetail(buildWithdrawalEntry('paid'));
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Copy reference' }));
+  await pressButton('Copy reference');
 
   expect(services.clipboard.history).toEqual(['withdrawal-1']);
 });

@@ -19,8 +19,9 @@ import type { WalletTxn } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
 import { QueryView, StackHeader } from '@/view/elements';
 
-import { EntryFacts, WithdrawalFailureBanner } from './components/EntryFacts';
+import { EntryFacts } from './components/EntryFacts';
 import { EntryTimeline } from './components/EntryTimeline';
+import { WithdrawalFailureBanner } from './components/WithdrawalFailureBanner';
 import { ENTRY_APPEARANCES, formatEntryAmount, getEntryState, getEntryTitle } from './entries';
 import { useLiveEntry } from './useLiveEntry';
 

@@ -11,7 +11,7 @@ interface ReceiptLine {
   description?: string;
 }
 
-export interface ReceiptSection {
+interface ReceiptSection {
   title: string;
   lines: ReceiptLine[];
 }

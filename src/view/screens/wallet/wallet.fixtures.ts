@@ -1,4 +1,5 @@
-import type { Payment, Wallet, WalletTxn } from '@/shared/api';
+import type { Order, Payment, Wallet, WalletTxn } from '@/shared/api';
+import { buildOrder } from '@/shared/api/orders.fixtures';
 
 const CREATED_AT = '2026-03-04T08:52:00Z';
 
@@ -56,6 +57,16 @@ export function buildWithdrawalEntry(status: WalletTxn['status']): WalletTxn {
       failureReason: status === 'failed' ? 'number_not_registered' : null,
       completedAt: status === 'pending' ? null : CREATED_AT,
     },
+  });
+}
+
+export function buildDraft(overrides: Partial<Order> = {}): Order {
+  return buildOrder({
+    status: 'draft',
+    allowedActions: ['pay'],
+    dueNgwee: 44_500,
+    paidAt: null,
+    ...overrides,
   });
 }
 

@@ -7,7 +7,8 @@ import { SubstituteCard } from '@/view/elements';
 import { countItems, type JobProps } from '@/view/elements/job';
 
 import { ItemRow } from './ItemRow';
-import { ItemSheet, UnavailableButtons } from './ItemSheet';
+import { ItemSheet } from './ItemSheet';
+import { UnavailableButtons } from './UnavailableButtons';
 
 /** The next item with its three outcomes, open substitutes, and every other item as a row. */
 export function Checklist({ job }: JobProps): ReactNode {
@@ -68,30 +69,6 @@ export function Checklist({ job }: JobProps): ReactNode {
           onClose={() => setSelectedItemId(null)}
         />
       )}
-    </>
-  );
-}
-
-/** The list before and after shopping. A courier's order has no items. */
-export function ReadOnlyChecklist({ job }: JobProps): ReactNode {
-  const { t } = useTranslation(['job', 'common']);
-  if (!job.parties.includes('shopper')) {
-    return null;
-  }
-
-  return (
-    <>
-      <SectionHeader
-        title={t('checklist.readOnlyTitle')}
-        trailing={
-          <Text color="textSecondary">{t('common:itemCount', { count: job.itemCount })}</Text>
-        }
-      />
-      <ListGroup>
-        {job.items.map(item => (
-          <ItemRow key={item.id} item={item} />
-        ))}
-      </ListGroup>
     </>
   );
 }

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, durations, Row, Sheet, Text } from '@/design-system';
-import { useAppNavigation } from '@/navigation';
+import { Button, Row, Sheet, Text } from '@/design-system';
 import { formatAmount, formatKwacha, parseKwacha } from '@/shared/utils';
 import { FormAmountField, getFirstName } from '@/view/elements';
 import {
@@ -15,55 +14,12 @@ import {
   type JobProps,
 } from '@/view/elements/job';
 
-import { useMarkItem } from '../hooks/useMarkItem';
+import { useItemActions } from '../hooks/useItemActions';
 import { useMaxCap } from '../hooks/useMaxCap';
+import { UnavailableButtons } from './UnavailableButtons';
 
-interface ItemProps extends JobProps {
+interface ItemSheetProps extends JobProps {
   item: JobItem;
-}
-
-/** The Substitute and Missing buttons, for a parent row. */
-export function UnavailableButtons({
-  job,
-  item,
-  onDone,
-}: ItemProps & { onDone?: () => void }): ReactNode {
-  const { t } = useTranslation('job');
-  const navigation = useAppNavigation();
-  const markItem = useMarkItem(job.id, item, onDone);
-
-  function openSubstituteEditor(): void {
-    onDone?.();
-    navigation.navigate('SubstituteEditor', { orderId: job.id, itemId: item.id });
-  }
-
-  // Stays pending while the next item appears, so that a double tap does not mark that one too.
-  function markMissing(): Promise<void> {
-    markItem({ status: 'missing' });
-    return new Promise(resolve => setTimeout(resolve, durations.entrance));
-  }
-
-  return (
-    <>
-      <Button
-        label={t('item.substitute')}
-        variant="secondary"
-        size="medium"
-        grow
-        onPress={openSubstituteEditor}
-      />
-      <Button
-        label={t('item.missing')}
-        variant="secondary"
-        size="medium"
-        grow
-        onPress={markMissing}
-      />
-    </>
-  );
-}
-
-interface ItemSheetProps extends ItemProps {
   /** Opens the keyboard and omits the other outcomes, for an item that was just found. */
   priceOnly?: boolean;
   onClose: () => void;
@@ -77,20 +33,16 @@ export function ItemSheet(props: ItemSheetProps): ReactNode {
 /** Has no price field, because a substitute's new price needs the customer's answer. */
 function SubstituteSheet({ job, item, onClose }: ItemSheetProps): ReactNode {
   const { t } = useTranslation('job');
-  const navigation = useAppNavigation();
-  const markItem = useMarkItem(job.id, item, onClose);
-
-  function openEditor(): void {
-    onClose();
-    navigation.navigate('SubstituteEditor', { orderId: job.id, itemId: item.id });
-  }
+  const { markItem, openSubstituteEditor } = useItemActions(job.id, item, onClose);
 
   return (
     <Sheet
       visible
       title={item.substituteName ?? item.name}
       onClose={onClose}
-      footer={<Button label={t('item.editSubstitute')} icon={Pencil} onPress={openEditor} />}
+      footer={
+        <Button label={t('item.editSubstitute')} icon={Pencil} onPress={openSubstituteEditor} />
+      }
     >
       <Text color="textSecondary">
         {t('item.substituteSummary', {
@@ -111,7 +63,7 @@ function SubstituteSheet({ job, item, onClose }: ItemSheetProps): ReactNode {
 
 function PriceSheet({ job, item, priceOnly = false, onClose }: ItemSheetProps): ReactNode {
   const { t } = useTranslation('job');
-  const markItem = useMarkItem(job.id, item, onClose);
+  const { markItem } = useItemActions(job.id, item, onClose);
   const maxCapNgwee = useMaxCap();
   const savedPriceNgwee = item.status === 'found' ? item.priceNgwee : null;
   const { control, handleSubmit } = useForm({

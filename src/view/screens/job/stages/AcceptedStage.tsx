@@ -11,9 +11,9 @@ import { releaseJobAction } from '@/shared/api/job';
 import { formatKwacha, formatTime } from '@/shared/utils';
 import { calculateTotals, findQueuedEntry, JobOptions, type JobProps } from '@/view/elements/job';
 
-import { ReadOnlyChecklist } from '../components/Checklist';
 import { HeroAmounts } from '../components/HeroAmounts';
 import { JobScreen } from '../components/JobScreen';
+import { ReadOnlyChecklist } from '../components/ReadOnlyChecklist';
 import { StoreRow } from '../components/StoreRow';
 
 /** The shopper reads the list, then starts shopping or releases the job. */

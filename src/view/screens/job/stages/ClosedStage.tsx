@@ -7,8 +7,8 @@ import { formatDateTime } from '@/shared/utils';
 import { CenteredHeadline, getFirstName, ProblemReportRow, ReviewPrompt } from '@/view/elements';
 import { SettlementCard, type JobProps } from '@/view/elements/job';
 
-import { ReadOnlyChecklist } from '../components/Checklist';
 import { JobScreen } from '../components/JobScreen';
+import { ReadOnlyChecklist } from '../components/ReadOnlyChecklist';
 import { ReceiptList } from '../components/ReceiptList';
 
 /** How a delivered, cancelled or failed job ended, and what it paid. */

@@ -8,8 +8,8 @@ import { useAppNavigation } from '@/navigation';
 import { getOrderStatusLabel } from '@/view/elements';
 import { ContactCard, JobOptions, useExternalApps, type JobProps } from '@/view/elements/job';
 
-import { ReadOnlyChecklist } from '../components/Checklist';
 import { JobScreen } from '../components/JobScreen';
+import { ReadOnlyChecklist } from '../components/ReadOnlyChecklist';
 import { ReceiptList } from '../components/ReceiptList';
 import { RouteMap } from '../components/RouteMap';
 import { SyncNote } from '../components/SyncNote';

@@ -7,9 +7,9 @@ import { useAppNavigation } from '@/navigation';
 import { CenteredHeadline, ProblemReportRow } from '@/view/elements';
 import { ContactCard, type JobProps } from '@/view/elements/job';
 
-import { ReadOnlyChecklist } from '../components/Checklist';
 import { HeroAmounts } from '../components/HeroAmounts';
 import { JobScreen } from '../components/JobScreen';
+import { ReadOnlyChecklist } from '../components/ReadOnlyChecklist';
 import { ReceiptList } from '../components/ReceiptList';
 
 /** The shopper's part is done, and their money waits for the courier's delivery. */

@@ -15,7 +15,8 @@ import {
   type JobProps,
 } from '@/view/elements/job';
 
-import { BudgetHero, CapRaiseStatus } from '../components/BudgetSection';
+import { BudgetHero } from '../components/BudgetHero';
+import { CapRaiseStatus } from '../components/CapRaiseStatus';
 import { Checklist } from '../components/Checklist';
 import { CourierOfferCard } from '../components/CourierOfferCard';
 import { JobScreen } from '../components/JobScreen';

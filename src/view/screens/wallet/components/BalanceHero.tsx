@@ -10,19 +10,19 @@ import { formatReleaseTime } from '../entries';
 
 export function BalanceHero({ wallet, now }: { wallet: Wallet; now: Date }): ReactNode {
   const { availableNgwee, pendingNgwee, nextCredit } = wallet;
-  const { t } = useTranslation('wallet', { keyPrefix: 'wallet' });
+  const { t } = useTranslation('wallet');
   const navigation = useAppNavigation();
   const pendingDetail = nextCredit?.availableAt
-    ? t('nextCredit', {
+    ? t('wallet.nextCredit', {
         amount: formatKwacha(nextCredit.amountNgwee),
         time: formatReleaseTime(nextCredit.availableAt, now),
       })
-    : t(pendingNgwee > 0 ? 'allHeld' : 'nothingPending');
+    : t(pendingNgwee > 0 ? 'wallet.allHeld' : 'wallet.nothingPending');
 
   return (
     <Hero>
       <Stack accessible gap="none">
-        <Text color="onBrandSecondary">{t('available')}</Text>
+        <Text color="onBrandSecondary">{t('wallet.available')}</Text>
         <Text testID="available-balance" variant="metric" color="onBrand">
           {formatKwacha(availableNgwee)}
         </Text>
@@ -31,14 +31,14 @@ export function BalanceHero({ wallet, now }: { wallet: Wallet; now: Date }): Rea
       <Row>
         <Stack accessible gap="none" flex>
           <Text variant="title" color="onBrand">
-            {t('pending', { amount: formatKwacha(pendingNgwee) })}
+            {t('wallet.pending', { amount: formatKwacha(pendingNgwee) })}
           </Text>
           <Text variant="caption" color="onBrandSecondary">
             {pendingDetail}
           </Text>
         </Stack>
         <Button
-          label={t('withdraw')}
+          label={t('wallet.withdraw')}
           variant="gold"
           size="medium"
           onPress={() => navigation.navigate('Withdrawal')}

@@ -2,48 +2,29 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  BillRow,
-  Card,
-  Divider,
-  IconButton,
-  Row,
-  showToast,
-  Stack,
-  Text,
-} from '@/design-system';
+import { BillRow, Card, Divider, IconButton, Row, showToast, Stack, Text } from '@/design-system';
 import { useDeviceServices } from '@/services';
 import type { WalletTxn } from '@/shared/api';
 import { formatDateTime, formatPhone } from '@/shared/utils';
 
 import { describeAccount } from '../mobileMoney';
 
-export function WithdrawalFailureBanner({ entry }: { entry: WalletTxn }): ReactNode {
-  const { t } = useTranslation('wallet', { keyPrefix: 'withdrawal.failureReasons' });
-  const { withdrawal } = entry;
-
-  return withdrawal?.failureReason ? (
-    <Banner tone="danger" message={t(withdrawal.failureReason, describeAccount(withdrawal))} />
-  ) : null;
-}
-
 /** The date, counterpart and references that support needs in order to trace an entry. */
 export function EntryFacts({ entry }: { entry: WalletTxn }): ReactNode {
-  const { t } = useTranslation('wallet', { keyPrefix: 'transaction' });
+  const { t } = useTranslation('wallet');
   const { clipboard } = useDeviceServices();
   const { withdrawal, orderReference } = entry;
   const reference = withdrawal?.id ?? entry.id;
 
   function copyReference(): void {
     clipboard.copyText(reference);
-    showToast(t('referenceCopied'));
+    showToast(t('transaction.referenceCopied'));
   }
 
   return (
     <Card gap="sm">
-      <BillRow label={t('date')} value={formatDateTime(entry.createdAt)} />
-      {orderReference ? <BillRow label={t('order')} value={orderReference} /> : null}
+      <BillRow label={t('transaction.date')} value={formatDateTime(entry.createdAt)} />
+      {orderReference ? <BillRow label={t('transaction.order')} value={orderReference} /> : null}
       {withdrawal && (
         <BillRow
           label={describeAccount(withdrawal).provider}
@@ -51,17 +32,17 @@ export function EntryFacts({ entry }: { entry: WalletTxn }): ReactNode {
         />
       )}
       {withdrawal?.externalRef ? (
-        <BillRow label={t('providerReference')} value={withdrawal.externalRef} />
+        <BillRow label={t('transaction.providerReference')} value={withdrawal.externalRef} />
       ) : null}
       <Divider dashed />
       <Row>
         <Stack gap="xxs" flex>
-          <Text color="textSecondary">{t('reference')}</Text>
+          <Text color="textSecondary">{t('transaction.reference')}</Text>
           <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
             {reference}
           </Text>
         </Stack>
-        <IconButton icon={Copy} label={t('copyReference')} onPress={copyReference} />
+        <IconButton icon={Copy} label={t('transaction.copyReference')} onPress={copyReference} />
       </Row>
     </Card>
   );

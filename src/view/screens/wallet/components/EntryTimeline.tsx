@@ -19,7 +19,7 @@ const LAST_STEP_STATES: Record<WalletTxn['status'], TimelineStep['state']> = {
 
 /** The two steps of a credit or a withdrawal. Other entries take effect at once. */
 export function EntryTimeline({ entry }: { entry: WalletTxn }): ReactNode {
-  const { t } = useTranslation('wallet', { keyPrefix: 'transaction.steps' });
+  const { t } = useTranslation('wallet');
   const now = useServerNow();
   const { withdrawal } = entry;
   const state = getEntryState(entry);
@@ -31,13 +31,15 @@ export function EntryTimeline({ entry }: { entry: WalletTxn }): ReactNode {
         steps={[
           {
             state: 'complete',
-            title: t(withdrawal ? 'requested' : 'earned'),
+            title: t(withdrawal ? 'transaction.steps.requested' : 'transaction.steps.earned'),
             description: formatDayAndTime(entry.createdAt, now),
           },
           {
             state: LAST_STEP_STATES[entry.status],
             icon: Clock,
-            title: t(state, { provider: withdrawal && describeAccount(withdrawal).provider }),
+            title: t(`transaction.steps.${state}`, {
+              provider: withdrawal && describeAccount(withdrawal).provider,
+            }),
             description:
               completedAt && state !== 'held' ? formatDayAndTime(completedAt, now) : undefined,
           },

@@ -13,7 +13,7 @@ import { PendingMark, ResultHeading } from './ResultHeading';
 const HELP_DELAY_SECONDS = 30;
 
 export function PaymentPending({ payment }: { payment: Payment }): ReactNode {
-  const { t } = useTranslation('wallet', { keyPrefix: 'payment.pending' });
+  const { t } = useTranslation('wallet');
   const ageSeconds = -getSecondsUntil(payment.createdAt, useServerNow(5000));
   const account = describeAccount(payment);
 
@@ -21,36 +21,36 @@ export function PaymentPending({ payment }: { payment: Payment }): ReactNode {
     <Stack gap="lg">
       <ResultHeading
         mark={<PendingMark illustration="phonePrompt" />}
-        title={t('title')}
-        message={t('canLeave')}
+        title={t('payment.pending.title')}
+        message={t('payment.pending.canLeave')}
       />
       <Card padding="lg">
         <Timeline
           steps={[
             {
               state: 'complete',
-              title: t('sent', { amount: formatKwacha(payment.amountNgwee) }),
-              description: t('account', account),
+              title: t('payment.pending.sent', { amount: formatKwacha(payment.amountNgwee) }),
+              description: t('payment.pending.account', account),
               time: formatTime(payment.createdAt),
             },
             {
               state: 'current',
               icon: KeyRound,
-              title: t('enterPin', account),
-              description: t('enterPinDetail'),
+              title: t('payment.pending.enterPin', account),
+              description: t('payment.pending.enterPinDetail'),
             },
-            { state: 'upcoming', title: t('confirmed') },
+            { state: 'upcoming', title: t('payment.pending.confirmed') },
           ]}
         />
       </Card>
       <Row gap="sm" justify="center">
-        <Spinner label={t('waiting', account)} />
+        <Spinner label={t('payment.pending.waiting', account)} />
         <Text aria-hidden variant="label" color="textSecondary">
-          {t('waiting', account)}
+          {t('payment.pending.waiting', account)}
         </Text>
       </Row>
       {ageSeconds >= HELP_DELAY_SECONDS && (
-        <Banner title={t('slowTitle')} message={t('slowMessage')} />
+        <Banner title={t('payment.pending.slowTitle')} message={t('payment.pending.slowMessage')} />
       )}
     </Stack>
   );

@@ -28,7 +28,7 @@ function useContinueToOrder(orderId: string): () => void {
 
 export function PaymentSuccess({ payable }: { payable: Payable }): ReactNode {
   const { order, capRaise, totalNgwee } = payable;
-  const { t } = useTranslation('wallet', { keyPrefix: 'payment.success' });
+  const { t } = useTranslation('wallet');
   const continueToOrder = useContinueToOrder(order.id);
 
   useFocusEffect(
@@ -42,8 +42,8 @@ export function PaymentSuccess({ payable }: { payable: Payable }): ReactNode {
     <Stack flex gap="none" justify="center">
       <ResultHeading
         mark={<SuccessMark size={RESULT_MARK_SIZE} />}
-        title={t('title')}
-        message={t(capRaise ? 'capRaise' : order.type)}
+        title={t('payment.success.title')}
+        message={t(`payment.success.${capRaise ? 'capRaise' : order.type}`)}
       />
       <Text variant="metric" align="center">
         {formatKwacha(totalNgwee)}

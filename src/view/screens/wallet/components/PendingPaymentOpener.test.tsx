@@ -1,22 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef, openScreen } from '@/navigation';
-import { buildOrder } from '@/shared/api/orders.fixtures';
 import { fakeApi, killApp } from '@testing';
 import { renderApp } from '@testing/renderApp';
 
-import { buildPayment } from '../wallet.fixtures';
+import { buildDraft, buildPayment } from '../wallet.fixtures';
 
 const PENDING_HEADING = 'Approve the prompt on your phone';
 
 async function openPendingPayment() {
-  const order = buildOrder({
-    status: 'draft',
-    allowedActions: ['pay'],
-    dueNgwee: 44_500,
-    paidAt: null,
-    payment: buildPayment(),
-  });
+  const order = buildDraft({ payment: buildPayment() });
   fakeApi.stub('GET /orders/:id', order);
   const app = await renderApp();
   await act(async () => openScreen({ name: 'Payment', params: { orderId: order.id } }));

@@ -59,7 +59,7 @@ function findLimitMessage(amountNgwee: number, wallet: Wallet): string | undefin
 export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormProps): ReactNode {
   const { availableNgwee } = wallet;
   const { minNgwee, dailyMaxNgwee, remainingTodayNgwee, isBlocked } = wallet.withdrawalLimits;
-  const { t } = useTranslation('wallet', { keyPrefix: 'withdrawal' });
+  const { t } = useTranslation('wallet');
   const request = useOnlineAction(api.endpoints.requestWithdrawal);
   const form = useFormContext<WithdrawalValues>();
   const typedNgwee = parseKwacha(useWatch({ control: form.control, name: 'amount' })).value;
@@ -74,9 +74,9 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
       provider !== null &&
       (await requestConfirmation({
         icon: Send,
-        title: t('confirmTitle', { amount: formatKwacha(amountNgwee) }),
-        message: t('confirmMessage', describeAccount({ provider, msisdn: phone })),
-        confirmLabel: t('confirm'),
+        title: t('withdrawal.confirmTitle', { amount: formatKwacha(amountNgwee) }),
+        message: t('withdrawal.confirmMessage', describeAccount({ provider, msisdn: phone })),
+        confirmLabel: t('withdrawal.confirm'),
       }));
     if (!isConfirmed) {
       return;
@@ -94,10 +94,14 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
       header={header}
       footer={
         <SubmitFooter
-          label={typedNgwee ? t('submitAmount', { amount: formatKwacha(typedNgwee) }) : t('submit')}
+          label={
+            typedNgwee
+              ? t('withdrawal.submitAmount', { amount: formatKwacha(typedNgwee) })
+              : t('withdrawal.submit')
+          }
           disabled={isBlocked}
-          errorMessage={isOutcomeUnknown ? t('outcomeUnknown') : request.errorMessage}
-          offlineNote={t('offlineNote')}
+          errorMessage={isOutcomeUnknown ? t('withdrawal.outcomeUnknown') : request.errorMessage}
+          offlineNote={t('withdrawal.offlineNote')}
           onPress={submitWithdrawal}
         />
       }
@@ -108,8 +112,8 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
       {!isBlocked && !request.isPending && availableNgwee < minNgwee && (
         <Banner
           tone="warning"
-          title={t('belowMinimumTitle', { minimum: formatKwacha(minNgwee) })}
-          message={t('belowMinimumMessage', { available: formatKwacha(availableNgwee) })}
+          title={t('withdrawal.belowMinimumTitle', { minimum: formatKwacha(minNgwee) })}
+          message={t('withdrawal.belowMinimumMessage', { available: formatKwacha(availableNgwee) })}
         />
       )}
       <Card>
@@ -117,7 +121,7 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
           large
           control={form.control}
           name="amount"
-          label={t('amountLabel')}
+          label={t('withdrawal.amountLabel')}
           validate={text =>
             isOutcomeUnknown
               ? undefined
@@ -125,8 +129,8 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
           }
           trailing={
             <Button
-              label={t('all')}
-              aria-label={t('allLabel', { amount: formatKwacha(maxNgwee) })}
+              label={t('withdrawal.all')}
+              aria-label={t('withdrawal.allLabel', { amount: formatKwacha(maxNgwee) })}
               variant="secondary"
               size="small"
               onPress={() =>
@@ -136,15 +140,18 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
           }
         />
         <Stack gap="sm">
-          <BillRow label={t('available')} value={formatKwacha(availableNgwee)} />
+          <BillRow label={t('withdrawal.available')} value={formatKwacha(availableNgwee)} />
           <BillRow
-            label={t('dailyLimit', { limit: formatKwacha(dailyMaxNgwee) })}
-            value={t('remainingToday', { amount: formatKwacha(remainingTodayNgwee) })}
+            label={t('withdrawal.dailyLimit', { limit: formatKwacha(dailyMaxNgwee) })}
+            value={t('withdrawal.remainingToday', { amount: formatKwacha(remainingTodayNgwee) })}
           />
-          <ProgressBar label={t('limitUsed')} progress={1 - remainingTodayNgwee / dailyMaxNgwee} />
+          <ProgressBar
+            label={t('withdrawal.limitUsed')}
+            progress={1 - remainingTodayNgwee / dailyMaxNgwee}
+          />
         </Stack>
       </Card>
-      <SectionHeader title={t('sendTo')} />
+      <SectionHeader title={t('withdrawal.sendTo')} />
       <MobileMoneyFields />
     </Screen>
   );

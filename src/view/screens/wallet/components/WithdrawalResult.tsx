@@ -9,8 +9,9 @@ import { formatKwacha } from '@/shared/utils';
 
 import { describeAccount } from '../mobileMoney';
 import { useLiveEntry } from '../useLiveEntry';
-import { EntryFacts, WithdrawalFailureBanner } from './EntryFacts';
+import { EntryFacts } from './EntryFacts';
 import { PendingMark, RESULT_MARK_SIZE, ResultHeading } from './ResultHeading';
+import { WithdrawalFailureBanner } from './WithdrawalFailureBanner';
 
 const MARKS = {
   pending: <PendingMark illustration="moneyWings" />,

@@ -1,27 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Hero, ProgressBar, Row, Text, TextButton } from '@/design-system';
+import { Banner, Hero, ProgressBar, Row, Text, TextButton } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
-import { requestCapRaiseAction, withdrawCapRaiseAction } from '@/shared/api/job';
-import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
-import { CapRaiseCard, getFirstName } from '@/view/elements';
-import {
-  calculateTotals,
-  findQueuedEntry,
-  QueuedEntryBanner,
-  type Job,
-  type JobProps,
-} from '@/view/elements/job';
+import { calculateTotals, canRequestCapRaise, type JobProps } from '@/view/elements/job';
 
 import { HeroAmounts } from './HeroAmounts';
-
-export function canRequestCapRaise(job: Job): boolean {
-  return (
-    job.allowedActions.includes('request_cap_raise') && !findQueuedEntry(job, requestCapRaiseAction)
-  );
-}
 
 /** The running total against the cap. */
 export function BudgetHero({ job }: JobProps): ReactNode {
@@ -62,39 +47,5 @@ export function BudgetHero({ job }: JobProps): ReactNode {
         <Banner tone="warning" message={t('budget.overWarning', { amount })} />
       )}
     </>
-  );
-}
-
-/** The latest request to raise the cap, while it is queued, open or declined. */
-export function CapRaiseStatus({ job }: JobProps): ReactNode {
-  const { t } = useTranslation('job');
-  const dispatch = useAppDispatch();
-  const capRaise = job.capRaises.at(-1);
-  const entry =
-    findQueuedEntry(job, requestCapRaiseAction) ?? findQueuedEntry(job, withdrawCapRaiseAction);
-
-  if (entry) {
-    return <QueuedEntryBanner entry={entry} />;
-  }
-  if (capRaise?.status === 'declined') {
-    const amount = formatKwacha(calculateTotals(job).capNgwee);
-    return (
-      <Banner message={t('capRaise.declined', { name: getFirstName(job.customer), amount })} />
-    );
-  }
-  if (capRaise?.status !== 'open') {
-    return null;
-  }
-  return (
-    <CapRaiseCard order={job} capRaise={capRaise}>
-      <Button
-        label={t('capRaise.withdraw')}
-        variant="secondary"
-        size="small"
-        onPress={() =>
-          dispatch(withdrawCapRaiseAction.enqueue({ orderId: job.id, capRaiseId: capRaise.id }))
-        }
-      />
-    </CapRaiseCard>
   );
 }
