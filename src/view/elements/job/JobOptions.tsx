@@ -3,7 +3,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow } from '@/design-system';
+import { ListGroup, ListRow, showToast } from '@/design-system';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation';
 import { abandonJobAction, releaseDeliveryAction, releaseJobAction } from '@/shared/api/job';
@@ -42,6 +42,7 @@ export function JobOptions({ job, exit, children }: JobOptionsProps): ReactNode 
     await dispatch(action.enqueue({ orderId: job.id, body: { reason } }));
     setIsSheetVisible(false);
     if (kind === 'release' && isOnline) {
+      showToast(t('release.done'));
       navigation.popToTop();
     }
   }

@@ -37,7 +37,7 @@ test('starting to shop needs a connection', async () => {
   expect(app.store.getState().outbox.entries).toEqual([]);
 });
 
-test('a release sends its reason and leaves the screen', async () => {
+test('a release sends its reason, and leaves the screen with a confirmation', async () => {
   fakeApi.stub('POST /orders/:id/release', null);
   const { navigationActions } = await renderJobScreen(ActiveJobScreen, ACCEPTED_ORDER);
 
@@ -49,6 +49,7 @@ test('a release sends its reason and leaves the screen', async () => {
     expect(fakeApi.getRequestBodies('POST /orders/:id/release')).toEqual([{ reason: 'Flat tyre' }]),
   );
   expect(navigationActions).toMatchObject([{ type: 'POP_TO_TOP' }]);
+  expect(screen.getByText(/^Job released/)).toBeOnTheScreen();
 });
 
 test('a release that is queued offline can be undone', async () => {
@@ -77,6 +78,26 @@ test('a cancellation replaces the job with its reason', async () => {
 
   expect(await screen.findByText(/Chanda cancelled before shopping started/)).toBeOnTheScreen();
   expect(screen.queryByText('Start shopping')).toBeNull();
+});
+
+test('a job that closed without a wallet entry says that it paid nothing', async () => {
+  await renderJobScreen(ActiveJobScreen, {
+    ...DELIVERING_ORDER,
+    status: 'failed',
+    closedAt: '2026-03-04T09:10:00Z',
+    closeReason: 'closed_by_admin',
+  });
+
+  expect(await screen.findByText('Nothing went to your wallet for this job.')).toBeOnTheScreen();
+});
+
+test('"Find another job" opens the Requests tab', async () => {
+  const order: Order = { ...DELIVERING_ORDER, status: 'handed_over' };
+  const { navigationActions } = await renderJobScreen(ActiveJobScreen, order);
+
+  await pressButton('Find another job');
+
+  expect(navigationActions).toMatchObject([{ payload: { params: { screen: 'ShopperHome' } } }]);
 });
 
 test.each(['order:removed', 'order:updated'] as const)(

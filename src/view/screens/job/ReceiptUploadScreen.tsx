@@ -87,7 +87,7 @@ function ReceiptUploadForm({ job }: JobProps): ReactNode {
           }}
         />
       )}
-      {form.isRefusedByCap && <CapRaiseStatus job={job} />}
+      <CapRaiseStatus job={job} />
       <PhotoField
         label={t(`receiptUpload.${kind}.photo`)}
         url={form.photo?.uri}

@@ -13,7 +13,7 @@ import {
   type JobProps,
 } from '@/view/elements/job';
 
-/** The latest request to raise the cap, while it is queued, open or declined. */
+/** The latest request to raise the cap, then its answer until the next receipt is added. */
 export function CapRaiseStatus({ job }: JobProps): ReactNode {
   const { t } = useTranslation('job');
   const dispatch = useAppDispatch();
@@ -24,14 +24,22 @@ export function CapRaiseStatus({ job }: JobProps): ReactNode {
   if (entry) {
     return <QueuedEntryBanner entry={entry} />;
   }
-  if (capRaise?.status === 'declined') {
-    const amount = formatKwacha(calculateTotals(job).capNgwee);
-    return (
-      <Banner message={t('capRaise.declined', { name: getFirstName(job.customer), amount })} />
-    );
-  }
-  if (capRaise?.status !== 'open') {
+  if (!capRaise || capRaise.status === 'withdrawn') {
     return null;
+  }
+  if (capRaise.status !== 'open') {
+    const message = t(`capRaise.${capRaise.status}`, {
+      name: getFirstName(job.customer),
+      amount: formatKwacha(calculateTotals(job).capNgwee),
+    });
+    const hasLaterReceipt = job.receipts.some(
+      receipt => Date.parse(receipt.createdAt) > Date.parse(capRaise.createdAt),
+    );
+    return (
+      !hasLaterReceipt && (
+        <Banner tone={capRaise.status === 'paid' ? 'success' : 'info'} message={message} />
+      )
+    );
   }
   return (
     <CapRaiseCard order={job} capRaise={capRaise}>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, SkeletonList } from '@/design-system';
 import { useQueueEntries } from '@/hooks/useOutbox';
-import { useAppNavigation } from '@/navigation';
 import { useGetOrderQuery } from '@/shared/api';
 import { evictOrder } from '@/shared/api/orders';
 import { useAppDispatch } from '@/shared/redux';
 import { isAccessError, QueryError, StackHeader } from '@/view/elements';
 import { buildJob, type Job } from '@/view/elements/job';
 
+import { useFindJobAction } from '../hooks/useFindJobAction';
 import { ClosedStage } from '../stages/ClosedStage';
 
 interface JobLoaderProps {
@@ -49,14 +49,14 @@ export function JobLoader({ orderId, title, children }: JobLoaderProps): ReactNo
 
 function RemovedJob(): ReactNode {
   const { t } = useTranslation('job');
-  const navigation = useAppNavigation();
+  const findJobAction = useFindJobAction();
 
   return (
     <EmptyState
       illustration="hourglass"
       title={t('removed.title')}
       message={t('removed.message')}
-      action={{ label: t('findAnotherJob'), onPress: () => navigation.popToTop() }}
+      action={findJobAction}
     />
   );
 }

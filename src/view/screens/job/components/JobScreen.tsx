@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Screen } from '@/design-system';
-import { useAppNavigation } from '@/navigation';
 import { api } from '@/shared/api';
 import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
@@ -15,6 +14,7 @@ import {
 } from '@/view/elements';
 import type { JobProps } from '@/view/elements/job';
 
+import { useFindJobAction } from '../hooks/useFindJobAction';
 import { RefusedEntryCard } from './RefusedEntryCard';
 
 interface JobScreenProps extends JobProps {
@@ -28,7 +28,7 @@ interface JobScreenProps extends JobProps {
 export function JobScreen({ job, statusLabel, footer, children }: JobScreenProps): ReactNode {
   const { t } = useTranslation('job');
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const findJobAction = useFindJobAction();
   const isOpen = job.closedAt === null;
   const name = getFirstName(job.customer);
   const status = statusLabel ?? getOrderStatusLabel(job.status);
@@ -58,7 +58,7 @@ export function JobScreen({ job, statusLabel, footer, children }: JobScreenProps
           tone="warning"
           title={t('abandon.reportedTitle')}
           message={t('abandon.reportedMessage')}
-          action={{ label: t('findAnotherJob'), onPress: () => navigation.popToTop() }}
+          action={findJobAction}
         />
       )}
       {isOpen && <LocationProblemBanner />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, IconTile, ListGroup, SuccessMark } from '@/design-system';
+import { Banner, Button, IconTile, ListGroup, Note, SuccessMark } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { formatDateTime } from '@/shared/utils';
 import { CenteredHeadline, getFirstName, ProblemReportRow, ReviewPrompt } from '@/view/elements';
@@ -40,6 +40,7 @@ export function ClosedStage({ job }: JobProps): ReactNode {
       )}
       {job.closeNote ? <Banner title={t('closed.note')} message={job.closeNote} /> : null}
       <SettlementCard order={job} />
+      {job.walletEntries.length === 0 && <Note text={t('closed.unpaid')} centered />}
       <ReviewPrompt order={job} />
       <ReceiptList job={job} />
       {job.status !== 'cancelled' && <ReadOnlyChecklist job={job} />}

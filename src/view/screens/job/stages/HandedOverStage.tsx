@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Divider, Hero, ListGroup, Note, SuccessMark } from '@/design-system';
-import { useAppNavigation } from '@/navigation';
 import { CenteredHeadline, ProblemReportRow } from '@/view/elements';
 import { ContactCard, type JobProps } from '@/view/elements/job';
 
@@ -11,17 +10,15 @@ import { HeroAmounts } from '../components/HeroAmounts';
 import { JobScreen } from '../components/JobScreen';
 import { ReadOnlyChecklist } from '../components/ReadOnlyChecklist';
 import { ReceiptList } from '../components/ReceiptList';
+import { useFindJobAction } from '../hooks/useFindJobAction';
 
 /** The shopper's part is done, and their money waits for the courier's delivery. */
 export function HandedOverStage({ job }: JobProps): ReactNode {
   const { t } = useTranslation('job');
-  const navigation = useAppNavigation();
+  const findJobAction = useFindJobAction();
 
   return (
-    <JobScreen
-      job={job}
-      footer={<Button label={t('findAnotherJob')} onPress={() => navigation.popToTop()} />}
-    >
+    <JobScreen job={job} footer={<Button {...findJobAction} />}>
       <CenteredHeadline
         artwork={<SuccessMark size={88} />}
         title={t('handedOver.title')}

@@ -16,6 +16,7 @@ import {
   KAPENTA,
   MARKED_ORDER,
   PACKED_ORDER,
+  publishOrder,
   RECEIPT,
   renderJobScreen,
   SHOPPING_ORDER,
@@ -202,6 +203,20 @@ test('an open cap raise can be withdrawn', async () => {
   await pressButton('Take back this request');
 
   expect(await screen.findByRole('button', { name: 'Ask to raise the cap' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['paid', /^Chanda has paid. The cap is now K400/],
+  ['declined', /^Chanda chose to keep the cap at K400/],
+] as const)('a %s cap raise is reported until the next receipt', async (status, expectedText) => {
+  const capRaises = [buildCapRaise({ status, createdAt: '2026-03-04T08:20:00Z' })];
+  await renderJobScreen(ActiveJobScreen, { ...MARKED_ORDER, capRaises });
+  await screen.findByText(expectedText);
+
+  await publishOrder({ ...PACKED_ORDER, capRaises });
+
+  await screen.findByText('Receipts');
+  expect(screen.queryByText(expectedText)).toBeNull();
 });
 
 test('taking the offer back from a courier restores Deliver', async () => {
