@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeApi, fillField, pressButton, takePhoto } from '@testing';
+import { fakeApi, fillField, pressButton, setConnected, takePhoto } from '@testing';
 
 import {
   MARKED_ORDER,
@@ -85,6 +85,34 @@ test('a declaration defaults to the sum of the item prices', async () => {
   await pressButton('Upload receipt');
 
   await waitForReceipt({ amountNgwee: 21_000, isDeclared: true });
+});
+
+describe('correcting an item price in a declaration', () => {
+  async function correctPrice() {
+    await pressButton(/500 g kapenta/);
+    await fillField('Price', '200');
+    await pressButton('Save as found');
+  }
+
+  beforeEach(async () => {
+    const { services } = await renderJobScreen(ReceiptUploadScreen, MARKED_ORDER);
+    fireEvent.press(await screen.findByRole('radio', { name: 'No receipt' }));
+    await setConnected(services, false);
+  });
+
+  test('updates the suggested total', async () => {
+    await correctPrice();
+
+    expect(screen.getByLabelText('Total you paid')).toHaveDisplayValue('240');
+  });
+
+  test('keeps a typed total', async () => {
+    await fillField('Total you paid', '40');
+
+    await correctPrice();
+
+    expect(screen.getByLabelText('Total you paid')).toHaveDisplayValue('40');
+  });
 });
 
 test('a declaration cannot exceed the item prices', async () => {

@@ -33,18 +33,25 @@ export function useReceiptForm(job: Job): ReceiptForm {
   const { capNgwee, itemsNgwee, receiptsNgwee } = calculateTotals(job);
   const [isDeclared, setIsDeclared] = useState(false);
   const [photo, setPhoto] = useState<LocalImage | null>(null);
-  const { control, handleSubmit, trigger, formState } = useForm({
+  const suggestedAmount =
+    itemsNgwee > receiptsNgwee ? formatAmount(itemsNgwee - receiptsNgwee) : '';
+  const { control, handleSubmit, resetField, trigger, formState } = useForm({
     // The keyboard would cover the options shown for a total above the cap.
     shouldFocusError: false,
-    defaultValues: {
-      amount: itemsNgwee > receiptsNgwee ? formatAmount(itemsNgwee - receiptsNgwee) : '',
-    },
+    defaultValues: { amount: suggestedAmount },
   });
   const { isDirty, isSubmitted, isSubmitSuccessful } = formState;
   const hasFailedSubmit = isSubmitted && !isSubmitSuccessful;
   const disableGuard = useUnsavedChangesGuard(isDirty || photo !== null);
   const totalNgwee =
     receiptsNgwee + (parseKwacha(useWatch({ control, name: 'amount' })).value ?? 0);
+
+  // Item prices can be edited on this screen. The amount follows them until the shopper types one.
+  useEffect(() => {
+    if (!isDirty) {
+      resetField('amount', { defaultValue: suggestedAmount });
+    }
+  }, [isDirty, resetField, suggestedAmount]);
 
   useEffect(() => {
     if (hasFailedSubmit) {
