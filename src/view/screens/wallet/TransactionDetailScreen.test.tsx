@@ -38,3 +38,16 @@ test('copies the reference that the provider was given', async () => {
 
   expect(services.clipboard.history).toEqual(['withdrawal-1']);
 });
+
+test.each([
+  ['receipt_reimbursement', 'ActiveJob'],
+  ['delivery_earning', 'CourierJob'],
+] as const)('links an entry with reason %s to %s', async (reason, expectedRoute) => {
+  const { navigationActions } = await renderDetail(buildEntry({ reason }));
+
+  await pressButton('View job');
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: expectedRoute, params: { orderId: 'order-1' } } },
+  ]);
+});

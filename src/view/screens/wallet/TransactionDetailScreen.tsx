@@ -1,32 +1,18 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  Banner,
-  Card,
-  Divider,
-  IconTile,
-  ListGroup,
-  ListRow,
-  Screen,
-  Stack,
-  Text,
-} from '@/design-system';
-import { useAppNavigation, type RootScreenProps } from '@/navigation';
+import { Badge, Banner, Card, Divider, IconTile, Screen, Stack, Text } from '@/design-system';
+import type { RootScreenProps } from '@/navigation';
 import type { WalletTxn } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
 import { QueryView, StackHeader } from '@/view/elements';
 
 import { EntryFacts } from './components/EntryFacts';
+import { EntryLinks } from './components/EntryLinks';
 import { EntryTimeline } from './components/EntryTimeline';
 import { WithdrawalFailureBanner } from './components/WithdrawalFailureBanner';
 import { ENTRY_APPEARANCES, formatEntryAmount, getEntryState, getEntryTitle } from './entries';
 import { useLiveEntry } from './useLiveEntry';
-
-/** A promoter or a courier may not see what was ordered. */
-const REASONS_WITHOUT_RECEIPT: WalletTxn['reason'][] = ['commission', 'delivery_earning'];
 
 export function TransactionDetailScreen({
   route,
@@ -43,8 +29,7 @@ export function TransactionDetailScreen({
 
 function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
   const { t } = useTranslation('wallet');
-  const navigation = useAppNavigation();
-  const { orderId, reason, amountNgwee, deductedNgwee } = entry;
+  const { reason, amountNgwee, deductedNgwee } = entry;
   const state = getEntryState(entry);
   const { icon, iconTone, statusTone } = ENTRY_APPEARANCES[state];
 
@@ -84,15 +69,7 @@ function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
       <WithdrawalFailureBanner entry={entry} />
       <EntryTimeline entry={entry} />
       <EntryFacts entry={entry} />
-      {orderId && !REASONS_WITHOUT_RECEIPT.includes(reason) ? (
-        <ListGroup>
-          <ListRow
-            icon={ReceiptText}
-            title={t('transaction.viewReceipt')}
-            onPress={() => navigation.navigate('DigitalReceipt', { orderId })}
-          />
-        </ListGroup>
-      ) : null}
+      <EntryLinks entry={entry} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 
 import { createErrorResponse, fakeApi, fakeSocket, renderScreen } from '@testing';
 
-import { buildWallet, buildWithdrawalEntry } from './wallet.fixtures';
+import { buildEntry, buildWallet, buildWithdrawalEntry } from './wallet.fixtures';
 import { WithdrawalScreen } from './WithdrawalScreen';
 
 const WITHDRAW_ROUTE = 'POST /wallet/withdrawals';
@@ -107,4 +107,19 @@ test('says why withdrawals are blocked', async () => {
 
   expect(screen.getByText(/Withdrawals are paused/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Withdraw' })).toBeDisabled();
+});
+
+test('says when pending money arrives if too little is available', async () => {
+  const nextCredit = buildEntry();
+  fakeApi.clockOffsetMs = Date.parse(nextCredit.createdAt) - Date.now();
+
+  await renderWithdrawal({ ...buildWallet(0), pendingNgwee: 3600, nextCredit });
+
+  expect(screen.getByText('Your next K36 becomes available tomorrow, 10:52.')).toBeOnTheScreen();
+});
+
+test('says that the daily limit is reached before an amount is typed', async () => {
+  await renderWithdrawal(buildWallet(128_450, { remainingTodayNgwee: 1000 }));
+
+  expect(screen.getByText('You have reached today’s limit')).toBeOnTheScreen();
 });

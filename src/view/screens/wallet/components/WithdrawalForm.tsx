@@ -30,6 +30,7 @@ import { FormAmountField } from '@/view/elements';
 import { describeAccount, type MobileMoneyValues } from '../mobileMoney';
 import { MobileMoneyFields } from './MobileMoneyFields';
 import { SubmitFooter } from './SubmitFooter';
+import { WithdrawalLimitBanner } from './WithdrawalLimitBanner';
 
 export interface WithdrawalValues extends MobileMoneyValues {
   amount: string;
@@ -106,16 +107,7 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
         />
       }
     >
-      {isBlocked && (
-        <Banner tone="warning" message={translateError({ code: 'withdrawals_blocked' })} />
-      )}
-      {!isBlocked && !request.isPending && availableNgwee < minNgwee && (
-        <Banner
-          tone="warning"
-          title={t('withdrawal.belowMinimumTitle', { minimum: formatKwacha(minNgwee) })}
-          message={t('withdrawal.belowMinimumMessage', { available: formatKwacha(availableNgwee) })}
-        />
-      )}
+      {!request.isPending && <WithdrawalLimitBanner wallet={wallet} />}
       <Card>
         <FormAmountField
           large
