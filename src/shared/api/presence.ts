@@ -85,6 +85,16 @@ export function selectOnlineRole(state: RootState): WorkRole | null {
   return online && (role === 'shopper' || role === 'courier') ? role : null;
 }
 
+export type TrackingReason = WorkRole | 'job';
+
+/** Returns why the server needs the position, or null if it does not. */
+export function selectTrackingReason(state: RootState): TrackingReason | null {
+  if (!selectHasLocationConsent(state)) {
+    return null;
+  }
+  return selectWorkSummary(state)?.hasTrackedOrder ? 'job' : selectOnlineRole(state);
+}
+
 // Tracking depends on both queries, so they stay subscribed while no screen is mounted.
 startAppListening({
   predicate: (_action, state, previousState) =>

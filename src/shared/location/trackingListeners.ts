@@ -5,8 +5,8 @@ import {
   goOfflineAction,
   selectHasLocationConsent,
   selectOnlineRole,
-  selectWorkSummary,
-  type WorkRole,
+  selectTrackingReason,
+  type TrackingReason,
 } from '@/shared/api/presence';
 import { i18n } from '@/shared/i18n';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
@@ -16,15 +16,6 @@ import { readPosition } from './locationAccess';
 import { fixFailed, fixReceived, permissionRead, positionShared } from './locationSlice';
 
 const GPS_ALERT_ID = 'gps-off';
-
-type TrackingReason = WorkRole | 'job';
-
-function selectTrackingReason(state: RootState): TrackingReason | null {
-  if (!selectHasLocationConsent(state)) {
-    return null;
-  }
-  return selectWorkSummary(state)?.hasTrackedOrder ? 'job' : selectOnlineRole(state);
-}
 
 function selectPermittedReason(state: RootState): TrackingReason | null {
   return state.location.permission === 'granted' ? selectTrackingReason(state) : null;

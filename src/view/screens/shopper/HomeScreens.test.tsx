@@ -145,6 +145,25 @@ describe('courier', () => {
     expect(await screen.findByLabelText('Your courier code: 7 7 1 9 0 5')).toBeOnTheScreen();
   });
 
+  test('is told when they are still online as a shopper', async () => {
+    stubPresenceApi({ role: 'shopper' });
+
+    await renderScreen(CourierHomeScreen, { user: SHOPPER });
+
+    expect(await screen.findByText('Still online as a shopper')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['receipt_uploaded', 'Ready'],
+    ['handed_over', 'On the way'],
+  ] as const)('sees a request with status %s as "%s"', async (status, expectedLabel) => {
+    stubWorkSummary({ activeJob: { role: 'courier', order: buildOrder({ status }) } });
+
+    await renderScreen(CourierHomeScreen, { user: SHOPPER });
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   test('sees both legs of a delivery', async () => {
     stubOffers([buildOffer({ role: 'courier', orderType: 'catalogue', tripDistanceMeters: 3400 })]);
     await renderScreen(CourierHomeScreen, { user: SHOPPER });

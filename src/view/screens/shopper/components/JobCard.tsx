@@ -5,10 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/design-system';
 import { useOrderUnreadCount } from '@/hooks/useUnreadMessages';
 import type { OrderSummary } from '@/shared/api';
+import type { OrderStatus } from '@/shared/api/orders';
 import type { WorkRole } from '@/shared/api/presence';
 import { OrderCard } from '@/view/elements';
 
 import { useOpenJob } from '../hooks/useOpenJob';
+
+/** A request's statuses describe the shopper's work. These are their equivalents for its courier. */
+const COURIER_STATUSES: Partial<Record<OrderStatus, OrderStatus>> = {
+  receipt_uploaded: 'ready',
+  handed_over: 'picked_up',
+};
 
 interface JobCardProps {
   role: WorkRole;
@@ -20,10 +27,11 @@ export function JobCard({ role, order, children }: JobCardProps): ReactNode {
   const { t } = useTranslation('shopper');
   const openJob = useOpenJob(role);
   const unreadCount = useOrderUnreadCount(order.id);
+  const status = (role === 'courier' && COURIER_STATUSES[order.status]) || order.status;
 
   return (
     <OrderCard
-      order={order}
+      order={{ ...order, status }}
       amount="earning"
       badge={
         unreadCount > 0 && (

@@ -19,7 +19,7 @@ import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { DailyTotals } from '@/shared/api';
-import { selectHasLocationConsent, selectWorkSummary, type WorkRole } from '@/shared/api/presence';
+import { selectTrackingReason, type WorkRole } from '@/shared/api/presence';
 import { STALE_POSITION_SECONDS } from '@/shared/location/locationSlice';
 import { useAppSelector } from '@/shared/redux';
 import { formatKwacha, formatRelativeTime } from '@/shared/utils';
@@ -44,10 +44,6 @@ export function PresenceHero({
 }: PresenceHeroProps): ReactNode {
   const { t } = useTranslation('shopper');
   const { isOnline, isConnecting, goOnline, goOffline } = onlineSwitch;
-  const isJobTracked = useAppSelector(
-    state => selectWorkSummary(state)?.hasTrackedOrder && selectHasLocationConsent(state),
-  );
-  const offlineDetail = isJobTracked ? t('hero.sharedForJob') : t(`${role}.offlineDetail`);
 
   return (
     <Hero>
@@ -55,11 +51,7 @@ export function PresenceHero({
         {isOnline ? (
           <OnlineStatus updatedAt={updatedAt} />
         ) : (
-          <Status
-            dotColor={isConnecting ? 'gold' : 'borderStrong'}
-            title={t(isConnecting ? 'hero.connecting' : 'hero.offline')}
-            detail={isConnecting ? t('hero.locating') : offlineDetail}
-          />
+          <OfflineStatus role={role} isConnecting={isConnecting} />
         )}
         <Switch
           label={t('hero.switch')}
@@ -109,6 +101,28 @@ function OnlineStatus({ updatedAt }: Pick<PresenceHeroProps, 'updatedAt'>): Reac
   );
 }
 
+function OfflineStatus({
+  role,
+  isConnecting,
+}: {
+  role: WorkRole;
+  isConnecting: boolean;
+}): ReactNode {
+  const { t } = useTranslation('shopper');
+  // The position is still shared during a job, and while the user is online in the other role.
+  const trackingReason = useAppSelector(selectTrackingReason);
+
+  return isConnecting ? (
+    <Status dotColor="gold" title={t('hero.connecting')} detail={t('hero.locating')} />
+  ) : (
+    <Status
+      dotColor="borderStrong"
+      title={t('hero.offline')}
+      detail={trackingReason ? t(`hero.sharedFor.${trackingReason}`) : t(`${role}.offlineDetail`)}
+    />
+  );
+}
+
 interface StatusProps {
   dotColor: ColorName;
   title: string;
@@ -144,7 +158,13 @@ interface MetricProps {
 
 function Metric({ label, value, color }: MetricProps): ReactNode {
   return (
-    <Stack accessible role="group" aria-label={`${label}: ${value}`} gap="none" flex>
+    <Stack
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      gap="none"
+      style={styles.metric}
+    >
       <Text variant="caption" color="onBrandSecondary">
         {label}
       </Text>
@@ -156,6 +176,7 @@ function Metric({ label, value, color }: MetricProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  metric: { flexGrow: 1 },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
   halo: { position: 'absolute', inset: -4, borderRadius: radii.pill, opacity: 0.28 },
 });
