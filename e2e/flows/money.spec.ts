@@ -52,7 +52,7 @@ test('a split payment survives a refusal and a restart, and ends with a receipt'
   await page.getByRole('button', { name: 'Share receipt' }).click();
   const [sharedText] = (await getDeviceActivity(page)).sharedTexts;
   expect(sharedText).toContain('Tumako wallet: K100');
-  expect(sharedText).toContain('MTN MoMo 096 ••• 3456: K345');
+  expect(sharedText).toContain('MTN MoMo: K345 (096 ••• 3456');
   expect(sharedText).toContain('Total paid: K445');
 });
 

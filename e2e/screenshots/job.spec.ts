@@ -64,7 +64,7 @@ test('a job from acceptance to its receipt', async ({ openApp, server }) => {
   await captureWithText(page, '4 of 5 done', 'active-job');
 
   await pressButton(page, /^500 g chisense/);
-  await captureWithText(page, 'Remove the substitute', 'active-job', 'substituted-item');
+  await captureWithText(page, 'Remove substitute', 'active-job', 'substituted-item');
   await page.keyboard.press('Escape');
 
   await pressButton(page, /^1 kg onions/);

@@ -3,7 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListRow, type ListRowProps } from '@/design-system';
+import { IconButton, ListRow, useIsCompactLayout, type ListRowProps } from '@/design-system';
 import type { Coordinates } from '@/services';
 
 import type { JobProps } from './buildJob';
@@ -14,14 +14,16 @@ interface AddressRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'ico
 }
 
 /** An address with a button that opens its pin in the phone's maps app. */
-export function AddressRow({ coordinates, ...rowProps }: AddressRowProps): ReactNode {
+export function AddressRow({ coordinates, icon, ...rowProps }: AddressRowProps): ReactNode {
   const { t } = useTranslation('job');
   const { openMaps } = useExternalApps();
+  const isCompact = useIsCompactLayout();
   const label = t('route.openAddress', { address: rowProps.title });
 
   return (
     <ListRow
       {...rowProps}
+      icon={isCompact ? undefined : icon}
       trailing={
         <IconButton icon={Navigation} label={label} onPress={() => openMaps(coordinates)} />
       }

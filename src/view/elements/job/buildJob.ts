@@ -106,6 +106,10 @@ export function canRequestCapRaise(job: Job): boolean {
   );
 }
 
+export function isAwaitingCourier(job: Job): boolean {
+  return job.allowedActions.includes('withdraw_courier_offer');
+}
+
 export function hasRefusedReceipt(job: Job): boolean {
   return job.refusedEntries.some(addReceiptAction.isOwnEntry);
 }

@@ -11,6 +11,7 @@ import {
   Stack,
   SuccessMark,
   Text,
+  useIsCompactLayout,
 } from '@/design-system';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { formatKwacha } from '@/shared/utils';
@@ -32,6 +33,7 @@ export function JobCompleteScreen({ route }: RootScreenProps<'JobComplete'>): Re
 function CompletedJob({ job }: JobProps): ReactNode {
   const { t } = useTranslation(['job', 'common']);
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   // A vendor returns to the order's detail screen.
   const closeScreen = (): void =>
     job.parties.includes('vendor') ? navigation.goBack() : navigation.popToTop();
@@ -69,7 +71,7 @@ function CompletedJob({ job }: JobProps): ReactNode {
                 {formatKwacha(calculateEarnings(job))}
               </Text>
             </Stack>
-            <Illustration name="party" size={56} />
+            {!isCompact && <Illustration name="party" size={56} />}
           </Row>
         </Hero>
       </FadeInView>

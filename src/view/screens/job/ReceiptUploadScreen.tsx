@@ -79,7 +79,6 @@ function ReceiptUploadForm({ job }: JobProps): ReactNode {
       {form.isRefusedByCap && canRequestCapRaise(job) && (
         <Banner
           tone="warning"
-          title={t('receiptUpload.overCapTitle')}
           message={t('receiptUpload.overCapMessage', { name: getFirstName(job.customer) })}
           action={{
             label: t('receiptUpload.askToRaise', { amount: formatKwacha(form.totalNgwee) }),

@@ -60,7 +60,7 @@ test('shares the items, fee, payments, refunds and references as text', async ()
     'Order total: K235',
     '',
     'Payments',
-    'Airtel Money 097 ••• 4567: K445 (4 Mar 2026, 10:00 · Ref MP240108)',
+    'Airtel Money: K445 (097 ••• 4567 · 4 Mar 2026, 10:00 · Ref MP240108)',
     '',
     'Refunds',
     'Unspent budget: −K210 (4 Mar 2026, 10:52 · To wallet)',

@@ -65,15 +65,15 @@ function ReceiptContent({ receipt }: { receipt: DigitalReceipt }): ReactNode {
   return (
     <>
       <Hero>
-        <Row align="flex-start">
-          <Stack accessible gap="none" flex>
+        <Stack accessible gap="none">
+          <Row justify="space-between">
             <Text color="onBrandSecondary">{t('receipt.netPaid')}</Text>
-            <Text variant="metric" color="onBrand">
-              {netPaid}
-            </Text>
-          </Stack>
-          <Badge tone="gold" label={t(`receipt.states.${receipt.state}`)} />
-        </Row>
+            <Badge tone="gold" label={t(`receipt.states.${receipt.state}`)} />
+          </Row>
+          <Text variant="metric" color="onBrand">
+            {netPaid}
+          </Text>
+        </Stack>
         <Divider color="onBrandBorder" />
         <Row wrap gap="xs" justify="space-between">
           <Text variant="label" color="onBrand">

@@ -51,12 +51,11 @@ function buildPaymentLine(payment: ReceiptPayment): ReceiptLine {
   const { provider, msisdn, externalRef } = payment;
   const reference = externalRef && t('receipt.providerReference', { reference: externalRef });
   return {
-    label:
-      provider && msisdn
-        ? `${t(`providers.${provider}`)} ${maskPhone(msisdn)}`
-        : t('receipt.wallet'),
+    label: provider ? t(`providers.${provider}`) : t('receipt.wallet'),
     value: formatKwacha(payment.amountNgwee),
-    description: [formatDateTime(payment.paidAt), reference].filter(Boolean).join(' · '),
+    description: [msisdn && maskPhone(msisdn), formatDateTime(payment.paidAt), reference]
+      .filter(Boolean)
+      .join(' · '),
   };
 }
 

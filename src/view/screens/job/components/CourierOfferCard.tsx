@@ -5,10 +5,16 @@ import { Button, Card, IconTile, requestConfirmation, Row, Stack, Text } from '@
 import { offerToCouriersAction, withdrawCourierOfferAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
 import { getFirstName, UserAvatar } from '@/view/elements';
-import { findQueuedEntry, QueuedEntryBanner, type Job, type JobProps } from '@/view/elements/job';
+import {
+  findQueuedEntry,
+  isAwaitingCourier,
+  QueuedEntryBanner,
+  type Job,
+  type JobProps,
+} from '@/view/elements/job';
 
 function getOfferState(job: Job): 'available' | 'offered' | 'accepted' | null {
-  if (job.allowedActions.includes('withdraw_courier_offer')) {
+  if (isAwaitingCourier(job)) {
     return job.courier ? 'accepted' : 'offered';
   }
   return job.allowedActions.includes('offer_to_couriers') ? 'available' : null;

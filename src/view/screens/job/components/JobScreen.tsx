@@ -5,21 +5,13 @@ import { Banner, Screen } from '@/design-system';
 import { api } from '@/shared/api';
 import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
-import {
-  ChatButton,
-  getFirstName,
-  getOrderStatusLabel,
-  LocationProblemBanner,
-  StackHeader,
-} from '@/view/elements';
-import type { JobProps } from '@/view/elements/job';
+import { LocationProblemBanner } from '@/view/elements';
 
 import { useFindJobAction } from '../hooks/useFindJobAction';
+import { JobHeader, type JobHeaderProps } from './JobHeader';
 import { RefusedEntryCard } from './RefusedEntryCard';
 
-interface JobScreenProps extends JobProps {
-  /** Defaults to the label of the order's status. */
-  statusLabel?: string;
+interface JobScreenProps extends JobHeaderProps {
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -30,13 +22,7 @@ export function JobScreen({ job, statusLabel, footer, children }: JobScreenProps
   const dispatch = useAppDispatch();
   const findJobAction = useFindJobAction();
   const isOpen = job.closedAt === null;
-  const name = getFirstName(job.customer);
-  const status = statusLabel ?? getOrderStatusLabel(job.status);
-  const jobKind = job.storeType && job.parties.includes('shopper') ? job.storeType : 'delivery';
-  const title = t(`header.title.${jobKind}`, { name });
-  const subtitle = isOpen
-    ? t('header.openSubtitle', { status, amount: formatKwacha(job.earningNgwee ?? 0) })
-    : t('header.closedSubtitle', { status, reference: job.reference });
+
   const refreshJob = (): Promise<unknown> =>
     dispatch(
       api.endpoints.getOrder.initiate(
@@ -47,9 +33,7 @@ export function JobScreen({ job, statusLabel, footer, children }: JobScreenProps
 
   return (
     <Screen
-      header={
-        <StackHeader title={title} subtitle={subtitle} trailing={<ChatButton orderId={job.id} />} />
-      }
+      header={<JobHeader job={job} statusLabel={statusLabel} />}
       footer={footer}
       onRefresh={refreshJob}
     >

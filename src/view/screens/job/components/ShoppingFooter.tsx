@@ -14,6 +14,7 @@ import {
   calculateTotals,
   countItems,
   findQueuedEntry,
+  isAwaitingCourier,
   isPurchased,
   isSynchronized,
   QueuedEntryBanner,
@@ -66,7 +67,6 @@ function DispatchButtons({ job }: JobProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isDisabled = !isSynchronized(job);
-  const isAwaitingCourier = job.allowedActions.includes('withdraw_courier_offer');
   const target = { orderId: job.id };
 
   /** Receipts are final after dispatch, so prices above their sum may mean a forgotten one. */
@@ -105,12 +105,12 @@ function DispatchButtons({ job }: JobProps): ReactNode {
         <Button
           label={t('footer.handOver')}
           icon={Handshake}
-          variant={isAwaitingCourier ? 'primary' : 'secondary'}
+          variant={isAwaitingCourier(job) ? 'primary' : 'secondary'}
           disabled={isDisabled}
           grow
           onPress={openHandover}
         />
-        {!isAwaitingCourier && (
+        {!isAwaitingCourier(job) && (
           <Button
             label={t('footer.deliver')}
             icon={Bike}

@@ -27,7 +27,7 @@ export function HandedOverStage({ job }: JobProps): ReactNode {
       <Hero>
         <HeroAmounts
           primary={{ label: t('youEarn'), amountNgwee: job.earningNgwee ?? 0 }}
-          secondary={{ label: t('handedOver.paidBack'), amountNgwee: job.subtotalNgwee }}
+          secondary={{ label: t('handedOver.receipts'), amountNgwee: job.subtotalNgwee }}
         />
         <Divider color="onBrandBorder" />
         <Note icon={Clock} color="gold" bold text={t('handedOver.paidOnDelivery')} />

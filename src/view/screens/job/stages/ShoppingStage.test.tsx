@@ -102,7 +102,7 @@ describe('an approved substitute', () => {
     const { navigationActions } = await renderSubstitute();
 
     await pressButton(/500 g chisense/);
-    await pressButton('Change the substitute');
+    await pressButton('Edit substitute');
 
     expect(navigationActions).toMatchObject([{ payload: { name: 'SubstituteEditor' } }]);
   });
@@ -111,7 +111,7 @@ describe('an approved substitute', () => {
     await renderSubstitute();
 
     await pressButton(/500 g chisense/);
-    await pressButton('Remove the substitute');
+    await pressButton('Remove substitute');
 
     expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ import {
   countItems,
   DestinationRow,
   findQueuedEntry,
+  isAwaitingCourier,
   isPurchased,
   JobOptions,
   type JobProps,
@@ -37,10 +38,11 @@ export function ShoppingStage({ job }: JobProps): ReactNode {
 
   return (
     <JobScreen job={job} footer={<ShoppingFooter job={job} />}>
+      {isAwaitingCourier(job) && <CourierOfferCard job={job} />}
       <BudgetHero job={job} />
       <CapRaiseStatus job={job} />
       {isListDone && <ReceiptList job={job} editable />}
-      <CourierOfferCard job={job} />
+      {!isAwaitingCourier(job) && <CourierOfferCard job={job} />}
       <Checklist job={job} />
       {!isListDone && <ReceiptList job={job} editable />}
       <ListGroup>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/design-system';
+import { Button, Card, EmptyState, IconTile, Row, Text } from '@/design-system';
 import type { WorkRole } from '@/shared/api/presence';
 import { resolveLocationProblem } from '@/shared/location/locationAccess';
 import { selectLocationProblem } from '@/shared/location/locationSlice';
@@ -22,17 +22,21 @@ export function OfflinePrompt({ role, onlineSwitch }: OfflinePromptProps): React
   const { isConnecting, goOnline } = onlineSwitch;
 
   return problem ? (
-    <EmptyState
-      illustration="pin"
-      tone="warning"
-      title={t(`problem.${problem}.title`)}
-      message={t(`problem.${problem}.message`)}
-      action={{
-        label: t(`problem.${problem}.action`),
-        loading: isConnecting,
-        onPress: async () => (await dispatch(resolveLocationProblem(problem))) && goOnline(),
-      }}
-    />
+    <Card>
+      <Row>
+        <IconTile illustration="pin" tone="warning" size={48} />
+        <Text role="heading" variant="title" flex>
+          {t(`problem.${problem}.title`)}
+        </Text>
+      </Row>
+      <Text color="textSecondary">{t(`problem.${problem}.message`)}</Text>
+      <Button
+        label={t(`problem.${problem}.action`)}
+        size="medium"
+        loading={isConnecting}
+        onPress={async () => (await dispatch(resolveLocationProblem(problem))) && goOnline()}
+      />
+    </Card>
   ) : (
     <EmptyState
       illustration="moon"

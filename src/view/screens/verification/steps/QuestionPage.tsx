@@ -74,7 +74,7 @@ export function QuestionPage({
       }
     >
       <Hero>
-        <Row justify="space-between">
+        <Row justify="space-between" gap="xs" wrap>
           <Text variant="labelSmall" color="onBrandSecondary">
             {progressLabel}
           </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Divider, Hero, Row, Stack, Text } from '@/design-system';
+import { Button, Divider, Hero, Row, Stack, Text, useIsCompactLayout } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { Wallet } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
@@ -12,6 +12,8 @@ export function BalanceHero({ wallet, now }: { wallet: Wallet; now: Date }): Rea
   const { availableNgwee, pendingNgwee, nextCredit } = wallet;
   const { t } = useTranslation('wallet');
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
+  const PendingLayout = isCompact ? Stack : Row;
   const pendingDetail = nextCredit?.availableAt
     ? t('wallet.nextCredit', {
         amount: formatKwacha(nextCredit.amountNgwee),
@@ -28,8 +30,8 @@ export function BalanceHero({ wallet, now }: { wallet: Wallet; now: Date }): Rea
         </Text>
       </Stack>
       <Divider color="onBrandBorder" />
-      <Row>
-        <Stack accessible gap="none" flex>
+      <PendingLayout>
+        <Stack accessible gap="none" flex={!isCompact}>
           <Text variant="title" color="onBrand">
             {t('wallet.pending', { amount: formatKwacha(pendingNgwee) })}
           </Text>
@@ -43,7 +45,7 @@ export function BalanceHero({ wallet, now }: { wallet: Wallet; now: Date }): Rea
           size="medium"
           onPress={() => navigation.navigate('Withdrawal')}
         />
-      </Row>
+      </PendingLayout>
     </Hero>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BillRow, Card, Divider, IconButton, Row, showToast, Stack, Text } from '@/design-system';
 import { useDeviceServices } from '@/services';
 import type { WalletTxn } from '@/shared/api';
-import { formatDateTime, formatPhone } from '@/shared/utils';
+import { formatDateTime, formatNationalNumber } from '@/shared/utils';
 
 import { describeAccount } from '../mobileMoney';
 
@@ -28,7 +28,7 @@ export function EntryFacts({ entry }: { entry: WalletTxn }): ReactNode {
       {withdrawal && (
         <BillRow
           label={describeAccount(withdrawal).provider}
-          value={formatPhone(withdrawal.msisdn)}
+          value={`0${formatNationalNumber(withdrawal.msisdn)}`}
         />
       )}
       {withdrawal?.externalRef ? (

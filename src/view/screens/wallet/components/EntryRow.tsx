@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Stack, Text, type ColorName } from '@/design-system';
+import { ListRow, Stack, Text, useIsCompactLayout, type ColorName } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { WalletTxn } from '@/shared/api';
 import { formatTime, maskPhone } from '@/shared/utils';
@@ -23,6 +23,7 @@ const AMOUNT_COLORS: Partial<Record<EntryState, ColorName>> = {
 export function EntryRow({ entry, now }: { entry: WalletTxn; now: Date }): ReactNode {
   const { t } = useTranslation('wallet');
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const state = getEntryState(entry);
   const { icon, iconTone, statusTone } = ENTRY_APPEARANCES[state];
 
@@ -41,7 +42,7 @@ export function EntryRow({ entry, now }: { entry: WalletTxn; now: Date }): React
 
   return (
     <ListRow
-      icon={icon}
+      icon={isCompact ? undefined : icon}
       tone={iconTone}
       title={getEntryTitle(entry)}
       subtitle={getSubtitle()}

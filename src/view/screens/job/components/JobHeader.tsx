@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsCompactLayout } from '@/design-system';
+import { formatKwacha } from '@/shared/utils';
+import { ChatButton, getFirstName, getOrderStatusLabel, StackHeader } from '@/view/elements';
+import type { JobProps } from '@/view/elements/job';
+
+/** The title has room for "Pharmacy job for" and a first name of this length. */
+const MAX_TITLE_NAME_LENGTH = 7;
+
+export interface JobHeaderProps extends JobProps {
+  /** Defaults to the label of the order's status. */
+  statusLabel?: string;
+}
+
+export function JobHeader({ job, statusLabel }: JobHeaderProps): ReactNode {
+  const { t } = useTranslation('job');
+  const isCompact = useIsCompactLayout();
+  const name = getFirstName(job.customer);
+  const jobKind = job.storeType && job.parties.includes('shopper') ? job.storeType : 'delivery';
+  const isTitleShort = isCompact || name.length > MAX_TITLE_NAME_LENGTH;
+  const phase = job.closedAt === null ? 'open' : 'closed';
+
+  return (
+    <StackHeader
+      title={t(`header.title.${isTitleShort ? 'short' : jobKind}`, { name })}
+      subtitle={t(`header.${isCompact ? 'shortSubtitle' : 'subtitle'}.${phase}`, {
+        status: statusLabel ?? getOrderStatusLabel(job.status),
+        amount: formatKwacha(job.earningNgwee ?? 0),
+        reference: job.reference,
+      })}
+      trailing={<ChatButton orderId={job.id} />}
+    />
+  );
+}
