@@ -1,7 +1,13 @@
 """Sends and reads chat messages through the API."""
 
+from uuid import UUID
+
 from tests.support.client import expect_success
+from tests.support.database import get_row
 from tests.support.orders import post_action, run_action
+from tumako.chat.models import Message
+from tumako.media.models import ImageSize, Media
+from tumako.media.storage import get_image_path
 
 
 def send_text(client, order_id, text="Hello"):
@@ -29,3 +35,8 @@ def mark_read(client, order_id, sequence):
 def get_unread_counts(client):
     threads = expect_success(client.get("/chat/unread"))["items"]
     return {thread["orderId"]: thread["unreadCount"] for thread in threads}
+
+
+def get_photo_path(message, size=ImageSize.FULL):
+    photo_id = get_row(Message, id=UUID(message["id"])).photo_id
+    return get_image_path(get_row(Media, id=photo_id), size)

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from tumako.core.database import db
 from tumako.verification.models import ApplicationStatus, ShopperApplication
-from tumako.verification.nrc import is_zambian_nrc
+from tumako.verification.nrc import is_zambian_nrc, list_nrc_digests
 
 
 class ApplicationFlag(StrEnum):
@@ -22,6 +22,8 @@ def list_related_applications(
     applications: Sequence[ShopperApplication],
 ) -> list[ShopperApplication]:
     """Return every sent application that shares a user or an NRC number with `applications`."""
+    nrc_numbers = {row.nrc_number for row in applications if row.nrc_number}
+    nrc_digests = [digest for number in nrc_numbers for digest in list_nrc_digests(number)]
     statement = (
         select(ShopperApplication)
         .options(joinedload(ShopperApplication.user))
@@ -29,7 +31,7 @@ def list_related_applications(
             ShopperApplication.status != ApplicationStatus.DRAFT,
             or_(
                 ShopperApplication.user_id.in_({row.user_id for row in applications}),
-                ShopperApplication.nrc_digest.in_({row.nrc_digest for row in applications}),
+                ShopperApplication.nrc_digest.in_(nrc_digests),
             ),
         )
         .order_by(ShopperApplication.created_at.desc())
@@ -49,8 +51,8 @@ def list_flags(
     application: ShopperApplication, related_applications: list[ShopperApplication]
 ) -> list[ApplicationFlag]:
     flags = []
-    if application.nrc_digest and any(
-        other.nrc_digest == application.nrc_digest and other.user_id != application.user_id
+    if application.nrc_number and any(
+        other.nrc_number == application.nrc_number and other.user_id != application.user_id
         for other in related_applications
     ):
         flags.append(ApplicationFlag.DUPLICATE_NRC)

@@ -28,7 +28,12 @@ def is_zambian_nrc(nrc_number: str) -> bool:
     return nrc_number.endswith(ZAMBIAN_NATIONALITY_DIGIT)
 
 
+def list_nrc_digests(nrc_number: str) -> list[bytes]:
+    """Return a digest for each of ENCRYPTION_KEYS. A plain hash of nine digits can be reversed."""
+    keys = get_settings().encryption_keys.get_secret_value().encode().split(b",")
+    return [hmac.digest(key.strip(), f"nrc:{nrc_number}".encode(), "sha256") for key in keys]
+
+
 def calculate_nrc_digest(nrc_number: str) -> bytes:
-    """The digest is keyed, because a plain hash of nine digits can be reversed."""
-    secret_key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.digest(secret_key, f"nrc:{nrc_number}".encode(), "sha256")
+    """Return the digest to store, which uses the key that encrypts."""
+    return list_nrc_digests(nrc_number)[0]

@@ -15,6 +15,8 @@ from tumako.core.encryption import EncryptedText
 from tumako.core.queries import lock_row
 from tumako.media.models import PUBLIC_PURPOSES, ImageSize, Media
 from tumako.media.storage import reencrypt_image
+from tumako.verification.models import ShopperApplication
+from tumako.verification.nrc import calculate_nrc_digest
 
 # The name of one value or file, and the function that re-encrypts it.
 Rotation = tuple[str, Callable[[], None]]
@@ -49,6 +51,11 @@ def iterate_rotations() -> Iterator[Rotation]:
         statement = select(*column.table.primary_key).where(column.is_not(None))
         for primary_key in db.session.execute(statement).all():
             yield f"{column} {primary_key}", partial(reencrypt_value, column, primary_key)
+    application_ids = select(ShopperApplication.id).where(
+        ShopperApplication.nrc_digest.is_not(None)
+    )
+    for application_id in db.session.scalars(application_ids).all():
+        yield f"NRC digest {application_id}", partial(recalculate_nrc_digest, application_id)
     private_ids = select(Media.id).where(Media.purpose.not_in(PUBLIC_PURPOSES))
     for media_id in db.session.scalars(private_ids).all():
         for size in ImageSize:
@@ -59,6 +66,12 @@ def reencrypt_value(column: Column[Any], primary_key: Sequence[Any]) -> None:
     is_row = tuple_(*column.table.primary_key) == tuple(primary_key)
     text = db.session.scalar(select(column).where(is_row).with_for_update(key_share=True))
     db.session.execute(update(column.table).where(is_row).values({column: text}))
+
+
+def recalculate_nrc_digest(application_id: UUID) -> None:
+    application = lock_row(ShopperApplication, application_id)
+    if application and application.nrc_number:
+        application.nrc_digest = calculate_nrc_digest(application.nrc_number)
 
 
 def reencrypt_file(media_id: UUID, size: ImageSize) -> None:
