@@ -64,6 +64,6 @@ def seed_referrals() -> None:
 
 
 def buy_through_link(link: ReferralLink, buyer: Buyer) -> Order:
-    record_app_click(link, buyer.user_id, ip_address="127.0.0.1")
+    record_app_click(link, buyer.user_id)
     attribute_link(buyer.user_id, link)
     return buy_cart(link.product.store, buyer, [CartLine(link.product_id, quantity=1)])

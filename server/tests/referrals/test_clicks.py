@@ -1,14 +1,13 @@
 import pytest
 
+from tests.support.catalogue import create_product
 from tests.support.client import run_concurrently
 from tests.support.clock import advance_time
 from tests.support.database import get_row, list_rows
-from tests.support.referrals import Browser, get_totals, open_link
+from tests.support.referrals import Browser, create_link, get_totals, open_link
 from tumako.core.database import commit_transaction
 from tumako.referrals.erasure import erase_referral_data
-from tumako.referrals.models import AccountClick, Attribution, PageClick
-
-OTHER_IP_ADDRESS = "127.0.0.2"
+from tumako.referrals.models import AccountClick, Attribution, PageClick, ReferralLink
 
 
 def get_click_count(promoter):
@@ -37,9 +36,7 @@ def test_concurrent_app_clicks_are_one_click(promoter, customer, code):
     assert get_click_count(promoter) == 1
 
 
-def test_page_then_app_is_one_click(app, promoter, customer, code):
-    browser = Browser(app, ip_address=OTHER_IP_ADDRESS)
-
+def test_page_then_app_is_one_click(browser, promoter, customer, code):
     for _ in range(2):
         open_link(customer, code, pageClickId=browser.get_page_click_id(code))
 
@@ -54,30 +51,36 @@ def test_app_then_page_then_app_is_one_click(browser, promoter, customer, code):
     assert get_click_count(promoter) == 1
 
 
-def test_page_then_app_link_from_the_same_address_is_one_click(browser, promoter, customer, code):
+def test_two_people_behind_one_ip_address_are_two_clicks(browser, promoter, customer, code):
     browser.open_page(code)
-
-    open_link(customer, code)
-
-    assert get_click_count(promoter) == 1
-
-
-def test_app_link_does_not_claim_a_click_from_another_address(app, promoter, customer, code):
-    Browser(app, ip_address=OTHER_IP_ADDRESS).open_page(code)
-
     open_link(customer, code)
 
     assert get_click_count(promoter) == 2
 
 
-def test_repeated_app_links_claim_only_one_page_click(app, promoter, customer, code):
-    for _ in range(3):
-        Browser(app).open_page(code)
+@pytest.mark.parametrize(("delay_hours", "expected_count"), [(23, 1), (24, 2)])
+def test_page_then_sign_up_is_one_click_within_a_day(
+    browser, promoter, create_client, code, clock, delay_hours, expected_count
+):
+    browser.open_page(code)
+    clock.advance(hours=delay_hours)
 
-    for _ in range(3):
-        open_link(customer, code)
+    open_link(create_client(), code)
 
-    assert get_click_count(promoter) == 3
+    assert get_click_count(promoter) == expected_count
+
+
+def test_new_account_claims_only_one_page_click(app, promoter, vendor, create_client, code, clock):
+    codes = [code, code, create_link(promoter, create_product(vendor, commission_pct=10))]
+    for each_code in codes:
+        Browser(app).open_page(each_code)
+    clock.advance(minutes=5)
+    new_user = create_client()
+
+    for each_code in codes:
+        open_link(new_user, each_code)
+
+    assert get_click_count(promoter) == 4
 
 
 def test_promoters_own_taps_are_not_clicks(browser, promoter, code):
@@ -113,12 +116,13 @@ def test_prefetch_is_not_a_click(browser, promoter, code, options):
     assert get_click_count(promoter) == 0
 
 
-def test_address_digest_is_cleared_after_an_hour(browser, code):
+def test_expired_page_click_is_deleted_and_stays_counted(browser, code):
     browser.open_page(code)
 
-    advance_time(minutes=61)
+    advance_time(days=91)
 
-    assert get_row(PageClick).ip_digest is None
+    assert list_rows(PageClick) == []
+    assert get_row(ReferralLink).click_count == 1
 
 
 def test_erasing_a_customer_keeps_the_click_count(promoter, customer, code):

@@ -12,10 +12,10 @@ BROWSER_USER_AGENT = (
 class Browser:
     """Keeps its cookies between requests."""
 
-    def __init__(self, app, user_agent=BROWSER_USER_AGENT, ip_address="127.0.0.1"):
+    def __init__(self, app, user_agent=BROWSER_USER_AGENT):
         self.app = app
         self.client = app.test_client()
-        self.client.environ_base.update(HTTP_USER_AGENT=user_agent, REMOTE_ADDR=ip_address)
+        self.client.environ_base["HTTP_USER_AGENT"] = user_agent
 
     def open_page(self, code, **options):
         with self.app.app_context():

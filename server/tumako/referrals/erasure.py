@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete
 
 from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
@@ -21,13 +21,7 @@ def erase_referral_data(user_id: UUID) -> None:
 
 @register_periodic_task(timedelta(minutes=10))
 def delete_expired_referral_data() -> None:
-    now, settings = get_now(), get_settings()
-    attribution_cutoff = now - settings.referral_attribution_window
-    digest_cutoff = now - settings.referral_ip_match_window
+    now = get_now()
+    attribution_cutoff = now - get_settings().referral_attribution_window
     db.session.execute(delete(PageClick).where(PageClick.created_at < now - PAGE_CLICK_RETENTION))
-    db.session.execute(
-        update(PageClick)
-        .where(PageClick.ip_digest.is_not(None), PageClick.created_at < digest_cutoff)
-        .values(ip_digest=None)
-    )
     db.session.execute(delete(Attribution).where(Attribution.opened_at < attribution_cutoff))

@@ -7,7 +7,6 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 from flask import Response, jsonify, make_response, render_template, request
-from flask_limiter.util import get_remote_address
 from werkzeug.utils import redirect
 from werkzeug.wrappers import Response as BaseResponse
 
@@ -54,7 +53,7 @@ def show_referral_page(code: str) -> BaseResponse:
     click_id = request.cookies.get(CLICK_COOKIE_NAME, type=UUID)
     if click_id or not is_browser_navigation():
         return render_link_page(link, click_id)
-    click_id = record_page_click(link, get_remote_address())
+    click_id = record_page_click(link)
     response = render_link_page(link, click_id)
     response.set_cookie(
         CLICK_COOKIE_NAME,

@@ -1,8 +1,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from flask_limiter.util import get_remote_address
-
 from tumako.accounts.authentication import create_protected_blueprint, get_caller_id
 from tumako.core.paging import Page
 from tumako.core.schemas import Payload
@@ -59,10 +57,9 @@ def get_referral_link(code: str) -> Payload:
 def record_referral_click(code: str, json_data: Payload) -> None:
     """Count the caller once, and apply the link to their next order. Unknown codes are ignored."""
     if link := links.find_link(code):
-        caller_id, page_click_id = get_caller_id(), json_data.get("page_click_id")
-        clicks.record_app_click(link, caller_id, get_remote_address(), page_click_id)
+        clicks.record_app_click(link, get_caller_id(), json_data.get("page_click_id"))
         age = timedelta(seconds=json_data.get("age_seconds", 0))
-        attributions.attribute_link(caller_id, link, age)
+        attributions.attribute_link(get_caller_id(), link, age)
 
 
 @blueprint.get("/stores/<uuid:store_id>/referral")
