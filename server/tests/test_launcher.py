@@ -1,16 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
-import requests
-from sqlalchemy import text
-
+from tests.support.database import is_blocking_a_query
 from tests.support.live_server import TIMEOUT_SECONDS, LiveServer, wait_until
 from tumako.accounts.services import lock_user
 from tumako.core.database import db
-
-COUNT_BLOCKED_QUERIES = text(
-    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 @contextmanager
@@ -19,14 +13,10 @@ def hold_request_in_database(server, client):
     lock_user(client.user_id)
     with ThreadPoolExecutor() as executor:
         future = executor.submit(
-            requests.patch,
-            f"{server.url}/me",
-            json={"name": "Mutale Banda"},
-            headers={"Authorization": f"Bearer {client.token}"},
-            timeout=TIMEOUT_SECONDS,
+            server.send_request, client, "PATCH", "/me", json={"name": "Mwila"}
         )
         try:
-            wait_until(lambda: db.session.scalar(COUNT_BLOCKED_QUERIES))
+            wait_until(is_blocking_a_query)
             yield future
         finally:
             db.session.rollback()

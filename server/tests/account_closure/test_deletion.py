@@ -48,6 +48,32 @@ def low_balance_customer(customer):
     return customer
 
 
+@pytest.fixture
+def refused_customer(faulty_provider, low_balance_customer):
+    """A customer whose closing payout the provider has refused."""
+    faulty_provider.outcome = TransferOutcome.FAILED
+    expect_success(post_closing_payout(low_balance_customer))
+    faulty_provider.outcome = TransferOutcome.SUCCESS
+    return low_balance_customer
+
+
+@pytest.fixture
+def declined_customer(faulty_provider, customer):
+    """A customer who has requested deletion after the provider reported a charge as failed."""
+    faulty_provider.outcome = TransferOutcome.FAILED
+    create_posted_request(customer)
+    request_deletion(customer)
+    return customer
+
+
+@pytest.fixture
+def promoter(create_client, customer, vendor):
+    """A promoter whose link applies to the customer's next order from the vendor."""
+    promoter = create_client(last_role=Role.PROMOTER)
+    open_link(customer, create_link(promoter, create_product(vendor, commission_pct=10)))
+    return promoter
+
+
 def test_an_unblocked_request_completes_and_ends_the_session(customer):
     assert request_deletion(customer)["isEmpty"]
 
@@ -91,11 +117,8 @@ def test_a_draft_at_the_store_blocks_its_vendor_without_being_shown(customer, ve
     assert get_row(Store).status == "paused"
 
 
-def test_an_open_referred_order_blocks_its_promoter(customer, vendor, create_client):
-    promoter = create_client(last_role=Role.PROMOTER)
-    product_id = create_product(vendor, commission_pct=10)
-    open_link(customer, create_link(promoter, product_id))
-    create_catalogue_order(customer, vendor, quantities={product_id: 1})
+def test_an_open_referred_order_blocks_its_promoter(customer, vendor, promoter):
+    create_catalogue_order(customer, vendor)
 
     assert request_deletion(promoter)["hasIndirectOrder"]
     assert not is_deleted(promoter)
@@ -148,25 +171,41 @@ def test_a_pending_closing_payout_blocks_completion_and_cancellation(
     assert not is_deleted(low_balance_customer)
 
 
-def test_a_failed_closing_payout_can_be_sent_again(faulty_provider, low_balance_customer):
-    faulty_provider.outcome = TransferOutcome.FAILED
-    expect_success(post_closing_payout(low_balance_customer))
-    assert not is_deleted(low_balance_customer)
-
-    faulty_provider.outcome = TransferOutcome.SUCCESS
-    expect_success(post_closing_payout(low_balance_customer))
-
-    assert is_deleted(low_balance_customer)
+def test_a_failed_closing_payout_is_reported_and_blocks_completion(refused_customer):
+    assert refused_customer.get("/me/deletion").json["hasFailedClosingPayout"]
+    assert not is_deleted(refused_customer)
 
 
-def test_a_failed_payment_that_succeeds_after_deletion_alerts_the_admin(faulty_provider, customer):
-    faulty_provider.outcome = TransferOutcome.FAILED
-    create_posted_request(customer)
-    request_deletion(customer)
-    assert is_deleted(customer)
+def test_a_failed_closing_payout_can_be_sent_again(refused_customer):
+    expect_success(post_closing_payout(refused_customer))
 
-    faulty_provider.records[get_row(Payment).id].outcome = TransferOutcome.SUCCESS
-    advance_time(hours=1)
+    assert is_deleted(refused_customer)
+
+
+def test_a_request_can_be_cancelled_after_a_failed_closing_payout(refused_customer):
+    assert refused_customer.get("/me/deletion").json["isCancellable"]
+
+    state = expect_success(refused_customer.delete("/me/deletion"))
+
+    assert (state["requestedAt"], state["hasFailedClosingPayout"]) == (None, False)
+
+
+def test_a_failed_charge_that_succeeds_later_reaches_the_wallet(faulty_provider, declined_customer):
+    faulty_provider.overwrite_outcomes(TransferOutcome.SUCCESS)
+
+    advance_time(days=6)
+
+    assert get_balances(declined_customer) == (44_500, 0)
+
+
+def test_a_charge_that_succeeds_after_deletion_alerts_the_admin(
+    faulty_provider, declined_customer, anonymous
+):
+    advance_time(days=7)
+    assert is_deleted(declined_customer)
+
+    faulty_provider.overwrite_outcomes(TransferOutcome.SUCCESS)
+    anonymous.post("/callbacks/mtn", {"externalId": str(get_row(Payment).id)})
 
     assert list_open_alert_kinds() == ["payment_after_deletion"]
 

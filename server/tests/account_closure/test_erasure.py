@@ -14,7 +14,7 @@ from tests.support.client import expect_success
 from tests.support.clock import advance_time
 from tests.support.database import get_row, list_rows
 from tests.support.disputes import open_dispute, post_dismissal
-from tests.support.jobs import post_substitute_answer, propose_substitute
+from tests.support.jobs import has_stored_photo, post_substitute_answer, propose_substitute
 from tests.support.money import create_withdrawal, pay_order
 from tests.support.sms import extract_code, record_sms
 from tests.support.verification import DOB, NRC_NUMBER, submit_application
@@ -164,6 +164,37 @@ def test_a_photo_that_was_sent_to_the_customer_is_deleted(customer, shopper):
     delete_account(customer)
 
     assert list_rows(Media) == []
+
+
+@pytest.fixture
+def closed_order_id(customer, shopper):
+    """A delivered request whose customer has an empty wallet."""
+    order_id = orders.create_delivered_request(customer, shopper)
+    create_withdrawal(customer, 5_450)
+    return order_id
+
+
+def test_the_dispute_photo_of_another_party_is_deleted(customer, shopper, console, closed_order_id):
+    photo_id = shopper.upload_image("dispute_photo")
+    post_dismissal(console, open_dispute(shopper, closed_order_id, photoId=photo_id))
+
+    delete_account(customer)
+
+    assert not has_stored_photo(photo_id)
+
+
+@pytest.mark.parametrize(
+    ("path", "body"), [("messages", {"text": MARKER}), ("review", {"stars": 1, "text": MARKER})]
+)
+def test_later_text_about_the_customer_is_not_stored(
+    customer, shopper, closed_order_id, path, body
+):
+    delete_account(customer)
+
+    response = orders.post_action(shopper, closed_order_id, path, body)
+
+    assert response.status_code == 409
+    assert search_tables(MARKER) == set()
 
 
 def test_the_money_records_stay_and_open_in_the_console(scenario, console):

@@ -29,6 +29,12 @@ def count_queries(function):
     return len(statements)
 
 
+def is_blocking_a_query():
+    """Return whether another connection is waiting for a lock that the test's session holds."""
+    query = "SELECT bool_or(pg_backend_pid() = ANY(pg_blocking_pids(pid))) FROM pg_locks"
+    return db.session.scalar(text(query))
+
+
 def delete_all_rows():
     # One statement, so that foreign keys are checked only after every table is empty.
     deletions = [f'deleted_{name} AS (DELETE FROM "{name}")' for name in Base.metadata.tables]

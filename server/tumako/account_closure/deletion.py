@@ -22,6 +22,7 @@ from tumako.orders.cancellation import cancel_order
 from tumako.orders.enums import OrderStatus
 from tumako.orders.models import Order
 from tumako.presence.services import go_offline
+from tumako.referrals.links import lock_promoter_links
 from tumako.wallet.withdrawals import request_closing_payout
 
 COMPLETION_SMS = "Your Tumako account and personal data have been deleted, as you asked."
@@ -32,8 +33,20 @@ ERASURE_REPEAT_DELAY = timedelta(minutes=10)
 @dataclass(frozen=True)
 class DeletionState:
     requested_at: datetime | None
-    is_cancellable: bool
+    closing_payout_at: datetime | None
     blockers: DeletionBlockers
+
+    @property
+    def has_failed_closing_payout(self) -> bool:
+        """A closing payout takes the whole balance, and its failure restores it."""
+        return self.closing_payout_at is not None and self.blockers.available_ngwee > 0
+
+    @property
+    def is_cancellable(self) -> bool:
+        """Cancelling after a closing payout would bypass the withdrawal minimum."""
+        return self.requested_at is not None and (
+            self.closing_payout_at is None or self.has_failed_closing_payout
+        )
 
     @property
     def is_closing_payout_due(self) -> bool:
@@ -48,8 +61,7 @@ class DeletionState:
 
 def get_deletion_state(user_id: UUID) -> DeletionState:
     user = get_user(user_id)
-    is_cancellable = user.deletion_requested_at is not None and user.closing_payout_at is None
-    return DeletionState(user.deletion_requested_at, is_cancellable, find_blockers(user))
+    return DeletionState(user.deletion_requested_at, user.closing_payout_at, find_blockers(user))
 
 
 def request_deletion(user_id: UUID) -> User:
@@ -71,11 +83,11 @@ def cancel_deletion(user_id: UUID) -> User:
     """The store stays paused until its vendor reopens it."""
     user = lock_user(user_id)
     ensure_not_deleted(user)
-    if user.closing_payout_at:
+    if user.closing_payout_at and not get_deletion_state(user_id).is_cancellable:
         raise ConflictError(
             "deletion_not_cancellable", f"User {user_id} has confirmed a closing payout"
         )
-    user.deletion_requested_at = None
+    user.deletion_requested_at = user.closing_payout_at = None
     ACCOUNT_UPDATED.emit_to_users([user_id], user)
     return user
 
@@ -101,6 +113,7 @@ def enqueue_requested_deletions() -> None:
 @register_task
 def complete_deletion(user_id: UUID) -> None:
     """Erase the user if their request still stands and nothing blocks it."""
+    lock_promoter_links(user_id)
     user = lock_user(user_id)
     if user.phone and user.deletion_requested_at and find_blockers(user).is_empty:
         send_confirmation = partial(get_gateways().sms.send, user.phone, COMPLETION_SMS)

@@ -90,12 +90,9 @@ def erase_order_notes(user_id: UUID) -> None:
     update_rows(
         Review, (Review.rater_id == user_id) | (Review.target_user_id == user_id), text=None
     )
-    update_rows(
-        Dispute,
-        Dispute.order_id.in_(order_ids) | (Dispute.reporter_id == user_id),
-        description=None,
-        resolution_note=None,
-    )
+    is_related_dispute = Dispute.order_id.in_(order_ids) | (Dispute.reporter_id == user_id)
+    update_rows(Dispute, is_related_dispute, description=None, resolution_note=None)
+    delete_photos(Media.id.in_(select(Dispute.photo_id).where(is_related_dispute)))
 
 
 def erase_transfer_details(user_id: UUID) -> None:

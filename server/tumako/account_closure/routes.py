@@ -35,5 +35,5 @@ def cancel_deletion() -> deletion.DeletionState:
     blueprint, lambda caller_id, _: deletion.get_deletion_state(caller_id), is_key_required=True
 )
 def confirm_closing_payout(json_data: Payload) -> User:
-    """Pay out a last balance below the withdrawal minimum. The request is then irrevocable."""
+    """Pay out a balance below the withdrawal minimum. Unless it fails, the request is final."""
     return deletion.confirm_closing_payout(get_caller_id(), **json_data)

@@ -32,4 +32,5 @@ class DeletionStateSchema(ResponseSchema):
     requested_at = fields.DateTime(allow_none=True)
     is_cancellable = fields.Boolean()
     is_closing_payout_due = fields.Boolean()
+    has_failed_closing_payout = fields.Boolean()
     blockers = fields.Nested(DeletionBlockersSchema)

@@ -34,6 +34,8 @@ def suspend_user(user_id: UUID, note: str) -> None:
     ensure_not_deleted(user)
     user.suspended_at = user.suspended_at or get_now()
     user.suspension_note = note
+    # A completed deletion would erase the identity and free the number to register again.
+    user.deletion_requested_at = user.closing_payout_at = None
     end_sessions(UserSession.user_id == user_id)
     pause_store(user_id)
     stop_sharing_location(user_id)

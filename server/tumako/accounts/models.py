@@ -64,7 +64,7 @@ class User(RatingMixin, Entity):
     suspension_note: Mapped[str | None]
     withdrawals_blocked_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
-    # Once set, the deletion request cannot be cancelled.
+    # When the user confirmed the closing payout of their current deletion request.
     closing_payout_at: Mapped[datetime | None]
     # When the erasure of a deleted account runs a second time.
     erasure_due_at: Mapped[datetime | None]

@@ -74,6 +74,12 @@ def ensure_not_suspended(user: User) -> None:
         raise ForbiddenError("account_suspended", f"User {user.id} is suspended")
 
 
+def ensure_wallet_not_blocked(user: User) -> None:
+    """Refuse to debit a balance that a contradicted transfer may have inflated."""
+    if user.withdrawals_blocked_at:
+        raise ForbiddenError("withdrawals_blocked", f"The wallet of user {user.id} is blocked")
+
+
 def ensure_can_trade(user: User) -> None:
     """Refuse a new order or job for a user who is suspended or has asked for deletion."""
     ensure_not_suspended(user)

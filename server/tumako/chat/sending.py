@@ -26,7 +26,8 @@ def send_message(
     # The lock serialises sequence numbers, and keeps the parties fixed until the commit.
     order = lock_party_order(sender_id, order_id)
     party_ids = list_party_ids(order)
-    if is_read_only(order):
+    # Erasure has emptied the chat of a deleted customer, and would not see a later message.
+    if is_read_only(order) or (order.closed_at and order.customer.is_deleted):
         raise ConflictError("chat_read_only", f"The chat of order {order_id} is read-only")
     if party_ids == {sender_id}:
         # A party who joins later would never see the message.

@@ -22,6 +22,10 @@ SELECT_ATTRIBUTED_LINK = (
     )
     .execution_options(prepare=True)
 )
+# FOR KEY SHARE conflicts with `lock_promoter_links`, but not with other checkouts or with clicks.
+LOCK_ATTRIBUTED_LINK = SELECT_ATTRIBUTED_LINK.with_for_update(
+    read=True, key_share=True, of=ReferralLink
+)
 
 
 def is_promoter_active(link: ReferralLink) -> bool:
@@ -59,10 +63,14 @@ def attribute_typed_code(customer_id: UUID, store_id: UUID, code: str) -> Referr
     return link
 
 
-def find_attributed_link(customer_id: UUID, store_id: UUID) -> ReferralLink | None:
+def find_attributed_link(
+    customer_id: UUID, store_id: UUID, *, with_lock: bool = False
+) -> ReferralLink | None:
+    """`with_lock` delays the promoter's deletion until the caller's transaction has ended."""
     cutoff = get_now() - get_settings().referral_attribution_window
     parameters = {"customer_id": customer_id, "store_id": store_id, "cutoff": cutoff}
-    link = db.session.scalar(SELECT_ATTRIBUTED_LINK, parameters)
+    statement = LOCK_ATTRIBUTED_LINK if with_lock else SELECT_ATTRIBUTED_LINK
+    link = db.session.scalar(statement, parameters)
     return link if link and is_promoter_active(link) else None
 
 

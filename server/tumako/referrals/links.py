@@ -49,6 +49,11 @@ def get_or_create_link(promoter_id: UUID, product_id: UUID) -> ReferralLink:
     return link or insert_row(ReferralLink(code=generate_unused_code(), **key))
 
 
+def lock_promoter_links(promoter_id: UUID) -> None:
+    """Wait for each checkout that has applied one of the links. Call it before locking a user."""
+    db.session.execute(select(ReferralLink.id).filter_by(promoter_id=promoter_id).with_for_update())
+
+
 def generate_unused_code() -> str:
     while True:
         code = generate_code(CODE_LENGTH, UNAMBIGUOUS_ALPHABET)

@@ -24,6 +24,7 @@ class ReviewRefusal(StrEnum):
     REVIEW_BEFORE_DELIVERY = auto()
     REVIEW_WITHOUT_TARGET = auto()
     REVIEW_OF_SELF = auto()
+    REVIEW_OF_DELETED_USER = auto()
     REVIEW_EXISTS = auto()
 
 
@@ -60,7 +61,9 @@ class ReviewState:
             return ReviewRefusal.REVIEW_WITHOUT_TARGET
         if self.target.user.id == self.rater_id:
             return ReviewRefusal.REVIEW_OF_SELF
-        return ReviewRefusal.REVIEW_EXISTS if self.review else None
+        if self.review:
+            return ReviewRefusal.REVIEW_EXISTS
+        return ReviewRefusal.REVIEW_OF_DELETED_USER if self.target.user.is_deleted else None
 
 
 def get_review_state(rater_id: UUID, order_id: UUID) -> ReviewState:
