@@ -26,7 +26,7 @@ export function Badge({ label, tone = 'accent', icon: Glyph, style }: BadgeProps
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.badge, { backgroundColor: background }]}>
-        {Glyph && <Glyph size={14} color={foreground} />}
+        {Glyph && <Glyph size={14} color={foreground} style={styles.icon} />}
         <Text variant="captionBold" style={{ color: foreground }}>
           {label}
         </Text>
@@ -64,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 3,
     borderRadius: radii.badge,
   },
+  icon: { flexShrink: 0 },
   count: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks';
 import { IconTile, type IllustrationName } from '../icons';
 import { spacing, type Tone } from '../tokens';
 import { Button, type ButtonProps } from './Button';
@@ -25,9 +26,16 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+
   return (
-    <Stack gap="lg" align="center" justify="center" style={styles.container}>
-      <IconTile illustration={illustration} tone={tone} size={144} round />
+    <Stack
+      gap="lg"
+      align="center"
+      justify="center"
+      style={[styles.container, isCompact && styles.compact]}
+    >
+      <IconTile illustration={illustration} tone={tone} size={isCompact ? 80 : 144} round />
       <Stack gap="xs" style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -69,6 +77,7 @@ export function ErrorState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xxl },
+  compact: { paddingVertical: spacing.sm },
   text: { maxWidth: 290 },
   action: { minWidth: 168 },
 });

@@ -2,7 +2,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Stack, Text } from '../components';
 import { IconTile } from '../icons';
@@ -31,7 +31,7 @@ export function ConfirmDialog({
     <ModalWindow label={title} visible onClose={() => onResult(false)}>
       <View style={styles.container}>
         <Card padding="xl" gap="xl" style={styles.dialog}>
-          <Stack gap="sm" align="center">
+          <ScrollView contentContainerStyle={styles.question}>
             <IconTile icon={icon} tone={destructive ? 'danger' : 'accent'} size={56} round />
             <Text role="heading" variant="heading" align="center">
               {title}
@@ -39,7 +39,7 @@ export function ConfirmDialog({
             <Text color="textSecondary" align="center">
               {message}
             </Text>
-          </Stack>
+          </ScrollView>
           <Stack gap="sm">
             <Button
               label={confirmLabel}
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     pointerEvents: 'box-none',
   },
-  dialog: { width: '100%', maxWidth: 340, borderRadius: radii.sheet },
+  question: { alignItems: 'center', gap: spacing.sm },
+  dialog: { flexShrink: 1, width: '100%', maxWidth: 340, borderRadius: radii.sheet },
 });

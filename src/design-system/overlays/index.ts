@@ -1,3 +1,3 @@
 export { OverlayHost, OverlayProvider } from './OverlayProvider';
-export { requestConfirmation, showToast } from './overlayStore';
+export { hideToast, requestConfirmation, showToast } from './overlayStore';
 export * from './Sheet';
