@@ -1,14 +1,11 @@
 """The application factory."""
 
 from pathlib import Path
-from typing import Any
 
+import orjson
 from apiflask import APIFlask
-from flask import Blueprint, Flask, Request, Response, request
-from flask.json.provider import DefaultJSONProvider
-from flask.sessions import SecureCookieSession, SecureCookieSessionInterface
+from flask import Blueprint, Response, request
 from flask_migrate import Migrate
-from pydantic_core import from_json
 from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules, import_string
@@ -16,11 +13,13 @@ from werkzeug.utils import find_modules, import_string
 from tumako.admin.console import configure_console
 from tumako.core.availability import REDIS_SOCKET_OPTIONS
 from tumako.core.context import Concurrency, get_now
-from tumako.core.database import db, run_in_transaction
+from tumako.core.cursor import CompactCursor
+from tumako.core.database import db
 from tumako.core.encryption import create_cipher
 from tumako.core.error_handlers import register_error_handlers
 from tumako.core.event_bus import RedisEventBus
 from tumako.core.events import socketio
+from tumako.core.flask_app import TransactionalApp
 from tumako.core.logs import configure_logging
 from tumako.core.openapi import configure_openapi
 from tumako.core.rate_limits import limiter
@@ -41,30 +40,6 @@ POSTGRESQL_TIMEOUTS = {
     "tcp_user_timeout": 15_000,
 }
 POOL_TIMEOUT_SECONDS = 15
-
-
-class UnsortedJsonProvider(DefaultJSONProvider):
-    sort_keys = False
-
-
-class LazyCookieSessionInterface(SecureCookieSessionInterface):
-    """Creates no signer for a request without cookies, which every API request is."""
-
-    def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
-        if "HTTP_COOKIE" not in request.environ:
-            return self.session_class()
-        return super().open_session(app, request)
-
-
-class TransactionalApp(APIFlask):
-    """Runs each view, with its serialisation, in one database transaction."""
-
-    json_provider_class = UnsortedJsonProvider
-    session_interface = LazyCookieSessionInterface()
-
-    def dispatch_request(self) -> Any:
-        with run_in_transaction():
-            return super().dispatch_request()
 
 
 def create_app(
@@ -114,11 +89,17 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_size": settings.database_pool_size,
             # An overflow connection is closed after each burst, and costs several requests to open.
             "max_overflow": 0,
+            # The connection that was used last has the most statements prepared.
+            "pool_use_lifo": True,
             "pool_timeout": POOL_TIMEOUT_SECONDS,
             # Keeps personal data out of logged database errors.
             "hide_parameters": True,
-            "json_deserializer": from_json,
-            "connect_args": {"options": POSTGRESQL_OPTIONS, **POSTGRESQL_TIMEOUTS},
+            "json_deserializer": orjson.loads,
+            "connect_args": {
+                "options": POSTGRESQL_OPTIONS,
+                "cursor_factory": CompactCursor,
+                **POSTGRESQL_TIMEOUTS,
+            },
         },
     }
 

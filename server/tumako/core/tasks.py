@@ -63,6 +63,8 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             "global_keyprefix": f"{settings.redis_namespace}:",
             # Applies to publishing, for which a request waits. A worker reconnects without limit.
             "max_retries": 0,
+            # A periodic task finds the work of a lost message, so Redis need not track deliveries.
+            "ack_emulation": False,
             **REDIS_SOCKET_OPTIONS,
         },
         broker_connection_max_retries=None,

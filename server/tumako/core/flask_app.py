@@ -1,0 +1,41 @@
+"""The application class, which omits the work that Flask would repeat on every request."""
+
+from collections.abc import Callable
+from typing import Any
+
+import orjson
+from apiflask import APIFlask
+from flask import Flask, Request, Response
+from flask.json.provider import DefaultJSONProvider
+from flask.sessions import SecureCookieSession, SecureCookieSessionInterface
+
+from tumako.core.database import run_in_transaction
+
+
+class OrjsonResponseProvider(DefaultJSONProvider):
+    def response(self, body: object) -> Response:
+        return Response(orjson.dumps(body), content_type=self.mimetype)
+
+
+class ConsoleSessionInterface(SecureCookieSessionInterface):
+    """A request with a bearer token has no cookie session."""
+
+    def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
+        if request.environ.get("HTTP_AUTHORIZATION", "").startswith("Bearer "):
+            return None
+        return super().open_session(app, request)
+
+
+class TransactionalApp(APIFlask):
+    """Runs each view, with its serialisation, in one database transaction."""
+
+    json_provider_class = OrjsonResponseProvider
+    session_interface = ConsoleSessionInterface()
+
+    def dispatch_request(self) -> Any:
+        with run_in_transaction():
+            return super().dispatch_request()
+
+    def ensure_sync(self, func: Callable[..., Any]) -> Callable[..., Any]:
+        """No view or hook is a coroutine function, so none needs to be inspected."""
+        return func
