@@ -99,7 +99,7 @@ def test_search_pages_without_gaps_or_repeats(customer, create_vendor, query):
 
 
 def test_feed_includes_the_callers_store_beyond_the_nearest(create_vendor, settings, monkeypatch):
-    monkeypatch.setattr(settings, "feed_store_count", 2)
+    monkeypatch.setattr(settings, "feed_store_count", 1)
     create_product(create_vendor(100), name="Bread")
     create_product(create_vendor(200), name="Eggs")
     distant_vendor = create_vendor(9000)

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Executable
 
 from tumako.accounts.models import calculate_rating_avg
-from tumako.catalogue import statements
+from tumako.catalogue import feed_statements, search_statements, statements
 from tumako.catalogue.delivery_fees import calculate_delivery_fee
 from tumako.catalogue.hours import calculate_opening_status
 from tumako.catalogue.models import StoreCategory
@@ -21,6 +21,8 @@ from tumako.core.neighbourhoods import find_neighbourhood
 from tumako.core.paging import Cursor, Page
 from tumako.core.schemas import Payload
 from tumako.media.models import get_media_url
+
+SHORT_WORD_MAX_LENGTH = 2
 
 
 class RankCursor(NamedTuple):
@@ -45,8 +47,6 @@ class Scope(NamedTuple):
             **self.pin._asdict(),
             **calculate_bounding_box(self.pin, settings.delivery_max_distance_meters)._asdict(),
             "max_distance_meters": settings.delivery_max_distance_meters,
-            "feed_store_count": settings.feed_store_count,
-            "search_store_count": settings.search_store_count,
             "category": self.category,
         }
 
@@ -73,14 +73,15 @@ def list_products(
     viewer_id: UUID, scope: Scope, limit: int, cursor: Cursor | None = None
 ) -> Page[Payload]:
     """Return the newest products of the `feed_store_count` nearest stores."""
-    parameters = scope.build_parameters() | {"viewer_id": viewer_id}
-    page = fetch_first_match([statements.NEARBY_PRODUCTS], parameters, limit, cursor, Cursor)
+    store_count = get_settings().feed_store_count
+    parameters = scope.build_parameters() | {"viewer_id": viewer_id, "store_count": store_count}
+    page = fetch_first_match([feed_statements.NEARBY_PRODUCTS], parameters, limit, cursor, Cursor)
     return build_product_page(page)
 
 
 def list_store_products(store_id: UUID, limit: int, cursor: Cursor | None = None) -> Page[Payload]:
     parameters = {"store_id": store_id}
-    page = fetch_first_match([statements.STORE_PRODUCTS], parameters, limit, cursor, Cursor)
+    page = fetch_first_match([feed_statements.STORE_PRODUCTS], parameters, limit, cursor, Cursor)
     return build_product_page(page)
 
 
@@ -91,9 +92,17 @@ def search_products(
     store_id: UUID | None = None,
     cursor: RankCursor | None = None,
 ) -> Page[Payload]:
-    parameters = scope.build_parameters() | build_query_parameters(query) | {"store_id": store_id}
-    page = fetch_first_match(statements.PRODUCT_SEARCHES, parameters, limit, cursor, RankCursor)
-    return build_product_page(page)
+    parameters = scope.build_parameters() | build_query_parameters(query)
+    if store_id:
+        candidates = search_statements.SINGLE_STORE_SEARCHES
+        parameters["store_id"] = store_id
+    elif any(len(word) <= SHORT_WORD_MAX_LENGTH for word in parameters["query"].split()):
+        candidates = search_statements.SHORT_WORD_SEARCHES
+        parameters["store_count"] = get_settings().feed_store_count
+    else:
+        candidates = search_statements.NEARBY_SEARCHES
+        parameters["store_count"] = get_settings().search_store_count
+    return build_product_page(fetch_first_match(candidates, parameters, limit, cursor, RankCursor))
 
 
 def get_product(product_id: UUID) -> Payload:

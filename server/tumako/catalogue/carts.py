@@ -20,7 +20,6 @@ SELECT_STORE = (
     select(Store)
     .filter_by(id=bindparam("store_id"))
     .options(joinedload(Store.vendor, innerjoin=True))
-    .execution_options(prepare=True)
 )
 
 

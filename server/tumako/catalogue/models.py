@@ -65,6 +65,7 @@ class Store(RatingMixin, Entity):
     __tablename__ = "stores"
     __table_args__ = (
         Index("ix_stores_active_pin", "lat", "lng", postgresql_where=text("status = 'active'")),
+        Index("ix_stores_position", text("mercator_point(lat, lng)"), postgresql_using="gist"),
         *create_search_indexes("stores"),
     )
 
@@ -84,7 +85,7 @@ class Store(RatingMixin, Entity):
         TSVECTOR, Computed("to_tsvector('simple', search_name)", persisted=True), deferred=True
     )
 
-    vendor: Mapped[User] = relationship()
+    vendor: Mapped[User] = relationship(viewonly=True)
 
     @validates("name")
     def update_search_name(self, _key: str, name: str) -> str:
@@ -160,7 +161,7 @@ class Product(Entity):
         deferred=True,
     )
 
-    store: Mapped[Store] = relationship()
+    store: Mapped[Store] = relationship(viewonly=True)
 
     @validates("name", "description")
     def update_search_column(self, key: str, value: str) -> str:

@@ -47,7 +47,7 @@ class ProductRules(BaseSettings):
     # The product feed draws on this many of the nearest stores.
     feed_store_count: int = 50
     # Search reads this many of the nearest stores, and the others only if those have no match.
-    search_store_count: int = 150
+    search_store_count: int = 100
 
     referral_attribution_window: timedelta = timedelta(days=7)
     # A page click and a first app click from one IP address within this time are one person's.
