@@ -48,6 +48,7 @@ def create_order(
     order = Order(
         type=OrderType.CATALOGUE,
         customer_id=customer_id,
+        store_id=store_id,
         store=quote.store,
         vendor_id=quote.store.vendor_id,
         items=build_items(quote),

@@ -1,12 +1,12 @@
 """Paying for a draft order or a cap raise, from the wallet, by mobile money or both."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy.orm.attributes import set_committed_value
 
 from tumako.accounts.services import ensure_can_trade, lock_user
+from tumako.core.database import db
 from tumako.core.errors import ConflictError, InvalidInputError
-from tumako.core.queries import insert_row
 from tumako.core.tasks import enqueue_task
 from tumako.gateways.interfaces import ProviderName
 from tumako.orders.cap_raises import get_open_cap_raise
@@ -72,6 +72,8 @@ def start_charge(
             due_ngwee=payable.due_ngwee,
         )
     payment = Payment(
+        id=uuid4(),
+        order_id=order.id,
         cap_raise_id=None if payable is order else payable.id,
         user_id=order.customer_id,
         provider=provider,
@@ -79,4 +81,5 @@ def start_charge(
         amount_ngwee=payable.due_ngwee,
     )
     order.payments.append(payment)
-    enqueue_task(process_charge, insert_row(payment).id)
+    db.session.add(payment)
+    enqueue_task(process_charge, payment.id)

@@ -63,7 +63,7 @@ def remove_courier_offer(order: Order) -> None:
     """Take back the offer, also from a courier who has accepted it."""
     close_offer(order)
     notify_party(order, order.courier_id, NotificationType.JOB_REMOVED)
-    order.courier = order.courier_id = None
+    order.set_courier(None)
     order.pickup_lat = order.pickup_lng = None
 
 
@@ -75,14 +75,14 @@ def accept_delivery(courier_id: UUID, order_id: UUID) -> Order:
 
 
 def assign_courier(order: Order, courier_id: UUID) -> None:
-    order.courier = lock_eligible_earner(order, courier_id, Role.COURIER)
+    order.set_courier(lock_eligible_earner(order, courier_id, Role.COURIER))
     close_offer(order)
 
 
 def release_delivery(courier_id: UUID, order_id: UUID, reason: str) -> Order:
     with apply_action(order_id, OrderAction.RELEASE_DELIVERY, courier_id, reason) as order:
         order.released_by_ids = [*order.released_by_ids, courier_id]
-        order.courier = None
+        order.set_courier(None)
         open_offer(order)
         notify_party(order, order.shopper_id or order.vendor_id, NotificationType.COURIER_RELEASED)
     return order

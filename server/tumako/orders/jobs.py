@@ -48,7 +48,7 @@ def lock_eligible_earner(order: Order, user_id: UUID, role: Role) -> User:
 
 def accept_request(shopper_id: UUID, order_id: UUID) -> Order:
     with apply_action(order_id, OrderAction.ACCEPT_REQUEST, Party.CANDIDATE) as order:
-        order.shopper = lock_eligible_earner(order, shopper_id, Role.SHOPPER)
+        order.set_shopper(lock_eligible_earner(order, shopper_id, Role.SHOPPER))
         close_offer(order)
     return order
 
@@ -62,7 +62,7 @@ def release_job(actor: Actor, order_id: UUID, reason: str) -> Order:
             notify_party(order, order.shopper_id, NotificationType.JOB_REMOVED)
         # Offered before the shopper is removed, so that it does not alert them again.
         open_offer(order)
-        order.shopper = None
+        order.set_shopper(None)
     return order
 
 

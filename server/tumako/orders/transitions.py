@@ -44,7 +44,6 @@ def apply_action_to_locked_order(
     transition = find_transition(order, action, actor)
     previous_party_ids = list_party_ids(order)
     yield order
-    db.session.flush()
     if transition.target:
         order.status = transition.target
         run_status_effects(order)
@@ -59,6 +58,7 @@ def apply_action_to_locked_order(
     for user_id in previous_party_ids - list_party_ids(order):
         publish_party_removal(order, user_id)
     publish_update(order)
+    db.session.flush()
 
 
 def find_transition(order: Order, action: OrderAction, actor: Actor) -> Transition:

@@ -1,11 +1,13 @@
 """An order as one reader may see it. Every field that differs between parties is here."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 from tumako.core.database import db
 from tumako.core.errors import NotFoundError
 from tumako.core.geo import Point
+from tumako.core.schemas import Payload
 from tumako.media.models import Media
 from tumako.orders.access import get_parties, get_party_order
 from tumako.orders.enums import OrderAction, OrderStatus, Party
@@ -40,17 +42,20 @@ class OrderView:
         return list(list_transitions(self.order, self.parties))
 
     @property
-    def items(self) -> list[OrderItem]:
-        return [] if Party.COURIER in self.parties else self.order.items
+    def can_see_items(self) -> bool:
+        return Party.COURIER not in self.parties
 
     @property
-    def preview_items(self) -> list[OrderItem]:
+    def items(self) -> list[OrderItem]:
+        return self.order.items if self.can_see_items else []
+
+    @property
+    def preview_items(self) -> Sequence[OrderItem | Payload]:
         return self.items[:PREVIEW_ITEM_COUNT]
 
     @property
     def cap_raises(self) -> list[CapRaise]:
-        is_hidden = self.order.shopper_id is None or Party.COURIER in self.parties
-        return [] if is_hidden else self.order.cap_raises
+        return self.order.cap_raises if self.order.shopper_id and self.can_see_items else []
 
     @property
     def receipts(self) -> list[Receipt]:

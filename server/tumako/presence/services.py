@@ -29,7 +29,7 @@ LOCK_PRESENCE = (
     select(ShopperPresence)
     .filter_by(user_id=bindparam("user_id"))
     .with_for_update(key_share=True)
-    .execution_options(populate_existing=True, prepare=True)
+    .execution_options(populate_existing=True)
 )
 IS_ONLINE = ShopperPresence.online & (
     ShopperPresence.updated_at > bindparam("stale_cutoff", callable_=get_stale_cutoff)

@@ -20,6 +20,9 @@ SELECT_NEXT_CREDIT = (
     .limit(1)
     .execution_options(prepare=True)
 )
+SELECT_ENTRIES = (
+    select(WalletTxn).options(joinedload(WalletTxn.withdrawal)).execution_options(prepare=True)
+)
 
 
 @dataclass(frozen=True)
@@ -48,11 +51,9 @@ def get_entry(user_id: UUID, entry_id: UUID) -> WalletTxn:
 def list_entries(
     user_id: UUID, limit: int, cursor: Cursor | None = None, kind: EntryKind | None = None
 ) -> Page[WalletTxn]:
-    statement = (
-        select(WalletTxn).filter_by(user_id=user_id).options(joinedload(WalletTxn.withdrawal))
-    )
+    statement = SELECT_ENTRIES.where(WalletTxn.user_id == user_id)
     if kind:
-        statement = statement.filter_by(kind=kind)
+        statement = statement.where(WalletTxn.kind == kind)
     return fetch_page(statement, WalletTxn, limit, cursor)
 
 

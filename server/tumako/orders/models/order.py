@@ -92,18 +92,29 @@ class Order(Entity):
     close_note: Mapped[str | None]
     failure_resolution: Mapped[FailureResolution | None]
 
-    store: Mapped[Store | None] = relationship()
-    customer: Mapped[User] = relationship(foreign_keys=[customer_id])
-    vendor: Mapped[User | None] = relationship(foreign_keys=[vendor_id])
-    shopper: Mapped[User | None] = relationship(foreign_keys=[shopper_id])
-    courier: Mapped[User | None] = relationship(foreign_keys=[courier_id])
+    # These are written through their id columns, because every flush examines each relationship
+    # that is not view-only.
+    store: Mapped[Store | None] = relationship(viewonly=True)
+    customer: Mapped[User] = relationship(foreign_keys=[customer_id], viewonly=True)
+    vendor: Mapped[User | None] = relationship(foreign_keys=[vendor_id], viewonly=True)
+    shopper: Mapped[User | None] = relationship(foreign_keys=[shopper_id], viewonly=True)
+    courier: Mapped[User | None] = relationship(foreign_keys=[courier_id], viewonly=True)
+    events: Mapped[list[OrderEvent]] = relationship(order_by=OrderEvent.id, viewonly=True)
+    payments: Mapped[list[Payment]] = relationship(order_by=Payment.sequence, viewonly=True)
+
     items: Mapped[list[OrderItem]] = relationship(order_by=OrderItem.position)
-    events: Mapped[list[OrderEvent]] = relationship(order_by=OrderEvent.id)
     cap_raises: Mapped[list[CapRaise]] = relationship(order_by=CapRaise.created_at)
-    payments: Mapped[list[Payment]] = relationship(order_by=Payment.sequence)
     receipts: Mapped[list[Receipt]] = relationship(
         order_by=Receipt.created_at, cascade="all, delete-orphan"
     )
+
+    def set_shopper(self, shopper: User | None) -> None:
+        self.shopper = shopper
+        self.shopper_id = shopper.id if shopper else None
+
+    def set_courier(self, courier: User | None) -> None:
+        self.courier = courier
+        self.courier_id = courier.id if courier else None
 
     @property
     def delivery_agent_id(self) -> UUID | None:
