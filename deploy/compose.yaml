@@ -31,6 +31,10 @@ x-api: &api
     interval: 10s
     start_period: 30s
 
+x-worker: &worker
+  <<: *server
+  entrypoint: celery -A tumako.worker worker --without-gossip --without-mingle --without-heartbeat
+
 services:
   nginx:
     image: nginx:stable
@@ -50,10 +54,20 @@ services:
   api-2: *api
 
   worker:
-    <<: *server
-    command: >-
-      celery -A tumako.worker worker --concurrency 16
-      --without-gossip --without-mingle --without-heartbeat
+    <<: *worker
+    command: --queues default --concurrency 3
+
+  worker-mtn:
+    <<: *worker
+    command: --queues mtn --concurrency 8
+
+  worker-airtel:
+    <<: *worker
+    command: --queues airtel --concurrency 8
+
+  worker-sms:
+    <<: *worker
+    command: --queues sms --concurrency 1
 
   beat:
     <<: *server

@@ -1,21 +1,28 @@
+import re
 import subprocess
-import sys
+from contextlib import contextmanager
 
 import pytest
-import requests
 
+from dev.processes import build_module_command
 from dev.settings import SERVER_DIRECTORY
+from tests.fakes.faulty_provider import Fault
 from tests.fakes.provider_servers import (
     FakeAirtelServer,
     FakeKannelServer,
     FakeMtnServer,
     build_production_variables,
 )
-from tests.support.database import list_rows
-from tests.support.live_server import TIMEOUT_SECONDS, LiveServer, wait_until
-from tests.support.orders import create_draft_request, get_order
+from tests.support.database import get_row, list_rows
+from tests.support.live_server import LiveServer, wait_until
+from tests.support.orders import MOBILE_MONEY, create_draft_request, get_order
+from tumako.core.tasks import QUEUE_NAMES, get_task_name
+from tumako.notifications.sms import send_due_sms
+from tumako.orders.deadlines import enforce_order_deadlines
 from tumako.payments.models import Payment
 from tumako.production import create_app
+
+WORKER_OPTIONS = "--concurrency=1 --without-gossip --without-mingle --without-heartbeat"
 
 
 @pytest.fixture
@@ -36,12 +43,23 @@ def api(settings):
         yield server
 
 
-@pytest.fixture
-def worker():
-    command = [sys.executable, "-m", "celery", "-A", "tumako.worker", "worker", "--concurrency=1"]
+@contextmanager
+def run_worker(options=""):
+    command = build_module_command(f"celery -A tumako.worker worker {WORKER_OPTIONS} {options}")
     with subprocess.Popen(command, cwd=SERVER_DIRECTORY) as process:
-        yield
-        process.terminate()
+        try:
+            yield
+        finally:
+            process.terminate()
+
+
+def post_payment(api, customer, provider):
+    """Return the id of the new order that the payment is for."""
+    order_id = create_draft_request(customer)
+    path, headers = f"/orders/{order_id}/payments", {"Idempotency-Key": order_id}
+    body = MOBILE_MONEY | {"provider": provider}
+    api.send_request(customer, "POST", path, headers, json=body).raise_for_status()
+    return order_id
 
 
 @pytest.mark.parametrize(
@@ -62,36 +80,56 @@ def test_malformed_airtel_key_stops_the_start(monkeypatch):
 
 
 def test_cli_checks_the_ledger():
-    command = [sys.executable, "-m", "flask", "--app", "tumako.production", "ledger", "check"]
+    command = build_module_command("flask --app tumako.production ledger check")
 
     output = subprocess.check_output(command, cwd=SERVER_DIRECTORY, text=True)
 
     assert output == "The ledger balances.\n"
 
 
-def test_api_sends_a_sign_in_code_through_kannel(api, servers):
-    requests.post(
-        f"{api.url}/auth/request-code", json={"phone": "097 123 4567"}, timeout=TIMEOUT_SECONDS
-    )
+def test_api_sends_a_sign_in_code_through_kannel_without_a_worker(api, servers, anonymous):
+    api.send_request(anonymous, "POST", "/auth/request-code", json={"phone": "097 123 4567"})
 
     assert [message["to"] for message in servers["kannel"].messages] == ["+260971234567"]
 
 
-@pytest.mark.usefixtures("worker")
-def test_worker_charges_through_mtn_and_its_callback_posts_the_order(api, servers, customer):
-    order_id = create_draft_request(customer)
-    requests.post(
-        f"{api.url}/orders/{order_id}/payments",
-        json={"provider": "mtn", "phone": "0961234567"},
-        headers={"Authorization": f"Bearer {customer.token}", "Idempotency-Key": "payment"},
-        timeout=TIMEOUT_SECONDS,
-    )
-    (reference,) = wait_until(lambda: servers["mtn"].transfers)
-    wait_until(lambda: list_rows(Payment, lease_expires_at=None))
+def test_worker_charges_through_mtn_and_its_callback_posts_the_order(
+    api, servers, customer, anonymous
+):
+    with run_worker():
+        order_id = post_payment(api, customer, "mtn")
+        (reference,) = wait_until(lambda: servers["mtn"].transfers)
+        wait_until(lambda: list_rows(Payment, lease_expires_at=None))
 
-    servers["mtn"].approve_transfer(reference)
-    requests.put(
-        f"{api.url}/callbacks/mtn", json={"externalId": str(reference)}, timeout=TIMEOUT_SECONDS
-    )
+        servers["mtn"].approve_transfer(reference)
+        api.send_request(anonymous, "PUT", "/callbacks/mtn", json={"externalId": str(reference)})
 
-    assert wait_until(lambda: get_order(customer, order_id)["status"] == "posted")
+        assert wait_until(lambda: get_order(customer, order_id)["status"] == "posted")
+
+
+def test_unresponsive_provider_does_not_delay_the_other_queues(api, servers, customer):
+    servers["mtn"].fault = Fault.TIMEOUT_AFTER_RECORDING
+    with run_worker("--queues=mtn"), run_worker("--exclude-queues=mtn"):
+        post_payment(api, customer, "mtn")
+        wait_until(lambda: servers["mtn"].transfers)
+
+        post_payment(api, customer, "airtel")
+        wait_until(lambda: servers["airtel"].transfers)
+
+        assert get_row(Payment, provider="mtn").lease_expires_at, "The MTN call has already ended"
+        servers["mtn"].stop_event.set()
+
+
+def test_compose_file_has_a_worker_for_each_queue():
+    compose_text = (SERVER_DIRECTORY.parent / "deploy" / "compose.yaml").read_text()
+
+    assert set(re.findall(r"--queues (\w+)", compose_text)) == set(QUEUE_NAMES)
+
+
+@pytest.mark.parametrize(
+    ("task", "expected_queue"), [(send_due_sms, "sms"), (enforce_order_deadlines, "default")]
+)
+def test_periodic_task_is_routed_to_its_queue(app, task, expected_queue):
+    route = app.extensions["celery"].amqp.router.route({}, get_task_name(task))
+
+    assert route["queue"].name == expected_queue

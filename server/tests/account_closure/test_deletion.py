@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from tests.fakes.faulty_provider import Fault
@@ -5,8 +7,9 @@ from tests.support.catalogue import create_product
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success, get_error
 from tests.support.clock import advance_time
-from tests.support.database import get_row
+from tests.support.database import get_row, is_blocking_a_query
 from tests.support.disputes import open_dispute, post_dismissal, post_refund
+from tests.support.live_server import wait_until
 from tests.support.money import create_withdrawal, fund_wallet, post_withdrawal
 from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import (
@@ -22,6 +25,7 @@ from tests.support.referrals import create_link, open_link
 from tumako.accounts.models import Role, User
 from tumako.catalogue.models import Store
 from tumako.gateways.interfaces import TransferOutcome
+from tumako.orders import catalogue_orders
 from tumako.orders.models import Order
 from tumako.payments.models import Payment, Withdrawal
 
@@ -121,6 +125,22 @@ def test_an_open_referred_order_blocks_its_promoter(customer, vendor, promoter):
     create_catalogue_order(customer, vendor)
 
     assert request_deletion(promoter)["hasIndirectOrder"]
+    assert not is_deleted(promoter)
+
+
+def test_an_uncommitted_checkout_blocks_its_promoter(customer, vendor, promoter, monkeypatch):
+    save_draft = catalogue_orders.save_draft
+
+    def save_draft_during_deletion(order):
+        deletion = executor.submit(request_deletion, promoter)
+        wait_until(lambda: deletion.done() or is_blocking_a_query())
+        return save_draft(order)
+
+    monkeypatch.setattr(catalogue_orders, "save_draft", save_draft_during_deletion)
+    with ThreadPoolExecutor() as executor:
+        create_catalogue_order(customer, vendor, "draft")
+
+    assert get_row(Order).promoter_id == promoter.user_id
     assert not is_deleted(promoter)
 
 

@@ -10,7 +10,14 @@ from tests.support.money import (
     post_withdrawal,
 )
 from tests.support.notifications import list_open_alert_kinds
-from tests.support.orders import get_balances, get_order
+from tests.support.orders import (
+    MOBILE_MONEY,
+    create_draft_request,
+    create_posted_request,
+    get_balances,
+    get_order,
+    post_action,
+)
 from tumako.core.database import run_in_transaction
 from tumako.core.errors import ConflictError, InvalidInputError
 from tumako.gateways.interfaces import TransferOutcome
@@ -33,6 +40,14 @@ def report_outcome(provider, outcome):
     provider.complete_pending(outcome)
     provider.outcome = TransferOutcome.SUCCESS
     advance_time(minutes=1)
+
+
+@pytest.fixture
+def blocked_customer(customer, withdrawal_id, faulty_provider):
+    """A customer with K60, whose payout was settled as paid and then reported as failed."""
+    settle_transfer(withdrawal_id, is_paid=True)
+    report_outcome(faulty_provider, TransferOutcome.FAILED)
+    return customer
 
 
 @pytest.mark.parametrize("kind", ["payment", "withdrawal"])
@@ -172,24 +187,35 @@ def test_payout_made_twice_is_recovered_only_when_the_balance_covers_it(
     assert get_balances(customer) == (3_000, 0)
 
 
-def test_payout_wrongly_settled_as_paid_is_restored_by_the_admin(
-    customer, withdrawal_id, faulty_provider
-):
-    settle_transfer(withdrawal_id, is_paid=True)
-    report_outcome(faulty_provider, TransferOutcome.FAILED)
-    assert get_balances(customer) == (6_000, 0)
+def test_payout_wrongly_settled_as_paid_is_restored_by_the_admin(blocked_customer, withdrawal_id):
+    assert get_balances(blocked_customer) == (6_000, 0)
 
     run_service(correct_withdrawal, withdrawal_id)
 
-    assert get_balances(customer) == (10_000, 0)
+    assert get_balances(blocked_customer) == (10_000, 0)
 
 
-def test_unblocked_user_stays_unblocked(customer, withdrawal_id, faulty_provider):
-    settle_transfer(withdrawal_id, is_paid=True)
-    report_outcome(faulty_provider, TransferOutcome.FAILED)
+def test_blocked_user_cannot_pay_from_the_wallet(blocked_customer):
+    order_id = create_draft_request(blocked_customer)
 
-    run_service(services.unblock_withdrawals, customer.user_id)
+    response = post_action(
+        blocked_customer, order_id, "payments", MOBILE_MONEY | {"useWallet": True}
+    )
+
+    assert get_error(response) == (403, "withdrawals_blocked")
+    assert get_balances(blocked_customer) == (6_000, 0)
+
+
+def test_blocked_user_can_pay_by_mobile_money(blocked_customer):
+    order_id = create_posted_request(blocked_customer)
+
+    assert get_order(blocked_customer, order_id)["status"] == "posted"
+
+
+def test_unblocked_user_stays_unblocked(blocked_customer):
+    run_service(services.unblock_withdrawals, blocked_customer.user_id)
+
     advance_time(hours=1)
 
-    assert post_withdrawal(customer, 2_000).status_code == 200
+    assert post_withdrawal(blocked_customer, 2_000).status_code == 200
     assert list_open_alert_kinds() == []

@@ -49,7 +49,7 @@ def test_interrupted_payout_is_sent_once(customer, faulty_provider, fault):
 
 
 def test_payout_whose_task_was_lost_is_still_sent(customer, faulty_provider, monkeypatch):
-    monkeypatch.setattr(withdrawals, "enqueue_task", lambda *_arguments: None)
+    monkeypatch.setattr(withdrawals, "enqueue_task", lambda *_arguments, **_options: None)
     create_withdrawal(customer, 4_000)
 
     advance_time(seconds=3)

@@ -50,8 +50,6 @@ class ProductRules(BaseSettings):
     search_store_count: int = 100
 
     referral_attribution_window: timedelta = timedelta(days=7)
-    # A page click and a first app click from one IP address within this time are one person's.
-    referral_ip_match_window: timedelta = timedelta(hours=1)
     referral_pages_per_ip_per_minute: int = 600
 
     credit_hold_duration: timedelta = timedelta(hours=24)

@@ -9,7 +9,7 @@ from tumako.accounts.models import User
 from tumako.core.context import get_gateways, get_now, get_settings
 from tumako.core.database import commit_transaction, db
 from tumako.core.due_rows import process_due_rows
-from tumako.core.tasks import register_periodic_task
+from tumako.core.tasks import SMS_QUEUE, register_periodic_task
 from tumako.gateways.interfaces import SmsDeliveryError
 from tumako.notifications.models import Notification, NotificationType
 from tumako.notifications.retries import POLL_INTERVAL, get_retry_time
@@ -62,7 +62,7 @@ def cancel_sms(order_id: object, *notification_types: NotificationType) -> None:
     )
 
 
-@register_periodic_task(POLL_INTERVAL)
+@register_periodic_task(POLL_INTERVAL, queue=SMS_QUEUE)
 def send_due_sms() -> None:
     process_due_rows(Notification, Notification.sms_due_at <= get_now(), send_fallback_sms)
 

@@ -59,7 +59,7 @@ def create_order(
         lat=lat,
         lng=lng,
     )
-    if link := find_attributed_link(customer_id, store_id):
+    if link := find_attributed_link(customer_id, store_id, with_lock=True):
         apply_referral(order, link)
     if previous_order_id:
         previous_order = lock_order(previous_order_id)

@@ -7,7 +7,7 @@ from tumako.accounts.services import lock_user
 from tumako.catalogue.stock import reserve_stock
 from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
-from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
+from tumako.core.tasks import register_periodic_task, register_task
 from tumako.gateways.interfaces import TransferOutcome, TransferResult
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind, NotificationType
@@ -31,7 +31,7 @@ from tumako.payments.transfers import (
     TransferChange,
     claim_transfer,
     complete_transfer,
-    list_due_transfer_ids,
+    enqueue_due_transfers,
     record_attempt,
     run_attempt,
 )
@@ -51,8 +51,7 @@ def find_payable(order: Order, cap_raise_id: UUID | None) -> Payable | None:
 
 @register_periodic_task(timedelta(seconds=3))
 def enqueue_due_charges() -> None:
-    for payment_id in list_due_transfer_ids(Payment):
-        enqueue_task(process_charge, payment_id)
+    enqueue_due_transfers(Payment, process_charge)
 
 
 @register_task

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm.attributes import set_committed_value
 
-from tumako.accounts.services import ensure_can_trade, lock_user
+from tumako.accounts.services import ensure_can_trade, ensure_wallet_not_blocked, lock_user
 from tumako.core.database import db
 from tumako.core.errors import ConflictError, InvalidInputError
 from tumako.core.tasks import enqueue_task
@@ -45,6 +45,7 @@ def pay_order(
             ensure_can_trade(customer)
         # The wallet is debited once, and that part stays paid across retries.
         if use_wallet and payable.paid_ngwee == 0:
+            ensure_wallet_not_blocked(customer)
             pay_from_wallet(order, payable)
         if payable.due_ngwee:
             start_charge(order, payable, provider, phone)
@@ -82,4 +83,4 @@ def start_charge(
     )
     order.payments.append(payment)
     db.session.add(payment)
-    enqueue_task(process_charge, payment.id)
+    enqueue_task(process_charge, payment.id, queue=provider)

@@ -1,5 +1,6 @@
 """Sends a transfer to its provider and polls it until its result is certain."""
 
+from collections.abc import Callable
 from datetime import datetime, timedelta
 from enum import Enum, auto
 from functools import cache
@@ -12,6 +13,7 @@ from tumako.core.context import get_gateways, get_now
 from tumako.core.database import commit_transaction, db
 from tumako.core.money import format_kwacha
 from tumako.core.queries import build_lock_statement, lock_row
+from tumako.core.tasks import enqueue_task
 from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
 from tumako.notifications.alerts import alert_admin, resolve_alerts
 from tumako.notifications.models import AlertKind
@@ -55,9 +57,10 @@ def build_due_condition(model: type[Transfer]) -> ColumnElement[bool]:
     return (model.next_attempt_at <= now) & is_free
 
 
-def list_due_transfer_ids(model: type[Transfer]) -> list[UUID]:
-    statement = select(model.id).where(build_due_condition(model)).order_by(model.next_attempt_at)
-    return list(db.session.scalars(statement))
+def enqueue_due_transfers(model: type[Transfer], task: Callable[[UUID], None]) -> None:
+    statement = select(model.id, model.provider).where(build_due_condition(model))
+    for transfer_id, provider in db.session.execute(statement.order_by(model.next_attempt_at)):
+        enqueue_task(task, transfer_id, queue=provider)
 
 
 @cache

@@ -62,7 +62,8 @@ def requery_transfer(transfer_id: UUID) -> None:
     """Have the worker query the provider now."""
     transfer = get_transfer(transfer_id)
     schedule_poll(transfer)
-    enqueue_task(process_charge if isinstance(transfer, Payment) else process_payout, transfer_id)
+    task = process_charge if isinstance(transfer, Payment) else process_payout
+    enqueue_task(task, transfer_id, queue=transfer.provider)
 
 
 def settle_transfer(transfer_id: UUID, *, is_paid: bool, external_ref: str, note: str) -> None:

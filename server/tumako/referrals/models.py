@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tumako.accounts.models import User
@@ -41,18 +41,9 @@ class PageClick(Entity):
     """
 
     __tablename__ = "referral_page_clicks"
-    __table_args__ = (
-        Index(None, "created_at"),
-        Index(
-            "ix_referral_page_clicks_with_digest",
-            "created_at",
-            postgresql_where=text("ip_digest IS NOT NULL"),
-        ),
-    )
+    __table_args__ = (Index(None, "created_at"),)
 
     link_id: Mapped[UUID] = mapped_column(ForeignKey("referral_links.id"))
-    # A keyed hash of the link and the IP address. Cleared after `referral_ip_match_window`.
-    ip_digest: Mapped[bytes | None] = mapped_column(index=True)
 
 
 class AccountClick(Base):

@@ -9,7 +9,7 @@ from tumako.accounts.services import lock_user
 from tumako.core.database import db
 from tumako.core.errors import ConflictError
 from tumako.core.queries import has_row, lock_row
-from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
+from tumako.core.tasks import register_periodic_task, register_task
 from tumako.gateways.interfaces import FailureReason, TransferOutcome, TransferResult
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AdminAlert, AlertKind, NotificationType
@@ -26,7 +26,7 @@ from tumako.payments.transfers import (
     TransferChange,
     claim_transfer,
     complete_transfer,
-    list_due_transfer_ids,
+    enqueue_due_transfers,
     record_attempt,
     run_attempt,
 )
@@ -36,8 +36,7 @@ from tumako.wallet.models import ENTRY_STATUS_BY_TRANSFER_STATUS, WalletTxn
 
 @register_periodic_task(timedelta(seconds=3))
 def enqueue_due_payouts() -> None:
-    for withdrawal_id in list_due_transfer_ids(Withdrawal):
-        enqueue_task(process_payout, withdrawal_id)
+    enqueue_due_transfers(Withdrawal, process_payout)
 
 
 @register_task

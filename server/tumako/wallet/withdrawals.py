@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from tumako.accounts.models import User
-from tumako.accounts.services import ensure_not_suspended, lock_user
+from tumako.accounts.services import ensure_not_suspended, ensure_wallet_not_blocked, lock_user
 from tumako.core.context import get_settings
 from tumako.core.database import db
-from tumako.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from tumako.core.errors import ConflictError, InvalidInputError
 from tumako.core.local_time import get_day_start, get_local_date
 from tumako.core.queries import insert_row
 from tumako.core.tasks import enqueue_task
@@ -89,15 +89,14 @@ def start_withdrawal(
         Withdrawal(user_id=user_id, provider=provider, msisdn=phone, amount_ngwee=amount_ngwee)
     )
     entry = add_entry(user_id, EntryReason.WITHDRAWAL, amount_ngwee, EntrySource(withdrawal.id))
-    enqueue_task(process_payout, withdrawal.id)
+    enqueue_task(process_payout, withdrawal.id, queue=provider)
     return entry
 
 
 def ensure_can_withdraw(user: User, amount_ngwee: int) -> None:
     ensure_not_suspended(user)
+    ensure_wallet_not_blocked(user)
     limits = get_withdrawal_limits(user.id)
-    if limits.is_blocked:
-        raise ForbiddenError("withdrawals_blocked", f"Withdrawals of user {user.id} are blocked")
     available_ngwee = get_available_balance(user.id)
     if amount_ngwee > available_ngwee:
         raise InvalidInputError(
