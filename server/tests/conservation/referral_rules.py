@@ -13,7 +13,6 @@ from tests.support.database import get_row, list_rows
 from tests.support.referrals import create_link, open_link
 from tumako.orders.enums import OrderType
 from tumako.orders.models import Order
-from tumako.orders.settlement import is_settled_as_delivered
 from tumako.wallet.models import EntryReason, WalletTxn
 
 INITIAL_BASIS_POINTS = [1_250, 0, 725]
@@ -74,6 +73,6 @@ class ReferralRules(CatalogueRules):
         for order in list_rows(Order, type=OrderType.CATALOGUE):
             if order.id in self.expected_commissions:
                 assert order.commission_ngwee == self.expected_commissions[order.id]
-            expected_ngwee = order.commission_ngwee if is_settled_as_delivered(order) else 0
+            expected_ngwee = order.commission_ngwee if order.is_settled_as_delivered else 0
             assert credited_ngwee_by_order.get(order.id, 0) == expected_ngwee
             assert order.promoter_id != order.customer_id

@@ -10,7 +10,6 @@ from tumako.core.errors import ConflictError, NotFoundError
 from tumako.gateways.interfaces import ProviderName
 from tumako.orders.access import get_party_order
 from tumako.orders.models import Order
-from tumako.orders.settlement import is_settled_as_delivered
 from tumako.payments.models import TransferStatus
 from tumako.wallet.models import EntryKind, WalletTxn
 from tumako.wallet.services import list_order_entries
@@ -74,7 +73,7 @@ def get_digital_receipt(reader_id: UUID, order_id: UUID) -> DigitalReceipt:
 def get_receipt_state(order: Order) -> ReceiptState:
     if order.closed_at is None:
         return ReceiptState.OPEN
-    return ReceiptState.COMPLETED if is_settled_as_delivered(order) else ReceiptState.REFUNDED
+    return ReceiptState.COMPLETED if order.is_settled_as_delivered else ReceiptState.REFUNDED
 
 
 def list_payments(order: Order, customer_entries: list[WalletTxn]) -> list[ReceiptPayment]:

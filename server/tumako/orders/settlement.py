@@ -8,7 +8,7 @@ from tumako.accounts.models import Role
 from tumako.notifications.models import NotificationType
 from tumako.notifications.services import notify_user
 from tumako.notifications.sms import cancel_sms
-from tumako.orders.enums import CapRaiseStatus, FailureResolution, OrderStatus, OrderType
+from tumako.orders.enums import CapRaiseStatus, FailureResolution, OrderType
 from tumako.orders.models import CapRaise, Order
 from tumako.orders.notifications import notify_party
 from tumako.orders.pricing import calculate_courier_earning, calculate_sale_earning
@@ -27,15 +27,8 @@ def build_entry_source(order: Order, source_id: UUID) -> EntrySource:
     return EntrySource(source_id, order.id, order.reference, order.is_disputed)
 
 
-def is_settled_as_delivered(order: Order) -> bool:
-    return (
-        order.status == OrderStatus.DELIVERED
-        or order.failure_resolution == FailureResolution.SETTLE_AS_DELIVERED
-    )
-
-
 def settle_order(order: Order) -> None:
-    if is_settled_as_delivered(order):
+    if order.is_settled_as_delivered:
         order.refund_ngwee = order.paid_ngwee - order.subtotal_ngwee - order.fee_ngwee
         refund = Share(order.customer_id, EntryReason.UNSPENT_CAP, order.refund_ngwee)
         pay_shares(order, [*list_earner_shares(order), refund])

@@ -1958,6 +1958,7 @@ export type DeletionBlockers = {
 };
 export type DeletionState = {
   blockers: DeletionBlockers;
+  hasFailedClosingPayout: boolean;
   isCancellable: boolean;
   isClosingPayoutDue: boolean;
   requestedAt: string | null;
@@ -2107,12 +2108,14 @@ export type OrderStore = {
   name: string;
 };
 export type OrderSummary = {
+  abandonedAt: string | null;
   closedAt: string | null;
   createdAt: string;
   customerName: string;
   deadlineAt: string | null;
   earningNgwee: number | null;
   id: string;
+  isSettledAsDelivered: boolean;
   itemCount: number;
   neighbourhood: string | null;
   previewItems: ItemPreview[];
@@ -2358,6 +2361,7 @@ export type Order = {
   id: string;
   isCallAllowed: boolean;
   isDeliveryCodeLocked: boolean;
+  isSettledAsDelivered: boolean;
   itemCount: number;
   items: OrderItem[];
   neighbourhood: string | null;
@@ -2564,6 +2568,7 @@ export type ReviewState = {
         | 'review_before_delivery'
         | 'review_without_target'
         | 'review_of_self'
+        | 'review_of_deleted_user'
         | 'review_exists'
         | null
       )
@@ -2571,6 +2576,7 @@ export type ReviewState = {
         | 'review_before_delivery'
         | 'review_without_target'
         | 'review_of_self'
+        | 'review_of_deleted_user'
         | 'review_exists'
         | null
       );
@@ -2793,6 +2799,7 @@ export type VendorOrderCounts = {
   ready: number;
 };
 export type VendorOrder = {
+  abandonedAt: string | null;
   allowedActions: (
     | 'pay'
     | 'confirm_payment'
@@ -2833,6 +2840,7 @@ export type VendorOrder = {
   destination: Destination | null;
   earningNgwee: number | null;
   id: string;
+  isSettledAsDelivered: boolean;
   itemCount: number;
   neighbourhood: string | null;
   offeredAt: string | null;

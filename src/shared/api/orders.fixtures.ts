@@ -98,6 +98,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     offeredAt: null,
     overdueAt: null,
     abandonedAt: null,
+    isSettledAsDelivered: false,
     closedAt: null,
     ...overrides,
   };

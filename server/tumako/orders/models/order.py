@@ -132,6 +132,13 @@ class Order(Entity):
         return self.status in ACTIVE_STATUSES
 
     @property
+    def is_settled_as_delivered(self) -> bool:
+        return (
+            self.status == OrderStatus.DELIVERED
+            or self.failure_resolution == FailureResolution.SETTLE_AS_DELIVERED
+        )
+
+    @property
     def is_delivery_code_locked(self) -> bool:
         return self.wrong_code_count >= get_settings().delivery_code_max_attempts
 

@@ -40,7 +40,9 @@ class OrderSummarySchema(ResponseSchema):
     refund_ngwee = fields.Integer(attribute="order.refund_ngwee")
     created_at = fields.DateTime(attribute="order.created_at")
     deadline_at = fields.DateTime(attribute="order.deadline_at", allow_none=True)
+    abandoned_at = fields.DateTime(attribute="order.abandoned_at", allow_none=True)
     closed_at = fields.DateTime(attribute="order.closed_at", allow_none=True)
+    is_settled_as_delivered = fields.Boolean(attribute="order.is_settled_as_delivered")
 
     earning_ngwee = fields.Integer(allow_none=True)
     preview_items = fields.List(fields.Nested(ItemPreviewSchema))
@@ -69,7 +71,6 @@ class OrderSchema(OrderSummarySchema):
     paid_at = fields.DateTime(attribute="order.paid_at", allow_none=True)
     offered_at = fields.DateTime(attribute="order.offered_at", allow_none=True)
     overdue_at = fields.DateTime(attribute="order.overdue_at", allow_none=True)
-    abandoned_at = fields.DateTime(attribute="order.abandoned_at", allow_none=True)
     close_reason = EnumField(CloseReason, attribute="order.close_reason", allow_none=True)
     close_note = fields.String(attribute="order.close_note", allow_none=True)
 
