@@ -135,6 +135,14 @@ describe('openScreen', () => {
     },
   );
 
+  test('announces a switch of role', async () => {
+    await renderNavigator();
+
+    await act(async () => openScreen({ ...CHAT_TARGET, role: 'vendor' }));
+
+    expect(screen.getByText(/^Switched to Vendor/)).toBeOnTheScreen();
+  });
+
   test('does not push the current screen again', async () => {
     await renderNavigator();
 

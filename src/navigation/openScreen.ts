@@ -2,8 +2,10 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { showToast } from '@/design-system';
 import { useCurrentRole } from '@/hooks/useSession';
 import { useSwitchRole } from '@/hooks/useSwitchRole';
+import { i18n } from '@/shared/i18n';
 import type { Role } from '@/shared/redux/sessionSlice';
 
 import { navigationRef } from './navigationRef';
@@ -63,6 +65,7 @@ export function PendingScreenOpener(): null {
     if (target?.role && target.role !== currentRole) {
       // The effect runs again once the navigator has rendered the new role.
       switchRole(target.role);
+      showToast(i18n.t('switchedToRole', { role: i18n.t(`roles.${target.role}`) }));
     } else if (target) {
       setPendingTarget(undefined);
       navigateToTarget(target);

@@ -2,26 +2,32 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ToastContainer } from 'react-native-root-toast';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row, STATUS_ICONS, Text } from '../components';
 import { createThemedStyles } from '../theme';
 import { radii, spacing, themes } from '../tokens';
 import { hideToast, type ToastMessage } from './overlayStore';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 100;
-const SUCCESS_DURATION_MS = 2500;
-const DEFAULT_DURATION_MS = 5000;
+/** Clears a footer above the tab bar, and a footer with two buttons. */
+const BOTTOM_OFFSET = 168;
+const MIN_SUCCESS_DURATION_MS = 2500;
+const MIN_DURATION_MS = 5000;
+const DURATION_PER_CHARACTER_MS = 60;
 
 /** The message that `showToast` displays. */
 export function Toast({ message, tone }: ToastMessage): ReactNode {
   const styles = useStyles();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const insets = useSafeAreaInsets();
   const StatusIcon = STATUS_ICONS[tone];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const durationMs = tone === 'success' ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS;
+    const durationMs = Math.max(
+      tone === 'success' ? MIN_SUCCESS_DURATION_MS : MIN_DURATION_MS,
+      message.length * DURATION_PER_CHARACTER_MS,
+    );
     const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
   }, [message, tone]);
@@ -30,7 +36,7 @@ export function Toast({ message, tone }: ToastMessage): ReactNode {
     <ToastContainer
       visible
       duration={0}
-      position={-(BOTTOM_OFFSET + keyboardHeight)}
+      position={-(BOTTOM_OFFSET + Math.max(keyboardHeight, insets.bottom))}
       keyboardAvoiding={false}
       opacity={1}
       shadow={false}
