@@ -30,7 +30,7 @@ test('verified profile, profile-editor and help', async ({ server, openApp }) =>
   await page.getByRole('button', { name: 'Back' }).click();
 
   await openProfileRow(page, 'Help');
-  await page.getByRole('button', { name: 'Why are my earnings pending?' }).click();
+  await page.getByRole('button', { name: 'How am I paid back for shopping?' }).click();
   await expect(page.getByText('Call support', { exact: true })).toBeVisible();
   await captureScreen(page, 'help');
 });

@@ -81,3 +81,8 @@
   .account .avatar, .account strong { display: none; }
   .account .link { min-height: 44px; }
 }
+
+@media (width < 640px) {
+  h1 { font-size: 1.375rem; }
+  .dialog .card { padding: 20px; }
+}

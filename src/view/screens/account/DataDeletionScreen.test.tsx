@@ -26,19 +26,15 @@ test('each blocker opens the screen that clears it', async () => {
   ]);
 });
 
-test('a request can be cancelled', async () => {
-  const blockers = { pendingNgwee: 3600 };
-  const cancelledState = buildDeletionState(blockers, { requestedAt: null, isCancellable: false });
-  fakeApi.stub('GET /me/deletion', buildDeletionState(blockers));
-  fakeApi.stub('DELETE /me/deletion', () => {
-    fakeApi.stub('GET /me/deletion', cancelledState);
-    return cancelledState;
-  });
-  await renderScreen(DataDeletionScreen);
+test('cancelling the request closes the screen', async () => {
+  fakeApi.stub('GET /me/deletion', buildDeletionState({ pendingNgwee: 3600 }));
+  fakeApi.stub('DELETE /me/deletion', buildDeletionState({}, { requestedAt: null }));
+  const { navigationActions } = await renderScreen(DataDeletionScreen);
 
   await pressButton('Keep my account');
 
-  expect(await screen.findByRole('button', { name: 'Request data deletion' })).toBeOnTheScreen();
+  expect(await screen.findByText(/^Your account stays/)).toBeOnTheScreen();
+  expect(navigationActions).toMatchObject([{ type: 'GO_BACK' }]);
 });
 
 test('a refused closing payout shows the reason', async () => {

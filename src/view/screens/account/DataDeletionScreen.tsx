@@ -12,8 +12,8 @@ import {
   Stack,
 } from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { useAppNavigation } from '@/navigation';
 import { api, useGetDeletionStateQuery, type DeletionState } from '@/shared/api';
-import { translateError } from '@/shared/i18n';
 import { formatKwacha } from '@/shared/utils';
 import { QueryView, StackHeader } from '@/view/elements';
 
@@ -82,20 +82,21 @@ function NewRequestFooter({ state }: { state: DeletionState }): ReactNode {
 
 function PendingRequestFooter({ state }: { state: DeletionState }): ReactNode {
   const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
   const cancellation = useOnlineAction(api.endpoints.cancelDeletion);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const amountNgwee = state.blockers.availableNgwee;
 
   async function cancelRequest(): Promise<void> {
-    const { error } = await cancellation.run({});
-    showToast(
-      error ? translateError(error) : t('deletion.cancelled'),
-      error ? 'danger' : 'success',
-    );
+    if ((await cancellation.run({})).ok) {
+      showToast(t('deletion.cancelled'));
+      navigation.goBack();
+    }
   }
 
   return (
     <Stack gap="sm">
+      <FieldMessage error={cancellation.errorMessage} />
       {state.isClosingPayoutDue && (
         <Button
           label={t('deletion.payout.open', { amount: formatKwacha(amountNgwee) })}

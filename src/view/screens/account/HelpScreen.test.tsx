@@ -19,7 +19,9 @@ test('dials the support number of the server', async () => {
 
 test.each([
   ['customer', 'Orders'],
-  ['shopper', 'Earning'],
+  ['shopper', 'Jobs'],
+  ['vendor', 'Selling'],
+  ['promoter', 'Promoting'],
 ] as const)('a %s starts on the topic %s', async (lastRole, expected) => {
   await renderScreen(HelpScreen, { user: buildUser({ lastRole }) });
 

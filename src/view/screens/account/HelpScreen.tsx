@@ -23,17 +23,28 @@ import {
 import { useCurrentRole } from '@/hooks/useSession';
 import { useDeviceServices } from '@/services';
 import { useGetConfigQuery } from '@/shared/api';
+import type { Role } from '@/shared/redux/sessionSlice';
 import { formatPhone } from '@/shared/utils';
 import { QueryView, StackHeader } from '@/view/elements';
 
-const TOPICS = ['orders', 'money', 'earning', 'account'] as const;
+const TOPICS = ['money', 'account', 'orders', 'jobs', 'selling', 'promoting'] as const;
 
 type Topic = (typeof TOPICS)[number];
 
+/** The topic that is listed first, and selected on opening. */
+const MAIN_TOPIC_BY_ROLE: Record<Role, Topic> = {
+  customer: 'orders',
+  shopper: 'jobs',
+  courier: 'jobs',
+  vendor: 'selling',
+  promoter: 'promoting',
+};
+
 export function HelpScreen(): ReactNode {
   const { t } = useTranslation('help');
-  const role = useCurrentRole();
-  const [topic, setTopic] = useState<Topic>(role === 'customer' ? 'orders' : 'earning');
+  const mainTopic = MAIN_TOPIC_BY_ROLE[useCurrentRole() ?? 'customer'];
+  const topics = [mainTopic, ...TOPICS.filter(name => name !== mainTopic)];
+  const [topic, setTopic] = useState(mainTopic);
 
   return (
     <Screen header={<StackHeader title={t('title')} subtitle={t('subtitle')} />}>
@@ -41,7 +52,7 @@ export function HelpScreen(): ReactNode {
       <SectionHeader title={t('questions')} />
       <ChipRow
         label={t('questions')}
-        options={TOPICS.map(value => ({ value, label: t(`topics.${value}.title`) }))}
+        options={topics.map(value => ({ value, label: t(`topics.${value}.title`) }))}
         value={topic}
         onChange={setTopic}
       />
@@ -69,12 +80,14 @@ function SupportContacts(): ReactNode {
             tone="success"
             title={t('call')}
             subtitle={formatPhone(supportPhone)}
+            trailing={null}
             onPress={() => appLauncher.openDialer(supportPhone).catch(reportMissingApp)}
           />
           <ListRow
             icon={Mail}
             title={t('email')}
             subtitle={supportEmail}
+            trailing={null}
             onPress={() => appLauncher.openUrl(`mailto:${supportEmail}`).catch(reportMissingApp)}
           />
         </ListGroup>

@@ -8,7 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListGroup, ListRow, Screen, SectionHeader } from '@/design-system';
+import { ListGroup, ListRow, Screen, SectionHeader } from '@/design-system';
 import { useCurrentRole } from '@/hooks/useSession';
 import type { TabScreenProps } from '@/navigation';
 import { TabHeader } from '@/view/elements';
@@ -18,6 +18,7 @@ import { ReputationSection } from './components/ReputationSection';
 import { RoleSection } from './components/RoleSection';
 import { SignOutRow } from './components/SignOutRow';
 import { ThemeSection } from './components/ThemeSection';
+import { DeletionBanner } from './deletion/DeletionBanner';
 import { useProfile } from './hooks/useProfile';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactNode {
@@ -28,21 +29,14 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactN
     return null;
   }
   const isDeletionRequested = user.deletionRequestedAt !== null;
-  const openDeletion = (): void => navigation.navigate('DataDeletion');
   const subtitle = t('profile.subtitle', { role: t(`common:roles.${role}`) });
 
   return (
     <Screen header={<TabHeader icon={UserRound} title={t('profile.title')} subtitle={subtitle} />}>
-      {isDeletionRequested && (
-        <Banner
-          tone="warning"
-          message={t('deletion.banner')}
-          action={{ label: t('deletion.review'), onPress: openDeletion }}
-        />
-      )}
+      {isDeletionRequested && <DeletionBanner />}
       <IdentityCard user={user} />
-      <ReputationSection user={user} />
       <RoleSection heldRoles={user.roles} />
+      <ReputationSection user={user} />
       <ThemeSection />
       <ListGroup>
         {user.roles.includes('customer') && (
@@ -80,7 +74,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactN
           tone="neutral"
           title={t(isDeletionRequested ? 'deletion.title' : 'deletion.request')}
           subtitle={isDeletionRequested ? t('deletion.inProgress') : undefined}
-          onPress={openDeletion}
+          onPress={() => navigation.navigate('DataDeletion')}
         />
       </ListGroup>
       <ListGroup>

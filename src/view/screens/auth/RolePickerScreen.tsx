@@ -1,7 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, Screen, SelectableCard, Stack } from '@/design-system';
+import {
+  Button,
+  IconTile,
+  Screen,
+  SelectableCard,
+  Stack,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useSignOut } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation';
 import type { Role } from '@/shared/redux/sessionSlice';
@@ -15,6 +22,7 @@ const INITIAL_ROLES: Role[] = ['customer', 'vendor', 'promoter', 'shopper'];
 export function RolePickerScreen({ navigation }: RootScreenProps<'RolePicker'>): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const signOut = useSignOut();
+  const isCompact = useIsCompactLayout();
   const [selectedRole, setSelectedRole] = useState<Role>('customer');
 
   return (
@@ -41,7 +49,7 @@ export function RolePickerScreen({ navigation }: RootScreenProps<'RolePicker'>):
             leading={
               <IconTile
                 {...ROLE_ARTWORK[role]}
-                size={68}
+                size={isCompact ? 44 : 68}
                 background={role === selectedRole ? 'card' : undefined}
               />
             }

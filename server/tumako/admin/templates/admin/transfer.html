@@ -9,7 +9,7 @@
   {% set can_correct = is_withdrawal and transfer.provider_status not in (none, transfer.status) %}
   {% if transfer.contradicted_at and user.withdrawals_blocked_at %}
     {{ ui.banner(
-      'This user cannot withdraw until you unblock them on their page.',
+      'This user cannot withdraw or pay from their wallet until you unblock them on their page.',
       title='The provider contradicted the recorded result',
     ) }}
   {% endif %}

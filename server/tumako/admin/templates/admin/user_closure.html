@@ -33,7 +33,7 @@
       url_for('.suspend_user', user_id=user.id),
       'Suspend',
       suspension_form,
-      'They are signed out, their store is paused and their unstarted jobs are released. Their other active orders raise alerts.',
+      'They are signed out, their store is paused and their unstarted jobs are released. Their other active orders raise alerts. Any deletion request is cancelled.',
     ) }}
   {% endif %}
 {% endcall %}

@@ -3,7 +3,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Divider, Hero, IconButton, Row, Stack, Text } from '@/design-system';
+import {
+  Badge,
+  Divider,
+  Hero,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { User } from '@/shared/redux/sessionSlice';
 import { formatInLusaka, formatPhone } from '@/shared/utils';
@@ -12,17 +21,23 @@ import { UserAvatar } from '@/view/elements';
 export function IdentityCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
+  const details = (
+    <Row gap="xs" justify="space-between" wrap>
+      <Text color="onBrandSecondary">{formatPhone(user.phone)}</Text>
+      {user.verified && <Badge label={t('common:verified')} icon={BadgeCheck} tone="gold" />}
+    </Row>
+  );
 
   return (
     <Hero>
       <Row>
-        <UserAvatar user={user} size={62} />
+        <UserAvatar user={user} size={isCompact ? 48 : 62} />
         <Stack gap="xs" flex>
-          <Text variant="heading" color="onBrand" numberOfLines={2}>
+          <Text variant={isCompact ? 'title' : 'heading'} color="onBrand" numberOfLines={3}>
             {user.name}
           </Text>
-          <Text color="onBrandSecondary">{formatPhone(user.phone)}</Text>
-          {user.verified && <Badge label={t('common:verified')} icon={BadgeCheck} tone="gold" />}
+          {!isCompact && details}
         </Stack>
         <IconButton
           round
@@ -32,15 +47,12 @@ export function IdentityCard({ user }: { user: User }): ReactNode {
           onPress={() => navigation.navigate('ProfileEditor')}
         />
       </Row>
+      {isCompact && details}
       <Divider color="onBrandBorder" />
-      <Row justify="space-between" wrap>
+      <Row gap="sm" justify="space-between" wrap>
         <Figure
           label={t('profile.rating')}
-          value={
-            user.ratingAvg === null
-              ? t('profile.unrated')
-              : t('profile.ratingValue', { rating: user.ratingAvg.toFixed(1) })
-          }
+          value={user.ratingAvg?.toFixed(1) ?? t('profile.unrated')}
         />
         {user.completedJobCount > 0 ? (
           <Figure label={t('profile.jobCount')} value={String(user.completedJobCount)} />
