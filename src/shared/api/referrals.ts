@@ -1,12 +1,14 @@
 import { api, createPagedQuery, excludeFromOfflineCache } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { defineOutboxAction } from '@/shared/outbox';
+import { startAppListening } from '@/shared/redux/listenerMiddleware';
 import type { PendingClick } from '@/shared/redux/pendingReferralSlice';
 
 api.enhanceEndpoints({
   endpoints: {
     applyReferralCode: { invalidatesTags: ['Referral'] },
-    createReferralLink: { invalidatesTags: ['Referral'] },
+    // A refusal means that the listed product is outdated.
+    createReferralLink: { invalidatesTags: link => [link ? 'Referral' : 'Product'] },
     getPromoterStats: { providesTags: ['Wallet'] },
     getStoreReferral: { providesTags: ['Referral'], keepUnusedDataFor: 0 },
   },
@@ -21,6 +23,28 @@ export const linkStatsPages = createPagedQuery(api.endpoints.listLinkStats, () =
 ]);
 
 excludeFromOfflineCache(api.endpoints.getStoreReferral);
+
+// Adds a new link to its product's rows, so that it can be shared again without a connection.
+startAppListening({
+  matcher: api.endpoints.createReferralLink.matchFulfilled,
+  effect: ({ payload: link }, { dispatch, getState }) => {
+    const entries = api.util
+      .selectInvalidatedBy(getState(), ['Product'])
+      .filter(({ endpointName }) => endpointName === promotableProductPages.name);
+    for (const { originalArgs } of entries) {
+      dispatch(
+        promotableProductPages.updatePages(originalArgs, pages => {
+          const product = pages
+            .flatMap(({ items }) => items)
+            .find(({ id }) => id === link.productId);
+          if (product) {
+            product.linkUrl = link.url;
+          }
+        }),
+      );
+    }
+  },
+});
 
 /** Counts the click, and applies its link to the user's next order from the product's store. */
 export const recordClickAction = defineOutboxAction({

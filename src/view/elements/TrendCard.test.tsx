@@ -21,6 +21,7 @@ test.each([
   [10_000, '12% more than the week before'],
   [22_400, '50% less than the week before'],
   [11_210, 'About the same as the week before'],
+  [200, 'K110 more than the week before'],
   [0, 'K112 more than the week before'],
 ])('against %i ngwee the change reads "%s"', async (previousAmountNgwee, expected) => {
   await renderCard(previousAmountNgwee);

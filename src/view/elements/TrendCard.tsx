@@ -14,6 +14,8 @@ export type DayCount = GetSalesReportApiArg['dayCount'];
 
 const WEEK_DAY_COUNT = 7;
 const DAY_COUNTS: DayCount[] = [WEEK_DAY_COUNT, 30];
+/** A larger increase, such as any from zero, is shown in kwacha. */
+const MAX_PERCENT = 999;
 const DIRECTION_STYLES = {
   more: { icon: TrendingUp, tone: 'success' },
   less: { icon: TrendingDown, tone: 'warning' },
@@ -101,7 +103,7 @@ function ChangeBadge({ trend }: { trend: Trend }): ReactNode {
   const sign = differenceNgwee > 0 ? 'more' : 'less';
   const direction = percent === 0 ? 'same' : sign;
   const label = t(`trend.${direction}`, {
-    change: previousAmountNgwee === 0 ? formatKwacha(differenceNgwee) : `${percent}%`,
+    change: percent > MAX_PERCENT ? formatKwacha(differenceNgwee) : `${percent}%`,
     period: t(days.length === WEEK_DAY_COUNT ? 'trend.previousWeek' : 'trend.previousMonth'),
   });
 

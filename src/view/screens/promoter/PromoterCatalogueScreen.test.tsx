@@ -1,5 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi, pressButton, renderScreen } from '@testing';
+import { createErrorResponse, fakeApi, pressButton, renderScreen, setConnected } from '@testing';
 
 import { buildStats, LINK, PRODUCT } from '@/shared/api/referrals.fixtures';
 import { PromoterCatalogueScreen } from './PromoterCatalogueScreen';
@@ -45,6 +45,38 @@ test('Copy link uses an existing link without a request', async () => {
 
   expect(services.clipboard.history).toEqual([LINK.url]);
   expect(fakeApi.getRequests(CREATE_ROUTE)).toEqual([]);
+});
+
+test('a new link can be shared again without a connection', async () => {
+  const { services } = await renderScreen(PromoterCatalogueScreen);
+  await pressButton('Copy link to Forest honey');
+  await screen.findByText('Link copied');
+  await setConnected(services, false);
+
+  await pressButton('Share Forest honey');
+
+  expect(services.shareSheet.history).toEqual([expect.stringContaining(LINK.url)]);
+});
+
+test("a product's sheet shows its description", async () => {
+  fakeApi.stub('GET /products/:id', { ...PRODUCT, description: 'From Kabompo' });
+  await renderScreen(PromoterCatalogueScreen);
+
+  await pressButton(/^Forest honey/);
+
+  expect(await screen.findByText('From Kabompo')).toBeOnTheScreen();
+});
+
+test('a product whose link is refused leaves the list', async () => {
+  fakeApi.stub(CREATE_ROUTE, () => {
+    fakeApi.stub(PRODUCTS_ROUTE, { items: [], nextCursor: null });
+    return createErrorResponse(404, 'product_not_found');
+  });
+  await renderScreen(PromoterCatalogueScreen);
+
+  await pressButton('Share Forest honey');
+
+  expect(await screen.findByText('Nothing to share yet')).toBeOnTheScreen();
 });
 
 test('a refused link is explained and nothing is shared', async () => {

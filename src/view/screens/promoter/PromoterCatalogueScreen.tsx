@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Row, Screen, SearchField, Stack } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useGetPromoterStatsQuery, type PromotableProduct } from '@/shared/api';
 import { promotableProductPages } from '@/shared/api/referrals';
@@ -14,6 +15,9 @@ import { ProductSheet } from './catalogue/ProductSheet';
 import { PromotableProductCard } from './catalogue/PromotableProductCard';
 import { SortButton, type ProductSort } from './catalogue/SortButton';
 import { useSheetItem } from './sharing/useSheetItem';
+
+/** After this long on another screen, prices and rates are refetched. */
+const STALE_AFTER_MS = 60_000;
 
 function CatalogueHeader(): ReactNode {
   const { t } = useTranslation('promoter');
@@ -34,6 +38,7 @@ export function PromoterCatalogueScreen(): ReactNode {
   const { item: selectedProduct, openItem, visibility } = useSheetItem<PromotableProduct>();
   const isFiltered = query !== '' || category !== undefined;
   const emptyKey = isFiltered ? 'noResults' : 'empty';
+  useRefreshOnReturn(list.refresh, STALE_AFTER_MS);
 
   const renderProduct = useCallback(
     ({ item }: { item: PromotableProduct }) => (

@@ -64,3 +64,15 @@ test('without links, leads to the catalogue', async () => {
 
   expect(navigationActions).toMatchObject([{ payload: { name: 'PromoterCatalogue' } }]);
 });
+
+test('omits the chart until a commission has been earned', async () => {
+  const stats = buildStats();
+  const totals = { ...stats.totals, pendingNgwee: 0, availableNgwee: 0 };
+  fakeApi.stub('GET /promoter/links', { items: [buildLinkStats()], nextCursor: null });
+  fakeApi.stub('GET /promoter/stats', { ...stats, totals });
+
+  await renderScreen(PromoterStatsScreen);
+
+  await screen.findByText('Awaiting delivery');
+  expect(screen.queryByRole('slider')).toBeNull();
+});

@@ -12,6 +12,7 @@ import { PagedListView, QueryView, TabHeader, TrendCard, type DayCount } from '@
 
 import { useSheetItem } from './sharing/useSheetItem';
 import { CommissionStages } from './stats/CommissionStages';
+import { getEarnedNgwee } from './stats/getEarnedNgwee';
 import { LinkRow } from './stats/LinkRow';
 import { LinkSheet } from './stats/LinkSheet';
 import { ResultsHero } from './stats/ResultsHero';
@@ -37,12 +38,14 @@ export function PromoterStatsScreen({ navigation }: TabScreenProps<'PromoterStat
         {({ totals, earnings }) => (
           <>
             <ResultsHero title={t('stats.totalEarned')} results={totals} />
-            <TrendCard
-              title={t('stats.commission')}
-              trend={earnings}
-              pendingDayCount={query.isFetching ? dayCount : undefined}
-              onDayCountChange={setDayCount}
-            />
+            {getEarnedNgwee(totals) > 0 && (
+              <TrendCard
+                title={t('stats.commission')}
+                trend={earnings}
+                pendingDayCount={query.isFetching ? dayCount : undefined}
+                onDayCountChange={setDayCount}
+              />
+            )}
             <CommissionStages results={totals} />
           </>
         )}

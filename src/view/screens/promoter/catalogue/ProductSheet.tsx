@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillRow, Divider, Note, Row, Stack, Text } from '@/design-system';
-import type { PromotableProduct } from '@/shared/api';
+import { useGetProductQuery, type PromotableProduct } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
 import { Thumbnail } from '@/view/elements';
 
@@ -16,6 +16,7 @@ interface ProductSheetProps extends SheetVisibility {
 
 export function ProductSheet({ product, ...visibility }: ProductSheetProps): ReactNode {
   const { t } = useTranslation('promoter');
+  const { currentData: details } = useGetProductQuery({ productId: product.id });
   const description = [product.storeName, product.neighbourhood].filter(Boolean).join(' · ');
 
   return (
@@ -29,6 +30,7 @@ export function ProductSheet({ product, ...visibility }: ProductSheetProps): Rea
           </Text>
         </Stack>
       </Row>
+      {details?.description ? <Text>{details.description}</Text> : null}
       <BillRow label={t('product.price')} value={formatKwacha(product.priceNgwee)} />
       <BillRow label={t('product.rate')} value={`${product.commissionPct}%`} />
       <Divider />
