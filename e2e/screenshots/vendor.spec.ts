@@ -107,6 +107,7 @@ test('vendor-orders', async ({ openApp, server }) => {
   await expect(page.getByText(/^Answer within/).first()).toBeVisible();
   await captureScreen(page, 'vendor-orders', 'alerts');
   await page.getByRole('button', { name: 'Not now' }).click();
+  await expect(page.getByText('Background alerts are off')).toBeHidden();
   await captureScreen(page, 'vendor-orders');
 
   await openVendorOrder(page);

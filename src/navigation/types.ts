@@ -4,6 +4,7 @@ import type { StackNavigationOptions, StackScreenProps } from '@react-navigation
 import type { ComponentType } from 'react';
 
 import type { StoreSummary } from '@/shared/api';
+import type { OrderStage } from '@/shared/api/vendorOrders';
 import type { Role } from '@/shared/redux/sessionSlice';
 
 export type TabParamList = {
@@ -16,7 +17,7 @@ export type TabParamList = {
   JobList: undefined;
 
   VendorDashboard: undefined;
-  VendorOrders: undefined;
+  VendorOrders: { stage: OrderStage } | undefined;
   VendorProducts: undefined;
 
   PromoterCatalogue: undefined;

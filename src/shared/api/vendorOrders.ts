@@ -8,6 +8,8 @@ import { cacheOrder } from './orders';
 
 export type OrderStage = ListVendorOrdersApiArg['stage'];
 
+export const OPEN_STAGES = ['new', 'preparing', 'ready'] as const;
+
 interface OrderTarget {
   orderId: string;
   reference: string;

@@ -163,6 +163,7 @@ test('deletes a product after confirmation', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Delete this product' }));
   await pressButton('Delete product');
 
+  await screen.findByText('Tomatoes deleted');
   await waitFor(() => expect(fakeApi.getRequests('DELETE /vendor/products/:id')).toHaveLength(1));
 });
 

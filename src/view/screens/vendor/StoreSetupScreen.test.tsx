@@ -1,4 +1,4 @@
-import { createErrorResponse, fakeApi, renderScreen } from '@testing';
+import { fakeApi, renderScreen } from '@testing';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { OrderAlertService } from './store/OrderAlertService';
@@ -87,17 +87,6 @@ test('saves a preset with one day changed to close after midnight', async () => 
   });
 });
 
-test('explains why a paused store cannot be reopened', async () => {
-  stubOwnStore(buildVendorStore({ status: 'paused' }));
-  fakeApi.stub('PATCH /vendor/store', createErrorResponse(403, 'deletion_requested'));
-  await renderScreen(StoreSetupScreen, { user: VENDOR_USER });
-
-  await pressControl('switch', 'Take orders');
-
-  expect(await screen.findByText(/You asked us to delete your data/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Take orders' })).not.toBeChecked();
-});
-
 test('background alerts run until the store is paused', async () => {
   const { services } = await renderSettings();
   const startService = jest.spyOn(services.foregroundService, 'start');
@@ -108,4 +97,14 @@ test('background alerts run until the store is paused', async () => {
   await pressControl('switch', 'Take orders');
 
   await waitFor(() => expect(stopService).toHaveBeenCalledWith('orderAlerts'));
+});
+
+test('a deletion request disables the switch that reopens the store', async () => {
+  stubOwnStore(buildVendorStore({ status: 'paused' }));
+
+  await renderScreen(StoreSetupScreen, {
+    user: { ...VENDOR_USER, deletionRequestedAt: '2026-03-04T08:00:00Z' },
+  });
+
+  expect(await screen.findByRole('switch', { name: 'Take orders' })).toBeDisabled();
 });

@@ -4,7 +4,14 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, Row, Screen, SkeletonList } from '@/design-system';
+import {
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  SkeletonList,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useAppNavigation } from '@/navigation';
@@ -19,6 +26,7 @@ import {
   type DayCount,
 } from '@/view/elements';
 
+import { OpenOrders } from './dashboard/OpenOrders';
 import { RecentReviews } from './dashboard/RecentReviews';
 import { TopProducts } from './dashboard/TopProducts';
 import { PausedBanner } from './store/PausedBanner';
@@ -39,6 +47,7 @@ function Dashboard({ store }: { store: VendorStore }): ReactNode {
   return (
     <Screen header={<StoreHeader store={store} />} onRefresh={query.refetch}>
       {store.status === 'paused' && <PausedBanner />}
+      <OpenOrders />
       <QueryView
         // `data` keeps the other period on screen until the selected one has loaded.
         query={{ ...query, currentData: query.data }}
@@ -76,10 +85,11 @@ function StoreHeader({ store }: { store: VendorStore }): ReactNode {
   const { t } = useTranslation('vendor');
   const navigation = useAppNavigation();
   const now = useServerNow();
+  const isCompact = useIsCompactLayout();
 
   return (
     <TabHeader
-      leading={<StoreLogo store={store} />}
+      leading={!isCompact && <StoreLogo store={store} />}
       title={store.name}
       subtitle={
         store.status === 'paused'

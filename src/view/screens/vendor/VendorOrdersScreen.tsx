@@ -2,41 +2,55 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, EmptyState, Screen, type IllustrationName } from '@/design-system';
+import { ChipRow, EmptyState, Screen } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
-import { useAppNavigation } from '@/navigation';
+import { useServerNow } from '@/hooks/useServerNow';
+import { useAppNavigation, type TabScreenProps } from '@/navigation';
 import { useGetVendorOrderCountsQuery, type VendorOrder, type VendorStore } from '@/shared/api';
-import { vendorOrderPages, type OrderStage } from '@/shared/api/vendorOrders';
+import { OPEN_STAGES, vendorOrderPages, type OrderStage } from '@/shared/api/vendorOrders';
+import { formatOpeningStatus } from '@/shared/utils';
 import { PagedListView, TabHeader } from '@/view/elements';
 
 import { AlertsPrompt } from './orders/AlertsPrompt';
 import { CloseOrderSheet } from './orders/CloseOrderSheet';
+import { STAGE_ILLUSTRATIONS } from './orders/stageIllustrations';
 import { VendorOrderCard } from './orders/VendorOrderCard';
 import { PausedBanner } from './store/PausedBanner';
 import { StoreGate } from './store/StoreGate';
 import { useOrderAlerts } from './store/useOrderAlerts';
 
-const OPEN_STAGES = ['new', 'preparing', 'ready'] as const;
-const EMPTY_ILLUSTRATIONS: Record<OrderStage, IllustrationName> = {
-  new: 'bell',
-  preparing: 'basket',
-  ready: 'scooter',
-  done: 'receipt',
-};
-
-export function VendorOrdersScreen(): ReactNode {
+export function VendorOrdersScreen({
+  navigation,
+  route,
+}: TabScreenProps<'VendorOrders'>): ReactNode {
   const { t } = useTranslation('vendor');
 
-  return <StoreGate title={t('orders.title')}>{store => <StoreOrders store={store} />}</StoreGate>;
+  return (
+    <StoreGate title={t('orders.title')}>
+      {store => (
+        <StoreOrders
+          store={store}
+          stage={route.params?.stage ?? 'new'}
+          onStageChange={stage => navigation.setParams({ stage })}
+        />
+      )}
+    </StoreGate>
+  );
 }
 
-function StoreOrders({ store }: { store: VendorStore }): ReactNode {
+interface StoreOrdersProps {
+  store: VendorStore;
+  stage: OrderStage;
+  onStageChange: (stage: OrderStage) => void;
+}
+
+function StoreOrders({ store, stage, onStageChange }: StoreOrdersProps): ReactNode {
   const { t } = useTranslation('vendor');
   const navigation = useAppNavigation();
-  const [stage, setStage] = useState<OrderStage>('new');
   const [orderToReject, setOrderToReject] = useState<VendorOrder>();
   const list = usePagedList(vendorOrderPages, { stage });
   const { data: counts, refetch: refetchCounts } = useGetVendorOrderCountsQuery();
+  const now = useServerNow();
   const alerts = useOrderAlerts();
 
   const renderCard = useCallback(
@@ -50,7 +64,7 @@ function StoreOrders({ store }: { store: VendorStore }): ReactNode {
   const emptyAction = nonEmptyStage
     ? {
         label: t('orders.goToStage', { stage: t(`orders.stages.${nonEmptyStage}.label`) }),
-        onPress: () => setStage(nonEmptyStage),
+        onPress: () => onStageChange(nonEmptyStage),
       }
     : {
         label: t('products.open'),
@@ -60,7 +74,15 @@ function StoreOrders({ store }: { store: VendorStore }): ReactNode {
   return (
     <Screen
       scroll={false}
-      header={<TabHeader icon={ReceiptText} title={t('orders.title')} subtitle={store.name} />}
+      header={
+        <TabHeader
+          icon={ReceiptText}
+          title={t('orders.title')}
+          subtitle={
+            store.openingStatus.isOpen ? store.name : formatOpeningStatus(store.openingStatus, now)
+          }
+        />
+      }
     >
       <ChipRow
         label={t('orders.stage')}
@@ -70,7 +92,7 @@ function StoreOrders({ store }: { store: VendorStore }): ReactNode {
           count: value === 'done' ? 0 : counts?.[value],
         }))}
         value={stage}
-        onChange={setStage}
+        onChange={onStageChange}
       />
       <PagedListView
         key={stage}
@@ -86,7 +108,7 @@ function StoreOrders({ store }: { store: VendorStore }): ReactNode {
         }
         empty={
           <EmptyState
-            illustration={EMPTY_ILLUSTRATIONS[stage]}
+            illustration={STAGE_ILLUSTRATIONS[stage]}
             title={t(`orders.stages.${stage}.emptyTitle`)}
             message={t(`orders.stages.${stage}.emptyMessage`)}
             action={{ ...emptyAction, variant: nonEmptyStage ? 'primary' : 'secondary' }}

@@ -84,7 +84,7 @@ test('searches the loaded products without a connection', async () => {
   const { services } = await renderProducts();
   await setConnected(services, false);
 
-  fireEvent.changeText(screen.getByLabelText('Search your products'), ' ONI');
+  fireEvent.changeText(screen.getByLabelText('Search products'), ' ONI');
 
   await waitFor(() => expect(screen.queryByText('Tomatoes')).not.toBeOnTheScreen());
   expect(screen.getByText('Onions')).toBeOnTheScreen();

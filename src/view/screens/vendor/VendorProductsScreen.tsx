@@ -3,7 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipRow, EmptyState, Screen, SearchField } from '@/design-system';
+import {
+  Button,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation';
@@ -32,6 +42,8 @@ export function VendorProductsScreen(): ReactNode {
 function Inventory({ store }: { store: VendorStore }): ReactNode {
   const { t } = useTranslation('vendor');
   const navigation = useAppNavigation();
+  // A compact layout has no room for a footer, so its action is beside the search field.
+  const isCompact = useIsCompactLayout();
   const [filter, setFilter] = useState<InventoryFilter>('all');
   const { query, field } = useSearchText();
   const list = useInventory(filter, query);
@@ -85,9 +97,20 @@ function Inventory({ store }: { store: VendorStore }): ReactNode {
     <Screen
       scroll={false}
       header={<TabHeader icon={Package} title={t('products.title')} subtitle={store.name} />}
-      footer={!hasNoProducts && field.value === '' && <Button {...addAction} size="medium" />}
+      footer={
+        !isCompact &&
+        !hasNoProducts &&
+        field.value === '' && <Button {...addAction} size="medium" />
+      }
     >
-      {!hasNoProducts && <SearchField {...field} label={t('products.search')} />}
+      {!hasNoProducts && (
+        <Row gap="sm">
+          <Stack flex>
+            <SearchField {...field} label={t('products.search')} />
+          </Stack>
+          {isCompact && <IconButton {...addAction} variant="primary" size={48} round />}
+        </Row>
+      )}
       <PagedListView
         // The key resets the scroll offset, so that a search starts at its first result.
         key={query}

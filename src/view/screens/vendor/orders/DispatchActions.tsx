@@ -52,7 +52,7 @@ export function DispatchActions({ job }: JobProps): ReactNode {
       ]
     : [
         {
-          label: t('detail.handOver'),
+          label: t(job.courier ? 'detail.handOver' : 'detail.handOverToAnyCourier'),
           icon: Handshake,
           onPress: () => navigation.navigate('Handover', target),
         },

@@ -5,20 +5,12 @@ import { BillRow, Card, Divider } from '@/design-system';
 import type { Order } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
 
-function getOwnDeliveryEarning({ courier, events, deliveryEarningNgwee }: Order): number {
-  const isOwnDelivery =
-    courier === null && events.some(({ action }) => action === 'start_delivery');
-  return isOwnDelivery ? (deliveryEarningNgwee ?? 0) : 0;
-}
-
-export function calculateVendorEarning(order: Order): number {
-  return (order.earningNgwee ?? 0) + getOwnDeliveryEarning(order);
-}
+import { calculateVendorEarning } from './calculateVendorEarning';
 
 export function EarningBill({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('vendor');
   const commissionNgwee = order.commissionNgwee ?? 0;
-  const deliveryNgwee = getOwnDeliveryEarning(order);
+  const { deliveryNgwee, deductedNgwee, totalNgwee } = calculateVendorEarning(order);
 
   return (
     <Card>
@@ -33,11 +25,14 @@ export function EarningBill({ order }: { order: Order }): ReactNode {
       {deliveryNgwee > 0 && (
         <BillRow label={t('detail.delivery')} value={formatKwacha(deliveryNgwee)} />
       )}
+      {deductedNgwee > 0 && (
+        <BillRow label={t('detail.deduction')} value={formatKwacha(-deductedNgwee)} />
+      )}
       <Divider dashed />
       <BillRow
         total
         label={t('detail.total')}
-        value={formatKwacha(calculateVendorEarning(order))}
+        value={formatKwacha(totalNgwee)}
         valueColor="success"
       />
     </Card>

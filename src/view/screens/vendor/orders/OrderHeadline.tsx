@@ -12,13 +12,15 @@ import {
   type IllustrationName,
 } from '@/design-system';
 import type { Order } from '@/shared/api';
-import { formatKwacha } from '@/shared/utils';
+import { formatDateTime, formatKwacha } from '@/shared/utils';
 
 import { AnswerDeadline } from './AnswerDeadline';
-import { calculateVendorEarning } from './EarningBill';
+import { calculateVendorEarning } from './calculateVendorEarning';
 import { getOrderPhase, type OrderPhase } from './orderPhase';
 
-const PHASE_ILLUSTRATIONS: Record<Exclude<OrderPhase, 'undelivered'>, IllustrationName> = {
+type EarningPhase = Exclude<OrderPhase, 'undelivered'>;
+
+const PHASE_ILLUSTRATIONS: Record<EarningPhase, IllustrationName> = {
   placed: 'bags',
   accepted: 'clipboard',
   preparing: 'basket',
@@ -56,7 +58,7 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
             {t(phase === 'delivered' ? 'detail.earned' : 'detail.pays')}
           </Text>
           <Text variant="metric" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
-            {formatKwacha(calculateVendorEarning(order))}
+            {formatKwacha(calculateVendorEarning(order).totalNgwee)}
           </Text>
         </Stack>
         <Illustration name={PHASE_ILLUSTRATIONS[phase]} size={64} />
@@ -66,17 +68,36 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
         <Text role="heading" variant="title" color="onBrand">
           {t(`orders.phases.${phase}.title`)}
         </Text>
-        {phase === 'placed' ? (
-          order.deadlineAt && <AnswerDeadline deadlineAt={order.deadlineAt} color="gold" />
-        ) : (
-          <Text color="onBrandSecondary">
-            {t(`orders.phases.${phase}.message`, {
-              courierName: order.courier?.name,
-              deliveryEarning: formatKwacha(order.deliveryEarningNgwee ?? 0),
-            })}
-          </Text>
-        )}
+        <NextStep order={order} phase={phase} />
       </Stack>
     </Hero>
+  );
+}
+
+function NextStep({ order, phase }: { order: Order; phase: EarningPhase }): ReactNode {
+  const { t } = useTranslation('vendor');
+
+  function describeCredit(): string {
+    const credit = order.walletEntries.find(({ status }) => status === 'pending');
+    if (!credit?.availableAt) {
+      return t('detail.credit.available');
+    }
+    return credit.isHeld
+      ? t('detail.credit.held')
+      : t('detail.credit.pending', { time: formatDateTime(credit.availableAt) });
+  }
+
+  if (phase === 'placed') {
+    return order.deadlineAt && <AnswerDeadline deadlineAt={order.deadlineAt} color="gold" />;
+  }
+  return (
+    <Text color="onBrandSecondary">
+      {phase === 'delivered'
+        ? describeCredit()
+        : t(`orders.phases.${phase}.message`, {
+            courierName: order.courier?.name,
+            deliveryEarning: formatKwacha(order.deliveryEarningNgwee ?? 0),
+          })}
+    </Text>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/design-system';
+import { Button, showToast, type ButtonProps } from '@/design-system';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import type { VendorOrder } from '@/shared/api';
 import { markReadyAction, startPreparingAction } from '@/shared/api/vendorOrders';
@@ -21,8 +21,13 @@ export function PreparationButton({ order, size }: PreparationButtonProps): Reac
     useOutboxEntries(markReadyAction, order.id),
   ].map(entries => entries.find(({ status }) => status !== 'refused'));
   const canStart = order.allowedActions.includes('start_preparing') && !startEntry;
-  const action = canStart ? startPreparingAction : markReadyAction;
   const isSending = startEntry?.status === 'sending' || readyEntry?.status === 'sending';
+  const target = { orderId: order.id, reference: order.reference };
+
+  async function markReady(): Promise<void> {
+    await dispatch(markReadyAction.enqueue(target));
+    showToast(t('orders.markedReady', target));
+  }
 
   return (
     <Button
@@ -30,7 +35,7 @@ export function PreparationButton({ order, size }: PreparationButtonProps): Reac
       size={size}
       loading={isSending}
       disabled={readyEntry !== undefined && !isSending}
-      onPress={() => dispatch(action.enqueue({ orderId: order.id, reference: order.reference }))}
+      onPress={canStart ? () => dispatch(startPreparingAction.enqueue(target)) : markReady}
     />
   );
 }

@@ -87,18 +87,23 @@ function OrderOverview({ order, storePin }: Omit<VendorOrderCardProps, 'onReject
             {order.customerName} · {detail}
           </Text>
         </Stack>
-        <Text
-          variant="headline"
-          color={isFullyRefunded ? 'textTertiary' : 'text'}
-          strikethrough={isFullyRefunded}
-        >
-          {formatKwacha(order.earningNgwee ?? 0)}
-        </Text>
+        <Stack gap="none" align="flex-end">
+          <Text
+            variant="headline"
+            color={isFullyRefunded ? 'textTertiary' : 'text'}
+            strikethrough={isFullyRefunded}
+          >
+            {formatKwacha(order.earningNgwee ?? 0)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('orders.sale')}
+          </Text>
+        </Stack>
       </Row>
       {order.previewItems.map(({ name, quantity, photoUrl }, index) => (
         <Row key={index}>
           <Thumbnail url={photoUrl} size={36} />
-          <Text numberOfLines={1} flex>
+          <Text numberOfLines={2} flex>
             {t('orders:quantityOfItem', { name, quantity })}
           </Text>
         </Row>

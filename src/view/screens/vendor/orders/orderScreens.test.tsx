@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Order } from '@/shared/api';
 import { buildPublicUser } from '@/shared/api/orders.fixtures';
+import { buildEntry } from '@/view/screens/wallet/wallet.fixtures';
 
-import { buildVendorOrder, stubOwnStore, VENDOR_USER } from '../vendor.fixtures';
+import { buildVendorOrder, buildVendorStore, stubOwnStore, VENDOR_USER } from '../vendor.fixtures';
 import { VendorOrderDetailScreen } from '../VendorOrderDetailScreen';
 import { VendorOrdersScreen } from '../VendorOrdersScreen';
 
@@ -103,4 +104,47 @@ test('taking a delivery back from its courier asks first', async () => {
   await pressButton('Take it back');
 
   expect(await screen.findByRole('button', { name: 'Deliver it myself' })).toBeOnTheScreen();
+});
+
+test('marking an order as ready names the next step', async () => {
+  const { services } = await renderDetail({ status: 'preparing', allowedActions: ['mark_ready'] });
+  await setConnected(services, false);
+
+  await pressButton('Mark as ready');
+
+  expect(await screen.findByText(/Next, arrange its delivery/)).toBeOnTheScreen();
+});
+
+test.each([
+  [{ status: 'pending' }, /withdraw it from 5 Mar 2026, 10:52/],
+  [{ status: 'pending', isHeld: true }, /on hold/],
+  [{ status: 'available' }, /has been paid into your wallet/],
+] as const)('a delivered order describes a credit with %j', async (overrides, expected) => {
+  await renderDetail({
+    status: 'delivered',
+    allowedActions: [],
+    walletEntries: [buildEntry(overrides)],
+  });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test("a dispute's deduction reduces the earning in the headline and the bill", async () => {
+  await renderDetail({
+    status: 'delivered',
+    allowedActions: [],
+    walletEntries: [buildEntry({ deductedNgwee: 2000 })],
+  });
+
+  expect(screen.getAllByText('K70')).toHaveLength(2);
+});
+
+test('the list says when a closed store opens', async () => {
+  const opensAt = new Date(Date.now() + 3_600_000).toISOString();
+  stubOwnStore(buildVendorStore({ openingStatus: { isOpen: false, opensAt, closesAt: null } }));
+  stubNewOrders([]);
+
+  await renderScreen(VendorOrdersScreen, { user: VENDOR_USER });
+
+  expect(await screen.findByText(/^Closed until/)).toBeOnTheScreen();
 });

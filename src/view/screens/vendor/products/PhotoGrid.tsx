@@ -85,7 +85,7 @@ export function PhotoGrid({ photos, onChange, uploadProgress, error }: PhotoGrid
           />
         ))}
         {freeSlotCount > 0 && !isSaving && (
-          <>
+          <View style={styles.addTiles}>
             <AddPhotoTile
               icon={Camera}
               label={t('photos.camera')}
@@ -98,7 +98,7 @@ export function PhotoGrid({ photos, onChange, uploadProgress, error }: PhotoGrid
               isInvalid={Boolean(error)}
               onPress={openGallery}
             />
-          </>
+          </View>
         )}
       </View>
       {!isSaving && selectedIndex === null && (
@@ -144,4 +144,6 @@ export function PhotoGrid({ photos, onChange, uploadProgress, error }: PhotoGrid
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  // Two cells wide, so that both tiles wrap together.
+  addTiles: { flexDirection: 'row', flexGrow: 1, width: '66.6%' },
 });

@@ -74,7 +74,7 @@ export function AddPhotoTile({ icon, label, isInvalid, onPress }: AddPhotoTilePr
   const [handlePress] = usePendingAction(onPress);
 
   return (
-    <View style={[styles.cell, styles.growingCell]}>
+    <View style={styles.addCell}>
       <Touchable onPress={handlePress} style={[styles.addButton, isInvalid && styles.invalid]}>
         <Icon icon={icon} color="accent" size={24} />
         <Text variant="labelSmall" color="accent">
@@ -87,7 +87,7 @@ export function AddPhotoTile({ icon, label, isInvalid, onPress }: AddPhotoTilePr
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { width: '33.3%', padding: spacing.xs },
-  growingCell: { flexGrow: 1 },
+  addCell: { flex: 1, padding: spacing.xs },
   photo: {
     aspectRatio: 1,
     justifyContent: 'space-between',

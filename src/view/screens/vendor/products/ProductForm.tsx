@@ -77,6 +77,7 @@ export function ProductForm({ product, hasQueuedPhotos = false }: ProductFormPro
     });
     if (isConfirmed) {
       await dispatch(deleteProductAction.enqueue({ productId: id, productName: name }));
+      showToast(t('editor.deleted', { name }));
       save.leaveScreen();
     }
   }

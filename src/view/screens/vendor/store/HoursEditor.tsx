@@ -13,6 +13,7 @@ import {
   Switch,
   Text,
   TextButton,
+  useIsCompactLayout,
 } from '@/design-system';
 import type { DayHours, WeeklyHours } from '@/shared/api';
 import { formatDayHours, WEEKDAYS, type Weekday } from '@/shared/utils';
@@ -62,6 +63,7 @@ function WeekEditor({
   onChange: (hours: WeeklyHours) => void;
 }): ReactNode {
   const { t } = useTranslation(['vendor', 'common']);
+  const DayLayout = useIsCompactLayout() ? Stack : Row;
   const [editedWeekday, setEditedWeekday] = useState<Weekday>();
   const usualHours = WEEKDAYS.map(weekday => hours[weekday]).find(Boolean) ?? DEFAULT_DAY_HOURS;
 
@@ -79,7 +81,7 @@ function WeekEditor({
         const hoursText = formatDayHours(hours[weekday]);
         return (
           <Row key={weekday} style={styles.day}>
-            <Row gap="xxs" justify="space-between" flex wrap>
+            <DayLayout gap="xxs" justify="space-between" flex>
               <Text variant="label">{day}</Text>
               {hours[weekday] ? (
                 <TextButton
@@ -90,7 +92,7 @@ function WeekEditor({
               ) : (
                 <Text color="textSecondary">{hoursText}</Text>
               )}
-            </Row>
+            </DayLayout>
             <Switch
               label={t('hours.openOn', { day })}
               value={hours[weekday] !== null}

@@ -32,7 +32,13 @@ export function StoreGate({ title, children }: StoreGateProps): ReactNode {
   }
   return (
     <Screen
-      header={<TabHeader icon={Store} title={title} subtitle={t('invitation.subtitle')} />}
+      header={
+        <TabHeader
+          icon={Store}
+          title={title}
+          subtitle={store === null ? t('invitation.subtitle') : undefined}
+        />
+      }
       footer={
         store === null &&
         !creation && (

@@ -3,21 +3,26 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListGroup, ListRow, Switch } from '@/design-system';
+import { ListGroup, ListRow, Switch } from '@/design-system';
+import { useCurrentUser } from '@/hooks/useSession';
 import type { VendorStore } from '@/shared/api';
+import { updateStoreAction } from '@/shared/api/vendorStore';
+import { useAppDispatch } from '@/shared/redux';
+import { DeletionBanner } from '@/view/screens/account/deletion/DeletionBanner';
 
 import { useOrderAlerts } from './useOrderAlerts';
-import { useStoreStatus } from './useStoreStatus';
 
 /** Settings that apply at once, without the form's Save button. */
 export function StoreSwitches({ store }: { store: VendorStore }): ReactNode {
   const { t } = useTranslation('vendor');
-  const { setStatus, errorMessage } = useStoreStatus();
+  const dispatch = useAppDispatch();
+  const isDeletionRequested = Boolean(useCurrentUser()?.deletionRequestedAt);
   const alerts = useOrderAlerts();
   const isActive = store.status === 'active';
 
   return (
     <>
+      {isDeletionRequested && <DeletionBanner />}
       <ListGroup>
         <ListRow
           icon={Store}
@@ -28,7 +33,10 @@ export function StoreSwitches({ store }: { store: VendorStore }): ReactNode {
             <Switch
               label={t('status.takeOrders')}
               value={isActive}
-              onChange={isOn => setStatus(isOn ? 'active' : 'paused')}
+              disabled={isDeletionRequested}
+              onChange={isOn =>
+                dispatch(updateStoreAction.enqueue({ status: isOn ? 'active' : 'paused' }))
+              }
             />
           }
         />
@@ -45,7 +53,6 @@ export function StoreSwitches({ store }: { store: VendorStore }): ReactNode {
           }
         />
       </ListGroup>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation } from '@/design-system';
+import { requestConfirmation, showToast } from '@/design-system';
 import { useDeviceServices } from '@/services';
 import { useAppDispatch, useAppSelector } from '@/shared/redux';
 import { orderAlertsChosen } from '@/shared/redux/orderAlertsSlice';
@@ -20,6 +20,7 @@ export function useOrderAlerts(): OrderAlerts {
   async function setEnabled(isEnabled: boolean): Promise<void> {
     if (!isEnabled || (await notifier.requestPermission()) === 'granted') {
       dispatch(orderAlertsChosen(isEnabled));
+      showToast(t(isEnabled ? 'alerts.enabled' : 'alerts.disabled'));
       return;
     }
     const shouldOpenSettings = await requestConfirmation({
