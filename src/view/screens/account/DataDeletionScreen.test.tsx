@@ -53,7 +53,7 @@ test('a refused closing payout shows the reason', async () => {
 });
 
 test('a closing payout that the provider refused can be collected again', async () => {
-  const overrides = { isClosingPayoutDue: true, isCancellable: false };
+  const overrides = { isClosingPayoutDue: true, hasFailedClosingPayout: true };
   fakeApi.stub('GET /me/deletion', buildDeletionState({ availableNgwee: 1500 }, overrides));
   await renderScreen(DataDeletionScreen);
 

@@ -27,6 +27,7 @@ export function buildDeletionState(
     requestedAt: '2026-03-04T08:00:00Z',
     isCancellable: true,
     isClosingPayoutDue: false,
+    hasFailedClosingPayout: false,
     blockers: {
       isEmpty: Object.keys(blockers).length === 0,
       activeOrders: [],

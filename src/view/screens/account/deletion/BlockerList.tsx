@@ -31,8 +31,7 @@ function getSmallBalanceKind(state: DeletionState): keyof typeof ICONS {
   if (!state.isClosingPayoutDue) {
     return 'smallBalance';
   }
-  // Only a confirmed closing payout makes a request irrevocable.
-  return state.isCancellable ? 'lastBalance' : 'failedPayout';
+  return state.hasFailedClosingPayout ? 'failedPayout' : 'lastBalance';
 }
 
 /** Everything that blocks the deletion, each with its way forward. */
