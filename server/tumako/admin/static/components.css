@@ -100,6 +100,7 @@
 .gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(120px, 1fr)); gap: 12px; }
 .photos img, .gallery img { display: block; width: 100%; border-radius: 14px; background: var(--inset); }
 .photos img { max-height: 400px; object-fit: contain; }
+.gallery small { padding-top: 6px; }
 .photos figcaption { padding-top: 8px; color: var(--text-secondary); font-size: 0.8125rem; text-align: center; }
 
 .timeline { padding: 0; list-style: none; }

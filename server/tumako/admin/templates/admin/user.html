@@ -37,6 +37,17 @@
       {% if applications %}
         {% call ui.card('Applications') %}{{ records.application_rows(applications) }}{% endcall %}
       {% endif %}
+      {% if not user.is_deleted %}
+        {% call ui.card('Name') %}
+          {{ ui.action_form(
+            url_for('.correct_user_name', user_id=user.id),
+            'Correct name',
+            name_form,
+            'A verified user cannot change their own name. They keep the badge, so check the new name against their NRC.',
+            'secondary',
+          ) }}
+        {% endcall %}
+      {% endif %}
     </div>
     <div class="stack">
       {% call ui.card('Account') %}
@@ -62,15 +73,6 @@
       {% endif %}
 
       {% if not user.is_deleted %}
-        {% call ui.card('Name') %}
-          {{ ui.action_form(
-            url_for('.correct_user_name', user_id=user.id),
-            'Correct name',
-            name_form,
-            'A verified user cannot change their own name. They keep the badge, so check the new name against their NRC.',
-            'secondary',
-          ) }}
-        {% endcall %}
         {% include "admin/user_closure.html" %}
       {% endif %}
     </div>
