@@ -1,7 +1,8 @@
 import { api, excludeFromOfflineCache } from '@/shared/api';
 import { isCatchUpNeeded } from '@/shared/redux/connectionListeners';
 import { startAppListening } from '@/shared/redux/listenerMiddleware';
-import { signedIn, userUpdated, type User } from '@/shared/redux/sessionSlice';
+import { startSession } from '@/shared/redux/sessionLifecycle';
+import { userUpdated, type User } from '@/shared/redux/sessionSlice';
 import type { AppThunk } from '@/shared/redux/types';
 import { onSocketEvent, socketRejected } from '@/shared/socket';
 
@@ -31,9 +32,7 @@ excludeFromOfflineCache(getMe);
 
 startAppListening({
   matcher: verifyCode.matchFulfilled,
-  effect: ({ payload }, { dispatch }) => {
-    dispatch(signedIn(payload));
-  },
+  effect: ({ payload }, { dispatch }) => dispatch(startSession(payload)),
 });
 
 startAppListening({

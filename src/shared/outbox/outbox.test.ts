@@ -166,6 +166,14 @@ test('a photo is resized, stored durably, uploaded before its action and then de
   expect(app.services.fileStore.savedUris.size).toBe(0);
 });
 
+test('the photos of an entry are resized one at a time', () => {
+  app.store.dispatch(
+    saveNoteAction.enqueue({ noteId: 'a', text: 'photos' }, [RECEIPT_PHOTO, RECEIPT_PHOTO]),
+  );
+
+  expect(app.services.imageResizer.calls).toHaveLength(1);
+});
+
 test('an entry reports the progress of its upload', async () => {
   fakeApi.stub('POST /media', createDeferred().promise);
 

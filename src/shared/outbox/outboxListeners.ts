@@ -87,10 +87,6 @@ function startEntry(id: string): AppThunk<Promise<void>> {
   };
 }
 
-function clearFileStore(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { services }) => services.fileStore.clear();
-}
-
 // Starting an entry changes the outbox, which runs this listener again for the next queue.
 startAppListening({
   predicate: (_action, state, previousState) =>
@@ -128,11 +124,4 @@ startAppListening({
       dispatch(outboxActions.entryRetried({ id }));
     }
   },
-});
-
-// The file store holds the outbox's photos, so it is erased when the outbox loses its owner.
-startAppListening({
-  predicate: (_action, { outbox }, { outbox: previousOutbox }) =>
-    previousOutbox.ownerId !== null && previousOutbox.ownerId !== outbox.ownerId,
-  effect: (_action, { dispatch }) => dispatch(clearFileStore()),
 });

@@ -1,8 +1,8 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isTransientError, type ApiError } from '@/shared/api/core/apiError';
 import type { ImageUpload, UploadedMedia } from '@/shared/api/media';
-import { sessionRestored, signedIn, signedOut } from '@/shared/redux/sessionSlice';
+import { sessionRestored } from '@/shared/redux/sessionSlice';
 
 export interface OutboxPhoto extends ImageUpload {
   /** Set once the photo is uploaded, so that a retry sends the same body. */
@@ -28,13 +28,11 @@ export interface OutboxEntry<Payload = unknown> {
 }
 
 interface OutboxState {
-  /** The user who queued the entries. No other user sees or sends them. */
-  ownerId: string | null;
   /** Oldest first. */
   entries: OutboxEntry[];
 }
 
-const initialState: OutboxState = { ownerId: null, entries: [] };
+const initialState: OutboxState = { entries: [] };
 
 /** Builds a reducer for one entry, which a discard or a sign-out may already have removed. */
 function createEntryReducer<Details = object>(
@@ -87,14 +85,6 @@ export const outboxSlice = createSlice({
         entry.status = 'waiting';
       }
     });
-    builder.addCase(signedOut, (state, { payload }) =>
-      payload?.isExpired && state.entries.length > 0 ? state : initialState,
-    );
-    builder.addMatcher(isAnyOf(sessionRestored, signedIn), (state, { payload: session }) =>
-      session && session.user.id !== state.ownerId
-        ? { ownerId: session.user.id, entries: [] }
-        : state,
-    );
   },
   selectors: {
     selectOutboxEntries: state => state.entries,

@@ -20,22 +20,24 @@ function storePhoto(upload: ImageUpload): AppThunk<Promise<ImageUpload>> {
 }
 
 export function addOutboxEntry(newEntry: NewEntry): AppThunk<Promise<string>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { persistence }) => {
     const { session, connection } = getState();
     const entry: OutboxEntry = {
       ...newEntry,
       id: nanoid(),
+      photos: [],
       createdAt: new Date(Date.now() + connection.clockOffsetMs).toISOString(),
       status: 'waiting',
       failureCount: 0,
       error: null,
       uploadProgress: 0,
     };
-    // An entry without photos is added synchronously, so that it shows in the tap's own render.
-    if (entry.photos.length > 0) {
-      entry.photos = await Promise.all(entry.photos.map(photo => dispatch(storePhoto(photo))));
+    // One at a time, because a 12-megapixel photo takes 48 MB while it is resized.
+    for (const photo of newEntry.photos) {
+      entry.photos.push(await dispatch(storePhoto(photo)));
     }
-    if (session.token !== null && getState().session.token === session.token) {
+    // The user may have signed out while the photos were stored.
+    if (session.user?.id === persistence.getAccountId()) {
       dispatch(outboxActions.entryAdded(entry));
     }
     return entry.id;

@@ -10,7 +10,9 @@ import {
 
 import type { DeviceServices, KeyValueStorage } from '@/services';
 
-import { signedOut } from './sessionSlice';
+import { accountDataErased } from './sessionSlice';
+
+const ACCOUNT_ID_KEY = 'accountId';
 
 interface Slice<State> {
   reducerPath: string;
@@ -23,7 +25,7 @@ interface SliceConfig<State> extends Partial<PersistConfig<State>> {
   migrations?: MigrationManifest;
 }
 
-/** Stores slices on the device, either for every user or under the signed-in account's id. */
+/** Stores slices on the device, either for every user or under one account's id. */
 export class Persistence {
   private accountId: string | null = null;
   private persistor: Persistor | null = null;
@@ -40,19 +42,32 @@ export class Persistence {
   persistForAccount<State>(slice: Slice<State>, config: SliceConfig<State>): Reducer<State> {
     this.accountKeys.push(slice.reducerPath);
     const reducer: Reducer<State> = (state, action) =>
-      slice.reducer(signedOut.match(action) ? undefined : state, action);
+      slice.reducer(accountDataErased.match(action) ? undefined : state, action);
     return this.createReducer({ ...slice, reducer }, config, this.accountStorage);
   }
 
-  selectAccount(accountId: string | null): void {
+  /** Returns the account whose state the device holds, also after its session has expired. */
+  getAccountId(): string | null {
+    return this.accountId;
+  }
+
+  /** Selects the account at once, and resolves when the selection is stored. */
+  async selectAccount(accountId: string): Promise<void> {
     this.accountId = accountId;
+    await this.services.storage.setItem(ACCOUNT_ID_KEY, accountId).catch(this.reportError);
+  }
+
+  /** Selects the account that the previous process had selected. */
+  async restoreAccount(): Promise<void> {
+    const accountId = await this.services.storage.getItem(ACCOUNT_ID_KEY).catch(this.reportError);
+    this.accountId = accountId ?? null;
   }
 
   /** Removes the selected account's stored state and stops writing it. */
   async clearAccount(): Promise<void> {
     const removals = this.accountKeys.map(this.accountStorage.removeItem);
     this.accountId = null;
-    await Promise.all(removals);
+    await Promise.all([...removals, this.services.storage.removeItem(ACCOUNT_ID_KEY)]);
   }
 
   /** Loads the stored state into `store` and starts writing its changes. */
@@ -79,6 +94,9 @@ export class Persistence {
     removeItem: key => this.services.storage.removeItem(this.getAccountKey(key)),
   };
 
+  private readonly reportError = (error: Error): void =>
+    this.services.crashReporter.recordError(error);
+
   private getAccountKey(key: string): string {
     return `account:${this.accountId}:${key}`;
   }
@@ -95,7 +113,7 @@ export class Persistence {
       migrate: createMigrate(migrations),
       // With a timeout, a slow read would count as empty and the stored state be overwritten.
       timeout: 0,
-      writeFailHandler: error => this.services.crashReporter.recordError(error),
+      writeFailHandler: this.reportError,
       ...config,
     };
     // The cast hides the `_persist` bookkeeping field from `RootState`.

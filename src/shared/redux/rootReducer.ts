@@ -34,8 +34,7 @@ export function createRootReducer(persistence: Persistence) {
     deliveryAddress: persistence.persistForAccount(deliveryAddressSlice, { version: 1 }),
     location: locationSlice.reducer,
     orderAlerts: persistence.persistForAccount(orderAlertsSlice, { version: 1 }),
-    // The outbox outlives an expired session, and erases itself when its owner changes.
-    outbox: persistence.persistForDevice(outboxSlice, { version: 1 }),
+    outbox: persistence.persistForAccount(outboxSlice, { version: 1 }),
     pendingPayment: persistence.persistForAccount(pendingPaymentSlice, { version: 1 }),
     pendingReferral: persistence.persistForDevice(pendingReferralSlice, { version: 1 }),
     preferences: persistence.persistForDevice(preferencesSlice, { version: 1 }),

@@ -17,7 +17,10 @@ import {
   type TestApp,
 } from '@testing';
 
+import { cartDraftChanged } from './cartSlice';
+import { paymentAwaited } from './pendingPaymentSlice';
 import { themeSelected } from './preferencesSlice';
+import { requestFormChanged } from './requestDraftSlice';
 import { signOut } from './sessionLifecycle';
 import type { User } from './sessionSlice';
 
@@ -29,6 +32,18 @@ async function signIn({ store }: TestApp, user: User) {
   fakeApi.stub('POST /auth/verify', { token: 'second-token', user });
   const body = { phone: user.phone, code: '123456' };
   await store.dispatch(api.endpoints.verifyCode.initiate({ body }));
+  await waitFor(() => expect(store.getState().session.user).toEqual(user));
+}
+
+async function expireSession({ store }: TestApp) {
+  fakeApi.stub('GET /notes/b', createErrorResponse(401, 'unauthorized'));
+  await store.dispatch(notesApi.endpoints.getNote.initiate({ noteId: 'b' }));
+}
+
+/** Kills the app, and returns its state, its storage and its keychain as text. */
+async function serializeDevice(app: TestApp) {
+  const { storage, secureStore } = await killApp(app);
+  return JSON.stringify([app.store.getState(), ...storage.entries, ...secureStore.entries]);
 }
 
 /** Sends an entry through the first user's queue key, and returns every text sent so far. */
@@ -76,14 +91,29 @@ test('account:updated is not undone by a slower response for the user', async ()
   expect(store.getState().session.user?.verified).toBe(true);
 });
 
-test('sign-out revokes the token and keeps the theme', async () => {
+test('sign-out revokes the token', async () => {
+  const { store } = await startTestStore();
+
+  await store.dispatch(signOut());
+
+  const [request] = fakeApi.getRequests('POST /auth/sign-out');
+  expect(request?.headers.Authorization).toBe(`Bearer ${TEST_TOKEN}`);
+});
+
+test('sign-out empties the image cache', async () => {
+  const { store, services } = await startTestStore();
+
+  await store.dispatch(signOut());
+
+  expect(services.imageTransport.cacheClearCount).toBe(1);
+});
+
+test('the theme outlives a sign-out', async () => {
   const app = await startTestStore();
   app.store.dispatch(themeSelected('dark'));
 
   await app.store.dispatch(signOut());
 
-  const [request] = fakeApi.getRequests('POST /auth/sign-out');
-  expect(request?.headers.Authorization).toBe(`Bearer ${TEST_TOKEN}`);
   const { store } = await startTestStore({ user: null, services: await killApp(app) });
   expect(store.getState()).toMatchObject({
     session: { user: null },
@@ -138,10 +168,69 @@ describe.each(['POST /media', 'PUT /notes/:id'])('an outbox that got a 401 from 
     await signIn(app, SECOND_USER);
 
     expect(await sendNoteAfterExpiry()).toEqual(['own']);
-    const { storage, fileStore } = await killApp(app);
-    expect(fileStore.savedUris.size).toBe(0);
-    expect(JSON.stringify([...storage.entries])).not.toMatch(/secret|user-1/);
+    expect(app.services.fileStore.savedUris.size).toBe(0);
+    expect(await serializeDevice(app)).not.toMatch(/secret|user-1/);
   });
+});
+
+describe.each([
+  ['without a restart', async (app: TestApp) => app],
+  [
+    'and the app restarts',
+    async (app: TestApp) => startTestStore({ user: null, services: await killApp(app) }),
+  ],
+])('when the session expires %s', (_scenario, continueApp) => {
+  let app: TestApp;
+
+  beforeEach(async () => {
+    fakeApi.stub('GET /notes/a', { text: 'Tomatoes' });
+    app = await startTestStore();
+    await app.store.dispatch(fetchNote);
+    app.store.dispatch(cartDraftChanged('secret-order'));
+    app.store.dispatch(paymentAwaited({ orderId: 'secret-order' }));
+    app.store.dispatch(requestFormChanged({ itemList: 'secret list' }));
+    await app.services.secureStore.setItem('draft', 'secret application');
+    await app.services.fileStore.saveImage(RECEIPT_PHOTO.image);
+
+    await expireSession(app);
+    app = await continueApp(app);
+  });
+
+  test('the token, the user and the cached responses are erased', async () => {
+    expect(await app.services.tokenStore.getToken()).toBeNull();
+    expect(await serializeDevice(app)).not.toMatch(/Chanda|Tomatoes/);
+  });
+
+  test('the same user signs in to their drafts', async () => {
+    await signIn(app, buildUser());
+
+    expect(app.store.getState()).toMatchObject({
+      cart: { draftOrderId: 'secret-order' },
+      pendingPayment: { target: { orderId: 'secret-order' } },
+      requestDraft: { form: { itemList: 'secret list' } },
+    });
+    expect(await app.services.secureStore.getItem('draft')).toBe('secret application');
+    expect(app.services.fileStore.savedUris.size).toBe(1);
+  });
+
+  test("another user's sign-in erases the drafts", async () => {
+    await signIn(app, SECOND_USER);
+
+    expect(await serializeDevice(app)).not.toMatch(/secret|user-1/);
+    expect(app.services.fileStore.savedUris.size).toBe(0);
+  });
+});
+
+test.each([
+  ['queued if the session expires', expireSession, 1],
+  ['dropped if the user signs out', ({ store }: TestApp) => store.dispatch(signOut()), 0],
+])('an action whose photo is being resized is %s', async (_outcome, endSession, entryCount) => {
+  const app = await startTestStore();
+  app.services.imageResizer.resizeImage = image => endSession(app).then(() => image);
+
+  await app.store.dispatch(enqueueSecret);
+
+  expect(app.store.getState().outbox.entries).toHaveLength(entryCount);
 });
 
 describe('a second user on the same phone', () => {
@@ -160,12 +249,8 @@ describe('a second user on the same phone', () => {
 
     expect(await sendOwnNote(app)).toEqual(['own']);
     expect(fakeApi.getRequests('POST /media')).toEqual([]);
-    expect(app.services.imageTransport.cacheClearCount).toBe(1);
-    const { storage, secureStore, fileStore } = await killApp(app);
-    expect(fileStore.savedUris.size).toBe(0);
-    expect(
-      JSON.stringify([app.store.getState(), [...storage.entries], [...secureStore.entries]]),
-    ).not.toMatch(/secret|user-1|Chanda/);
+    expect(app.services.fileStore.savedUris.size).toBe(0);
+    expect(await serializeDevice(app)).not.toMatch(/secret|user-1|Chanda/);
   });
 
   test("is unaffected by the first one's requests that were still in flight", async () => {

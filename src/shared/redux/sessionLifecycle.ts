@@ -4,7 +4,7 @@ import { baseApi } from '@/shared/api/core/baseApi';
 import { createAuthHeaders, sendRequest } from '@/shared/api/core/sendRequest';
 
 import { startAppListening } from './listenerMiddleware';
-import { signedIn, signedOut, type Session, type User } from './sessionSlice';
+import { accountDataErased, signedIn, signedOut, type Session, type User } from './sessionSlice';
 import type { AppThunk } from './types';
 
 export const STORED_USER_KEY = 'user.v1';
@@ -26,6 +26,18 @@ export function loadStoredSession(): AppThunk<Promise<Session | null>> {
   };
 }
 
+/** Signs in, after erasing what another account's expired session has left on the device. */
+export function startSession(session: Session): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistence, services }) => {
+    if (persistence.getAccountId() !== session.user.id) {
+      await dispatch(eraseAccountData());
+    }
+    await persistence.selectAccount(session.user.id);
+    dispatch(signedIn(session));
+    await services.tokenStore.setToken(session.token);
+  };
+}
+
 /** Ends the session on this device at once, and on the server if it can be reached. */
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
@@ -35,26 +47,33 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-function storeToken({ token, user }: Session): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { persistence, services }) => {
-    persistence.selectAccount(user.id);
-    return services.tokenStore.setToken(token);
-  };
-}
-
 function storeUser(): AppThunk<Promise<void>> {
   return (_dispatch, getState, { services }) =>
     services.secureStore.setItem(STORED_USER_KEY, JSON.stringify(getState().session.user));
 }
 
-function eraseAccountData(): AppThunk<Promise<void>> {
+/** Erases the credentials, and everything that was fetched with them. */
+function eraseServerData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence, services }) => {
     dispatch(baseApi.util.resetApiState());
     await Promise.all([
-      persistence.clearAccount(),
+      persistence.flushChanges(),
       services.tokenStore.clearToken(),
-      services.secureStore.clear(),
+      services.secureStore.removeItem(STORED_USER_KEY),
       services.imageTransport.clearCache(),
+    ]);
+  };
+}
+
+/** Also erases what exists only on the device: the drafts, the outbox and their photos. */
+function eraseAccountData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistence, services }) => {
+    dispatch(accountDataErased());
+    await Promise.all([
+      persistence.clearAccount(),
+      services.secureStore.clear(),
+      services.fileStore.clear(),
+      dispatch(eraseServerData()),
     ]);
   };
 }
@@ -70,11 +89,6 @@ startAppListening({
 });
 
 startAppListening({
-  actionCreator: signedIn,
-  effect: ({ payload }, { dispatch }) => dispatch(storeToken(payload)),
-});
-
-startAppListening({
   predicate: (_action, { session }, previousState) =>
     session.user !== null && session.user !== previousState.session.user,
   effect: (_action, { dispatch }) => dispatch(storeUser()),
@@ -82,5 +96,6 @@ startAppListening({
 
 startAppListening({
   actionCreator: signedOut,
-  effect: (_action, { dispatch }) => dispatch(eraseAccountData()),
+  effect: ({ payload }, { dispatch }) =>
+    dispatch(payload?.isExpired ? eraseServerData() : eraseAccountData()),
 });

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { GetMeApiResponse } from '@/shared/api';
 
@@ -38,7 +38,7 @@ export const sessionSlice = createSlice({
         state.user = payload;
       }
     },
-    /** `isExpired` is set when the server ended the session, and not the user. */
+    /** `isExpired` keeps the account's drafts and outbox for its next sign-in. */
     signedOut(state, _action: PayloadAction<{ isExpired: true } | undefined>) {
       state.token = null;
       state.user = null;
@@ -47,3 +47,6 @@ export const sessionSlice = createSlice({
 });
 
 export const { sessionRestored, signedIn, userUpdated, signedOut } = sessionSlice.actions;
+
+/** Resets every slice that belongs to an account. */
+export const accountDataErased = createAction('session/accountDataErased');

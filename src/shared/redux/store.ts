@@ -25,7 +25,7 @@ export type AppStore = StoreApi & Store<RootState>;
 function restoreState(store: AppStore): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
     const session = await dispatch(loadStoredSession());
-    persistence.selectAccount(session?.user.id ?? null);
+    await (session ? persistence.selectAccount(session.user.id) : persistence.restoreAccount());
     await persistence.rehydrateStore(store);
     dispatch(locateOutboxPhotos());
     dispatch(sessionRestored(session));

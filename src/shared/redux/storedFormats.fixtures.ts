@@ -15,25 +15,6 @@ const QUEUED_ENTRY = {
 
 export const VERSION_1_DEVICE_SLICES = {
   connection: { clockOffsetMs: 90_000 },
-  outbox: {
-    ownerId: 'user-1',
-    entries: [
-      {
-        ...QUEUED_ENTRY,
-        id: 'entry-1',
-        type: 'job/addReceipt',
-        payload: { orderId: 'order-1', amountNgwee: 28_450, isDeclared: false },
-        photos: [{ image: { uri: 'file:///documents/receipt.jpg' }, purpose: 'receipt' }],
-      },
-      {
-        ...QUEUED_ENTRY,
-        id: 'entry-2',
-        type: 'chat/sendMessage',
-        payload: { orderId: 'order-1', text: 'I have paid' },
-        photos: [],
-      },
-    ],
-  },
   pendingReferral: { clicks: [{ code: 'K7M2Q9XD', openedAtMs: 1_799_395_200_000 }] },
   preferences: { theme: 'dark' },
 } satisfies StoredSlices;
@@ -51,6 +32,24 @@ export const VERSION_1_ACCOUNT_SLICES = {
   chat: { drafts: [{ orderId: 'order-1', text: 'Which gate' }] },
   deliveryAddress: { addressId: 'address-1' },
   orderAlerts: { isEnabled: false },
+  outbox: {
+    entries: [
+      {
+        ...QUEUED_ENTRY,
+        id: 'entry-1',
+        type: 'job/addReceipt',
+        payload: { orderId: 'order-1', amountNgwee: 28_450, isDeclared: false },
+        photos: [{ image: { uri: 'file:///documents/receipt.jpg' }, purpose: 'receipt' }],
+      },
+      {
+        ...QUEUED_ENTRY,
+        id: 'entry-2',
+        type: 'chat/sendMessage',
+        payload: { orderId: 'order-1', text: 'I have paid' },
+        photos: [],
+      },
+    ],
+  },
   pendingPayment: { target: { orderId: 'order-2' } },
   requestDraft: {
     form: { storeType: 'market', itemList: 'Okra', budgetCap: '150', preferredStore: 'Soweto' },

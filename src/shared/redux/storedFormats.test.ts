@@ -31,6 +31,7 @@ function serializeSlices(keyPrefix: string, slices: Record<string, object>) {
 }
 
 const VERSION_1_STORAGE = new Map([
+  ['accountId', 'user-1'],
   ...serializeSlices('', VERSION_1_DEVICE_SLICES),
   ...serializeSlices('account:user-1:', VERSION_1_ACCOUNT_SLICES),
 ]);
@@ -84,7 +85,7 @@ test('a corrupt slice is reported, and the others are restored', async () => {
   );
 
   expect(services.crashReporter.errors).toHaveLength(1);
-  expect(store.getState()).toMatchObject({ ...VERSION_1_DEVICE_SLICES, cart: { items: [] } });
+  expect(store.getState()).toMatchObject({ ...VERSION_1_ACCOUNT_SLICES, cart: { items: [] } });
 });
 
 test.each([

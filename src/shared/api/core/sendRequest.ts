@@ -46,7 +46,7 @@ function readResponse<Data>(
 
     dispatch(responseReceived({ clockOffsetMs: serverTime - Date.now() }));
     if (status === 401 && requestToken !== null && requestToken === getState().session.token) {
-      // An expired session keeps its outbox for the next sign-in. A deleted account must not.
+      // A deleted account has no next sign-in to keep its drafts and outbox for.
       const isDeleted = Boolean(getState().session.user?.deletionRequestedAt);
       dispatch(signedOut(isDeleted ? undefined : { isExpired: true }));
     }

@@ -14,7 +14,8 @@ import { renderApp } from '@testing/renderApp';
 import { navigationRef } from '@/navigation';
 import { LINK } from '@/shared/api/referrals.fixtures';
 import { selectCurrentRole } from '@/shared/api/roles';
-import { signedIn, type User } from '@/shared/redux/sessionSlice';
+import { startSession } from '@/shared/redux/sessionLifecycle';
+import type { User } from '@/shared/redux/sessionSlice';
 
 const LINK_ROUTE = 'GET /referral-links/:code';
 const CLICK_ROUTE = 'POST /referral-links/:code/clicks';
@@ -68,7 +69,7 @@ test('a link opened while signed out survives a restart and opens after sign-in'
   await screen.findByText(/we will open the product/);
   const { store } = await renderApp({ services: await killApp(firstRun), user: null });
 
-  await act(async () => store.dispatch(signedIn({ token: TEST_TOKEN, user: buildUser() })));
+  await act(async () => store.dispatch(startSession({ token: TEST_TOKEN, user: buildUser() })));
 
   await waitForProduct();
   await waitFor(() => expect(fakeApi.getRequests(CLICK_ROUTE)).toHaveLength(1));
