@@ -46,6 +46,29 @@ test('two tasks share one notification that declares both types', async () => {
   });
 });
 
+test('new text for a running task is shown without a second start', async () => {
+  const service = createForegroundService();
+  await service.start('locationSharing', NOTIFICATION);
+  AppState.currentState = 'background';
+
+  await service.start('locationSharing', { ...NOTIFICATION, title: 'On a job' });
+
+  expect(getLastNotification()).toMatchObject({
+    title: 'On a job',
+    android: { asForegroundService: false },
+  });
+});
+
+test('a stopped task starts the service again', async () => {
+  const service = createForegroundService();
+  await service.start('locationSharing', NOTIFICATION);
+  await service.stop('locationSharing');
+
+  await service.start('locationSharing', NOTIFICATION);
+
+  expect(getLastNotification()?.android?.asForegroundService).toBe(true);
+});
+
 test('stopping one task keeps the service running for the other', async () => {
   const service = createForegroundService();
   await service.start('locationSharing', NOTIFICATION);

@@ -22,6 +22,7 @@ const SERVICE_TYPES: Record<ForegroundTask, AndroidForegroundServiceType> = {
 function createAndroidService(): ForegroundService {
   const locationPermission = createLocationPermission();
   const tasks = new Map<ForegroundTask, ForegroundNotification>();
+  let runningTypes: AndroidForegroundServiceType[] = [];
   let hasDeferredUpdate = false;
   let finishHeadlessTask: (() => void) | undefined;
   let lastOperation = Promise.resolve();
@@ -32,12 +33,19 @@ function createAndroidService(): ForegroundService {
     return lastOperation;
   }
 
+  async function stopService(): Promise<void> {
+    runningTypes = [];
+    finishHeadlessTask?.();
+    await notifee.stopForegroundService();
+    // The notification outlives a service that Android had already stopped.
+    await notifee.cancelDisplayedNotification(SERVICE_ID);
+  }
+
   async function updateService(): Promise<void> {
     const notification = tasks.get('locationSharing') ?? tasks.get('orderAlerts');
     hasDeferredUpdate = false;
     if (!notification) {
-      finishHeadlessTask?.();
-      await notifee.stopForegroundService();
+      await stopService();
       return;
     }
     await notifee.createChannel({
@@ -45,8 +53,12 @@ function createAndroidService(): ForegroundService {
       name: notification.channelName,
       importance: AndroidImportance.LOW,
     });
-    // Starting from the background throws inside the native service, which ends the process.
-    if (AppState.currentState !== 'active') {
+    // Notifee does not notice when Android stops the service. Starting it with the same types then
+    // skips `startForeground`, which ends the process, so new text is a plain notification update.
+    const types = [...tasks.keys()].map(task => SERVICE_TYPES[task]).sort((a, b) => a - b);
+    const isStartNeeded = types.join() !== runningTypes.join();
+    // Starting from the background throws inside the native service, which also ends the process.
+    if (isStartNeeded && AppState.currentState !== 'active') {
       hasDeferredUpdate = true;
       return;
     }
@@ -57,13 +69,14 @@ function createAndroidService(): ForegroundService {
       android: {
         ...ANDROID_APPEARANCE,
         channelId: SERVICE_ID,
-        asForegroundService: true,
-        foregroundServiceTypes: [...tasks.keys()].map(task => SERVICE_TYPES[task]),
+        asForegroundService: isStartNeeded,
+        foregroundServiceTypes: types,
         ongoing: true,
         autoCancel: false,
         onlyAlertOnce: true,
       },
     });
+    runningTypes = types;
   }
 
   // JavaScript timers run in the background only while this promise is pending.

@@ -1,6 +1,6 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 
-import type { LocalNotification } from '../../types/notifications';
+import type { LocalNotification, Notifier } from '../../types/notifications';
 import { createNotifier } from './notifier';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
@@ -13,6 +13,10 @@ const NOTIFICATION: LocalNotification = {
   body: 'Earn K36',
   data: { orderId: 'order-1' },
 };
+
+function emitEvent(method: 'onForegroundEvent' | 'onBackgroundEvent', type: EventType) {
+  jest.mocked(notifee[method]).mock.lastCall?.[0]({ type, detail: { notification: NOTIFICATION } });
+}
 
 function subscribeListener() {
   const listener = jest.fn();
@@ -51,9 +55,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
   method => {
     const listener = subscribeListener();
 
-    jest
-      .mocked(notifee[method])
-      .mock.lastCall?.[0]({ type: EventType.PRESS, detail: { notification: NOTIFICATION } });
+    emitEvent(method, EventType.PRESS);
 
     expect(listener).toHaveBeenCalledWith({ orderId: 'order-1' });
   },
@@ -62,17 +64,39 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
 test('does not report a dismissal as a press', () => {
   const listener = subscribeListener();
 
-  jest
-    .mocked(notifee.onForegroundEvent)
-    .mock.lastCall?.[0]({ type: EventType.DISMISSED, detail: { notification: NOTIFICATION } });
+  emitEvent('onForegroundEvent', EventType.DISMISSED);
 
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('returns the data of the notification that launched the app', async () => {
-  jest
-    .mocked(notifee.getInitialNotification)
-    .mockResolvedValueOnce({ notification: NOTIFICATION, pressAction: { id: 'default' } });
+describe('the notification that launched the app', () => {
+  let notifier: Notifier;
 
-  expect(await createNotifier().getInitialNotification()).toEqual({ orderId: 'order-1' });
+  beforeEach(() => {
+    jest
+      .mocked(notifee.getInitialNotification)
+      .mockResolvedValue({ notification: NOTIFICATION, pressAction: { id: 'default' } });
+    notifier = createNotifier();
+  });
+
+  test('is returned as its data', async () => {
+    expect(await notifier.getInitialNotification()).toEqual({ orderId: 'order-1' });
+  });
+
+  test('is not returned again when the app is remounted', async () => {
+    const unsubscribe = notifier.subscribeToPress(jest.fn());
+
+    unsubscribe();
+
+    expect(await notifier.getInitialNotification()).toBeNull();
+  });
+
+  test('is returned if it was pressed while the app was unmounted', async () => {
+    const unsubscribe = notifier.subscribeToPress(jest.fn());
+    unsubscribe();
+
+    emitEvent('onBackgroundEvent', EventType.PRESS);
+
+    expect(await notifier.getInitialNotification()).toEqual({ orderId: 'order-1' });
+  });
 });

@@ -29,10 +29,14 @@ function readData({ data = {} }: Notification): NotificationData | null {
 
 export function createNotifier(): Notifier {
   const pressListeners = new Set<(data: NotificationData) => void>();
+  // Notifee keeps returning the latest press as the initial notification, which a remounted app
+  // would open a second time.
+  let isLatestPressHandled = false;
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const data = type === EventType.PRESS && detail.notification && readData(detail.notification);
     if (data) {
+      isLatestPressHandled = false;
       pressListeners.forEach(listener => listener(data));
     }
   }
@@ -74,11 +78,12 @@ export function createNotifier(): Notifier {
       pressListeners.add(listener);
       return () => {
         pressListeners.delete(listener);
+        isLatestPressHandled = true;
       };
     },
 
     async getInitialNotification() {
-      const initial = await notifee.getInitialNotification();
+      const initial = isLatestPressHandled ? null : await notifee.getInitialNotification();
       return initial ? readData(initial.notification) : null;
     },
   };
