@@ -8,7 +8,6 @@ import {
   advanceRequest,
   arrangeCatalogueOrder,
   arrangeRequest,
-  buildWrongCode,
   captureListStates,
   captureScreen,
   createAccount,
@@ -23,6 +22,7 @@ import {
   test,
   updateDevice,
 } from '../support';
+import { lockDeliveryCode } from '../support/incidents';
 
 async function openTracking(page: Page, order: Order): Promise<void> {
   await openTab(page, 'Orders');
@@ -150,12 +150,7 @@ test('order tracking and order list', async ({ openApp, server }) => {
   await captureTracking(page, 'Mutale is on the way', 'offline');
   await goOnline(page);
 
-  const code = buildWrongCode(order.deliveryCode);
-  for (let attempt = 0; attempt < 5; attempt += 1) {
-    await expect(shopper.api.call('deliverOrder', { orderId, body: { code } })).rejects.toThrow(
-      '409',
-    );
-  }
+  await lockDeliveryCode(shopper, order);
   await expect(page.getByRole('alert').getByText('Your delivery code is locked')).toBeVisible();
   await captureTracking(page, 'Mutale is on the way', 'code-locked');
   await page.getByText(/can’t be cancelled/).scrollIntoViewIfNeeded();

@@ -84,7 +84,6 @@ export function PagedListView<Item>({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        tabIndex={0}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Stack style={(Boolean(header) || isStale) && styles.header}>

@@ -21,7 +21,7 @@ export function describeDisputeOutcome({ status, refundNgwee, deductionNgwee }: 
 
 /** A `ListGroup` row that lets any party report a problem, or shows the current report's result. */
 export function ProblemReportRow({ order }: { order: Pick<Order, 'id' | 'reference'> }): ReactNode {
-  const { t } = useTranslation('account', { keyPrefix: 'problem' });
+  const { t } = useTranslation('account');
   const navigation = useAppNavigation();
   const { query, queuedReport } = useDisputes(order.id);
   const disputes = query.currentData?.disputes ?? [];
@@ -30,20 +30,20 @@ export function ProblemReportRow({ order }: { order: Pick<Order, 'id' | 'referen
   function getContent(): Pick<ListRowProps, 'tone' | 'title' | 'subtitle'> {
     if (queuedReport) {
       return queuedReport.status === 'refused'
-        ? { tone: 'danger', title: t('report'), subtitle: t('refused') }
-        : { tone: 'warning', title: t('report'), subtitle: t('queued') };
+        ? { tone: 'danger', title: t('problem.report'), subtitle: t('problem.refused') }
+        : { tone: 'warning', title: t('problem.report'), subtitle: t('problem.queued') };
     }
     if (dispute) {
       return {
         tone: DISPUTE_TONES[dispute.status],
-        title: t(`statuses.${dispute.status}`),
+        title: t(`problem.statuses.${dispute.status}`),
         subtitle: describeDisputeOutcome(dispute),
       };
     }
     return {
       tone: 'neutral',
-      title: t('title'),
-      subtitle: t('orderReference', { reference: order.reference }),
+      title: t('problem.title'),
+      subtitle: t('problem.orderReference', { reference: order.reference }),
     };
   }
 

@@ -17,7 +17,7 @@ import { useOutboxEntries } from '@/hooks/useOutbox';
 import { useAppNavigation } from '@/navigation';
 import { useGetReviewStateQuery, type OrderSummary, type ReviewTarget } from '@/shared/api';
 import { createReviewAction } from '@/shared/api/reviews';
-import { translateError } from '@/shared/i18n';
+import { i18n, translateError } from '@/shared/i18n';
 import { discardOutboxEntry } from '@/shared/outbox';
 import { useAppDispatch } from '@/shared/redux';
 
@@ -28,6 +28,11 @@ type ReviewedOrder = Pick<OrderSummary, 'id' | 'status' | 'store'>;
 /** Returns the store's name for a vendor, and the first name for anyone else. */
 export function getReviewTargetName(order: ReviewedOrder, target: ReviewTarget): string {
   return target.role === 'vendor' && order.store ? order.store.name : getFirstName(target.user);
+}
+
+export function getReviewQuestion(order: ReviewedOrder, target: ReviewTarget): string {
+  const name = getReviewTargetName(order, target);
+  return i18n.t(`reviews:question.${target.role === 'customer' ? 'customer' : 'earner'}`, { name });
 }
 
 /** Invites any party of a delivered order to rate it, or shows the review that they wrote. */
@@ -81,7 +86,7 @@ export function ReviewPrompt({ order }: { order: ReviewedOrder }): ReactNode {
   return (
     <Card gap="sm">
       <Text role="heading" variant="title" align="center">
-        {t(`question.${state.target.role === 'customer' ? 'customer' : 'earner'}`, { name })}
+        {getReviewQuestion(order, state.target)}
       </Text>
       <StarRatingInput
         label={t('editor.stars')}

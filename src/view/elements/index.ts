@@ -1,3 +1,5 @@
+export * from './addressDisplay';
+export * from './AddressMap';
 export * from './AddressOptions';
 export * from './AmountField';
 export * from './CapRaiseCard';
@@ -6,6 +8,7 @@ export * from './CenteredHeadline';
 export * from './ChatButton';
 export * from './ApplicationStatusCard';
 export * from './DateField';
+export * from './DeliveryAddressCard';
 export * from './FormFields';
 export * from './IntroductionHero';
 export * from './LocationProblemBanner';

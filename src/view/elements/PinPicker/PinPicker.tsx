@@ -51,7 +51,10 @@ export function PinPicker({ value, onChange, error, ref }: PinPickerProps): Reac
   const theme = useTheme();
   const { map } = useDeviceServices();
   const configQuery = useGetConfigQuery();
-  const { locateDevice, movePin, isLocating, problem } = useDevicePin(value, onChange);
+  const { locateDevice, movePin, isLocating, problem } = useDevicePin({
+    shouldLocateOnMount: value === null,
+    onChange,
+  });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const neighbourhoods = configQuery.data?.neighbourhoods ?? [];
   const neighbourhood = value ? findNeighbourhood(value, neighbourhoods) : undefined;

@@ -22,11 +22,13 @@ interface DevicePin {
   problem: PinProblem | null;
 }
 
-/** Without a `pin`, reads the position on mount if that needs no permission prompt. */
-export function useDevicePin(
-  pin: Coordinates | null,
-  onChange: (pin: Coordinates) => void,
-): DevicePin {
+interface DevicePinOptions {
+  /** Reads the position on mount, if that needs no permission prompt. */
+  shouldLocateOnMount: boolean;
+  onChange: (pin: Coordinates) => void;
+}
+
+export function useDevicePin({ shouldLocateOnMount, onChange }: DevicePinOptions): DevicePin {
   const { location } = useDeviceServices();
   const [isLocating, setIsLocating] = useState(false);
   const [problem, setProblem] = useState<PinProblem | null>(null);
@@ -53,7 +55,7 @@ export function useDevicePin(
   }
 
   const initializePin = useEffectEvent(async () => {
-    if (pin === null && (await location.getPermission()) !== 'denied') {
+    if (shouldLocateOnMount && (await location.getPermission()) !== 'denied') {
       await readPosition();
     }
   });

@@ -28,8 +28,8 @@ async function saveAddress() {
 describe('address picker', () => {
   beforeEach(() => stubAddresses([]));
 
-  test('starts at the position of the device and selects the saved address', async () => {
-    const { store } = await renderScreen(AddressPickerScreen);
+  test('starts at the position of the device', async () => {
+    await renderScreen(AddressPickerScreen);
     await screen.findByTestId('pin-picker-map');
 
     expect(await saveAddress()).toEqual({
@@ -38,6 +38,14 @@ describe('address picker', () => {
       lat: -15.435,
       lng: 28.3087,
     });
+  });
+
+  test('selects a new address for delivery', async () => {
+    const { store } = await renderScreen(AddressPickerScreen);
+    await screen.findByTestId('pin-picker-map');
+
+    await saveAddress();
+
     expect(store.getState().deliveryAddress.addressId).not.toBeNull();
   });
 

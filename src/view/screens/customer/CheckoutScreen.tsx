@@ -22,6 +22,7 @@ import { useAppDispatch, useAppSelector } from '@/shared/redux';
 import { cartDraftChanged } from '@/shared/redux/cartSlice';
 import { formatKwacha } from '@/shared/utils';
 import {
+  AddressMap,
   DeliveryAddressCard,
   formatItemName,
   QueryError,
@@ -30,9 +31,8 @@ import {
 } from '@/view/elements';
 
 import { CartBill } from './cart/CartBill';
-import { CartItemNotes } from './cart/CartItemRow';
+import { CartItemNotes } from './cart/CartItemNotes';
 import { CartWarnings } from './cart/CartWarnings';
-import { DeliveryMap } from './cart/DeliveryMap';
 import { ReferralCard } from './cart/ReferralCard';
 import { useCartQuote } from './cart/useCartQuote';
 import { TotalFooter } from './components/TotalFooter';
@@ -99,7 +99,7 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): Rea
       }
     >
       {quote && <CartWarnings quote={quote} />}
-      {address && <DeliveryMap address={address} />}
+      {address && <AddressMap address={address} />}
       <DeliveryAddressCard />
       {quote && (
         <Card>

@@ -13,11 +13,11 @@ import { useAppSelector } from '@/shared/redux';
 import { QueryError, StackHeader } from '@/view/elements';
 
 import { CartFooter } from './components/CartFooter';
+import { NoResults } from './components/NoResults';
 import { ProductGrid } from './components/ProductGrid';
-import { formatStoreStatus } from './components/StoreCard';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
-import { NoResults } from './search/SearchResults';
 import { StoreOverview } from './store/StoreOverview';
+import { formatStoreStatus } from './storeStatus';
 
 export function StoreDetailScreen({
   navigation,

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { stubAddresses } from '@/shared/api/addresses.fixtures';
 import { buildProduct, buildStore } from '@/shared/api/catalogue.fixtures';
 import {
   createErrorResponse,
@@ -26,7 +27,7 @@ function getFeedLatitude() {
 }
 
 beforeEach(() => {
-  fakeApi.stub('GET /addresses', { items: [], maxAddressCount: 20 });
+  stubAddresses([]);
   fakeApi.stub('GET /stores', { items: [buildStore()], nextCursor: null });
   stubProducts(buildProduct({ stock: 2, isLowStock: true }), BREAD);
 });

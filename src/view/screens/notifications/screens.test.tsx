@@ -1,6 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse, createFakeServices, fakeApi, renderScreen } from '@testing';
+import {
+  createErrorResponse,
+  createFakeServices,
+  fakeApi,
+  pressButton,
+  renderScreen,
+} from '@testing';
 
+import { sendMessageAction } from '@/shared/api/chat/actions';
+import { SEND_ROUTE } from '@/shared/api/chat/chat.fixtures';
 import {
   buildNotification,
   stubNotifications,
@@ -8,6 +16,7 @@ import {
 
 import { NotificationListScreen } from './NotificationListScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { OutboxScreen } from './OutboxScreen';
 
 const UPDATE_ROUTE = 'PATCH /notifications/settings';
 
@@ -28,7 +37,10 @@ test('marking all as read takes effect with no connection', async () => {
 
 test('a switch mutes every type of its category', async () => {
   const types = ['payment_succeeded', 'payment_failed', 'late_payment_refunded'];
-  fakeApi.stub(UPDATE_ROUTE, { mutedTypes: types });
+  fakeApi.stub(UPDATE_ROUTE, () => {
+    fakeApi.stub('GET /notifications/settings', { mutedTypes: types });
+    return { mutedTypes: types };
+  });
   await renderScreen(NotificationSettingsScreen);
 
   fireEvent.press(await screen.findByRole('switch', { name: 'Payments' }));
@@ -60,4 +72,16 @@ test('a blocked permission leads to the system settings', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a refused action is discarded from the Outbox after a confirmation', async () => {
+  fakeApi.stub(SEND_ROUTE, createErrorResponse(409, 'chat_read_only'));
+  const { store } = await renderScreen(OutboxScreen);
+  await act(() => store.dispatch(sendMessageAction.enqueue({ orderId: 'order-1', text: 'Hello' })));
+  await screen.findByText('Not sent');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Yes, discard');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
 });

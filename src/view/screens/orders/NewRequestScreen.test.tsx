@@ -46,14 +46,19 @@ beforeEach(() => {
   fakeApi.stub('GET /orders/:id', DRAFT);
 });
 
-test('creates the draft from the typed list and opens its payment', async () => {
-  const { navigationActions } = await submitNewRequest();
+test('creates the draft from the typed list', async () => {
+  await submitNewRequest();
 
   expect(fakeApi.getRequests('POST /requests')[0]?.body).toMatchObject({
     items: ['salt', 'sugar'],
     budgetCapNgwee: 40_000,
     address: HOME_ADDRESS.address,
   });
+});
+
+test("replaces the form with the draft's payment", async () => {
+  const { navigationActions } = await submitNewRequest();
+
   expect(navigationActions).toMatchObject([
     { type: 'REPLACE', payload: { name: 'Payment', params: { orderId: DRAFT.id } } },
   ]);

@@ -162,7 +162,7 @@ test('opens the payment of a cap raise', async () => {
   ]);
 });
 
-test('labels a declared receipt and opens its photo', async () => {
+describe('a declared receipt', () => {
   const receipt = {
     id: 'receipt-1',
     imageUrl: '/photo',
@@ -170,13 +170,22 @@ test('labels a declared receipt and opens its photo', async () => {
     isDeclared: true,
     createdAt: getTimestamp(0),
   };
-  const { navigationActions } = await renderOrder({ ...DELIVERING_ORDER, receipts: [receipt] });
 
-  await pressButton(/Declared by the shopper/);
+  test('is labelled as declared', async () => {
+    await renderOrder({ ...DELIVERING_ORDER, receipts: [receipt] });
 
-  expect(navigationActions).toMatchObject([
-    { payload: { name: 'PhotoViewer', params: { url: '/photo' } } },
-  ]);
+    expect(await screen.findByText(/Declared by the shopper/)).toBeOnTheScreen();
+  });
+
+  test('opens its photo', async () => {
+    const { navigationActions } = await renderOrder({ ...DELIVERING_ORDER, receipts: [receipt] });
+
+    await pressButton(/Receipt: K345/);
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: 'PhotoViewer', params: { url: '/photo' } } },
+    ]);
+  });
 });
 
 test('cancels after a confirmation and shows the refund', async () => {

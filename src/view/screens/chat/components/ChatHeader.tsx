@@ -1,6 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, IconTile } from '@/design-system';
@@ -19,7 +19,7 @@ interface ChatHeaderProps {
   order: Order | undefined;
 }
 
-export function ChatHeader({ orderId, order }: ChatHeaderProps): ReactNode {
+export const ChatHeader = memo(({ orderId, order }: ChatHeaderProps): ReactNode => {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const typingUserId = useTypingUserId(orderId);
@@ -62,4 +62,4 @@ export function ChatHeader({ orderId, order }: ChatHeaderProps): ReactNode {
       trailing={orderButton}
     />
   );
-}
+});

@@ -98,7 +98,6 @@ export function MessageList({ orderId, rows, olderCursor }: MessageListProps): R
         onScroll={event => trackScroll(event.nativeEvent)}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        tabIndex={0}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Row justify="center" style={styles.header}>

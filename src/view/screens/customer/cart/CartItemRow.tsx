@@ -1,12 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Note, spacing, Stack, Stepper, Text } from '@/design-system';
+import { IconButton, spacing, Stack, Stepper, Text } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { QuotedLine } from '@/shared/api';
 import { useAppDispatch } from '@/shared/redux';
@@ -14,46 +11,12 @@ import { cartQuantityChanged, MAX_LINE_QUANTITY, type CartItem } from '@/shared/
 import { formatKwacha } from '@/shared/utils';
 import { ProductListRow } from '@/view/elements';
 
+import { CartItemNotes } from './CartItemNotes';
+
 interface CartItemRowProps {
   item: CartItem;
   /** Undefined until the cart has a quote. */
   line: QuotedLine | undefined;
-}
-
-/** What has changed about the item since it was added: its stock, its price or both. */
-export function CartItemNotes({ item, line }: CartItemRowProps): ReactNode {
-  const { t } = useTranslation('customer');
-
-  if (line === undefined) {
-    return null;
-  }
-  if (line.stock === 0) {
-    const text = t(line.problem === 'product_removed' ? 'product.removedTitle' : 'product.soldOut');
-    return <Note bold color="danger" icon={CircleAlert} text={text} />;
-  }
-  const hasPriceIncreased = (line.priceNgwee ?? 0) > item.priceNgwee;
-  const price = formatKwacha(item.priceNgwee);
-
-  return (
-    <>
-      {line.hasPriceChanged && (
-        <Note
-          bold
-          color={hasPriceIncreased ? 'warning' : 'success'}
-          icon={hasPriceIncreased ? TrendingUp : TrendingDown}
-          text={t(hasPriceIncreased ? 'cart.priceRose' : 'cart.priceFell', { price })}
-        />
-      )}
-      {(line.isLowStock || item.quantity >= line.stock) && (
-        <Note
-          bold
-          color={item.quantity > line.stock ? 'danger' : 'warning'}
-          icon={CircleAlert}
-          text={t('product.onlyLeft', { count: line.stock })}
-        />
-      )}
-    </>
-  );
 }
 
 export function CartItemRow({ item, line }: CartItemRowProps): ReactNode {
@@ -102,7 +65,7 @@ export function CartItemRow({ item, line }: CartItemRowProps): ReactNode {
           {t('cart.each', { price: formatKwacha(priceNgwee) })}
         </Text>
       </ProductListRow>
-      <CartItemNotes item={item} line={line} />
+      {line && <CartItemNotes item={item} line={line} />}
     </Stack>
   );
 }

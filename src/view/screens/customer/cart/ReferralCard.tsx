@@ -13,24 +13,30 @@ import { FormTextField } from '@/view/elements';
 const MAX_CODE_INPUT_LENGTH = 500;
 
 function getRowProps(link: ReferralLink | null | undefined): ListRowProps {
-  const t = i18n.getFixedT(null, 'promoter', 'checkout');
-
   if (!link) {
-    return { title: t('add'), subtitle: t('addHint'), tone: 'accent' };
+    return {
+      title: i18n.t('promoter:checkout.add'),
+      subtitle: i18n.t('promoter:checkout.addHint'),
+      tone: 'accent',
+    };
   }
   if (link.isOwn) {
-    return { title: t('own'), subtitle: t('ownHint'), tone: 'warning' };
+    return {
+      title: i18n.t('promoter:checkout.own'),
+      subtitle: i18n.t('promoter:checkout.ownHint'),
+      tone: 'warning',
+    };
   }
   return {
-    title: t('applied', { name: link.promoterName }),
-    subtitle: t('appliedHint', { code: link.code }),
+    title: i18n.t('promoter:checkout.applied', { name: link.promoterName }),
+    subtitle: i18n.t('promoter:checkout.appliedHint', { code: link.code }),
     tone: 'success',
   };
 }
 
 /** Shows the promoter's link that applies to the order, and takes a typed code. */
 export function ReferralCard({ storeId }: { storeId: string }): ReactNode {
-  const { t } = useTranslation('promoter', { keyPrefix: 'checkout' });
+  const { t } = useTranslation('promoter');
   const { currentData } = useGetStoreReferralQuery({ storeId });
   const applyCode = useOnlineAction(api.endpoints.applyReferralCode);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -38,7 +44,7 @@ export function ReferralCard({ storeId }: { storeId: string }): ReactNode {
 
   const submitCode = handleSubmit(async body => {
     if (body.code.trim() === '') {
-      setError('code', { message: t('required') });
+      setError('code', { message: t('checkout.required') });
       return;
     }
     const { ok, error } = await applyCode.run({ storeId, body });
@@ -62,15 +68,17 @@ export function ReferralCard({ storeId }: { storeId: string }): ReactNode {
       <Sheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        title={t('title')}
-        description={t('description')}
-        footer={<Button label={t('apply')} loading={applyCode.isPending} onPress={submitCode} />}
+        title={t('checkout.title')}
+        description={t('checkout.description')}
+        footer={
+          <Button label={t('checkout.apply')} loading={applyCode.isPending} onPress={submitCode} />
+        }
       >
         <FormTextField
           control={control}
           name="code"
-          label={t('label')}
-          hint={t('hint')}
+          label={t('checkout.label')}
+          hint={t('checkout.hint')}
           maxLength={MAX_CODE_INPUT_LENGTH}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -8,7 +8,7 @@ import { STORE_CATEGORY_ARTWORK, type StoreCategory } from '@/view/elements';
 interface CategoryTileProps {
   category: StoreCategory;
   size: number;
-  onPress: (category: StoreCategory) => void;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,7 +16,7 @@ export function CategoryTile({ category, size, onPress, style }: CategoryTilePro
   const { t } = useTranslation();
 
   return (
-    <Touchable onPress={() => onPress(category)} style={[styles.tile, style]}>
+    <Touchable onPress={onPress} style={[styles.tile, style]}>
       <IconTile {...STORE_CATEGORY_ARTWORK[category]} size={size} />
       <Text variant="tabLabel" align="center">
         {t(`storeCategories.${category}`)}

@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card, Icon, Row, spacing, Stack, Text, useIsCompactLayout } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
-import { Card, Icon, Row, Stack, Text, useIsCompactLayout } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { NearbyStore, StoreSummary } from '@/shared/api';
-import { i18n } from '@/shared/i18n';
-import { formatDistance, formatKwacha, formatOpeningStatus } from '@/shared/utils';
+import { formatDistance, formatKwacha } from '@/shared/utils';
 import { StoreLogo } from '@/view/elements';
+
+import { formatStoreStatus, isTakingOrders } from '../storeStatus';
 
 interface StoreCardProps {
   store: StoreSummary & Partial<NearbyStore>;
@@ -19,17 +20,6 @@ interface StoreCardProps {
   compact?: boolean;
   /** Replaces the chevron. */
   actionLabel?: string;
-}
-
-export function isTakingOrders(store: StoreSummary): boolean {
-  return store.status === 'active' && store.openingStatus.isOpen;
-}
-
-/** "Open until 18:00", "Closed until 08:00" or "Not taking orders". */
-export function formatStoreStatus(store: StoreSummary, now: Date): string {
-  return store.status === 'paused'
-    ? i18n.t('customer:store.paused')
-    : formatOpeningStatus(store.openingStatus, now);
 }
 
 /** Opens the store's page when pressed. */
@@ -101,7 +91,7 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
 }
 
 const styles = StyleSheet.create({
-  compact: { minWidth: 212, maxWidth: 280, paddingRight: 14 },
+  compact: { minWidth: 212, maxWidth: 280, paddingRight: spacing.card },
   text: { flexGrow: 1, flexShrink: 1 },
   action: { flexShrink: 0 },
 });

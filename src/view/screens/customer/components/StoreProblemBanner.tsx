@@ -7,7 +7,7 @@ import { Banner } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { StoreSummary } from '@/shared/api';
 
-import { formatStoreStatus, isTakingOrders } from './StoreCard';
+import { formatStoreStatus, isTakingOrders } from '../storeStatus';
 
 interface StoreProblemBannerProps {
   store: StoreSummary;

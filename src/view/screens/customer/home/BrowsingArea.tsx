@@ -6,15 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ChipRow, FieldMessage, SectionHeader } from '@/design-system';
 import type { Coordinates } from '@/services';
 import { useGetConfigQuery } from '@/shared/api';
-import { useAppDispatch, useAppSelector } from '@/shared/redux';
+import { useAppDispatch, useAppSelector, type AppThunk } from '@/shared/redux';
 import { browsingAreaChanged, type BrowsingArea } from '@/shared/redux/browsingSlice';
 import { useDevicePin } from '@/view/elements';
-
-import { CENTRAL_LUSAKA } from '../hooks/useBrowsingPin';
 
 /** Rounds to about 100 m, so that GPS noise does not change the key of the cached lists. */
 function buildDeviceArea({ lat, lng }: Coordinates): BrowsingArea {
   return { name: null, lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}
+
+function applyDevicePosition(position: Coordinates): AppThunk {
+  return (dispatch, getState) => {
+    // The customer may have chosen a neighbourhood while the position was being read.
+    if (!getState().browsing.area?.name) {
+      dispatch(browsingAreaChanged(buildDeviceArea(position)));
+    }
+  };
 }
 
 /** Reads the phone's position if that needs no prompt. Without any area, asks for one. */
@@ -22,14 +29,10 @@ export function AreaPrompt({ onChoose }: { onChoose: () => void }): ReactNode {
   const { t } = useTranslation('customer');
   const dispatch = useAppDispatch();
   const area = useAppSelector(state => state.browsing.area);
-  const { isLocating } = useDevicePin(area?.name ? area : null, position =>
-    dispatch((_dispatch, getState) => {
-      // The customer may have chosen a neighbourhood while the position was being read.
-      if (!getState().browsing.area?.name) {
-        dispatch(browsingAreaChanged(buildDeviceArea(position)));
-      }
-    }),
-  );
+  const { isLocating } = useDevicePin({
+    shouldLocateOnMount: !area?.name,
+    onChange: position => dispatch(applyDevicePosition(position)),
+  });
 
   return area || isLocating ? null : (
     <Banner
@@ -54,8 +57,10 @@ export function AreaOptions({ onDone }: { onDone: () => void }): ReactNode {
       onDone();
     }
   }
-  // Passing a pin keeps the position from being read before the button is pressed.
-  const device = useDevicePin(CENTRAL_LUSAKA, position => selectArea(buildDeviceArea(position)));
+  const device = useDevicePin({
+    shouldLocateOnMount: false,
+    onChange: position => selectArea(buildDeviceArea(position)),
+  });
 
   return (
     <>

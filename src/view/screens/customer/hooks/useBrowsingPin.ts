@@ -4,7 +4,7 @@ import { useDeliveryAddress } from '@/hooks/useDeliveryAddress';
 import type { Coordinates } from '@/services';
 import { useAppSelector } from '@/shared/redux';
 
-export const CENTRAL_LUSAKA: Coordinates = { lat: -15.4167, lng: 28.2833 };
+const CENTRAL_LUSAKA: Coordinates = { lat: -15.4167, lng: 28.2833 };
 
 /**
  * Returns the point around which stores are listed: the delivery address, else the browsing area,

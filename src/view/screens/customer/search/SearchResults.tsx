@@ -1,38 +1,22 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
-import { useAppNavigation } from '@/navigation';
 import type { Coordinates } from '@/services';
 import { useListStoresQuery } from '@/shared/api';
 import { productPages, productSearchPages, storePages } from '@/shared/api/catalogue';
 import { PagedListView, type StoreCategory } from '@/view/elements';
 
+import { NoResults } from '../components/NoResults';
 import { ProductGrid } from '../components/ProductGrid';
 import { StoreCard } from '../components/StoreCard';
 
 const MATCHING_STORE_COUNT = 2;
 
-export interface SearchFilter extends Coordinates {
+interface SearchFilter extends Coordinates {
   /** Empty to list everything nearby. */
   query: string;
   category?: StoreCategory;
-}
-
-export function NoResults({ query }: { query: string }): ReactNode {
-  const { t } = useTranslation('customer');
-  const navigation = useAppNavigation();
-
-  return (
-    <EmptyState
-      illustration="search"
-      title={query ? t('search.emptyTitle', { query }) : t('search.emptyCategoryTitle')}
-      message={t('search.emptyMessage')}
-      action={{ label: t('home.hero.title'), onPress: () => navigation.navigate('NewRequest') }}
-    />
-  );
 }
 
 /** Matching products, under any stores whose name matches. */

@@ -64,7 +64,7 @@ export function SearchSuggestions({
             category={category}
             size={66}
             style={[styles.category, { width: tileWidth }]}
-            onPress={onSelectCategory}
+            onPress={() => onSelectCategory(category)}
           />
         ))}
       </Row>

@@ -7,7 +7,7 @@ import { useServerNow } from '@/hooks/useServerNow';
 import type { StoreDetail } from '@/shared/api';
 import { formatDayHours, formatInLusaka, WEEKDAYS, type Weekday } from '@/shared/utils';
 
-import { isTakingOrders } from '../components/StoreCard';
+import { isTakingOrders } from '../storeStatus';
 
 /** Today's hours. Pressing it shows the whole week. */
 export function OpeningHoursRow({ store }: { store: StoreDetail }): ReactNode {

@@ -1,12 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, Note, SectionHeader, TextField, useTheme } from '@/design-system';
-import { useDeviceServices } from '@/services';
+import { Card, Note, SectionHeader, TextField } from '@/design-system';
 import type { Address } from '@/shared/api';
-import { DeliveryAddressCard } from '@/view/elements';
+import { AddressMap, DeliveryAddressCard } from '@/view/elements';
 
 import type { RequestFormState } from './useRequestForm';
 
@@ -20,8 +18,6 @@ interface DeliveryStepProps {
 
 export function DeliveryStep({ form, address, failedAttemptCount }: DeliveryStepProps): ReactNode {
   const { t } = useTranslation('orders');
-  const theme = useTheme();
-  const { map } = useDeviceServices();
   const { storeType, preferredStore } = form.values;
   const hasError = failedAttemptCount > 0 && address === null;
 
@@ -29,18 +25,7 @@ export function DeliveryStep({ form, address, failedAttemptCount }: DeliveryStep
     <>
       <SectionHeader title={t('request.destination')} />
       <DeliveryAddressCard error={hasError ? t('request.addressRequired') : undefined} />
-      {address && map.isAvailable && (
-        <Card padding="none" style={styles.mapCard}>
-          <map.MarkerMap
-            markers={[
-              { id: 'pin', kind: 'destination', coordinates: address, label: address.label },
-            ]}
-            colorScheme={theme.name}
-            accessibilityLabel={t('request.map')}
-            style={StyleSheet.absoluteFill}
-          />
-        </Card>
-      )}
+      {address && <AddressMap address={address} />}
       <Note icon={Lock} text={t('request.addressPrivacy')} />
       <SectionHeader title={t('request.source')} />
       <Card>
@@ -56,7 +41,3 @@ export function DeliveryStep({ form, address, failedAttemptCount }: DeliveryStep
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  mapCard: { height: 168, overflow: 'hidden' },
-});

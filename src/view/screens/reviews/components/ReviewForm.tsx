@@ -21,6 +21,7 @@ import { createReviewAction } from '@/shared/api/reviews';
 import { useAppDispatch } from '@/shared/redux';
 import {
   FormTextField,
+  getReviewQuestion,
   getReviewTargetName,
   ROLE_ARTWORK,
   Thumbnail,
@@ -51,13 +52,13 @@ export function ReviewForm({ header, order, target, initialStars }: ReviewFormPr
   });
   const { length } = useWatch({ control, name: 'text' }).trim();
   const lengths = { length, maxLength: MAX_TEXT_LENGTH };
-  const disableGuard = useUnsavedChangesGuard(length > 0);
-  const name = getReviewTargetName(order, target);
+  const allowExit = useUnsavedChangesGuard(length > 0);
+  const targetName = getReviewTargetName(order, target);
 
   async function submitReview(review: NewReview): Promise<void> {
-    await dispatch(createReviewAction.enqueue({ ...review, orderId: order.id, targetName: name }));
+    await dispatch(createReviewAction.enqueue({ ...review, orderId: order.id, targetName }));
     showToast(t(isOnline ? 'editor.thanks' : 'editor.queued'));
-    disableGuard();
+    allowExit();
     navigation.goBack();
   }
 
@@ -74,7 +75,7 @@ export function ReviewForm({ header, order, target, initialStars }: ReviewFormPr
             <UserAvatar user={target.user} size={IMAGE_SIZE} />
           )}
           <Text role="heading" variant="heading" align="center">
-            {t(`question.${target.role === 'customer' ? 'customer' : 'earner'}`, { name })}
+            {getReviewQuestion(order, target)}
           </Text>
           <StarRatingInput
             label={t('editor.stars')}

@@ -7,8 +7,8 @@ import { useDeviceServices } from '@/services';
 import type { Address } from '@/shared/api';
 
 /** Shows the pin of `address`, so that the customer can check it before paying. */
-export function DeliveryMap({ address }: { address: Address }): ReactNode {
-  const { t } = useTranslation('customer');
+export function AddressMap({ address }: { address: Address }): ReactNode {
+  const { t } = useTranslation('addresses');
   const { map } = useDeviceServices();
   const theme = useTheme();
   const { id, label, lat, lng } = address;
@@ -16,7 +16,7 @@ export function DeliveryMap({ address }: { address: Address }): ReactNode {
   return map.isAvailable ? (
     <View style={styles.frame}>
       <map.MarkerMap
-        accessibilityLabel={t('checkout.map')}
+        accessibilityLabel={t('map')}
         colorScheme={theme.name}
         markers={[{ id, label, kind: 'destination', coordinates: { lat, lng } }]}
         style={StyleSheet.absoluteFill}
