@@ -15,12 +15,17 @@ import {
   type CartStore,
 } from '@/shared/redux/cartSlice';
 
-/** Asks before discarding a cart that has items. Resolves to false if the customer keeps it. */
+function isCoveredBy({ productId, quantity }: CartItem, items: CartItem[]): boolean {
+  return items.some(item => item.productId === productId && item.quantity >= quantity);
+}
+
+/** Asks first if the cart would lose anything. Resolves to false if the customer keeps it. */
 export function replaceCart(store: CartStore, items: CartItem[]): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const currentStore = getState().cart.store;
+    const { store: currentStore, items: currentItems } = getState().cart;
     const isConfirmed =
       currentStore === null ||
+      currentItems.every(item => isCoveredBy(item, items)) ||
       (await requestConfirmation({
         icon: ShoppingCart,
         title: i18n.t('customer:cart.replace.title'),

@@ -26,6 +26,10 @@ export function isOrderActive(order: Pick<Order, 'status' | 'closedAt'>): boolea
   return order.status !== 'draft' && order.closedAt === null;
 }
 
+export function isBeingShopped({ status }: Pick<Order, 'status'>): boolean {
+  return status === 'shopping' || status === 'receipt_uploaded';
+}
+
 export function isInTransit(order: Pick<Order, 'status'>): boolean {
   return IN_TRANSIT_STATUSES.includes(order.status);
 }

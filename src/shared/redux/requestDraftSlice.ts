@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ShoppingRequest } from '@/shared/api';
+import { parseItemList } from '@/shared/utils';
 
 /** The New Request form, as typed. */
 export interface RequestForm {
@@ -36,6 +37,13 @@ export const requestDraftSlice = createSlice({
       Object.assign(state.form, payload);
       state.hasUnsubmittedChanges = true;
     },
+    requestItemAdded(state, { payload: item }: PayloadAction<string>) {
+      const items = parseItemList(state.form.itemList).value ?? [];
+      if (!items.includes(item)) {
+        state.form.itemList = [...items, item].join('\n');
+        state.hasUnsubmittedChanges = true;
+      }
+    },
     requestSubmitted(state, { payload }: PayloadAction<Submission>) {
       state.submission = payload;
       state.hasUnsubmittedChanges = false;
@@ -45,5 +53,5 @@ export const requestDraftSlice = createSlice({
   },
 });
 
-export const { requestFormChanged, requestSubmitted, submittedRequestPaid } =
+export const { requestFormChanged, requestItemAdded, requestSubmitted, submittedRequestPaid } =
   requestDraftSlice.actions;

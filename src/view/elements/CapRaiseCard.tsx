@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -46,18 +47,18 @@ export function CapRaiseCard({ order, capRaise, children }: CapRaiseCardProps): 
       <Row>
         <Badge label={t(`capRaise.${status}`)} {...BADGES[status]} />
       </Row>
-      <Row>
-        <Stack gap="xxs" flex>
+      <Stack gap="xxs">
+        <Row gap="xs" justify="space-between" wrap>
           <Text variant="title">
             {t('capRaise.change', {
               oldCap: formatKwacha(capRaise.newCapNgwee - capRaise.increaseNgwee),
               newCap: formatKwacha(capRaise.newCapNgwee),
             })}
           </Text>
-          {capRaise.note ? <Text color="textSecondary">{capRaise.note}</Text> : null}
-        </Stack>
-        <Text variant="heading">{formatSignedKwacha(capRaise.increaseNgwee)}</Text>
-      </Row>
+          <Text variant="title">{formatSignedKwacha(capRaise.increaseNgwee)}</Text>
+        </Row>
+        {capRaise.note ? <Text color="textSecondary">{capRaise.note}</Text> : null}
+      </Stack>
       {status === 'open' && isCustomer && (
         <Row gap="sm">
           <Button
@@ -75,7 +76,12 @@ export function CapRaiseCard({ order, capRaise, children }: CapRaiseCardProps): 
           />
         </Row>
       )}
-      {status === 'open' && !isCustomer && <Note icon={Clock} text={t('capRaise.waiting')} />}
+      {status === 'open' &&
+        (isCustomer ? (
+          <Note icon={ShieldCheck} color="success" text={t('unspentCapNote')} />
+        ) : (
+          <Note icon={Clock} text={t('capRaise.waiting')} />
+        ))}
       {status === 'open' && children}
       {isDeclineQueued && <Note icon={Clock} text={t('answerQueued')} />}
       {entry?.status === 'refused' && <FieldMessage error={translateError(entry.error)} />}

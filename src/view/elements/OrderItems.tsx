@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionHeader, Text } from '@/design-system';
 import type { Order, OrderItem } from '@/shared/api';
+import { isBeingShopped } from '@/shared/api/orders';
 import { formatKwacha } from '@/shared/utils';
 
+import { isPurchased } from './job/totals';
 import { Thumbnail } from './Thumbnail';
 
 export const ITEM_APPEARANCES = {
@@ -28,14 +30,13 @@ function hasOutcome({ status }: OrderItem): boolean {
 export function OrderItems({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const ItemRow = order.type === 'request' ? ChecklistRow : ProductRow;
-  const isShopping = order.status === 'shopping' || order.status === 'receipt_uploaded';
 
   return (
     <>
       <SectionHeader
         title={t(`tracking.items.title.${order.type}`)}
         trailing={
-          isShopping && (
+          isBeingShopped(order) && (
             <Text color="textSecondary">
               {t('tracking.items.progress', {
                 doneCount: order.items.filter(hasOutcome).length,
@@ -57,7 +58,6 @@ export function OrderItems({ order }: { order: Order }): ReactNode {
 function ChecklistRow({ item }: { item: OrderItem }): ReactNode {
   const { t } = useTranslation('orders');
   const { name, status, substituteName, priceNgwee } = item;
-  const isBought = status === 'found' || status === 'substituted';
 
   return (
     <ListRow
@@ -67,7 +67,8 @@ function ChecklistRow({ item }: { item: OrderItem }): ReactNode {
         status !== 'pending' && t(`tracking.items.status.${status}`, { name, substituteName })
       }
       trailing={
-        isBought && priceNgwee !== null && <Text variant="label">{formatKwacha(priceNgwee)}</Text>
+        isPurchased(item) &&
+        priceNgwee !== null && <Text variant="label">{formatKwacha(priceNgwee)}</Text>
       }
     />
   );

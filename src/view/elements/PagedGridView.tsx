@@ -12,6 +12,8 @@ interface PagedGridViewProps<Item> {
   keyExtractor: (item: Item) => string;
   empty: ReactNode;
   header?: ReactNode;
+  footer?: ReactNode;
+  extendUnderHeader?: boolean;
 }
 
 function groupInPairs<Item>(items: readonly Item[]): Pair<Item>[] {

@@ -3,6 +3,7 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  radii,
   SkeletonList,
   spacing,
   Spinner,
@@ -40,8 +41,12 @@ interface PagedListViewProps<Item> extends Pick<
   skeleton?: ReactNode;
   /** Scrolls with the rows, and stays mounted in every state. */
   header?: ReactNode;
+  /** Shown after the last row of the last page. */
+  footer?: ReactNode;
   /** The vertical space between rows. */
   gap?: SpacingName;
+  /** Scrolls the rows behind the screen's header. For a list that is the screen's first child. */
+  extendUnderHeader?: boolean;
 }
 
 /**
@@ -55,14 +60,17 @@ export function PagedListView<Item>({
   skeleton = <SkeletonList />,
   drawDistance = DRAW_DISTANCE,
   header,
+  footer,
   gap = 'md',
+  extendUnderHeader = false,
   ...listProps
 }: PagedListViewProps<Item>): ReactNode {
   const { error, isLoadingMore, hasMore, refresh, loadMore } = list;
   const items = isAccessError(error) ? undefined : list.items;
   const isStale = items !== undefined && isRefreshError(error);
   const clearance = useBottomClearance();
-  const refreshControl = useRefreshControl(refresh);
+  const topOverlap = extendUnderHeader ? spacing.md + radii.floating : spacing.sm;
+  const refreshControl = useRefreshControl(refresh, topOverlap);
   const renderCell = useCallback(
     (info: ListRenderItemInfo<Item>) => (
       <View style={[styles.cell, { paddingBottom: spacing[gap] }]}>{renderItem(info)}</View>
@@ -72,7 +80,7 @@ export function PagedListView<Item>({
   const placeholder = error ? <QueryError error={error} onRetry={refresh} /> : skeleton;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { marginTop: -topOverlap }]}>
       <FlashList
         drawDistance={drawDistance}
         {...listProps}
@@ -84,16 +92,19 @@ export function PagedListView<Item>({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingTop: topOverlap }]}
         ListHeaderComponent={
-          <Stack style={(Boolean(header) || isStale) && styles.header}>
+          <Stack>
             {isStale && <StaleContentBanner onRetry={refresh} />}
             {header}
+            {/* Adds a gap above the rows only if the header renders anything. */}
+            <View />
           </Stack>
         }
         ListEmptyComponent={<View style={styles.cell}>{items ? empty : placeholder}</View>}
         ListFooterComponent={
           <View style={{ paddingBottom: clearance + spacing.md }}>
+            {!hasMore && Boolean(items?.length) && footer}
             {isLoadingMore && <Spinner />}
             {isStale && hasMore && <StaleContentBanner onRetry={loadMore} />}
           </View>
@@ -105,8 +116,7 @@ export function PagedListView<Item>({
 
 const styles = StyleSheet.create({
   // The list extends over the screen's margins, so that it does not clip the rows' shadows.
-  container: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  container: { flex: 1, marginHorizontal: -spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   cell: { flexGrow: 1 },
-  header: { paddingBottom: spacing.md },
 });

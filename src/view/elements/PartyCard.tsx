@@ -76,7 +76,7 @@ function PartyRow({ user, partyRole, children }: PartyRowProps): ReactNode {
               {facts.length > 0 && ' ·'}
             </Text>
             <Row gap="xxs">
-              {user.ratingAvg !== null && <Icon icon={Star} color="warning" size={12} filled />}
+              {user.ratingAvg !== null && <Icon icon={Star} color="star" size={12} filled />}
               <Text variant="caption" color="textSecondary">
                 {facts.join(' · ')}
               </Text>

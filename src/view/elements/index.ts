@@ -12,6 +12,7 @@ export * from './DeliveryAddressCard';
 export * from './FormFields';
 export * from './IntroductionHero';
 export * from './LocationProblemBanner';
+export * from './OrderAttentionBadge';
 export * from './OrderCard';
 export * from './OrderItems';
 export * from './OrderPhotos';

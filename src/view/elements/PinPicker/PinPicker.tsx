@@ -51,41 +51,45 @@ export function PinPicker({ value, onChange, error, ref }: PinPickerProps): Reac
   const theme = useTheme();
   const { map } = useDeviceServices();
   const configQuery = useGetConfigQuery();
-  const { locateDevice, movePin, isLocating, problem } = useDevicePin({
+  const { locateDevice, movePin, clearProblem, isLocating, problem } = useDevicePin({
     shouldLocateOnMount: value === null,
     onChange,
   });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const neighbourhoods = configQuery.data?.neighbourhoods ?? [];
   const neighbourhood = value ? findNeighbourhood(value, neighbourhoods) : undefined;
+  const needsArea = problem !== null && value === null;
   const hint = t(map.isAvailable ? 'pin.mapHint' : 'pin.arrowHint');
 
   useImperativeHandle(ref, () => ({ focus: () => setIsSheetVisible(true) }), []);
 
   return (
     <Stack gap="sm">
-      <View style={styles.frame}>
-        {value === null && (
-          <>
-            <Illustration name="map" size={72} />
-            <Text color="textSecondary" align="center">
-              {t(isLocating ? 'pin.locating' : 'pin.empty')}
-            </Text>
-          </>
-        )}
-        {value && map.isAvailable && (
-          <map.PinPickerMap
-            value={value}
-            onChange={movePin}
-            colorScheme={theme.name}
-            accessibilityLabel={t('pin.map')}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        {value && !map.isAvailable && (
-          <PinArrows pin={value} neighbourhood={neighbourhood} onChange={movePin} />
-        )}
-      </View>
+      {problem && <PinProblemBanner problem={problem} />}
+      {!needsArea && (
+        <View style={styles.frame}>
+          {value === null && (
+            <>
+              <Illustration name="map" size={72} />
+              <Text color="textSecondary" align="center">
+                {t(isLocating ? 'pin.locating' : 'pin.empty')}
+              </Text>
+            </>
+          )}
+          {value && map.isAvailable && (
+            <map.PinPickerMap
+              value={value}
+              onChange={movePin}
+              colorScheme={theme.name}
+              accessibilityLabel={t('pin.map')}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {value && !map.isAvailable && (
+            <PinArrows pin={value} neighbourhood={neighbourhood} onChange={movePin} />
+          )}
+        </View>
+      )}
       <FieldMessage error={error} hint={value ? hint : undefined} />
       <Row gap="sm" wrap>
         <Button
@@ -101,13 +105,12 @@ export function PinPicker({ value, onChange, error, ref }: PinPickerProps): Reac
           label={neighbourhood?.name ?? t('pin.chooseArea')}
           aria-label={t('pin.chooseArea')}
           icon={Signpost}
-          variant={problem && value === null ? 'primary' : 'secondary'}
+          variant={needsArea ? 'primary' : 'secondary'}
           size="small"
           grow
           onPress={() => setIsSheetVisible(true)}
         />
       </Row>
-      {problem && <PinProblemBanner problem={problem} />}
       <Sheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -124,6 +127,7 @@ export function PinPicker({ value, onChange, error, ref }: PinPickerProps): Reac
                 const area = config.neighbourhoods.find(candidate => candidate.name === name);
                 setIsSheetVisible(false);
                 if (area) {
+                  clearProblem();
                   movePin({ lat: area.lat, lng: area.lng });
                 }
               }}

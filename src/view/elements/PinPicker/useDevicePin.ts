@@ -18,6 +18,7 @@ interface DevicePin {
   locateDevice: () => Promise<void>;
   /** Moves the pin, and discards any position that is still being read. */
   movePin: (pin: Coordinates) => void;
+  clearProblem: () => void;
   isLocating: boolean;
   problem: PinProblem | null;
 }
@@ -73,6 +74,7 @@ export function useDevicePin({ shouldLocateOnMount, onChange }: DevicePinOptions
       isPinMoved.current = true;
       onChange(movedPin);
     },
+    clearProblem: () => setProblem(null),
     isLocating,
     problem,
   };

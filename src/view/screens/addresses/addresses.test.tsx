@@ -54,8 +54,6 @@ describe('address picker', () => {
     services.location.setPermission('denied');
     await renderScreen(AddressPickerScreen, { services });
 
-    await pressButton('Use my location');
-    expect(await screen.findByText(/can’t use your location/)).toBeOnTheScreen();
     await chooseArea('Chilenje');
     await fireEventAsync(screen.getByTestId('pin-picker-map'), 'change', {
       lat: -15.45,
@@ -63,6 +61,18 @@ describe('address picker', () => {
     });
 
     expect(await saveAddress()).toMatchObject({ lat: -15.45, lng: 28.34 });
+  });
+
+  test('removes the location warning once an area is chosen', async () => {
+    const services = createFakeServices();
+    services.location.setPermission('denied');
+    await renderScreen(AddressPickerScreen, { services });
+    await pressButton('Use my location');
+    await screen.findByText(/can’t use your location/);
+
+    await chooseArea('Chilenje');
+
+    expect(screen.queryByText(/can’t use your location/)).toBeNull();
   });
 
   test('moves the pin with arrows in a build without a map', async () => {

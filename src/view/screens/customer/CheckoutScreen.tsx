@@ -52,6 +52,10 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): Rea
     }
   }, [isFocused, navigation, store]);
 
+  // A refusal applies only to the items and the address that were sent.
+  const { reset: clearRefusal } = createOrder;
+  useEffect(clearRefusal, [address?.id, clearRefusal, items]);
+
   async function submitOrder(expectedTotalNgwee: number): Promise<void> {
     if (address === null || request === null) {
       navigation.navigate('AddressPicker');

@@ -62,13 +62,14 @@ export function CustomerHomeScreen({ navigation }: TabScreenProps<'CustomerHome'
       }
     >
       <ProductGrid
+        extendUnderHeader
         list={{ ...products, refresh }}
         header={
           <>
             <SearchButton label={searchLabel} onPress={() => navigation.navigate('Search')} />
             {pin && !address && <AreaPrompt onChoose={openSheet} />}
-            <ShopperHero />
             <OpenOrders />
+            <ShopperHero />
             {!isFeedUnavailable && (
               <HorizontalScroll aria-label={t('home.categories')}>
                 {STORE_CATEGORIES.map(category => (

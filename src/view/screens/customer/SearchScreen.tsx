@@ -71,7 +71,11 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>): 
             ]}
           />
           <CategoryChips value={category} onChange={setCategory} />
-          <Results key={`${category}:${query}`} filter={{ ...pin, query, category }} />
+          <Results
+            key={`${category}:${query}`}
+            filter={{ ...pin, query, category }}
+            onClearCategory={() => setCategory(undefined)}
+          />
         </>
       ) : (
         <SearchSuggestions

@@ -2,7 +2,14 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, SearchField, SectionHeader, SkeletonList } from '@/design-system';
+import {
+  EmptyState,
+  ListGroup,
+  Screen,
+  SearchField,
+  SectionHeader,
+  SkeletonList,
+} from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useSearchText } from '@/hooks/useSearchText';
@@ -15,8 +22,10 @@ import { QueryError, StackHeader } from '@/view/elements';
 import { CartFooter } from './components/CartFooter';
 import { NoResults } from './components/NoResults';
 import { ProductGrid } from './components/ProductGrid';
+import { StoreProblemBanner } from './components/StoreProblemBanner';
 import { useBrowsingPin } from './hooks/useBrowsingPin';
-import { StoreOverview } from './store/StoreOverview';
+import { OpeningHoursRow } from './store/OpeningHoursRow';
+import { StoreHero } from './store/StoreHero';
 import { formatStoreStatus } from './storeStatus';
 
 export function StoreDetailScreen({
@@ -60,6 +69,7 @@ export function StoreDetailScreen({
       footer={hasCart && <CartFooter />}
     >
       <ProductGrid
+        extendUnderHeader
         isStoreHidden
         list={{ ...list, refresh }}
         header={
@@ -67,7 +77,11 @@ export function StoreDetailScreen({
             {isSearchable && <SearchField {...field} label={t('store.search')} />}
             {query === '' && (
               <>
-                <StoreOverview store={store} />
+                <StoreHero store={store} />
+                <StoreProblemBanner store={store} isTooFar={store.feeNgwee === null} />
+                <ListGroup>
+                  <OpeningHoursRow store={store} />
+                </ListGroup>
                 <SectionHeader title={t('store.products')} />
               </>
             )}
@@ -75,7 +89,7 @@ export function StoreDetailScreen({
         }
         empty={
           query ? (
-            <NoResults query={query} />
+            <NoResults query={query} message={t('store.noMatch')} />
           ) : (
             <EmptyState
               illustration="parcel"

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { stubAddresses } from '@/shared/api/addresses.fixtures';
 import { buildProduct, buildStore } from '@/shared/api/catalogue.fixtures';
+import { requestFormChanged } from '@/shared/redux/requestDraftSlice';
 import {
   createErrorResponse,
   createFakeServices,
@@ -20,6 +21,11 @@ const KITWE = { name: 'Kitwe', lat: -12.7975, lng: 28.2091 };
 
 function stubProducts(...items: object[]) {
   fakeApi.stub('GET /products', { items, nextCursor: null });
+}
+
+function stubEmptySearch() {
+  fakeApi.stub('GET /products/search', { items: [], nextCursor: null });
+  fakeApi.stub('GET /stores', { items: [], nextCursor: null });
 }
 
 function getFeedLatitude() {
@@ -104,6 +110,35 @@ describe('Search', () => {
     expect(await screen.findByText('Bread')).toBeOnTheScreen();
     const queries = fakeApi.getRequests('GET /products/search').map(({ query }) => query.query);
     expect(new Set(queries)).toEqual(new Set(['bread']));
+  });
+
+  test('puts a search without results on the list for a shopper', async () => {
+    stubEmptySearch();
+    const { store } = await renderScreen(SearchScreen);
+    await act(async () => store.dispatch(requestFormChanged({ itemList: 'salt, sugar' })));
+    fireEvent.changeText(screen.getByRole('searchbox'), 'chikanda');
+
+    await pressButton('Send a shopper');
+
+    expect(store.getState().requestDraft.form.itemList).toBe('salt\nsugar\nchikanda');
+  });
+
+  test('offers a shopper after the last result', async () => {
+    await renderScreen(SearchScreen);
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'bream');
+
+    expect(await screen.findByText(/Not what you need/)).toBeOnTheScreen();
+  });
+
+  test('offers to widen a search that found nothing in one category', async () => {
+    stubEmptySearch();
+    await renderScreen(SearchScreen, { params: { category: 'butchery' } });
+    fireEvent.changeText(screen.getByRole('searchbox'), 'bread');
+
+    await pressButton('Search all categories');
+
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
   });
 
   test('lists a repeated search once, newest first', async () => {

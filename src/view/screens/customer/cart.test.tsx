@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOME_ADDRESS, stubAddresses } from '@/shared/api/addresses.fixtures';
 import { buildQuote, buildStore } from '@/shared/api/catalogue.fixtures';
 import { buildOrder, buildOrderItem } from '@/shared/api/orders.fixtures';
-import { cartDraftChanged, cartReplaced } from '@/shared/redux/cartSlice';
+import { cartDraftChanged, cartQuantityChanged, cartReplaced } from '@/shared/redux/cartSlice';
 import {
   createErrorResponse,
   fakeApi,
@@ -72,6 +72,21 @@ describe('Cart', () => {
     expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
   });
 
+  test('leads to the pending payment of its order', async () => {
+    fakeApi.stub('GET /orders/:id', {
+      ...buildOrder({ status: 'draft' }),
+      payment: { status: 'pending' },
+    });
+    const { store, navigationActions } = await renderWithCart(CartScreen);
+    await act(async () => store.dispatch(cartDraftChanged('order-1')));
+
+    await pressWhenEnabled('Check the payment');
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: 'Payment', params: { orderId: 'order-1' } } },
+    ]);
+  });
+
   test('stays editable without a connection', async () => {
     fakeApi.stub('POST /cart/quote', NETWORK_FAILURE);
     const { services } = await renderWithCart(CartScreen);
@@ -107,6 +122,17 @@ describe('Checkout', () => {
     await waitFor(() =>
       expect(navigationActions.at(-1)?.payload).toMatchObject({ name: 'Payment' }),
     );
+  });
+
+  test('clears a refusal once the items change', async () => {
+    fakeApi.stub('POST /orders', createErrorResponse(409, 'product_removed'));
+    const { store } = await renderWithCart(CheckoutScreen);
+    await pressWhenEnabled('Go to payment');
+    await screen.findByText(/stopped selling/);
+
+    await act(async () => store.dispatch(cartQuantityChanged({ ...ITEM, quantity: 1 })));
+
+    expect(screen.queryByText(/stopped selling/)).toBeNull();
   });
 
   test('shows the new total when the server refuses the old one', async () => {

@@ -92,8 +92,9 @@ export function NotificationListScreen({
         />
       }
     >
-      <PermissionBanner />
       <PagedListView
+        extendUnderHeader
+        header={<PermissionBanner />}
         list={list}
         gap="none"
         keyExtractor={notification => notification.id}

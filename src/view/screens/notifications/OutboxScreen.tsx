@@ -36,6 +36,7 @@ export function OutboxScreen({ navigation }: RootScreenProps<'Outbox'>): ReactNo
       header={<StackHeader title={t('outbox.title')} subtitle={t('outbox.subtitle')} />}
     >
       <PagedListView
+        extendUnderHeader
         list={{ ...SINGLE_PAGE, items, refresh: retryDelayedEntries }}
         keyExtractor={entry => entry.id}
         renderItem={({ item }) => <OutboxEntryCard entry={item} now={now} />}

@@ -1,20 +1,18 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Row, Screen, Stack, Text } from '@/design-system';
+import { Banner, Screen } from '@/design-system';
 import { useDeliveryAddress } from '@/hooks/useDeliveryAddress';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { useQuoteRequestQuery, type Address } from '@/shared/api';
 import { translateError } from '@/shared/i18n';
-import { formatKwacha } from '@/shared/utils';
 import { StackHeader } from '@/view/elements';
 
 import { DeliveryStep } from './request/DeliveryStep';
 import { ListStep } from './request/ListStep';
+import { RequestFooter } from './request/RequestFooter';
 import { ReviewStep } from './request/ReviewStep';
 import { useRepeatedOrder } from './request/useRepeatedOrder';
 import { useRequestForm } from './request/useRequestForm';
@@ -35,7 +33,7 @@ export function NewRequestScreen({ route }: RootScreenProps<'NewRequest'>): Reac
   const { address } = useDeliveryAddress();
   const repeatError = useRepeatedOrder(route.params?.repeatOrderId, form);
   const { submitRequest, errorMessage } = useRequestSubmission();
-  const { currentData: quote, isError: isQuoteFailed } = useQuoteRequestQuery(
+  const { currentData: quote, isError: hasQuoteFailed } = useQuoteRequestQuery(
     form.isValid ? { itemCount: items.length, budgetCapNgwee } : skipToken,
   );
 
@@ -97,25 +95,12 @@ export function NewRequestScreen({ route }: RootScreenProps<'NewRequest'>): Reac
           {step === 'review' && errorMessage ? (
             <Banner tone="danger" message={errorMessage} />
           ) : null}
-          <Row wrap>
-            <Stack gap="none" style={styles.total}>
-              <Text variant="caption" color="textSecondary">
-                {quote
-                  ? t('request.quote', {
-                      cap: formatKwacha(budgetCapNgwee),
-                      fee: formatKwacha(quote.feeNgwee),
-                    })
-                  : t(isQuoteFailed ? 'request.quoteFailed' : 'request.quotePending')}
-              </Text>
-              {quote && <Text variant="headline">{formatKwacha(quote.totalNgwee)}</Text>}
-            </Stack>
-            <Button
-              label={t(step === 'review' ? 'request.submit' : 'common:actions.continue')}
-              trailingIcon={step === 'review' ? undefined : ArrowRight}
-              style={styles.button}
-              onPress={completeStep}
-            />
-          </Row>
+          <RequestFooter
+            quote={quote}
+            hasQuoteFailed={hasQuoteFailed}
+            isLastStep={step === 'review'}
+            onContinue={completeStep}
+          />
         </>
       }
     >
@@ -141,8 +126,3 @@ export function NewRequestScreen({ route }: RootScreenProps<'NewRequest'>): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { flexGrow: 10, flexBasis: 100 },
-  button: { flexGrow: 1, minWidth: 164 },
-});

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Order } from '@/shared/api';
 import { selectCachedOrder } from '@/shared/api/orders';
-import { buildOrder } from '@/shared/api/orders.fixtures';
+import { buildCapRaise, buildOrder, buildOrderItem } from '@/shared/api/orders.fixtures';
 import { createErrorResponse, fakeApi, pressButton, renderScreen } from '@testing';
 
 import { OrderListScreen } from './OrderListScreen';
@@ -75,6 +75,18 @@ test('shows the unread message count', async () => {
   await renderList([buildOrder()]);
 
   expect(await screen.findByText('2 new')).toBeOnTheScreen();
+});
+
+test.each<[string, Partial<Order>]>([
+  ['substitute', { items: [buildOrderItem({ status: 'substitute_proposed' })] }],
+  ['cap raise', { capRaises: [buildCapRaise()] }],
+])('flags an order with an unanswered %s', async (_name, overrides) => {
+  const order = buildOrder({ status: 'shopping', ...overrides });
+  fakeApi.stub('GET /orders/:id', order);
+
+  await renderList([order]);
+
+  expect(await screen.findByText('Answer needed')).toBeOnTheScreen();
 });
 
 test('caches the delivery code of an active order', async () => {

@@ -41,6 +41,7 @@ export function OrderListScreen(): ReactNode {
       }
     >
       <PagedListView
+        extendUnderHeader
         list={list}
         renderItem={renderEntry}
         keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}

@@ -48,7 +48,7 @@ const SHOPPING_ORDER = buildOrder({
 const REFUNDED: Partial<Order> = {
   revision: 2,
   closedAt: getTimestamp(0),
-  walletEntries: [{ kind: 'refund', amountNgwee: 44_500 } as WalletTxn],
+  walletEntries: [{ kind: 'refund', reason: 'order_refund', amountNgwee: 44_500 } as WalletTxn],
 };
 
 function renderOrder(order: Order, services = createFakeServices()) {
@@ -101,6 +101,22 @@ test('shows the delivery code after a restart without a connection', async () =>
   expect(await screen.findByLabelText('Delivery code: 4 8 2 7')).toBeOnTheScreen();
 });
 
+test('explains a handover to a courier', async () => {
+  const courier = buildPublicUser({ id: 'courier-1', name: 'Joseph T.' });
+
+  await renderOrder({ ...DELIVERING_ORDER, status: 'handed_over', courier });
+
+  expect(await screen.findByText('Mutale handed your order to a courier.')).toBeOnTheScreen();
+});
+
+test('says that the payment of a draft failed', async () => {
+  const payment = { status: 'failed' } as Order['payment'];
+
+  await renderOrder(buildOrder({ status: 'draft', paidAt: null, payment }));
+
+  expect(await screen.findByText(/Your payment didn’t go through/)).toBeOnTheScreen();
+});
+
 test('replaces a locked delivery code', async () => {
   fakeApi.stub('POST /orders/:id/delivery-code', {
     ...DELIVERING_ORDER,
@@ -123,6 +139,14 @@ test('shows a queued call permission as waiting', async () => {
 
   expect(await screen.findByText('Your change is waiting to be sent')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).toBeChecked();
+});
+
+test('shows what the found items cost against the cap', async () => {
+  const foundItem = buildOrderItem({ id: 'item-2', status: 'found', priceNgwee: 4000 });
+
+  await renderOrder({ ...SHOPPING_ORDER, items: [PROPOSED_ITEM, foundItem] });
+
+  expect(await screen.findByText('K40 of your K400 cap so far.')).toBeOnTheScreen();
 });
 
 test('approves the proposal that is on screen', async () => {
@@ -239,6 +263,38 @@ test('shows the reason and the refund of a rejected catalogue order', async () =
   expect(await screen.findByText('Kabwata Fresh couldn’t take it.')).toBeOnTheScreen();
   expect(screen.getByText('Out of stock')).toBeOnTheScreen();
   expect(screen.getByText('K445 is back in your wallet.')).toBeOnTheScreen();
+});
+
+describe('a request delivered under its cap', () => {
+  const order = buildOrder({
+    status: 'delivered',
+    closedAt: getTimestamp(0),
+    subtotalNgwee: 34_500,
+    refundNgwee: 5500,
+    walletEntries: [{ kind: 'refund', reason: 'unspent_cap', amountNgwee: 5500 } as WalletTxn],
+  });
+
+  test('explains its refund', async () => {
+    await renderOrder(order);
+
+    expect(
+      await screen.findByText(/came to K345 of your K400 cap\. K55 is back/),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows its cost after the refund', async () => {
+    await renderOrder(order);
+
+    expect(await screen.findByText('K390')).toBeOnTheScreen();
+  });
+
+  test('leads to the wallet', async () => {
+    const { navigationActions } = await renderOrder(order);
+
+    await pressButton('Open wallet');
+
+    expect(navigationActions).toMatchObject([{ payload: { params: { screen: 'Wallet' } } }]);
+  });
 });
 
 test('removes the marker when the agent abandons the delivery', async () => {

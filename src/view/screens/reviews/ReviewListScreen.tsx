@@ -18,6 +18,7 @@ export function ReviewListScreen({ navigation, route }: RootScreenProps<'ReviewL
   return (
     <Screen scroll={false} header={<StackHeader title={t('list.title')} subtitle={name} />}>
       <PagedListView
+        extendUnderHeader
         list={list}
         gap="none"
         header={firstPage?.ratingCount ? <RatingSummary page={firstPage} /> : null}

@@ -3,7 +3,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, IconTile } from '@/design-system';
+import { IconButton, IconTile, useIsCompactLayout } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { ORDER_ROUTE_BY_ROLE } from '@/navigation/orderRoutes';
 import type { Order } from '@/shared/api';
@@ -22,6 +22,7 @@ interface ChatHeaderProps {
 export const ChatHeader = memo(({ orderId, order }: ChatHeaderProps): ReactNode => {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const typingUserId = useTypingUserId(orderId);
   if (order === undefined) {
     return <StackHeader title={t('title')} />;
@@ -42,7 +43,7 @@ export const ChatHeader = memo(({ orderId, order }: ChatHeaderProps): ReactNode 
   if (recipient === undefined || recipients.length > 1) {
     return (
       <StackHeader
-        leading={<IconTile icon={UsersRound} size={AVATAR_SIZE} round />}
+        leading={!isCompact && <IconTile icon={UsersRound} size={AVATAR_SIZE} round />}
         title={recipients.map(getFirstName).join(', ') || t('title')}
         subtitle={typingUser ? t('userTyping', { name: getFirstName(typingUser) }) : reference}
         trailing={orderButton}
@@ -56,7 +57,7 @@ export const ChatHeader = memo(({ orderId, order }: ChatHeaderProps): ReactNode 
   const summary = rating ? t('ratedParty', { party: roleLabel, rating }) : roleLabel;
   return (
     <StackHeader
-      leading={<UserAvatar user={recipient} size={AVATAR_SIZE} />}
+      leading={!isCompact && <UserAvatar user={recipient} size={AVATAR_SIZE} />}
       title={recipient.name}
       subtitle={typingUser ? t('typing') : summary}
       trailing={orderButton}

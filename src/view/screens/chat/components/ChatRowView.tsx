@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, spacing } from '@/design-system';
+import { Badge, spacing, useIsCompactLayout } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import { formatDay } from '@/shared/utils';
 import { CapRaiseCard, SubstituteCard } from '@/view/elements';
@@ -17,6 +17,8 @@ const DaySeparator = memo(({ time }: { time: string }): ReactNode => {
 });
 
 export function ChatRowView({ row }: { row: ChatRow }): ReactNode {
+  const isCompact = useIsCompactLayout();
+
   if (row.type === 'day') {
     return <DaySeparator time={row.time} />;
   }
@@ -27,9 +29,9 @@ export function ChatRowView({ row }: { row: ChatRow }): ReactNode {
       </View>
     );
   }
-  const isOwn = row.order.parties.includes('shopper');
+  const indentStyle = row.order.parties.includes('shopper') ? styles.ownCard : styles.receivedCard;
   return (
-    <View style={[styles.row, isOwn ? styles.ownCard : styles.receivedCard]}>
+    <View style={[styles.row, !isCompact && indentStyle]}>
       {row.type === 'substitute' ? (
         <MemoizedSubstituteCard order={row.order} item={row.item} />
       ) : (

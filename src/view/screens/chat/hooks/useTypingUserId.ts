@@ -15,8 +15,8 @@ export function useTypingUserId(orderId: string): string | undefined {
     }
   });
   useSocketEvent('message:new', message => {
-    if (message.orderId === orderId && message.senderId === lastEvent?.userId) {
-      setLastEvent(undefined);
+    if (message.orderId === orderId) {
+      setLastEvent(event => (event?.userId === message.senderId ? undefined : event));
     }
   });
   useEffect(() => {

@@ -1,18 +1,23 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
 import type { CartQuote } from '@/shared/api';
 import { useAppDispatch } from '@/shared/redux';
 import { cartQuantityChanged } from '@/shared/redux/cartSlice';
 
 import { StoreProblemBanner } from '../components/StoreProblemBanner';
+import { useCartDraft } from './useCartDraft';
 
 /** Everything in `quote` that the customer must know before ordering. */
 export function CartWarnings({ quote }: { quote: CartQuote }): ReactNode {
   const { t } = useTranslation('customer');
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const draft = useCartDraft();
   const unavailableLines = quote.lines.filter(line => line.problem);
 
   function reduceToStock(): void {
@@ -23,6 +28,17 @@ export function CartWarnings({ quote }: { quote: CartQuote }): ReactNode {
 
   return (
     <>
+      {draft?.payment?.status === 'pending' && (
+        <Banner
+          icon={Smartphone}
+          title={t('cart.paymentPending.title')}
+          message={t('cart.paymentPending.message')}
+          action={{
+            label: t('cart.paymentPending.action'),
+            onPress: () => navigation.navigate('Payment', { orderId: draft.id }),
+          }}
+        />
+      )}
       <StoreProblemBanner store={quote.store} isTooFar={quote.storeProblem === 'store_too_far'} />
       {unavailableLines.length > 0 && (
         <Banner

@@ -26,5 +26,5 @@ export function CategoryTile({ category, size, onPress, style }: CategoryTilePro
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', gap: spacing.xs, minWidth: 64 },
+  tile: { alignItems: 'center', gap: spacing.xs, minWidth: 64, paddingHorizontal: spacing.xxs },
 });

@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/design-system';
-import { useAppNavigation } from '@/navigation';
 
-export function NoResults({ query }: { query: string }): ReactNode {
+import { useSendShopper } from '../hooks/useSendShopper';
+
+/** An empty result, which offers a shopping request with `query` on its list. */
+export function NoResults({ query, message }: { query: string; message: string }): ReactNode {
   const { t } = useTranslation('customer');
-  const navigation = useAppNavigation();
+  const sendShopper = useSendShopper(query);
 
   return (
     <EmptyState
       illustration="search"
       title={query ? t('search.emptyTitle', { query }) : t('search.emptyCategoryTitle')}
-      message={t('search.emptyMessage')}
-      action={{ label: t('home.hero.title'), onPress: () => navigation.navigate('NewRequest') }}
+      message={message}
+      action={sendShopper}
     />
   );
 }

@@ -9,6 +9,8 @@ interface ProductGridProps {
   list: PagedListResult<ProductSummary>;
   empty: ReactNode;
   header?: ReactNode;
+  footer?: ReactNode;
+  extendUnderHeader?: boolean;
   isStoreHidden?: boolean;
 }
 

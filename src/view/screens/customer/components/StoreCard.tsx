@@ -29,11 +29,14 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
   const now = useServerNow();
   const isCompactLayout = useIsCompactLayout();
   const isOpen = isTakingOrders(store);
-  const fee = !compact && store.feeNgwee ? formatKwacha(store.feeNgwee) : undefined;
+  const fee =
+    !compact && store.feeNgwee
+      ? t('store.deliveryFee', { fee: formatKwacha(store.feeNgwee) })
+      : undefined;
   const facts = [
     store.ratingAvg?.toFixed(1) ?? t('store.unrated'),
     store.distanceMeters !== undefined && formatDistance(store.distanceMeters),
-    fee && t('store.deliveryFee', { fee }),
+    !isCompactLayout && fee,
   ];
   const status = (
     <>
@@ -43,13 +46,14 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
       </Text>
     </>
   );
-  const trailing = actionLabel ? (
-    <Text variant="labelSmall" color="accent" style={styles.action}>
-      {actionLabel}
-    </Text>
-  ) : (
-    <Icon icon={ChevronRight} color="textSecondary" />
-  );
+  const trailing =
+    actionLabel && !isCompactLayout ? (
+      <Text variant="labelSmall" color="accent" style={styles.action}>
+        {actionLabel}
+      </Text>
+    ) : (
+      <Icon icon={ChevronRight} color="textSecondary" />
+    );
 
   return (
     <Card
@@ -79,12 +83,12 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
           </Row>
           {fee ? (
             <Text variant="caption" color="textSecondary">
-              {t(`common:storeCategories.${store.category}`)}
+              {isCompactLayout ? fee : t(`common:storeCategories.${store.category}`)}
               {status}
             </Text>
           ) : null}
         </Stack>
-        {!compact && !isCompactLayout && trailing}
+        {!compact && !(fee && isCompactLayout) && trailing}
       </Row>
     </Card>
   );

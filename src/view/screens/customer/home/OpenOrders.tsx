@@ -7,7 +7,12 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { useAppNavigation } from '@/navigation';
 import { orderPages } from '@/shared/api/orders';
 import { formatKwacha } from '@/shared/utils';
-import { getOrderTitle, OrderArtwork, OrderStatusBadge } from '@/view/elements';
+import {
+  getOrderTitle,
+  OrderArtwork,
+  OrderStatusBadge,
+  OrderAttentionBadge,
+} from '@/view/elements';
 
 /** The newest order under way, or else the newest unpaid one, with a link to any others. */
 export function OpenOrders(): ReactNode {
@@ -33,6 +38,7 @@ export function OpenOrders(): ReactNode {
             </Text>
             <Row gap="sm" wrap>
               <OrderStatusBadge status={order.status} />
+              <OrderAttentionBadge order={order} />
               <Text variant="caption" color="textSecondary">
                 {t('common:itemCount', { count: order.itemCount })} ·{' '}
                 {formatKwacha(order.totalNgwee)}

@@ -1,6 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Banner, EmptyState } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { Coordinates } from '@/services';
 import { useListStoresQuery } from '@/shared/api';
@@ -10,6 +13,7 @@ import { PagedListView, type StoreCategory } from '@/view/elements';
 import { NoResults } from '../components/NoResults';
 import { ProductGrid } from '../components/ProductGrid';
 import { StoreCard } from '../components/StoreCard';
+import { useSendShopper } from '../hooks/useSendShopper';
 
 const MATCHING_STORE_COUNT = 2;
 
@@ -19,9 +23,33 @@ interface SearchFilter extends Coordinates {
   category?: StoreCategory;
 }
 
+interface ResultsProps {
+  filter: SearchFilter;
+  onClearCategory: () => void;
+}
+
+function EmptyResults({ filter: { query, category }, onClearCategory }: ResultsProps): ReactNode {
+  const { t } = useTranslation(['customer', 'common']);
+
+  return query && category ? (
+    <EmptyState
+      illustration="search"
+      title={t('search.emptyTitle', { query })}
+      message={t('search.emptyFilterMessage', {
+        category: t(`common:storeCategories.${category}`),
+      })}
+      action={{ label: t('search.clearFilter'), onPress: onClearCategory }}
+    />
+  ) : (
+    <NoResults query={query} message={t('search.emptyMessage')} />
+  );
+}
+
 /** Matching products, under any stores whose name matches. */
-export function ProductResults({ filter }: { filter: SearchFilter }): ReactNode {
+export function ProductResults({ filter, onClearCategory }: ResultsProps): ReactNode {
   const { query, ...scope } = filter;
+  const { t } = useTranslation('customer');
+  const sendShopper = useSendShopper(query);
   const feed = usePagedList(productPages, query ? skipToken : scope);
   const matches = usePagedList(productSearchPages, query ? filter : skipToken);
   const storeQuery = useListStoresQuery(
@@ -32,13 +60,20 @@ export function ProductResults({ filter }: { filter: SearchFilter }): ReactNode 
   return (
     <ProductGrid
       list={query ? matches : feed}
+      footer={
+        query !== '' && (
+          <Banner icon={ShoppingBasket} message={t('search.footer')} action={sendShopper} />
+        )
+      }
       header={stores.length > 0 && stores.map(store => <StoreCard key={store.id} store={store} />)}
-      empty={stores.length === 0 && <NoResults query={query} />}
+      empty={
+        stores.length === 0 && <EmptyResults filter={filter} onClearCategory={onClearCategory} />
+      }
     />
   );
 }
 
-export function StoreResults({ filter }: { filter: SearchFilter }): ReactNode {
+export function StoreResults({ filter, onClearCategory }: ResultsProps): ReactNode {
   const list = usePagedList(storePages, filter);
 
   return (
@@ -46,7 +81,7 @@ export function StoreResults({ filter }: { filter: SearchFilter }): ReactNode {
       list={list}
       keyExtractor={store => store.id}
       renderItem={({ item }) => <StoreCard store={item} />}
-      empty={<NoResults query={filter.query} />}
+      empty={<EmptyResults filter={filter} onClearCategory={onClearCategory} />}
     />
   );
 }

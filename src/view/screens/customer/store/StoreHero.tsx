@@ -15,6 +15,7 @@ import {
   Touchable,
   useIsCompactLayout,
 } from '@/design-system';
+import { useAppNavigation } from '@/navigation';
 import type { StoreDetail } from '@/shared/api';
 import { formatDistance, formatKwacha } from '@/shared/utils';
 import { StoreLogo } from '@/view/elements';
@@ -45,15 +46,17 @@ function Figure({ value, caption, leading, trailing }: FigureProps): ReactNode {
   );
 }
 
-interface StoreHeroProps {
-  store: StoreDetail;
-  onOpenReviews: () => void;
-}
-
-export function StoreHero({ store, onOpenReviews }: StoreHeroProps): ReactNode {
+export function StoreHero({ store }: { store: StoreDetail }): ReactNode {
   const { t } = useTranslation(['customer', 'common', 'reviews']);
+  const navigation = useAppNavigation();
   const isCompact = useIsCompactLayout();
   const category = t(`common:storeCategories.${store.category}`);
+  const rating = store.ratingAvg?.toFixed(1) ?? t('store.unrated');
+  const ratingCaption = store.ratingCount
+    ? t('reviews:list.ratingCount', { count: store.ratingCount })
+    : t('store.noRatings');
+  const openReviews = (): void =>
+    navigation.navigate('ReviewList', { userId: store.vendorId, role: 'vendor', name: store.name });
 
   return (
     <Hero>
@@ -71,14 +74,14 @@ export function StoreHero({ store, onOpenReviews }: StoreHeroProps): ReactNode {
       </Row>
       <Divider color="onBrandBorder" />
       <Row justify="space-between" wrap>
-        <Touchable onPress={onOpenReviews} hitSlop={8}>
+        <Touchable
+          aria-label={[t('reviews:list.title'), rating, ratingCaption].join(', ')}
+          onPress={openReviews}
+          hitSlop={8}
+        >
           <Figure
-            value={store.ratingAvg?.toFixed(1) ?? t('store.unrated')}
-            caption={
-              store.ratingCount
-                ? t('reviews:list.ratingCount', { count: store.ratingCount })
-                : t('store.noRatings')
-            }
+            value={rating}
+            caption={ratingCaption}
             leading={<Icon icon={Star} size={16} color="gold" filled />}
             trailing={<Icon icon={ChevronRight} size={14} color="onBrandSecondary" />}
           />

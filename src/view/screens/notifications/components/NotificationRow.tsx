@@ -2,7 +2,16 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles, ListRow, radii, Stack, Text } from '@/design-system';
+import {
+  createThemedStyles,
+  IconTile,
+  radii,
+  Row,
+  spacing,
+  Stack,
+  Text,
+  Touchable,
+} from '@/design-system';
 import type { Notification } from '@/shared/api';
 import { getNotificationText } from '@/shared/api/notifications/wording';
 import { formatTime } from '@/shared/utils';
@@ -22,29 +31,33 @@ export const NotificationRow = memo(
     const { title, body } = getNotificationText(notification);
 
     return (
-      <ListRow
-        {...getNotificationArtwork(notification.type)}
-        title={title}
-        titleColor={isUnread ? 'text' : 'textSecondary'}
-        subtitle={body}
-        onPress={() => onPress(notification)}
-        trailing={
-          <Stack gap="sm" align="flex-end" style={styles.trailing}>
+      <Touchable onPress={() => onPress(notification)} style={styles.row}>
+        <IconTile {...getNotificationArtwork(notification.type)} size={38} />
+        <Stack gap="xxs" flex>
+          <Row gap="sm" align="baseline">
+            <Text variant="label" color={isUnread ? 'text' : 'textSecondary'} flex>
+              {title}
+            </Text>
             <Text
               variant={isUnread ? 'captionBold' : 'caption'}
               color={isUnread ? 'accent' : 'textTertiary'}
             >
               {formatTime(notification.createdAt)}
             </Text>
+          </Row>
+          <Row gap="sm">
+            <Text variant="caption" color="textSecondary" flex>
+              {body}
+            </Text>
             {isUnread && <View role="img" aria-label={t('unread')} style={styles.dot} />}
-          </Stack>
-        }
-      />
+          </Row>
+        </Stack>
+      </Touchable>
     );
   },
 );
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  trailing: { alignSelf: 'flex-start', paddingTop: 2 },
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

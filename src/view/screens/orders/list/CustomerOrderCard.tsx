@@ -1,17 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Note, Row, Stack } from '@/design-system';
-import { useOrderUnreadCount } from '@/hooks/useUnreadMessages';
+import { Button, Note, Row, Stack } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import { api, type OrderSummary } from '@/shared/api';
 import { isOrderActive } from '@/shared/api/orders';
 import { formatKwacha, formatTime } from '@/shared/utils';
-import { OrderCard } from '@/view/elements';
+import { OrderCard, OrderAttentionBadge } from '@/view/elements';
 
 import { useOrderAgain } from '../useOrderAgain';
 
@@ -21,7 +19,6 @@ export function CustomerOrderCard({ order }: { order: OrderSummary }): ReactNode
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   const orderId = order.id;
-  const unreadCount = useOrderUnreadCount(orderId);
   const repeatOrder = useOrderAgain(order);
   const prefetchOrder = api.usePrefetch('getOrder', PREFETCH_OPTIONS);
   const isActive = isOrderActive(order);
@@ -36,16 +33,8 @@ export function CustomerOrderCard({ order }: { order: OrderSummary }): ReactNode
   return (
     <OrderCard
       order={order}
+      badge={<OrderAttentionBadge order={order} />}
       onPress={() => navigation.navigate('OrderTracking', { orderId })}
-      badge={
-        unreadCount > 0 && (
-          <Badge
-            label={t('list.unread', { count: unreadCount })}
-            icon={MessageCircle}
-            tone="danger"
-          />
-        )
-      }
     >
       {order.status === 'draft' && (
         <Row>

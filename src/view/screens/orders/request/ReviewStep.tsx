@@ -61,7 +61,17 @@ export function ReviewStep({ form, address, quote, onEditList }: ReviewStepProps
       <DeliveryAddressCard />
       <Card gap="sm">
         <BillRow label={t('budgetCap')} value={formatKwacha(form.budgetCapNgwee)} />
-        {quote && <BillRow label={t('bill.fee.request')} value={formatKwacha(quote.feeNgwee)} />}
+        {quote && (
+          <>
+            <BillRow
+              label={t('bill.fee.request')}
+              description={t('bill.includesDelivery')}
+              value={formatKwacha(quote.feeNgwee)}
+            />
+            <Divider dashed />
+            <BillRow total label={t('bill.total')} value={formatKwacha(quote.totalNgwee)} />
+          </>
+        )}
         <Note icon={ShieldCheck} color="success" text={t('unspentCapNote')} />
       </Card>
     </>

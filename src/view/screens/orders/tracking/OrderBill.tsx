@@ -21,7 +21,7 @@ export function OrderBill({ order }: { order: Order }): ReactNode {
       <SectionHeader title={t('bill.title')} />
       <Card gap="sm">
         <BillRow
-          label={t(budgetCapNgwee === null ? 'bill.products' : 'budgetCap')}
+          label={t(budgetCapNgwee === null ? 'bill.subtotal' : 'budgetCap')}
           value={formatKwacha(budgetCapNgwee ?? subtotalNgwee)}
           description={
             order.receipts.length > 0
@@ -42,6 +42,12 @@ export function OrderBill({ order }: { order: Order }): ReactNode {
             label={t('bill.refund')}
             value={formatKwacha(refundNgwee)}
             valueColor="success"
+          />
+        )}
+        {refundNgwee > 0 && refundNgwee < order.totalNgwee && (
+          <BillRow
+            label={t('bill.finalCost')}
+            value={formatKwacha(order.totalNgwee - refundNgwee)}
           />
         )}
         {order.closedAt === null && unspentNgwee > 0 && (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Divider, IconTile, Row, Stack, Text } from '@/design-system';
+import { Card, Divider, IconTile, Row, Stack, Text, useIsCompactLayout } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Order } from '@/shared/api';
 import type { OrderStatus } from '@/shared/api/orders';
-import { formatKwacha } from '@/shared/utils';
 import type { Artwork } from '@/view/elements';
 
+import { RefundBanner } from './RefundBanner';
 import { describeStatus } from './statusWording';
 
 const STOPPED_ARTWORK: Artwork = { illustration: 'noEntry', tone: 'danger' };
@@ -21,16 +21,17 @@ const ARTWORK_BY_STATUS: Partial<Record<OrderStatus, Artwork>> = {
 export function OutcomeCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const { title, message } = describeStatus(order, useServerNow());
-  const refundNgwee = order.walletEntries
-    .filter(entry => entry.kind === 'refund')
-    .reduce((sum, entry) => sum + entry.amountNgwee, 0);
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card>
       <Row>
-        <IconTile {...(ARTWORK_BY_STATUS[order.status] ?? STOPPED_ARTWORK)} size={64} />
+        <IconTile
+          {...(ARTWORK_BY_STATUS[order.status] ?? STOPPED_ARTWORK)}
+          size={isCompact ? 48 : 64}
+        />
         <Stack gap="xxs" flex>
-          <Text role="heading" variant="headline" aria-live="polite">
+          <Text role="heading" variant={isCompact ? 'heading' : 'headline'} aria-live="polite">
             {title}
           </Text>
           <Text color="textSecondary">{message}</Text>
@@ -47,13 +48,7 @@ export function OutcomeCard({ order }: { order: Order }): ReactNode {
           </Stack>
         </>
       ) : null}
-      {refundNgwee > 0 && (
-        <Banner
-          tone="success"
-          title={t('tracking.refund.title')}
-          message={t('tracking.refund.message', { amount: formatKwacha(refundNgwee) })}
-        />
-      )}
+      <RefundBanner order={order} />
     </Card>
   );
 }

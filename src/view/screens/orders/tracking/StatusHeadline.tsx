@@ -22,6 +22,8 @@ export function StatusHeadline({ order }: { order: Order }): ReactNode {
   const position = useAgentPosition(order);
   const { title, message } = describeStatus(order, useServerNow());
   const isStalled = order.abandonedAt !== null || order.overdueAt !== null;
+  // After a handover, the message explains why the name has changed.
+  const isPositionSufficient = position && isInTransit(order) && order.status !== 'handed_over';
 
   return (
     <>
@@ -29,9 +31,7 @@ export function StatusHeadline({ order }: { order: Order }): ReactNode {
         <Text role="heading" variant="headline" aria-live="polite">
           {isStalled ? t('tracking.stalled.title') : title}
         </Text>
-        {!isStalled && !(position && isInTransit(order)) && (
-          <Text color="textSecondary">{message}</Text>
-        )}
+        {!isStalled && !isPositionSufficient && <Text color="textSecondary">{message}</Text>}
         {position && order.destination && (
           <PositionAge position={position} destination={order.destination} />
         )}

@@ -4,6 +4,7 @@ import { i18n } from '@/shared/i18n';
 import type { en } from '@/shared/i18n/en';
 import { formatDayAndTime, formatKwacha, formatTime } from '@/shared/utils';
 import { getFirstName } from '@/view/elements';
+import { calculateTotals } from '@/view/elements/job';
 
 type Phase = keyof typeof en.orders.tracking.phases;
 
@@ -16,18 +17,21 @@ function getPhase(order: Order): Phase {
   const { status } = order;
   switch (status) {
     case 'draft':
-      return order.payment?.status === 'pending' ? 'payment_pending' : status;
+      return order.payment && order.payment.status !== 'success'
+        ? `payment_${order.payment.status}`
+        : status;
     case 'posted':
       return order.events.at(-1)?.action === 'release_job' ? 'reposted' : status;
     case 'accepted':
       return order.type === 'request' ? 'request_accepted' : 'order_accepted';
+    case 'shopping':
+      return calculateTotals(order).spentNgwee > 0 ? 'shopping_priced' : status;
     case 'receipt_uploaded':
     case 'ready':
       if (order.courier) {
         return 'courier_assigned';
       }
       return order.offeredAt ? 'finding_courier' : status;
-    case 'handed_over':
     case 'picked_up':
       return 'delivering';
     case 'rejected':
@@ -44,13 +48,17 @@ function getPhase(order: Order): Phase {
 export function describeStatus(order: Order, now: Date): { title: string; message: string } {
   const phase = getPhase(order);
   const agent = getAgent(order);
+  const { spentNgwee, capNgwee } = calculateTotals(order);
   const values = {
     name: agent && getFirstName(agent),
     courier: order.courier && getFirstName(order.courier),
+    shopper: order.shopper && getFirstName(order.shopper),
     store: order.store?.name,
     deadline: order.deadlineAt && formatTime(order.deadlineAt),
     closedAt: order.closedAt && formatDayAndTime(order.closedAt, now),
     subtotal: formatKwacha(order.subtotalNgwee),
+    spent: formatKwacha(spentNgwee),
+    cap: formatKwacha(capNgwee),
   };
   return {
     title: i18n.t(`orders:tracking.phases.${phase}.title`, values),
