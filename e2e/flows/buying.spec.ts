@@ -40,7 +40,7 @@ test('a returning customer goes from a product to paying in five taps', async ({
   await page.getByRole('button', { name: 'Go to payment' }).click();
   await page.getByRole('button', { name: 'Pay K74' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Waiting for Musonda Fruits' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Waiting for the store' })).toBeVisible();
   expect(await counter.jsonValue()).toEqual({ tapCount: 5 });
   await pressButton(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Your cart is empty' })).toBeVisible();

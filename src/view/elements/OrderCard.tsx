@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, Divider, Row, Stack, Text, Touchable, useIsCompactLayout } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { OrderSummary } from '@/shared/api';
 import { formatDayAndTime, formatKwacha } from '@/shared/utils';
 
+import { AmountRow } from './AmountRow';
 import { ROLE_ARTWORK, STORE_TYPE_ARTWORK } from './artwork';
 import { OrderStatusBadge } from './OrderStatusBadge';
 import { formatItemName, getOrderTitle } from './orderWording';
@@ -40,7 +42,7 @@ export function OrderCard({
   const { t } = useTranslation();
   const now = useServerNow();
   const isCompact = useIsCompactLayout();
-  const isVoid = order.closedAt !== null && order.status !== 'delivered';
+  const isUnfulfilled = order.closedAt !== null && !order.isSettledAsDelivered;
   const isEarning = amount === 'earning';
   const amountColor = isEarning ? 'success' : 'text';
 
@@ -51,33 +53,38 @@ export function OrderCard({
           <Row gap="md">
             {!isCompact && <OrderArtwork order={order} />}
             <Stack gap="xxs" flex>
-              <Text variant="title" numberOfLines={2}>
-                {getOrderTitle(order)}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {order.reference} · {formatDayAndTime(order.createdAt, now)}
-              </Text>
-            </Stack>
-            <Stack gap="xxs" align="flex-end">
-              <Text
-                variant="heading"
-                color={isVoid ? 'textTertiary' : amountColor}
-                strikethrough={isVoid && isEarning}
+              <AmountRow
+                amount={
+                  <Text
+                    variant="heading"
+                    color={isUnfulfilled ? 'textTertiary' : amountColor}
+                    strikethrough={isUnfulfilled && isEarning}
+                  >
+                    {formatKwacha(isEarning ? (order.earningNgwee ?? 0) : order.totalNgwee)}
+                  </Text>
+                }
               >
-                {formatKwacha(isEarning ? (order.earningNgwee ?? 0) : order.totalNgwee)}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {t('itemCount', { count: order.itemCount })}
-              </Text>
+                <Text variant="title" numberOfLines={2}>
+                  {getOrderTitle(order)}
+                </Text>
+              </AmountRow>
+              <Row gap="sm" align="flex-start">
+                <Text variant="caption" color="textSecondary" flex>
+                  {order.reference} · {formatDayAndTime(order.createdAt, now)}
+                </Text>
+                <Text variant="caption" color="textSecondary">
+                  {t('itemCount', { count: order.itemCount })}
+                </Text>
+              </Row>
             </Stack>
           </Row>
           <Divider dashed />
-          <Row gap="sm">
+          <Row gap="sm" wrap>
             <OrderStatusBadge status={order.status} />
-            <Text variant="caption" color="textSecondary" numberOfLines={1} flex>
+            {badge}
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.preview}>
               {order.previewItems.map(formatItemName).join(', ') || order.neighbourhood}
             </Text>
-            {badge}
           </Row>
         </Stack>
       </Touchable>
@@ -85,3 +92,7 @@ export function OrderCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { flexGrow: 1, flexBasis: '30%' },
+});

@@ -4,12 +4,14 @@ import Repeat from 'lucide-react-native/icons/repeat-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ListGroup, ListRow, SectionHeader, Text } from '@/design-system';
+import { IconTile, ListGroup, Row, SectionHeader, spacing, Text } from '@/design-system';
 import type { Order, OrderItem } from '@/shared/api';
 import { isBeingShopped } from '@/shared/api/orders';
 import { formatKwacha } from '@/shared/utils';
 
+import { AmountRow } from './AmountRow';
 import { isPurchased } from './job/totals';
 import { Thumbnail } from './Thumbnail';
 
@@ -29,7 +31,7 @@ function hasOutcome({ status }: OrderItem): boolean {
 /** A catalogue order's products, or a request's checklist as the shopper marks it. */
 export function OrderItems({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
-  const ItemRow = order.type === 'request' ? ChecklistRow : ProductRow;
+  const RowComponent = order.type === 'request' ? ChecklistRow : ProductRow;
 
   return (
     <>
@@ -48,10 +50,36 @@ export function OrderItems({ order }: { order: Order }): ReactNode {
       />
       <ListGroup>
         {order.items.map(item => (
-          <ItemRow key={item.id} item={item} />
+          <RowComponent key={item.id} item={item} />
         ))}
       </ListGroup>
     </>
+  );
+}
+
+interface ItemRowProps {
+  artwork: ReactNode;
+  title: string;
+  caption: string | null;
+  amountNgwee: number | null;
+}
+
+function ItemRow({ artwork, title, caption, amountNgwee }: ItemRowProps): ReactNode {
+  return (
+    <Row style={styles.row}>
+      {artwork}
+      <AmountRow
+        flex
+        amount={amountNgwee !== null && <Text variant="label">{formatKwacha(amountNgwee)}</Text>}
+      >
+        <Text variant="label">{title}</Text>
+        {caption !== null && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+      </AmountRow>
+    </Row>
   );
 }
 
@@ -60,16 +88,13 @@ function ChecklistRow({ item }: { item: OrderItem }): ReactNode {
   const { name, status, substituteName, priceNgwee } = item;
 
   return (
-    <ListRow
-      {...ITEM_APPEARANCES[status]}
+    <ItemRow
+      artwork={<IconTile {...ITEM_APPEARANCES[status]} size={38} />}
       title={status === 'substituted' ? (substituteName ?? name) : name}
-      subtitle={
-        status !== 'pending' && t(`tracking.items.status.${status}`, { name, substituteName })
+      caption={
+        status === 'pending' ? null : t(`tracking.items.status.${status}`, { name, substituteName })
       }
-      trailing={
-        isPurchased(item) &&
-        priceNgwee !== null && <Text variant="label">{formatKwacha(priceNgwee)}</Text>
-      }
+      amountNgwee={isPurchased(item) ? priceNgwee : null}
     />
   );
 }
@@ -78,11 +103,15 @@ function ProductRow({ item }: { item: OrderItem }): ReactNode {
   const priceNgwee = item.priceNgwee ?? 0;
 
   return (
-    <ListRow
-      leading={<Thumbnail url={item.photoUrl} size={44} />}
+    <ItemRow
+      artwork={<Thumbnail url={item.photoUrl} size={44} />}
       title={item.name}
-      subtitle={`${item.quantity} × ${formatKwacha(priceNgwee)}`}
-      trailing={<Text variant="label">{formatKwacha(item.quantity * priceNgwee)}</Text>}
+      caption={`${item.quantity} × ${formatKwacha(priceNgwee)}`}
+      amountNgwee={item.quantity * priceNgwee}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+});

@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsCompactLayout,
 } from '@/design-system';
 
 import { RemoteImage } from './RemoteImage';
@@ -38,6 +39,7 @@ export function ProductCard({
   children,
 }: ProductCardProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card padding="none" gap="xxs" style={styles.card}>
@@ -52,7 +54,7 @@ export function ProductCard({
           />
         </View>
         <View style={styles.section}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={isCompact ? 3 : 2}>
             {product.name}
           </Text>
           {caption ? (

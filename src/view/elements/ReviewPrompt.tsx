@@ -94,7 +94,7 @@ export function ReviewPrompt({ order }: { order: ReviewedOrder }): ReactNode {
         onChange={stars => navigation.navigate('ReviewEditor', { orderId, stars })}
       />
       <Button
-        label={t('prompt.rate', { name })}
+        label={t(state.target.role === 'vendor' ? 'prompt.rateStore' : 'prompt.rate', { name })}
         variant="secondary"
         size="medium"
         onPress={() => navigation.navigate('ReviewEditor', { orderId })}

@@ -14,7 +14,6 @@ import {
   Note,
   radii,
   Row,
-  Stack,
   Text,
   Touchable,
 } from '@/design-system';
@@ -27,6 +26,7 @@ import { translateError } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/redux';
 import { formatCountdown, formatKwacha, getSecondsUntil } from '@/shared/utils';
 
+import { AmountRow } from './AmountRow';
 import { RemoteImage } from './RemoteImage';
 
 const BADGES = {
@@ -73,15 +73,16 @@ export function SubstituteCard({ order, item }: SubstituteCardProps): ReactNode 
       <Row>
         <Badge label={t(`substitute.${state}`)} {...BADGES[state]} />
       </Row>
-      <Row>
-        <Stack gap="xxs" flex>
-          <Text variant="title">{item.substituteName}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t('substitute.insteadOf', { name: item.name })}
-          </Text>
-        </Stack>
-        {item.priceNgwee !== null && <Text variant="heading">{formatKwacha(item.priceNgwee)}</Text>}
-      </Row>
+      <AmountRow
+        amount={
+          item.priceNgwee !== null && <Text variant="heading">{formatKwacha(item.priceNgwee)}</Text>
+        }
+      >
+        <Text variant="title">{item.substituteName}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('substitute.insteadOf', { name: item.name })}
+        </Text>
+      </AmountRow>
       {state === 'proposed' && order.closedAt === null && (
         <SubstituteActions order={order} item={item} />
       )}

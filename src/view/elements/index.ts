@@ -2,6 +2,7 @@ export * from './addressDisplay';
 export * from './AddressMap';
 export * from './AddressOptions';
 export * from './AmountField';
+export * from './AmountRow';
 export * from './CapRaiseCard';
 export * from './CategoryChips';
 export * from './CenteredHeadline';

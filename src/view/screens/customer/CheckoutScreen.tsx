@@ -3,36 +3,18 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Card,
-  Divider,
-  Note,
-  Row,
-  Screen,
-  SkeletonList,
-  Stack,
-  Text,
-} from '@/design-system';
+import { Banner, Card, Divider, Note, Screen, SkeletonList } from '@/design-system';
 import { useDeliveryAddress } from '@/hooks/useDeliveryAddress';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import type { RootScreenProps } from '@/navigation';
 import { api } from '@/shared/api';
 import { useAppDispatch, useAppSelector } from '@/shared/redux';
 import { cartDraftChanged } from '@/shared/redux/cartSlice';
-import { formatKwacha } from '@/shared/utils';
-import {
-  AddressMap,
-  DeliveryAddressCard,
-  formatItemName,
-  QueryError,
-  StackHeader,
-  Thumbnail,
-} from '@/view/elements';
+import { AddressMap, DeliveryAddressCard, QueryError, StackHeader } from '@/view/elements';
 
 import { CartBill } from './cart/CartBill';
-import { CartItemNotes } from './cart/CartItemNotes';
 import { CartWarnings } from './cart/CartWarnings';
+import { CheckoutItemRow } from './cart/CheckoutItemRow';
 import { ReferralCard } from './cart/ReferralCard';
 import { useCartQuote } from './cart/useCartQuote';
 import { TotalFooter } from './components/TotalFooter';
@@ -107,21 +89,13 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): Rea
       <DeliveryAddressCard />
       {quote && (
         <Card>
-          {items.map(item => {
-            const line = quote.lines.find(({ productId }) => productId === item.productId);
-            return (
-              <Row key={item.productId}>
-                <Thumbnail url={item.photoUrl} size={36} />
-                <Stack gap="xxs" flex>
-                  <Text>{formatItemName(item)}</Text>
-                  {(line?.problem || line?.hasPriceChanged) && (
-                    <CartItemNotes item={item} line={line} />
-                  )}
-                </Stack>
-                {line && <Text variant="label">{formatKwacha(line.totalNgwee)}</Text>}
-              </Row>
-            );
-          })}
+          {items.map(item => (
+            <CheckoutItemRow
+              key={item.productId}
+              item={item}
+              line={quote.lines.find(line => line.productId === item.productId)}
+            />
+          ))}
           <Divider />
           <CartBill quote={quote} isStale={!isCurrent} />
         </Card>

@@ -117,6 +117,14 @@ test('says that the payment of a draft failed', async () => {
   expect(await screen.findByText(/Your payment didn’t go through/)).toBeOnTheScreen();
 });
 
+test('says that support settled a failed order as delivered', async () => {
+  await renderOrder(
+    buildOrder({ status: 'failed', closedAt: getTimestamp(0), isSettledAsDelivered: true }),
+  );
+
+  expect(await screen.findByText(/charged it as delivered/)).toBeOnTheScreen();
+});
+
 test('replaces a locked delivery code', async () => {
   fakeApi.stub('POST /orders/:id/delivery-code', {
     ...DELIVERING_ORDER,

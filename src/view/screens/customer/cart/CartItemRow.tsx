@@ -13,7 +13,7 @@ import { ProductListRow } from '@/view/elements';
 
 import { CartItemNotes } from './CartItemNotes';
 
-interface CartItemRowProps {
+export interface CartItemRowProps {
   item: CartItem;
   /** Undefined until the cart has a quote. */
   line: QuotedLine | undefined;

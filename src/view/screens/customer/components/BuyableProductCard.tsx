@@ -3,7 +3,7 @@ import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, IconButton, Row, Stepper, Text } from '@/design-system';
+import { Badge, IconButton, Row, Stepper, Text, useIsCompactLayout } from '@/design-system';
 import { useCartControls } from '@/hooks/useCart';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useAppNavigation } from '@/navigation';
@@ -48,6 +48,7 @@ export const BuyableProductCard = memo(function BuyableProductCardContent({
   const navigation = useAppNavigation();
   const cart = useCartControls(product, { id: product.storeId, name: product.storeName });
   const price = formatKwacha(product.priceNgwee);
+  const priceVariant = useIsCompactLayout() ? 'label' : 'heading';
   const storeName = isStoreHidden ? undefined : product.storeName;
   const badge = getAvailabilityBadge(product, isStoreHidden, useServerNow(CLOCK_INTERVAL_MS));
   const stockLabel = product.stock > 0 && t('product.inStock');
@@ -70,8 +71,12 @@ export const BuyableProductCard = memo(function BuyableProductCardContent({
           onChange={cart.changeQuantity}
         />
       ) : (
-        <Row gap="xs" justify="space-between" wrap style={styles.priceRow}>
-          <Text variant="heading" color={product.stock > 0 ? 'text' : 'textTertiary'}>
+        <Row gap="xs" justify="flex-end" wrap style={styles.priceRow}>
+          <Text
+            variant={priceVariant}
+            style={styles.price}
+            color={product.stock > 0 ? 'text' : 'textTertiary'}
+          >
             {price}
           </Text>
           {product.stock > 0 && (
@@ -91,4 +96,5 @@ export const BuyableProductCard = memo(function BuyableProductCardContent({
 
 const styles = StyleSheet.create({
   priceRow: { minHeight: BUTTON_SIZE, alignContent: 'center' },
+  price: { flexGrow: 1 },
 });

@@ -28,15 +28,18 @@ export function TotalFooter({
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
-        <Text variant="headline" color={isStale ? 'textTertiary' : 'text'}>
+        <Text
+          variant={isCompact ? 'heading' : 'headline'}
+          color={isStale ? 'textTertiary' : 'text'}
+        >
           {formatKwacha(amountNgwee)}
         </Text>
       </Stack>
       <Button
-        size={isCompact ? 'medium' : 'large'}
-        trailingIcon={ArrowRight}
         {...action}
-        style={styles.button}
+        size={isCompact ? 'medium' : 'large'}
+        trailingIcon={isCompact ? undefined : (action.trailingIcon ?? ArrowRight)}
+        grow
       />
     </Row>
   );
@@ -44,5 +47,4 @@ export function TotalFooter({
 
 const styles = StyleSheet.create({
   amount: { minWidth: 96 },
-  button: { flexGrow: 1 },
 });

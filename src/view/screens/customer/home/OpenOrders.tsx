@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, Row, Stack, Text, TextButton } from '@/design-system';
+import { Card, Icon, Row, Stack, Text, TextButton, useIsCompactLayout } from '@/design-system';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useAppNavigation } from '@/navigation';
 import { orderPages } from '@/shared/api/orders';
@@ -18,6 +18,7 @@ import {
 export function OpenOrders(): ReactNode {
   const { t } = useTranslation(['customer', 'common']);
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const { items: orders = [] } = usePagedList(orderPages, { role: 'customer', isOpen: true });
   const order = orders.find(({ status }) => status !== 'draft') ?? orders[0];
 
@@ -31,7 +32,7 @@ export function OpenOrders(): ReactNode {
         onPress={() => navigation.navigate('OrderTracking', { orderId: order.id })}
       >
         <Row>
-          <OrderArtwork order={order} />
+          {!isCompact && <OrderArtwork order={order} />}
           <Stack gap="xs" flex>
             <Text variant="title" numberOfLines={1}>
               {getOrderTitle(order)}

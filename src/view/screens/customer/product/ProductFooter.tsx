@@ -4,7 +4,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Stepper } from '@/design-system';
+import { Button, Row, Stepper, useIsCompactLayout } from '@/design-system';
 import { useCartControls } from '@/hooks/useCart';
 import { useAppNavigation } from '@/navigation';
 import type { ProductDetail } from '@/shared/api';
@@ -15,6 +15,7 @@ import { TotalFooter } from '../components/TotalFooter';
 export function ProductFooter({ product }: { product: ProductDetail }): ReactNode {
   const { t } = useTranslation('customer');
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const photoUrl = product.photoUrls[0] ?? null;
   const cart = useCartControls({ ...product, photoUrl }, product.store);
 
@@ -47,7 +48,13 @@ export function ProductFooter({ product }: { product: ProductDetail }): ReactNod
         size={48}
         onChange={cart.changeQuantity}
       />
-      <Button label={t('cart.view')} trailingIcon={ArrowRight} flex onPress={openCart} />
+      <Button
+        label={t('cart.view')}
+        size={isCompact ? 'medium' : 'large'}
+        trailingIcon={isCompact ? undefined : ArrowRight}
+        flex
+        onPress={openCart}
+      />
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Note, Row, Stack } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
@@ -37,8 +38,8 @@ export function CustomerOrderCard({ order }: { order: OrderSummary }): ReactNode
       onPress={() => navigation.navigate('OrderTracking', { orderId })}
     >
       {order.status === 'draft' && (
-        <Row>
-          <Stack flex>
+        <Row gap="sm" justify="flex-end" wrap>
+          <Stack style={styles.note}>
             {order.deadlineAt && (
               <Note icon={Clock} text={t('list.payBy', { time: formatTime(order.deadlineAt) })} />
             )}
@@ -51,8 +52,8 @@ export function CustomerOrderCard({ order }: { order: OrderSummary }): ReactNode
         </Row>
       )}
       {order.closedAt !== null && (
-        <Row>
-          <Stack flex>
+        <Row gap="sm" justify="flex-end" wrap>
+          <Stack style={styles.note}>
             {order.refundNgwee > 0 && (
               <Note
                 icon={CircleCheck}
@@ -73,3 +74,7 @@ export function CustomerOrderCard({ order }: { order: OrderSummary }): ReactNode
     </OrderCard>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { flexGrow: 1 },
+});

@@ -39,7 +39,9 @@ export function RequestFooter({
               })
             : t(hasQuoteFailed ? 'request.quoteFailed' : 'request.quotePending')}
         </Text>
-        {quote && <Text variant="headline">{formatKwacha(quote.totalNgwee)}</Text>}
+        {quote && (
+          <Text variant={isCompact ? 'heading' : 'headline'}>{formatKwacha(quote.totalNgwee)}</Text>
+        )}
       </Stack>
       <Button
         label={t(isLastStep ? 'request.submit' : 'common:actions.continue')}
@@ -55,5 +57,5 @@ export function RequestFooter({
 // The caption wraps at a fixed width, so that the button keeps its size while the user types.
 const styles = StyleSheet.create({
   caption: { width: 148 },
-  compactCaption: { width: 120 },
+  compactCaption: { width: 112 },
 });

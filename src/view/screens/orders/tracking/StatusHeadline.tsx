@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Stack, Text } from '@/design-system';
+import { Banner, Stack, Text, useIsCompactLayout } from '@/design-system';
 import { useAgentPosition } from '@/hooks/useAgentPosition';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Order, Point, Position } from '@/shared/api';
@@ -19,6 +19,7 @@ import { describeStatus } from './statusWording';
 /** What is happening to an active order. */
 export function StatusHeadline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
+  const isCompact = useIsCompactLayout();
   const position = useAgentPosition(order);
   const { title, message } = describeStatus(order, useServerNow());
   const isStalled = order.abandonedAt !== null || order.overdueAt !== null;
@@ -28,7 +29,7 @@ export function StatusHeadline({ order }: { order: Order }): ReactNode {
   return (
     <>
       <Stack gap="xxs">
-        <Text role="heading" variant="headline" aria-live="polite">
+        <Text role="heading" variant={isCompact ? 'heading' : 'headline'} aria-live="polite">
           {isStalled ? t('tracking.stalled.title') : title}
         </Text>
         {!isStalled && !isPositionSufficient && <Text color="textSecondary">{message}</Text>}

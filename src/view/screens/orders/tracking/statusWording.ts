@@ -38,7 +38,9 @@ function getPhase(order: Order): Phase {
     case 'cancelled':
     case 'expired':
     case 'failed':
-      return order.closeReason ?? 'closed_by_admin';
+      return order.isSettledAsDelivered
+        ? 'settled_by_admin'
+        : (order.closeReason ?? 'closed_by_admin');
     default:
       return status;
   }
