@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createErrorResponse,
+  createFakeServices,
   fakeApi,
   fakeSocket,
   killApp,
   NETWORK_FAILURE,
   pressButton,
   renderScreen,
+  setConnected,
 } from '@testing';
 
 import { buildOrder } from '@/shared/api/orders.fixtures';
@@ -54,6 +56,27 @@ test('shows the age of the last position that the server received', async () => 
   await renderHome();
 
   expect(await screen.findByText('Weak signal. Last shared 4 min ago')).toBeOnTheScreen();
+});
+
+test('promises no alert for new requests without a connection', async () => {
+  stubOffers([]);
+  const { services } = await renderHome();
+  await screen.findByText(/put your phone away/);
+
+  await setConnected(services, false);
+
+  expect(screen.getByText('New jobs can’t reach you')).toBeOnTheScreen();
+});
+
+test('does not claim to share the position for a job without the permission', async () => {
+  stubWorkSummary(WITH_JOB);
+  const services = createFakeServices();
+  services.location.setPermission('blocked');
+
+  await renderScreen(ShopperHomeScreen, { user: SHOPPER, services });
+
+  await screen.findByText('Location is blocked');
+  expect(await screen.findByText('You won’t get requests')).toBeOnTheScreen();
 });
 
 test('opens the job after accepting', async () => {

@@ -11,6 +11,7 @@ import {
   SkeletonList,
   useIsCompactLayout,
 } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useListOffersQuery } from '@/shared/api';
 import type { WorkRole } from '@/shared/api/presence';
@@ -27,6 +28,7 @@ export function OfferFeed({ role }: { role: WorkRole }): ReactNode {
   const { t } = useTranslation(['shopper', 'common']);
   const query = useListOffersQuery({ role });
   const acceptOffer = useAcceptOffer(role);
+  const isConnected = useIsOnline();
   const now = useServerNow();
   const { items = [], hasMore, radiusMeters = 0 } = query.currentData ?? {};
   const kilometers = radiusMeters / 1000;
@@ -48,8 +50,10 @@ export function OfferFeed({ role }: { role: WorkRole }): ReactNode {
         empty={
           <EmptyState
             illustration="compass"
-            title={t(`${role}.feedEmptyTitle`)}
-            message={t('feed.emptyMessage', { kilometers })}
+            title={isConnected ? t(`${role}.feedEmptyTitle`) : t('feed.disconnectedTitle')}
+            message={
+              isConnected ? t('feed.emptyMessage', { kilometers }) : t('feed.disconnectedMessage')
+            }
             action={{
               label: t('common:actions.refresh'),
               variant: 'secondary',

@@ -20,7 +20,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { DailyTotals } from '@/shared/api';
 import { selectTrackingReason, type WorkRole } from '@/shared/api/presence';
-import { STALE_POSITION_SECONDS } from '@/shared/location/locationSlice';
+import { selectLocationProblem, STALE_POSITION_SECONDS } from '@/shared/location/locationSlice';
 import { useAppSelector } from '@/shared/redux';
 import { formatKwacha, formatRelativeTime } from '@/shared/utils';
 
@@ -110,7 +110,9 @@ function OfflineStatus({
 }): ReactNode {
   const { t } = useTranslation('shopper');
   // The position is still shared during a job, and while the user is online in the other role.
-  const trackingReason = useAppSelector(selectTrackingReason);
+  const trackingReason = useAppSelector(state =>
+    selectLocationProblem(state) ? null : selectTrackingReason(state),
+  );
 
   return isConnecting ? (
     <Status dotColor="gold" title={t('hero.connecting')} detail={t('hero.locating')} />

@@ -7,13 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ListGroup, ListRow, Note, SectionHeader } from '@/design-system';
 import { usePermission } from '@/hooks/usePermission';
-import { useServerNow } from '@/hooks/useServerNow';
 import { useAppNavigation } from '@/navigation';
 import { useDeviceServices } from '@/services';
 import type { ActiveJob, DailyTotals, Presence } from '@/shared/api';
 import { selectHasLocationConsent, type WorkRole } from '@/shared/api/presence';
 import { useAppSelector } from '@/shared/redux';
-import { formatRelativeTime } from '@/shared/utils';
 import { getFirstName, LocationProblemBanner } from '@/view/elements';
 
 import { useOnlineSwitch } from '../hooks/useOnlineSwitch';
@@ -35,6 +33,7 @@ export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps)
   const hasConsent = useAppSelector(selectHasLocationConsent);
   const onlineSwitch = useOnlineSwitch(role);
   const { isOnline } = onlineSwitch;
+  const isAvailable = isOnline && activeJob === null;
   const isIdle = !isOnline && activeJob === null;
 
   return (
@@ -43,31 +42,23 @@ export function WorkBoard({ role, presence, totals, activeJob }: WorkBoardProps)
         role={role}
         onlineSwitch={onlineSwitch}
         updatedAt={presence.updatedAt}
-        courierCode={role === 'courier' && !isIdle ? presence.courierCode : null}
+        courierCode={role === 'courier' && isAvailable ? presence.courierCode : null}
         totals={totals}
       />
       {!isIdle && <LocationProblemBanner />}
       {activeJob && <ActiveJobSection {...activeJob} />}
-      {presence.expiredAt && <ExpiryBanner expiredAt={presence.expiredAt} />}
       {isOnline && <AlertPermissionBanner />}
-      {!activeJob && isOnline && <OfferFeed role={role} />}
-      {isIdle && <OfflinePrompt role={role} onlineSwitch={onlineSwitch} />}
+      {isAvailable && <OfferFeed role={role} />}
+      {!isOnline && (
+        <OfflinePrompt
+          role={role}
+          onlineSwitch={onlineSwitch}
+          expiredAt={presence.expiredAt}
+          hasJob={activeJob !== null}
+        />
+      )}
       {hasConsent && <SettingsLinks />}
     </>
-  );
-}
-
-function ExpiryBanner({ expiredAt }: { expiredAt: string }): ReactNode {
-  const { t } = useTranslation('shopper');
-  const navigation = useAppNavigation();
-  const now = useServerNow();
-
-  return (
-    <Banner
-      title={t('expired.title', { age: formatRelativeTime(expiredAt, now) })}
-      message={t('expired.message')}
-      action={{ label: t('expired.action'), onPress: () => navigation.navigate('BatteryHelp') }}
-    />
   );
 }
 
