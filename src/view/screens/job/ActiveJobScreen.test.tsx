@@ -116,7 +116,7 @@ test.each(['order:removed', 'order:updated'] as const)(
   },
 );
 
-test('abandoning a delivery confirms that support was told', async () => {
+test('abandoning a delivery returns to the top, which says that support was told', async () => {
   fakeApi.stub('POST /orders/:id/abandon', {
     ...DELIVERING_ORDER,
     revision: 2,
@@ -126,9 +126,11 @@ test('abandoning a delivery confirms that support was told', async () => {
 
   await pressButton(/I can’t complete this/);
   await fillField('In your own words', 'The gate is locked');
+  const scrolledContent = screen.getByText('Shopping list');
   await pressButton('Tell support');
 
   expect(await screen.findByText('Support has been told')).toBeOnTheScreen();
+  expect(scrolledContent).not.toBeOnTheScreen();
 });
 
 test('the delivery pin opens in the maps app', async () => {

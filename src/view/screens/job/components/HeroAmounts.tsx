@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Row, Stack, Text } from '@/design-system';
 import { formatKwacha } from '@/shared/utils';
@@ -16,7 +17,7 @@ interface HeroAmountsProps {
 /** The first row of a job's hero. */
 export function HeroAmounts({ primary, secondary }: HeroAmountsProps): ReactNode {
   return (
-    <Row justify="space-between" wrap>
+    <Row gap="sm" wrap>
       <Stack accessible gap="none">
         <Text variant="caption" color="onBrandSecondary">
           {primary.label}
@@ -25,7 +26,7 @@ export function HeroAmounts({ primary, secondary }: HeroAmountsProps): ReactNode
           {formatKwacha(primary.amountNgwee)}
         </Text>
       </Stack>
-      <Stack accessible gap="none" align="flex-end">
+      <Stack accessible gap="none" align="flex-end" style={styles.secondary}>
         <Text variant="caption" color="onBrandSecondary">
           {secondary.label}
         </Text>
@@ -36,3 +37,7 @@ export function HeroAmounts({ primary, secondary }: HeroAmountsProps): ReactNode
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  secondary: { flexGrow: 1 },
+});

@@ -6,8 +6,7 @@ import { formatKwacha } from '@/shared/utils';
 import { ChatButton, getFirstName, getOrderStatusLabel, StackHeader } from '@/view/elements';
 import type { JobProps } from '@/view/elements/job';
 
-/** The title has room for "Pharmacy job for" and a first name of this length. */
-const MAX_TITLE_NAME_LENGTH = 7;
+const MAX_TITLE_LENGTH = 22;
 
 export interface JobHeaderProps extends JobProps {
   /** Defaults to the label of the order's status. */
@@ -19,12 +18,13 @@ export function JobHeader({ job, statusLabel }: JobHeaderProps): ReactNode {
   const isCompact = useIsCompactLayout();
   const name = getFirstName(job.customer);
   const jobKind = job.storeType && job.parties.includes('shopper') ? job.storeType : 'delivery';
-  const isTitleShort = isCompact || name.length > MAX_TITLE_NAME_LENGTH;
+  const fullTitle = t(`header.title.${jobKind}`, { name });
+  const isTitleTooLong = isCompact || fullTitle.length > MAX_TITLE_LENGTH;
   const phase = job.closedAt === null ? 'open' : 'closed';
 
   return (
     <StackHeader
-      title={t(`header.title.${isTitleShort ? 'short' : jobKind}`, { name })}
+      title={isTitleTooLong ? t('header.title.short', { name }) : fullTitle}
       subtitle={t(`header.${isCompact ? 'shortSubtitle' : 'subtitle'}.${phase}`, {
         status: statusLabel ?? getOrderStatusLabel(job.status),
         amount: formatKwacha(job.earningNgwee ?? 0),

@@ -6,6 +6,7 @@ import { api } from '@/shared/api';
 import { useAppDispatch } from '@/shared/redux';
 import { formatKwacha } from '@/shared/utils';
 import { LocationProblemBanner } from '@/view/elements';
+import { isAwaitingCourier } from '@/view/elements/job';
 
 import { useFindJobAction } from '../hooks/useFindJobAction';
 import { JobHeader, type JobHeaderProps } from './JobHeader';
@@ -33,6 +34,8 @@ export function JobScreen({ job, statusLabel, footer, children }: JobScreenProps
 
   return (
     <Screen
+      // Both change from far down the screen and show at its top. A remount resets the scroll.
+      key={`${job.abandonedAt}:${isAwaitingCourier(job)}`}
       header={<JobHeader job={job} statusLabel={statusLabel} />}
       footer={footer}
       onRefresh={refreshJob}

@@ -58,7 +58,7 @@ export function ShoppingStage({ job }: JobProps): ReactNode {
             onPress={() => navigation.navigate('ReceiptUpload', { orderId: job.id })}
           />
         )}
-        {isBeforeReceipt && !hasPurchase && (
+        {isBeforeReceipt && !hasPurchase && !isListDone && (
           <ListRow
             icon={PackageX}
             tone="warning"
