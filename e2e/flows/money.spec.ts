@@ -29,7 +29,7 @@ test('a split payment survives a refusal and a restart, and ends with a receipt'
   await server.setProviderMode('refuse');
   await pressButton(page, 'Pay K345');
   await expect(page.getByText(/There is not enough money on/)).toBeVisible();
-  await expect(page.getByText(/We’ll hold this order for (30|29):/)).toBeVisible();
+  await expect(page.getByText(/You have (30|29):\d\d to try again/)).toBeVisible();
 
   await server.setProviderMode('slow');
   await page.getByRole('textbox', { name: 'Mobile money number' }).fill('0966 123 456');

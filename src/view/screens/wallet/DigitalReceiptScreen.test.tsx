@@ -76,3 +76,9 @@ test('multiplies a product’s unit price by its quantity', async () => {
   expect(await screen.findByText('K76.50')).toBeOnTheScreen();
   expect(screen.getByText('K25.50 each')).toBeOnTheScreen();
 });
+
+test('tells a shopper or a vendor that the total is the customer’s', async () => {
+  await renderReceipt({ ...RECEIPT, payments: [], refunds: [] });
+
+  expect(await screen.findAllByText('Customer paid')).toHaveLength(2);
+});

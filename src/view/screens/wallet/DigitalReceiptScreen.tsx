@@ -20,7 +20,7 @@ import { useGetDigitalReceiptQuery, type DigitalReceipt } from '@/shared/api';
 import { formatDateTime, formatKwacha } from '@/shared/utils';
 import { getOrderTitle, QueryView, StackHeader } from '@/view/elements';
 
-import { buildReceiptSections, formatReceiptText } from './receiptContent';
+import { buildReceiptSections, formatReceiptText, getNetPaidLabel } from './receiptContent';
 
 export function DigitalReceiptScreen({ route }: RootScreenProps<'DigitalReceipt'>): ReactNode {
   const { t } = useTranslation('wallet');
@@ -67,7 +67,7 @@ function ReceiptContent({ receipt }: { receipt: DigitalReceipt }): ReactNode {
       <Hero>
         <Stack accessible gap="none">
           <Row justify="space-between">
-            <Text color="onBrandSecondary">{t('receipt.netPaid')}</Text>
+            <Text color="onBrandSecondary">{getNetPaidLabel(receipt)}</Text>
             <Badge tone="gold" label={t(`receipt.states.${receipt.state}`)} />
           </Row>
           <Text variant="metric" color="onBrand">
@@ -98,7 +98,7 @@ function ReceiptContent({ receipt }: { receipt: DigitalReceipt }): ReactNode {
             <Divider dashed />
           </Fragment>
         ))}
-        <BillRow total label={t('receipt.netPaid')} value={netPaid} />
+        <BillRow total label={getNetPaidLabel(receipt)} value={netPaid} />
       </Card>
     </>
   );

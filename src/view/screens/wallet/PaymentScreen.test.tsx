@@ -107,7 +107,7 @@ describe('after a failed payment', () => {
 
   test('shows the reason and the time left', async () => {
     expect(await screen.findByText(/The prompt expired/)).toBeOnTheScreen();
-    expect(screen.getByText(/We’ll hold this order for 14:/)).toBeOnTheScreen();
+    expect(screen.getByText(/You have 14:\d\d to try again/)).toBeOnTheScreen();
   });
 
   test('retries with the same number', async () => {

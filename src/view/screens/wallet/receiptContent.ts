@@ -77,6 +77,11 @@ export function buildReceiptSections(receipt: DigitalReceipt): ReceiptSection[] 
   ].filter(section => section.lines.length > 0);
 }
 
+/** Only the customer's copy lists the payments. */
+export function getNetPaidLabel({ payments }: DigitalReceipt): string {
+  return t(payments.length > 0 ? 'receipt.netPaid' : 'receipt.customerPaid');
+}
+
 function formatLine({ label, value, description }: ReceiptLine): string {
   return `${label}${value ? `: ${value}` : ''}${description ? ` (${description})` : ''}`;
 }
@@ -89,7 +94,7 @@ export function formatReceiptText(receipt: DigitalReceipt): string {
       formatDateTime(receipt.paidAt),
     ],
     ...buildReceiptSections(receipt).map(({ title, lines }) => [title, ...lines.map(formatLine)]),
-    [formatLine({ label: t('receipt.netPaid'), value: formatKwacha(receipt.netPaidNgwee) })],
+    [formatLine({ label: getNetPaidLabel(receipt), value: formatKwacha(receipt.netPaidNgwee) })],
   ];
   return paragraphs.map(lines => lines.join('\n')).join('\n\n');
 }

@@ -38,9 +38,7 @@ export function EntryFacts({ entry }: { entry: WalletTxn }): ReactNode {
       <Row>
         <Stack gap="xxs" flex>
           <Text color="textSecondary">{t('transaction.reference')}</Text>
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {reference}
-          </Text>
+          <Text variant="caption">{reference}</Text>
         </Stack>
         <IconButton icon={Copy} label={t('transaction.copyReference')} onPress={copyReference} />
       </Row>

@@ -24,6 +24,7 @@ export function EntryRow({ entry, now }: { entry: WalletTxn; now: Date }): React
   const { t } = useTranslation('wallet');
   const navigation = useAppNavigation();
   const isCompact = useIsCompactLayout();
+  const title = getEntryTitle(entry);
   const state = getEntryState(entry);
   const { icon, iconTone, statusTone } = ENTRY_APPEARANCES[state];
 
@@ -34,17 +35,21 @@ export function EntryRow({ entry, now }: { entry: WalletTxn; now: Date }): React
     if (state === 'held' || state === 'failed') {
       return t(state === 'held' ? 'entry.held' : 'entry.returned');
     }
+    const time = formatTime(entry.createdAt);
+    if (entry.orderReference && title.includes(entry.orderReference)) {
+      return t('entry.earnedAt', { time });
+    }
     const source = entry.withdrawal
       ? maskPhone(entry.withdrawal.msisdn)
       : t('orderReference', { reference: entry.orderReference });
-    return `${source} · ${formatTime(entry.createdAt)}`;
+    return `${source} · ${time}`;
   }
 
   return (
     <ListRow
       icon={isCompact ? undefined : icon}
       tone={iconTone}
-      title={getEntryTitle(entry)}
+      title={title}
       subtitle={getSubtitle()}
       onPress={() => navigation.navigate('TransactionDetail', { transactionId: entry.id })}
       trailing={

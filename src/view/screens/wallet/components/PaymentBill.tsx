@@ -41,7 +41,7 @@ export function PaymentBill({ payable, walletNgwee }: PaymentBillProps): ReactNo
       ) : (
         <>
           <BillRow
-            label={t(order.type === 'request' ? 'bill.budgetCap' : 'receipt.goods')}
+            label={t(order.type === 'request' ? 'bill.budgetCap' : 'bill.subtotal')}
             value={formatKwacha(order.budgetCapNgwee ?? order.subtotalNgwee)}
           />
           <BillRow label={t(`bill.fee.${order.type}`)} value={formatKwacha(order.feeNgwee)} />
