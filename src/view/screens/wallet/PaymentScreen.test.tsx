@@ -15,9 +15,13 @@ import { buildDraft, buildPayment, buildWallet } from './wallet.fixtures';
 
 const PAY_ROUTE = 'POST /orders/:id/payments';
 
-function renderPayment({ order = buildDraft(), balanceNgwee = 0, phone = '+260971000001' } = {}) {
+function renderPayment({
+  order = buildDraft(),
+  wallet = buildWallet(0),
+  phone = '+260971000001',
+} = {}) {
   fakeApi.stub('GET /orders/:id', order);
-  fakeApi.stub('GET /wallet', buildWallet(balanceNgwee));
+  fakeApi.stub('GET /wallet', wallet);
   fakeApi.stub(PAY_ROUTE, { ...order, revision: 2, payment: buildPayment() });
   return renderScreen(PaymentScreen, {
     params: { orderId: order.id, capRaiseId: order.capRaises[0]?.id },
@@ -72,21 +76,27 @@ test('tells a Zamtel user which services work', async () => {
 });
 
 test('needs no number when the wallet covers everything', async () => {
-  await renderPayment({ balanceNgwee: 50_000, phone: '+260951234567' });
+  await renderPayment({ wallet: buildWallet(50_000), phone: '+260951234567' });
 
   expect(await submitPayment('Pay K445 from wallet')).toEqual({ useWallet: true });
 });
 
 test('charges only what the wallet does not cover', async () => {
-  await renderPayment({ balanceNgwee: 10_000 });
+  await renderPayment({ wallet: buildWallet(10_000) });
 
   expect(await submitPayment('Pay K345')).toMatchObject({ useWallet: true, provider: 'airtel' });
 });
 
 test('leaves the wallet alone when it is switched off', async () => {
-  await renderPayment({ balanceNgwee: 10_000 });
+  await renderPayment({ wallet: buildWallet(10_000) });
 
   fireEvent.press(await screen.findByRole('switch', { name: 'Use wallet balance' }));
+
+  expect(await submitPayment('Pay K445')).toMatchObject({ useWallet: false });
+});
+
+test('does not offer a wallet that is on hold', async () => {
+  await renderPayment({ wallet: buildWallet(10_000, { isBlocked: true }) });
 
   expect(await submitPayment('Pay K445')).toMatchObject({ useWallet: false });
 });

@@ -59,7 +59,8 @@ export function PaymentScreen({ navigation, route }: RootScreenProps<'Payment'>)
     );
   }
   if (payable.stage === 'unpaid') {
-    const balanceNgwee = walletQuery.data?.availableNgwee ?? 0;
+    const wallet = walletQuery.data;
+    const balanceNgwee = wallet && !wallet.withdrawalLimits.isBlocked ? wallet.availableNgwee : 0;
     return <PaymentForm header={header} payable={payable} balanceNgwee={balanceNgwee} />;
   }
   return (

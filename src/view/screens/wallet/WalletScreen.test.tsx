@@ -38,3 +38,11 @@ test('updates the balance when the server reports a change', async () => {
 
   expect(await screen.findByText('K1,320.50')).toBeOnTheScreen();
 });
+
+test('says when the wallet is on hold', async () => {
+  fakeApi.stub('GET /wallet', buildWallet(128_450, { isBlocked: true }));
+
+  await act(async () => fakeSocket.emitToApp('wallet:updated', credit));
+
+  expect(await screen.findByText(/^Your wallet is on hold/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
+  Banner,
   ChipRow,
   EmptyState,
   ListGroupItem,
@@ -79,6 +80,9 @@ export function WalletScreen(): ReactNode {
           <>
             {walletQuery.data && <BalanceHero wallet={walletQuery.data} now={now} />}
             {walletQuery.isLoading && <Skeleton height={HERO_HEIGHT} radius="floating" />}
+            {walletQuery.data?.withdrawalLimits.isBlocked && (
+              <Banner tone="warning" message={t('errors.withdrawals_blocked')} />
+            )}
             <ChipRow
               label={t('wallet.filterLabel')}
               options={FILTERS.map(value => ({ value, label: t(`wallet.filters.${value}`) }))}

@@ -105,7 +105,7 @@ test('shows the server’s refusal when the cached balance was stale', async () 
 test('says why withdrawals are blocked', async () => {
   await renderWithdrawal(buildWallet(128_450, { isBlocked: true }));
 
-  expect(screen.getByText(/Withdrawals are paused/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your wallet is on hold/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Withdraw' })).toBeDisabled();
 });
 
