@@ -82,3 +82,9 @@ test('tells a shopper or a vendor that the total is the customer’s', async () 
 
   expect(await screen.findAllByText('Customer paid')).toHaveLength(2);
 });
+
+test('shows a shopper or a vendor the refund that lowered the total', async () => {
+  await renderReceipt({ ...RECEIPT, payments: [], refunds: [], netPaidNgwee: 21_500 });
+
+  expect(await screen.findByText('−K20')).toBeOnTheScreen();
+});

@@ -67,19 +67,33 @@ function buildRefundLine(refund: WalletTxn): ReceiptLine {
   };
 }
 
+/** Only the customer's copy itemises the payments and refunds. */
+function isCustomerCopy({ payments }: DigitalReceipt): boolean {
+  return payments.length > 0;
+}
+
+function buildRefundLines(receipt: DigitalReceipt): ReceiptLine[] {
+  if (isCustomerCopy(receipt)) {
+    return receipt.refunds.map(buildRefundLine);
+  }
+  const refundNgwee = receipt.totalNgwee - receipt.netPaidNgwee;
+  return refundNgwee > 0
+    ? [{ label: t('receipt.refunded'), value: formatKwacha(-refundNgwee) }]
+    : [];
+}
+
 /** The receipt's content, for both the screen and the shared text. */
 export function buildReceiptSections(receipt: DigitalReceipt): ReceiptSection[] {
   return [
     { title: t('receipt.items'), lines: receipt.order.items.map(buildItemLine) },
     { title: t('receipt.charges'), lines: buildChargeLines(receipt) },
     { title: t('receipt.payments'), lines: receipt.payments.map(buildPaymentLine) },
-    { title: t('receipt.refunds'), lines: receipt.refunds.map(buildRefundLine) },
+    { title: t('receipt.refunds'), lines: buildRefundLines(receipt) },
   ].filter(section => section.lines.length > 0);
 }
 
-/** Only the customer's copy lists the payments. */
-export function getNetPaidLabel({ payments }: DigitalReceipt): string {
-  return t(payments.length > 0 ? 'receipt.netPaid' : 'receipt.customerPaid');
+export function getNetPaidLabel(receipt: DigitalReceipt): string {
+  return t(isCustomerCopy(receipt) ? 'receipt.netPaid' : 'receipt.customerPaid');
 }
 
 function formatLine({ label, value, description }: ReceiptLine): string {
