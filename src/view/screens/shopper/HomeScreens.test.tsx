@@ -105,6 +105,20 @@ test('explains a lost race and removes the offer', async () => {
   expect(await screen.findByText('No requests right now')).toBeOnTheScreen();
 });
 
+test('clears the message of a failed attempt when the next one succeeds', async () => {
+  fakeApi.stub(ACCEPT_ROUTE, createErrorResponse(409, 'job_in_progress'));
+  await renderHome();
+  await pressButton(/^Accept/);
+  await screen.findByText(/^Finish your current job/);
+
+  fakeApi.stub(ACCEPT_ROUTE, buildOrder());
+  await pressButton(/^Accept/);
+
+  await waitFor(() => expect(screen.queryByText(/^Finish your current job/)).toBeNull(), {
+    timeout: 3000,
+  });
+});
+
 test('keeps the offer when accepting gets no response', async () => {
   fakeApi.stub(ACCEPT_ROUTE, NETWORK_FAILURE);
   await renderHome();

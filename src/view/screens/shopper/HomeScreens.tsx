@@ -32,6 +32,8 @@ function WorkHome({ role }: { role: WorkRole }): ReactNode {
 
   return (
     <Screen
+      // A remount resets the scroll when a job starts or ends.
+      key={summaryQuery.data?.activeJob?.order.id}
       header={<GreetingHeader role={role} isApproved={Boolean(totals)} />}
       onRefresh={refreshQueries}
     >

@@ -28,14 +28,17 @@ export function JobCard({ role, order, children }: JobCardProps): ReactNode {
   const openJob = useOpenJob(role);
   const unreadCount = useOrderUnreadCount(order.id);
   const status = (role === 'courier' && COURIER_STATUSES[order.status]) || order.status;
+  const isWithSupport = order.abandonedAt !== null && order.closedAt === null;
 
   return (
     <OrderCard
       order={{ ...order, status }}
       amount="earning"
       badge={
-        unreadCount > 0 && (
+        unreadCount > 0 ? (
           <Badge tone="danger" icon={MessageCircle} label={t('jobs.unread', { unreadCount })} />
+        ) : (
+          isWithSupport && <Badge tone="warning" label={t('jobs.withSupport')} />
         )
       }
       onPress={() => openJob(order.id)}

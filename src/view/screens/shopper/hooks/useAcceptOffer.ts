@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { showToast } from '@/design-system';
+import { hideToast, showToast } from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { api } from '@/shared/api';
 import { removeOffer } from '@/shared/api/offers';
@@ -26,6 +26,8 @@ export function useAcceptOffer(role: WorkRole): (orderId: string) => Promise<voi
     async orderId => {
       const { ok, error } = await run({ orderId });
       if (ok) {
+        // The toast of an offer that was just missed would contradict this job.
+        hideToast();
         openJob(orderId);
       } else if (error && UNAVAILABLE_OFFER_CODES.includes(error.code)) {
         showToast(translateError(error), 'info');
