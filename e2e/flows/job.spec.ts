@@ -71,7 +71,7 @@ test('an applicant becomes a shopper, works a job and hands it to a courier', as
     await pressButton(shopperPage, 'Start shopping');
     await markNextItemFound(shopperPage, '265.50');
     await fillSubstitute(shopperPage, '500 g chisense', '170');
-    await pressButton(shopperPage, 'Suggest to Chanda');
+    await pressButton(shopperPage, 'Send suggestion');
     await pressButton(customerPage, 'Approve');
     await pressButton(shopperPage, 'Missing');
     await expect(shopperPage.getByText('K35.50 over the cap')).toBeVisible();
@@ -80,7 +80,7 @@ test('an applicant becomes a shopper, works a job and hands it to a courier', as
   await test.step('raise the cap', async () => {
     await pressButton(shopperPage, 'Ask to raise the cap');
     await fillField(shopperPage, 'New budget cap', '450');
-    await pressButton(shopperPage, 'Ask Chanda');
+    await pressButton(shopperPage, 'Send request');
     await pressButton(customerPage, 'Pay K50');
     await expect(customerPage.getByRole('button', { name: 'Keep my cap' })).toBeHidden();
     await pressButton(customerPage, /^Pay K50/);

@@ -54,7 +54,7 @@ test('a job from acceptance to its receipt', async ({ openApp, server }) => {
   await fillSubstitute(page, '500 g chisense', '170');
   await captureScreen(page, 'substitute-editor');
 
-  await pressButton(page, 'Suggest to Chanda');
+  await pressButton(page, 'Send suggestion');
   await captureWithText(page, 'Waiting for the customer', 'active-job', 'substitute');
   const item = (await customer.api.call('getOrder', { orderId })).items[2]!;
   const body = { isApproved: true, proposedAt: String(item.substituteProposedAt) };
@@ -93,7 +93,7 @@ test('a job from acceptance to its receipt', async ({ openApp, server }) => {
   await fillField(page, 'Why is it needed? (optional)', 'Eggs have gone up this week');
   await captureScreen(page, 'cap-raise');
 
-  await pressButton(page, 'Ask Chanda');
+  await pressButton(page, 'Send request');
   await fillField(page, 'Receipt total', '345');
   await pressButton(page, 'Upload receipt');
   await captureWithText(page, 'Offer to couriers', 'active-job', 'packed');

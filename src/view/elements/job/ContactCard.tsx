@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconButton, Row, Stack, Text } from '@/design-system';
+import { Card, IconButton, Row, Stack, Text, useIsCompactLayout } from '@/design-system';
 import type { PublicUser } from '@/shared/api';
 
 import { ChatButton } from '../ChatButton';
@@ -21,11 +21,12 @@ interface ContactCardProps {
 export function ContactCard({ orderId, user, description, phone }: ContactCardProps): ReactNode {
   const { t } = useTranslation('job');
   const { openDialer } = useExternalApps();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Card>
       <Row>
-        <UserAvatar user={user} size={48} />
+        {!isCompact && <UserAvatar user={user} size={48} />}
         <Stack gap="xxs" flex>
           <Text variant="title">{user.name}</Text>
           <Text variant="caption" color="textSecondary">

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillRow, Card, Divider, durations, FadeInView } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { Order, WalletTxn } from '@/shared/api';
-import { formatDateTime, formatKwacha, formatSignedKwacha } from '@/shared/utils';
+import { formatKwacha, formatSignedKwacha } from '@/shared/utils';
 
+import { formatReleaseTime } from '../walletWording';
 import { sumAmounts } from './totals';
 
 const EARNING_REASONS = ['shopping_earning', 'sale', 'delivery_earning'] as const;
@@ -33,6 +35,7 @@ export function calculateEarnings(order: Order): number {
 /** Itemises what a closed order paid into the reader's wallet, and when each part is available. */
 export function SettlementCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('job');
+  const now = useServerNow();
   const entries = listEntries(order, [...EARNING_REASONS, ...REIMBURSEMENT_REASONS]);
   if (entries.length === 0) {
     return null;
@@ -44,7 +47,7 @@ export function SettlementCard({ order }: { order: Order }): ReactNode {
     }
     return isHeld
       ? t('settlement.held')
-      : t('settlement.pending', { time: formatDateTime(availableAt) });
+      : t('settlement.pending', { time: formatReleaseTime(availableAt, now) });
   }
 
   return (

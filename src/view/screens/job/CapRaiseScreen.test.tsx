@@ -13,7 +13,7 @@ test('the required cap is prefilled and sent with the note', async () => {
   expect(await screen.findByText('K32.50')).toBeOnTheScreen();
 
   await fillField('Why is it needed? (optional)', 'Eggs have gone up');
-  await pressButton('Ask Chanda');
+  await pressButton('Send request');
 
   await waitFor(() =>
     expect(fakeApi.getRequestBodies(CAP_RAISES_ROUTE)).toEqual([
@@ -30,7 +30,7 @@ test.each([
   await renderJobScreen(CapRaiseScreen, MARKED_ORDER);
 
   await fillField('New budget cap', text);
-  await pressButton('Ask Chanda');
+  await pressButton('Send request');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });

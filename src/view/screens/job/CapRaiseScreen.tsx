@@ -72,7 +72,7 @@ function CapRaiseForm({ job, totalNgwee }: JobProps & { totalNgwee: number }): R
       }
       footer={
         <Button
-          label={t('capRaise.submit', { name })}
+          label={t('capRaise.submit')}
           icon={Send}
           loading={formState.isSubmitSuccessful}
           onPress={submitRequest}

@@ -3,7 +3,16 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, CodeInput, IconTile, Note, Screen } from '@/design-system';
+import {
+  Banner,
+  Button,
+  CodeInput,
+  FieldMessage,
+  IconTile,
+  Note,
+  Screen,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
 import { api } from '@/shared/api';
@@ -45,6 +54,7 @@ function CodeForm({ job }: JobProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const delivery = useOnlineAction(api.endpoints.deliverOrder);
+  const isCompact = useIsCompactLayout();
   const [code, setCode] = useState('');
   const orderId = job.id;
   const isDelivered = job.status === 'delivered';
@@ -77,9 +87,7 @@ function CodeForm({ job }: JobProps): ReactNode {
       header={<DeliveryHeader job={job} />}
       footer={
         <>
-          {delivery.errorMessage && !isWrongCode ? (
-            <Banner tone="danger" message={delivery.errorMessage} />
-          ) : null}
+          {!isWrongCode && <FieldMessage error={delivery.errorMessage} />}
           <SyncNote job={job} />
           <Button
             label={t('deliveryCode.submit')}
@@ -90,7 +98,7 @@ function CodeForm({ job }: JobProps): ReactNode {
       }
     >
       <CenteredHeadline
-        artwork={<IconTile illustration="key" size={88} round />}
+        artwork={!isCompact && <IconTile illustration="key" size={88} round />}
         title={t('deliveryCode.prompt', { name: getFirstName(job.customer) })}
         message={t('deliveryCode.explanation')}
       />
@@ -117,7 +125,7 @@ function LockedCode({ job }: JobProps): ReactNode {
       header={<DeliveryHeader job={job} />}
       footer={
         <Button
-          label={t('deliveryCode.message', { name })}
+          label={t('deliveryCode.openChat')}
           icon={MessageCircle}
           onPress={() => navigation.navigate('Chat', { orderId: job.id })}
         />

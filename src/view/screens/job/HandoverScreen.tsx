@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   CodeInput,
+  FieldMessage,
   IconTile,
   Note,
   Row,
@@ -61,7 +62,7 @@ function HandoverForm({ job }: JobProps): ReactNode {
       }
       footer={
         <>
-          {errors.form ? <Banner tone="danger" message={errors.form} /> : null}
+          <FieldMessage error={errors.form} />
           <SyncNote job={job} />
           <Button
             label={t('handover.submit')}

@@ -22,7 +22,7 @@ test('a substitute is sent with its name, price and photo', async () => {
   await fillField('What did you find?', ' 500 g chisense ');
   await fillField('Price', 'K170');
   await takePhoto('Photo (optional)');
-  await pressButton('Suggest to Chanda');
+  await pressButton('Send suggestion');
 
   await waitFor(() =>
     expect(fakeApi.getRequestBodies(SUBSTITUTE_ROUTE)).toMatchObject([
@@ -34,7 +34,7 @@ test('a substitute is sent with its name, price and photo', async () => {
 test('the name and the price are required', async () => {
   await renderEditor();
 
-  await pressButton('Suggest to Chanda');
+  await pressButton('Send suggestion');
 
   expect(screen.getByText('Say what you found.')).toBeOnTheScreen();
   expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ test('correcting the price keeps the name and the photo', async () => {
   });
 
   await fillField('Price', '160');
-  await pressButton('Suggest to Chanda');
+  await pressButton('Send suggestion');
 
   await waitFor(() =>
     expect(fakeApi.getRequestBodies(SUBSTITUTE_ROUTE)).toEqual([

@@ -94,13 +94,7 @@ function SubstituteForm({ job, item }: JobProps & { item: JobItem }): ReactNode 
           subtitle={t('substitute.subtitle', { name: customerName })}
         />
       }
-      footer={
-        <Button
-          label={t('substitute.submit', { name: customerName })}
-          icon={Send}
-          onPress={submitProposal}
-        />
-      }
+      footer={<Button label={t('substitute.submit')} icon={Send} onPress={submitProposal} />}
     >
       <Card>
         <Row>

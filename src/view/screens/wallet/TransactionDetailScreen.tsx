@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Banner, Card, Divider, IconTile, Screen, Stack, Text } from '@/design-system';
+import {
+  Badge,
+  Banner,
+  Card,
+  Divider,
+  IconTile,
+  Screen,
+  Stack,
+  Text,
+  useIsCompactLayout,
+} from '@/design-system';
 import type { RootScreenProps } from '@/navigation';
 import type { WalletTxn } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
@@ -29,6 +39,7 @@ export function TransactionDetailScreen({
 
 function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
   const { t } = useTranslation('wallet');
+  const isCompact = useIsCompactLayout();
   const { reason, amountNgwee, deductedNgwee } = entry;
   const state = getEntryState(entry);
   const { icon, iconTone, statusTone } = ENTRY_APPEARANCES[state];
@@ -43,7 +54,7 @@ function TransactionDetail({ entry }: { entry: WalletTxn }): ReactNode {
               {getEntryTitle(entry)}
             </Text>
             <Text
-              variant="metric"
+              variant={isCompact ? 'display' : 'metric'}
               color={state === 'failed' ? 'textTertiary' : 'text'}
               strikethrough={state === 'failed'}
             >

@@ -7,7 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { IconComponent, StatusTone, Tone } from '@/design-system';
 import type { WalletTxn } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
-import { formatDayAndTime, formatSignedKwacha, type Timestamp } from '@/shared/utils';
+import { formatSignedKwacha } from '@/shared/utils';
 
 export type EntryState = WalletTxn['status'] | 'held' | 'sending';
 
@@ -48,11 +48,4 @@ export function getEntryTitle({ reason, orderReference, withdrawal }: WalletTxn)
 export function formatEntryAmount({ kind, amountNgwee }: WalletTxn): string {
   const isDebit = kind === 'payment' || kind === 'withdrawal';
   return formatSignedKwacha(isDebit ? -amountNgwee : amountNgwee);
-}
-
-/** "tomorrow, 08:10": a day and time for the middle of a sentence. */
-export function formatReleaseTime(availableAt: Timestamp, now: Timestamp): string {
-  const text = formatDayAndTime(availableAt, now);
-  const relativeDays = [i18n.t('time.today'), i18n.t('time.tomorrow')];
-  return relativeDays.some(day => text.startsWith(day)) ? text.toLowerCase() : text;
 }

@@ -1,7 +1,6 @@
 import Bike from 'lucide-react-native/icons/bike';
 import Camera from 'lucide-react-native/icons/camera';
 import Handshake from 'lucide-react-native/icons/handshake';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,7 +45,7 @@ export function ShoppingFooter({ job }: JobProps): ReactNode {
   }
   if (proposedCount > 0) {
     const label = t('footer.awaitSubstitutes', { count: proposedCount });
-    return <Button label={label} icon={Hourglass} disabled onPress={addReceipt} />;
+    return <Button label={label} disabled onPress={addReceipt} />;
   }
   if (hasReceipt) {
     return <DispatchButtons job={job} />;

@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Divider, Hero, ListGroup, ListRow, Note } from '@/design-system';
+import { Button, Divider, FieldMessage, Hero, ListGroup, ListRow, Note } from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { api } from '@/shared/api';
 import { releaseJobAction } from '@/shared/api/job';
@@ -27,7 +27,7 @@ export function AcceptedStage({ job }: JobProps): ReactNode {
       job={job}
       footer={
         <>
-          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          <FieldMessage error={errorMessage} />
           <Button
             label={t('accepted.start')}
             disabled={findQueuedEntry(job, releaseJobAction) !== undefined}

@@ -16,8 +16,7 @@ import {
   type JobProps,
 } from '@/view/elements/job';
 
-import { BudgetHero } from '../components/BudgetHero';
-import { CapRaiseStatus } from '../components/CapRaiseStatus';
+import { BudgetSection } from '../components/BudgetSection';
 import { Checklist } from '../components/Checklist';
 import { CourierOfferCard } from '../components/CourierOfferCard';
 import { JobScreen } from '../components/JobScreen';
@@ -39,8 +38,7 @@ export function ShoppingStage({ job }: JobProps): ReactNode {
   return (
     <JobScreen job={job} footer={<ShoppingFooter job={job} />}>
       {isAwaitingCourier(job) && <CourierOfferCard job={job} />}
-      <BudgetHero job={job} />
-      <CapRaiseStatus job={job} />
+      <BudgetSection job={job} />
       {isListDone && <ReceiptList job={job} editable />}
       {!isAwaitingCourier(job) && <CourierOfferCard job={job} />}
       <Checklist job={job} />

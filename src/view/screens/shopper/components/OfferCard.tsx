@@ -66,6 +66,7 @@ export const OfferCard = memo(function OfferCardView({
   const { t } = useTranslation(['shopper', 'common']);
   const { artwork, title, location, terms } = describeOffer(offer);
   const isCompact = useIsCompactLayout();
+  const TermsLayout = isCompact ? Stack : Row;
   const amount = formatKwacha(offer.earningNgwee);
 
   return (
@@ -79,7 +80,7 @@ export const OfferCard = memo(function OfferCardView({
           </Text>
         </Stack>
         <Stack gap="none" align="flex-end">
-          <Text variant="headline" color="success">
+          <Text variant={isCompact ? 'heading' : 'headline'} color="success">
             {amount}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -88,8 +89,8 @@ export const OfferCard = memo(function OfferCardView({
         </Stack>
       </Row>
       <Divider dashed />
-      <Row gap="sm">
-        <Stack gap="xxs" flex>
+      <TermsLayout gap="sm">
+        <Stack gap="xxs" flex={!isCompact}>
           <Text variant="label">
             {t('common:itemCount', { count: offer.itemCount })} ·{' '}
             {formatRelativeTime(offer.offeredAt, now)}
@@ -102,10 +103,10 @@ export const OfferCard = memo(function OfferCardView({
           label={t('offer.accept')}
           aria-label={t('offer.acceptLabel', { title, amount })}
           size="medium"
-          style={!isCompact && styles.button}
+          style={styles.button}
           onPress={() => onAccept(offer.orderId)}
         />
-      </Row>
+      </TermsLayout>
     </Card>
   );
 });

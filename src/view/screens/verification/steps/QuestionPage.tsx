@@ -10,6 +10,7 @@ import {
   SelectableCard,
   Stack,
   Text,
+  useIsCompactLayout,
 } from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { api, type AssessmentQuestion, type AssessmentResult } from '@/shared/api';
@@ -35,6 +36,7 @@ export function QuestionPage({
 }: QuestionPageProps): ReactNode {
   const { t } = useTranslation('verification');
   const submitAssessment = useOnlineAction(api.endpoints.submitAssessment);
+  const isCompact = useIsCompactLayout();
   const { questionIndex, optionIndexes } = attempt;
   const questionCount = attempt.questions.length;
   const isLastQuestion = questionIndex === questionCount - 1;
@@ -88,7 +90,7 @@ export function QuestionPage({
           color="gold"
           trackColor="onBrandBorder"
         />
-        <Text role="heading" variant="heading" color="onBrand">
+        <Text role="heading" variant={isCompact ? 'title' : 'heading'} color="onBrand">
           {question.text}
         </Text>
       </Hero>
@@ -97,7 +99,7 @@ export function QuestionPage({
           <SelectableCard
             key={option}
             title={option}
-            titleVariant="bodyLarge"
+            titleVariant={isCompact ? 'body' : 'bodyLarge'}
             selected={optionIndexes[questionIndex] === optionIndex}
             onPress={() => selectOption(optionIndex)}
           />

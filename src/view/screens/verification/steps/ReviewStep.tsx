@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Card,
   Checkbox,
   FieldMessage,
   ListGroup,
@@ -58,6 +57,13 @@ export function ReviewStep({ flow }: StepProps): ReactNode {
       heading={{ title: t('review.title'), message: t('review.message') }}
       footer={
         <>
+          {purpose === 'shopper' && (
+            <Checkbox
+              label={t('review.androidPhone')}
+              value={hasAndroidPhone ?? false}
+              onChange={value => updateDraft({ hasAndroidPhone: value })}
+            />
+          )}
           <FieldMessage
             error={
               isSubmitted && isPhoneUnconfirmed
@@ -70,15 +76,6 @@ export function ReviewStep({ flow }: StepProps): ReactNode {
       }
     >
       <ApplicationSummary flow={flow} />
-      {purpose === 'shopper' && (
-        <Card highlighted={hasAndroidPhone}>
-          <Checkbox
-            label={t('review.androidPhone')}
-            value={hasAndroidPhone ?? false}
-            onChange={value => updateDraft({ hasAndroidPhone: value })}
-          />
-        </Card>
-      )}
       <Note icon={Lock} text={t('privacy')} />
     </StepScreen>
   );

@@ -5,8 +5,7 @@ import { Button, Divider, Hero, Row, Stack, Text, useIsCompactLayout } from '@/d
 import { useAppNavigation } from '@/navigation';
 import type { Wallet } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
-
-import { formatReleaseTime } from '../entries';
+import { formatReleaseTime } from '@/view/elements/walletWording';
 
 export function BalanceHero({ wallet, now }: { wallet: Wallet; now: Date }): ReactNode {
   const { availableNgwee, pendingNgwee, nextCredit } = wallet;

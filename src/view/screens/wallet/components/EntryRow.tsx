@@ -5,11 +5,11 @@ import { ListRow, Stack, Text, useIsCompactLayout, type ColorName } from '@/desi
 import { useAppNavigation } from '@/navigation';
 import type { WalletTxn } from '@/shared/api';
 import { formatTime, maskPhone } from '@/shared/utils';
+import { formatReleaseTime } from '@/view/elements/walletWording';
 
 import {
   ENTRY_APPEARANCES,
   formatEntryAmount,
-  formatReleaseTime,
   getEntryState,
   getEntryTitle,
   type EntryState,

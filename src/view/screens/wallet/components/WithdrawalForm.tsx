@@ -13,6 +13,7 @@ import {
   Screen,
   SectionHeader,
   Stack,
+  useIsCompactLayout,
 } from '@/design-system';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { api, applyFieldErrors, type Wallet, type WalletTxn } from '@/shared/api';
@@ -62,6 +63,7 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
   const { minNgwee, dailyMaxNgwee, remainingTodayNgwee, isBlocked } = wallet.withdrawalLimits;
   const { t } = useTranslation('wallet');
   const request = useOnlineAction(api.endpoints.requestWithdrawal);
+  const isCompact = useIsCompactLayout();
   const form = useFormContext<WithdrawalValues>();
   const typedNgwee = parseKwacha(useWatch({ control: form.control, name: 'amount' })).value;
   const maxNgwee = Math.min(availableNgwee, remainingTodayNgwee);
@@ -110,7 +112,7 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
       {!request.isPending && <WithdrawalLimitBanner wallet={wallet} />}
       <Card>
         <FormAmountField
-          large
+          large={!isCompact}
           control={form.control}
           name="amount"
           label={t('withdrawal.amountLabel')}

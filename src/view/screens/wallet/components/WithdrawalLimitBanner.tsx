@@ -5,8 +5,7 @@ import { Banner } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Wallet } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
-
-import { formatReleaseTime } from '../entries';
+import { formatReleaseTime } from '@/view/elements/walletWording';
 
 /** Explains why no amount can be withdrawn from `wallet`. Otherwise renders nothing. */
 export function WithdrawalLimitBanner({ wallet }: { wallet: Wallet }): ReactNode {

@@ -6,10 +6,11 @@ import { useAppNavigation } from '@/navigation';
 import { formatKwacha } from '@/shared/utils';
 import { calculateTotals, canRequestCapRaise, type JobProps } from '@/view/elements/job';
 
+import { CapRaiseStatus } from './CapRaiseStatus';
 import { HeroAmounts } from './HeroAmounts';
 
-/** The running total against the cap. */
-export function BudgetHero({ job }: JobProps): ReactNode {
+/** The running total against the cap, and any request to raise it. */
+export function BudgetSection({ job }: JobProps): ReactNode {
   const { t } = useTranslation('job');
   const navigation = useAppNavigation();
   const { capNgwee, spentNgwee } = calculateTotals(job);
@@ -43,6 +44,7 @@ export function BudgetHero({ job }: JobProps): ReactNode {
           )}
         </Row>
       </Hero>
+      <CapRaiseStatus job={job} />
       {isOverCap && canRequestCapRaise(job) && (
         <Banner tone="warning" message={t('budget.overWarning', { amount })} />
       )}
