@@ -29,6 +29,7 @@ export function JobListScreen({ navigation }: TabScreenProps<'JobList'>): ReactN
       }
     >
       <PagedListView
+        extendUnderHeader
         list={list}
         keyExtractor={order => order.id}
         renderItem={({ item }) => <JobCard role={role} order={item} />}

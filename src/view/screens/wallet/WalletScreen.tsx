@@ -67,6 +67,7 @@ export function WalletScreen(): ReactNode {
       }
     >
       <PagedListView
+        extendUnderHeader
         list={{
           ...entries,
           items: rows,
