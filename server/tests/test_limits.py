@@ -88,6 +88,7 @@ def test_image_with_too_many_pixels_is_refused(upload_image, size):
     response = upload_image(encode_image(size, "PNG", "1"))
 
     assert get_refusal(response) == (422, "file exceeds 64000000 pixels, or 65535 along one edge")
+    assert response.json()["code"] == "image_too_large"
 
 
 def test_webp_has_a_lower_pixel_limit(upload_image):

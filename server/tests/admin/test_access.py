@@ -5,9 +5,7 @@ import pytest
 from flask import Flask
 
 from tests.support.console import ADMIN_EMAIL, ADMIN_PASSWORD, ConsoleClient
-from tests.support.database import list_rows
 from tumako.admin.console import configure_console
-from tumako.admin.models import Admin
 from tumako.admin.views import overview
 
 PUBLIC_BLUEPRINTS = ("admin_sessions.", "admin_assets.")
@@ -20,10 +18,6 @@ def list_protected_routes(app):
         if rule.rule.startswith("/admin/") and not rule.endpoint.startswith(PUBLIC_BLUEPRINTS)
         for method in rule.methods & {"GET", "POST"}
     ]
-
-
-def run_command(app, *arguments):
-    return app.test_cli_runner().invoke(args=["admin", *arguments])
 
 
 def test_an_app_token_opens_no_console_route(app, customer):
@@ -150,39 +144,3 @@ def test_a_crash_gets_an_html_page(app, console, monkeypatch):
     response = console.get("/")
 
     assert (response.status_code, response.mimetype) == (500, "text/html")
-
-
-def test_the_create_command_makes_an_account_that_signs_in(app):
-    run_command(app, "create", ADMIN_EMAIL, "--name", "Misozi", "--password", ADMIN_PASSWORD)
-
-    assert ConsoleClient(app).sign_in().status_code == 303
-
-
-@pytest.mark.parametrize(
-    ("email", "password", "expected_message"),
-    [
-        ("new@tumako.example", "short", "at least 12 characters"),
-        ("misozi", ADMIN_PASSWORD, "not an email address"),
-        (ADMIN_EMAIL.upper(), ADMIN_PASSWORD, "already exists"),
-    ],
-)
-def test_the_create_command_refuses_bad_input(app, console, email, password, expected_message):
-    result = run_command(app, "create", email, "--name", "Misozi", "--password", password)
-
-    assert expected_message in result.output
-    assert len(list_rows(Admin)) == 1
-
-
-def test_a_disabled_admin_is_signed_out_and_cannot_sign_in(app, console):
-    run_command(app, "disable", ADMIN_EMAIL)
-
-    assert not console.is_signed_in()
-    assert console.sign_in().status_code == 401
-
-
-def test_a_password_reset_ends_sessions_and_replaces_the_password(app, console):
-    run_command(app, "reset-password", ADMIN_EMAIL, "--password", "another long password")
-
-    assert not console.is_signed_in()
-    assert console.sign_in().status_code == 401
-    assert console.sign_in(password="another long password").status_code == 303

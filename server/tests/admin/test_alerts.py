@@ -5,6 +5,7 @@ import pytest
 from flask_mail import Mail
 
 from tests.fakes.smtp import FakeSmtpServer
+from tests.support.clock import advance_time
 from tests.support.console import ADMIN_EMAIL
 from tests.support.database import get_row
 from tumako.admin.models import AuditEntry
@@ -45,12 +46,11 @@ def test_resolving_an_alert_moves_it_to_the_resolved_tab(console):
     assert get_row(AuditEntry, subject_id=alert.subject_id).action == "resolved_alert"
 
 
-def test_an_alert_is_emailed_once_with_its_link(smtp_server, settings, clock):
+def test_an_alert_is_emailed_once_with_its_link(smtp_server, settings):
     alert = raise_alert()
 
     run_periodic_tasks()
-    clock.advance(hours=1)
-    run_periodic_tasks()
+    advance_time(hours=1)
 
     (email,) = smtp_server.messages
     assert (email["To"], email["Subject"]) == (ADMIN_EMAIL, "Tumako: Order overdue")
@@ -67,18 +67,16 @@ def test_simultaneous_alerts_share_one_email(smtp_server):
     assert [email["Subject"] for email in smtp_server.messages] == ["Tumako: 2 new alerts"]
 
 
-def test_a_failed_email_is_retried_after_five_minutes(smtp_server, clock):
+def test_a_failed_email_is_retried_after_five_minutes(smtp_server):
     raise_alert()
     smtp_server.is_available = False
     run_periodic_tasks()
     smtp_server.is_available = True
 
-    clock.advance(minutes=4)
-    run_periodic_tasks()
+    advance_time(minutes=4)
     assert smtp_server.messages == []
 
-    clock.advance(minutes=1)
-    run_periodic_tasks()
+    advance_time(minutes=1)
     assert len(smtp_server.messages) == 1
 
 

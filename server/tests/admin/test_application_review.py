@@ -25,12 +25,11 @@ def test_approval_verifies_the_user_for_its_own_role(customer, console, purpose,
     assert [role for role in earner_roles if is_approved(customer.user_id, role)] == expected_roles
 
 
-def test_approval_notifies_the_applicant_and_is_audited(customer, console):
+def test_approval_is_audited(customer, console):
     application_id = submit_application(customer)
 
     console.post(f"/applications/{application_id}/approve")
 
-    assert get_row(Notification, user_id=customer.user_id).type == "application_approved"
     assert get_row(AuditEntry, subject_id=application_id).action == "approved_application"
 
 
@@ -41,7 +40,16 @@ def test_rejection_gives_the_applicant_the_note(customer, console):
 
     application = get_verification(customer)["courier"]
     assert (application["status"], application["reviewNote"]) == ("rejected", "Too dark.\nRetry.")
-    assert get_row(Notification, user_id=customer.user_id).type == "application_rejected"
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_type"),
+    [("approve", "application_approved"), ("reject", "application_rejected")],
+)
+def test_a_decision_notifies_the_applicant(customer, console, action, expected_type):
+    console.post(f"/applications/{submit_application(customer)}/{action}", note="Too dark.")
+
+    assert get_row(Notification, user_id=customer.user_id).type == expected_type
 
 
 @pytest.mark.parametrize(

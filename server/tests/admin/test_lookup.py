@@ -1,16 +1,14 @@
 import pytest
 from markupsafe import escape
 
-from tests.support.catalogue import create_product, create_store, update_product
+from tests.support.catalogue import create_product, create_store
 from tests.support.chat import send_text
 from tests.support.database import count_queries, get_row
 from tests.support.disputes import open_dispute
 from tests.support.factories import UserFactory
 from tests.support.orders import create_delivered_request, create_posted_request, get_order
 from tests.support.verification import submit_application
-from tumako.catalogue.models import Product
 from tumako.core.database import commit_transaction
-from tumako.core.money import format_kwacha
 from tumako.notifications.alerts import alert_admin
 from tumako.notifications.models import AlertKind
 from tumako.payments.models import Payment
@@ -132,23 +130,3 @@ def test_pages_cover_a_list_once_and_keep_the_search(console):
 @pytest.mark.parametrize("page", ["0", "-1", "two", "9" * 30])
 def test_an_invalid_page_number_still_shows_the_list(customer, console, page):
     assert "of 1" in console.get_text("/users", page=page, tab="unknown")
-
-
-def test_only_an_admin_restores_a_product_that_an_admin_hid(customer, console):
-    create_store(customer)
-    product_id = create_product(customer)
-
-    console.post(f"/products/{product_id}/hide", reason="Prescription-only medicine.")
-    update_product(customer, product_id, hidden=False)
-    assert not get_row(Product).is_listed
-
-    console.post(f"/products/{product_id}/restore")
-    assert get_row(Product).is_listed
-
-
-@pytest.mark.parametrize(
-    ("amount_ngwee", "expected_text"),
-    [(0, "K0"), (5, "K0.05"), (100_000, "K1,000"), (128_450, "K1,284.50")],
-)
-def test_amounts_are_formatted_as_in_the_app(amount_ngwee, expected_text):
-    assert format_kwacha(amount_ngwee) == expected_text

@@ -45,7 +45,14 @@ def test_closing_an_order_divides_its_money_by_the_resolution(
     assert get_balances(customer) == expected_customer_balances
     assert get_balances(shopper) == expected_shopper_balances
     assert list_mismatches() == []
-    assert get_row(AuditEntry, subject_id=order_id).detail == resolution
+
+
+def test_closing_an_order_records_the_resolution_and_the_note(customer, console):
+    order_id = create_posted_request(customer)
+
+    console.post(f"/orders/{order_id}/close", resolution="refund", note="Spoke to both.")
+
+    assert get_row(AuditEntry, subject_id=order_id).detail == "refund"
     assert "Spoke to both." in console.get_text(f"/orders/{order_id}")
 
 

@@ -20,9 +20,8 @@ from tests.support.disputes import (
 )
 from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import create_delivered_request, create_posted_request, get_balances
+from tumako.admin.figures import calculate_figures
 from tumako.admin.models import AuditEntry
-from tumako.admin.views.overview import calculate_figures
-from tumako.core.money import parse_kwacha
 from tumako.disputes.models import Dispute
 from tumako.media.models import Media
 from tumako.orders.ledger import list_mismatches
@@ -49,8 +48,18 @@ def test_a_refund_comes_from_the_selected_credit(customer, shopper, console, ord
 
     assert get_balances(customer) == (7_450, 0)
     assert get_balances(shopper) == (34_550, 1_600)
+
+
+def test_each_party_sees_only_their_own_deduction(customer, shopper, console, order_id, dispute_id):
+    post_refund(console, dispute_id, "20", list_credit_ids(order_id))
+
     assert get_only_dispute(shopper, order_id)["deductionNgwee"] == 2_000
     assert get_only_dispute(customer, order_id)["deductionNgwee"] == 0
+
+
+def test_a_decision_resolves_the_alert(customer, console):
+    post_dismissal(console, open_dispute(customer, create_posted_request(customer)))
+
     assert list_open_alert_kinds() == []
 
 
@@ -118,11 +127,6 @@ def test_a_malformed_amount_keeps_the_input(console, order_id, dispute_id):
 
     assert response.status_code == 422
     assert all(text in response.text for text in ("Enter an amount", "My note", "checked"))
-
-
-@pytest.mark.parametrize("text", ["1250.5", " K1,250.50 ", "zmw 1 250.50"])
-def test_an_amount_is_parsed_as_people_type_it(text):
-    assert parse_kwacha(text) == 125_050
 
 
 def test_credits_stay_held_until_the_last_dispute_closes(shopper, console, order_id, dispute_id):

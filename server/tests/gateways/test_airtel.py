@@ -46,6 +46,12 @@ def test_wrong_merchant_pin_is_a_refusal(server, clock, transfer):
     assert adapter.payout(transfer) == TransferResult("failed", None, "provider_error")
 
 
+def test_signature_error_is_a_refusal(server, adapter, transfer):
+    server.forced_response = build_airtel_body("DP00900001018", code="403"), 403
+
+    assert adapter.payout(transfer) == TransferResult("failed", None, "provider_error")
+
+
 @pytest.mark.parametrize(
     ("response_code", "status", "expected"),
     [

@@ -63,8 +63,9 @@ def test_unrecognised_response_is_pending(server, send_transfer, get_status):
         ({"status": None, "data": "unavailable"}, 200),
     ]
 
-    for server.forced_response in responses:
-        assert (send_transfer(), get_status()) == (PENDING, PENDING), server.forced_response
+    for response in responses:
+        server.forced_response = response
+        assert (send_transfer(), get_status()) == (PENDING, PENDING), response
 
 
 def test_token_is_reused_while_it_is_valid(server, clock, send_transfer, get_status):

@@ -1,11 +1,10 @@
 """Drives orders through the API to the state that a test needs."""
 
+from dev import approvals
 from tests.support.client import expect_success
 from tumako.core.database import commit_transaction
 from tumako.core.geo import METERS_PER_DEGREE
-from tumako.core.queries import insert_row
-from tumako.verification.approvals import approve_application
-from tumako.verification.models import ApplicationPurpose, ShopperApplication
+from tumako.verification.models import ApplicationPurpose
 
 PIN = {"lat": -15.4350, "lng": 28.3087}
 ADDRESS = "Plot 1234, Chilimbulu Road, opposite the clinic"
@@ -27,8 +26,7 @@ def build_position(distance_meters):
 
 
 def approve_earner(client, role):
-    application = ShopperApplication(user_id=client.user_id, purpose=ApplicationPurpose(role))
-    approve_application(insert_row(application))
+    approvals.approve_earner(client.user_id, ApplicationPurpose(role))
     commit_transaction()
     return client
 

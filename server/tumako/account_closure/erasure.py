@@ -10,7 +10,6 @@ from tumako.accounts.sessions import end_sessions
 from tumako.addresses.models import Address
 from tumako.catalogue.models import Product
 from tumako.catalogue.stores import find_own_store
-from tumako.chat.erasure import erase_user_messages
 from tumako.chat.models import Message
 from tumako.core.context import get_now
 from tumako.core.database import Base, db
@@ -49,7 +48,7 @@ def erase_user(locked_user: User) -> None:
     end_sessions(UserSession.user_id == user_id)
     for model in PRIVATE_MODELS:
         db.session.execute(delete(model).filter_by(user_id=user_id))
-    erase_user_messages(user_id)
+    erase_own_messages(user_id)
     erase_referral_data(user_id)
     erase_purchase_details(user_id)
     erase_purchase_chats(user_id)
@@ -58,6 +57,11 @@ def erase_user(locked_user: User) -> None:
     erase_store(user_id)
     erase_identity(locked_user)
     erase_photos(user_id)
+
+
+def erase_own_messages(user_id: UUID) -> None:
+    """The rows stay, so that no thread has a gap in its sequence."""
+    update_rows(Message, Message.sender_id == user_id, text=None, photo_id=None)
 
 
 def erase_purchase_details(user_id: UUID) -> None:

@@ -12,18 +12,14 @@ from tumako.core.database import db
 from tumako.core.periods import calculate_trend, get_recent_period
 from tumako.core.queries import has_row
 from tumako.core.schemas import Payload
-from tumako.orders.enums import FailureResolution, OrderStatus
+from tumako.orders.ledger import IS_SETTLED
 from tumako.orders.models import Order, OrderItem
 
 TOP_PRODUCT_COUNT = 5
 
-IS_SALE = (Order.status == OrderStatus.DELIVERED) | (
-    Order.failure_resolution == FailureResolution.SETTLE_AS_DELIVERED
-)
-
 
 def build_sales_report(vendor_id: UUID, day_count: int) -> Payload:
-    is_own_sale = (Order.vendor_id == vendor_id) & IS_SALE
+    is_own_sale = (Order.vendor_id == vendor_id) & IS_SETTLED
     is_in_period = get_recent_period(day_count).build_filter(Order.closed_at)
     store = get_own_store(vendor_id)
     return {

@@ -35,12 +35,12 @@ QUESTION_BANK: list[BankQuestion] = json.loads(
     Path(__file__).with_name("questions.json").read_bytes()
 )
 
-random = SystemRandom()
+system_random = SystemRandom()
 
 
 def shuffle_options(question: BankQuestion) -> DrawnQuestion:
     options = [question["correct_option"], *question["incorrect_options"]]
-    random.shuffle(options)
+    system_random.shuffle(options)
     return {
         "topic": question["topic"],
         "text": question["text"],
@@ -51,7 +51,7 @@ def shuffle_options(question: BankQuestion) -> DrawnQuestion:
 
 def draw_questions() -> list[DrawnQuestion]:
     """Draw one question on every topic, and the remainder from the whole bank."""
-    shuffled_bank = random.sample(QUESTION_BANK, len(QUESTION_BANK))
+    shuffled_bank = system_random.sample(QUESTION_BANK, len(QUESTION_BANK))
     questions = list({question["topic"]: question for question in shuffled_bank}.values())
     questions += [question for question in shuffled_bank if question not in questions]
     question_count = get_settings().assessment_question_count

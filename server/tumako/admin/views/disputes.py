@@ -7,13 +7,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager, joinedload
 from wtforms import Field, SelectMultipleField, StringField, ValidationError
 
-from tumako.accounts.models import User
 from tumako.admin.actions import ConsoleForm, create_text_field, get_form, handle_action
 from tumako.admin.audit import record_audit
 from tumako.admin.console import create_console_blueprint
 from tumako.admin.listing import fetch_listing
 from tumako.admin.models import AuditAction
-from tumako.admin.views.orders import match_order
+from tumako.admin.views.orders import match_order, select_order_entries
 from tumako.chat.models import Message
 from tumako.core.database import db
 from tumako.core.money import parse_kwacha
@@ -72,9 +71,8 @@ def list_disputes() -> str:
 def show_dispute(dispute_id: UUID) -> str:
     dispute = resolution.get_dispute(dispute_id)
     held_credits = (
-        select(WalletTxn, User)
-        .join(User, User.id == WalletTxn.user_id)
-        .where(WalletTxn.order_id == dispute.order_id, IS_PENDING_CREDIT)
+        select_order_entries(dispute.order_id)
+        .where(IS_PENDING_CREDIT)
         .order_by(WalletTxn.amount_ngwee.desc(), WalletTxn.id)
     )
     return render_template(

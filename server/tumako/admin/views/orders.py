@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from flask import render_template
-from sqlalchemy import or_, select, true
+from sqlalchemy import Select, or_, select, true
 from sqlalchemy.orm import joinedload
 from wtforms import RadioField, SelectChoice
 from wtforms.validators import InputRequired
@@ -57,6 +57,10 @@ def match_order(text: str) -> Condition:
     )
 
 
+def select_order_entries(order_id: UUID) -> Select[WalletTxn, User]:
+    return select(WalletTxn, User).join_from(WalletTxn, User).where(WalletTxn.order_id == order_id)
+
+
 @blueprint.get("/orders")
 def list_orders() -> str:
     listing = fetch_listing(
@@ -72,12 +76,7 @@ def list_orders() -> str:
 @blueprint.get("/orders/<uuid:order_id>")
 def show_order(order_id: UUID) -> str:
     order = db.get_or_404(Order, order_id)
-    entries = (
-        select(WalletTxn, User)
-        .join(User, User.id == WalletTxn.user_id)
-        .where(WalletTxn.order_id == order_id)
-        .order_by(WalletTxn.created_at)
-    )
+    entries = select_order_entries(order_id).order_by(WalletTxn.created_at)
     alerts = select(AdminAlert).where(IS_OPEN_ALERT, AdminAlert.subject_id == order_id)
     disputes = select(Dispute).filter_by(order_id=order_id).order_by(Dispute.created_at)
     return render_template(
