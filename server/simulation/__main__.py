@@ -58,6 +58,9 @@ def print_counts(journal: Journal) -> None:
         "messages received live": len(journal.live_message_counts),
         "payments": len(journal.payment_amounts),
         "withdrawals": len(journal.withdrawal_amounts),
+        "cap raises": len(journal.raised_caps),
+        "commissions": len(journal.order_commissions),
+        "disputes": len(journal.dispute_refunds),
         **journal.event_counts,
     }
     for name, count in sorted(counts.items()):

@@ -14,6 +14,10 @@ SELECT_SUCCESSFUL_TRANSFERS = """
     SELECT id, amount_ngwee FROM payments WHERE status = 'success'
     UNION ALL SELECT id, amount_ngwee FROM withdrawals WHERE status = 'success'
 """
+SELECT_COMMISSIONS = """
+    SELECT order_id, sum(amount_ngwee + deducted_ngwee) FROM wallet_txns
+    WHERE reason = 'commission' GROUP BY order_id
+"""
 SELECT_PENDING_ROWS = """
     SELECT id, 'pending payment' FROM payments WHERE status = 'pending'
     UNION ALL SELECT id, 'pending withdrawal' FROM withdrawals WHERE status = 'pending'
@@ -67,11 +71,22 @@ def run_checks(
         "No withdrawal is missing or doubled": list_differences(
             journal.withdrawal_amounts, "SELECT id, amount_ngwee FROM withdrawals"
         ),
+        "No cap raise is missing or doubled": list_differences(
+            journal.raised_caps, "SELECT id, new_cap_ngwee FROM cap_raises WHERE status = 'paid'"
+        ),
+        "No commission is missing or doubled": list_differences(
+            journal.order_commissions, SELECT_COMMISSIONS
+        ),
+        "No dispute is missing or doubled": list_differences(
+            journal.dispute_refunds, "SELECT id, refund_ngwee FROM disputes"
+        ),
         "Stock adds up": list_differences(journal.product_stocks, "SELECT id, stock FROM products"),
         "Every order is closed": list_differences(
             {}, "SELECT id, status FROM orders WHERE closed_at IS NULL"
         ),
         "No transfer or credit is pending": list_differences({}, SELECT_PENDING_ROWS),
-        "No admin alert was raised": list_differences({}, "SELECT id, message FROM admin_alerts"),
+        "Only disputes raised admin alerts": list_differences(
+            {}, "SELECT id, message FROM admin_alerts WHERE kind <> 'dispute_opened'"
+        ),
         "No 500, timeout, unexpected refusal or process exit occurred": journal.failures,
     }

@@ -11,6 +11,10 @@ class Journal:
     message_sequences: dict[str, int] = field(default_factory=dict)
     payment_amounts: dict[str, int] = field(default_factory=dict)
     withdrawal_amounts: dict[str, int] = field(default_factory=dict)
+    # The amount that the admin refunds once the faults have ended.
+    dispute_refunds: dict[str, int] = field(default_factory=dict)
+    raised_caps: dict[str, int] = field(default_factory=dict)
+    order_commissions: dict[str, int] = field(default_factory=dict)
     product_stocks: Counter[str] = field(default_factory=Counter)
     live_message_counts: Counter[str] = field(default_factory=Counter)
 

@@ -15,6 +15,7 @@ from tumako.core.database import run_in_transaction
 from tumako.verification.models import ApplicationPurpose
 
 POSITION = {"lat": -15.4350, "lng": 28.3087}
+PRODUCT = {"name": "Tomatoes", "priceNgwee": 1_255, "commissionPct": 7.5}
 # Orders compete for the first product of each store, and often find it sold out.
 INITIAL_STOCKS = (3, 5_000, 5_000, 5_000)
 
@@ -69,10 +70,8 @@ class Population:
         store = Store((await vendor.post("/vendor/store", details))["store"]["id"], vendor, [])
         for stock in INITIAL_STOCKS:
             photo_id = await vendor.upload_image("product_photo")
-            product = await vendor.post(
-                "/vendor/products",
-                {"name": "Tomatoes", "priceNgwee": 1_255, "stock": stock, "photoIds": [photo_id]},
-            )
+            body = PRODUCT | {"stock": stock, "photoIds": [photo_id]}
+            product = await vendor.post("/vendor/products", body)
             store.product_ids.append(product["id"])
             self.journal.product_stocks[product["id"]] = stock
         return store

@@ -9,6 +9,8 @@ from simulation.order_steps import SimulatedOrder, choose_mobile_money_account, 
 from simulation.population import POSITION, Parties, Store
 
 CANCELLATION_PROBABILITY = 0.08
+CAP_RAISE_PROBABILITY = 0.2
+REFERRAL_PROBABILITY = 0.3
 RESTOCK_QUANTITY = 3
 STOCK_ERROR_CODES = ("product_sold_out", "insufficient_stock")
 
@@ -36,15 +38,28 @@ async def run_shopping_request(parties: Parties) -> None:
         return
     (item,) = (await order.run_action(shopper, "start-shopping"))["items"]
     await shopper.send_request("PUT", f"/orders/{order.id}/items/{item['id']}", {"status": "found"})
+    if random.random() < CAP_RAISE_PROBABILITY:
+        cap_ngwee += random.randrange(500, 5_000)
+        await raise_cap(order, shopper, cap_ngwee)
     photo_id = await shopper.upload_image("receipt")
     receipt = {"photoId": photo_id, "amountNgwee": random.randrange(1_000, cap_ngwee)}
     await order.run_action(shopper, "receipts", receipt)
     await order.deliver_goods(shopper, parties.courier)
 
 
+async def raise_cap(order: SimulatedOrder, shopper: Client, new_cap_ngwee: int) -> None:
+    details = await order.run_action(shopper, "cap-raises", {"newCapNgwee": new_cap_ngwee})
+    (cap_raise,) = details["capRaises"]
+    await order.complete_payment(cap_raise["id"])
+    shopper.journal.raised_caps[cap_raise["id"]] = new_cap_ngwee
+
+
 async def run_catalogue_order(parties: Parties, store: Store) -> None:
     customer, vendor = parties.customer, store.vendor
     quantities = {key: random.randint(1, 3) for key in random.sample(store.product_ids, 2)}
+    if random.random() < REFERRAL_PROBABILITY:
+        link = await parties.shopper.post("/referral-links", {"productId": store.product_ids[0]})
+        await customer.post(f"/referral-links/{link['code']}/clicks", {})
     order = await check_out_cart(customer, store, quantities)
     if not await pay_or_cancel_draft(order):
         return
@@ -53,7 +68,9 @@ async def run_catalogue_order(parties: Parties, store: Store) -> None:
         party, action = random.choice([(vendor, "reject"), (customer, "cancel")])
         await order.run_action(party, action, {"reason": "Closing early"})
         return
-    for action in ("accept", "start-preparing", "mark-ready"):
+    if commission_ngwee := (await order.run_action(vendor, "accept"))["commissionNgwee"]:
+        customer.journal.order_commissions[order.id] = commission_ngwee
+    for action in ("start-preparing", "mark-ready"):
         await order.run_action(vendor, action)
     await order.deliver_goods(vendor, parties.courier)
     customer.journal.product_stocks.subtract(quantities)

@@ -4,6 +4,7 @@ import asyncio
 import random
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
+from uuid import UUID
 
 import aiohttp
 
@@ -17,6 +18,9 @@ from simulation.providers import FakeUnreliableProvider
 from simulation.scenarios import run_catalogue_order, run_shopping_request, run_withdrawal
 from simulation.sockets import receive_messages
 from tests.fakes.provider_servers import FakeKannelServer
+from tumako.core.database import run_in_transaction
+from tumako.disputes.holds import lock_pending_credits
+from tumako.disputes.resolution import lock_open_dispute, refund_dispute
 
 STORE_COUNT = 10
 WITHDRAWAL_PROBABILITY = 0.25
@@ -39,6 +43,15 @@ async def run_orders(indexes: Iterator[int], parties: Parties, stores: Sequence[
         except (RefusalError, TimeoutError) as error:
             parties.customer.journal.failures.append(f"Order {index}: {error!r}")
             return
+
+
+def refund_disputes(journal: Journal) -> None:
+    """Take each refund from the order's held credits, which releases the rest of them."""
+    for dispute_id, amount_ngwee in journal.dispute_refunds.items():
+        with run_in_transaction():
+            dispute = lock_open_dispute(UUID(dispute_id))
+            credit_ids = [credit.id for credit in lock_pending_credits(dispute.order)]
+            refund_dispute(dispute.id, amount_ngwee, credit_ids, "The chat confirms it")
 
 
 async def wait_for_pending_rows() -> None:
@@ -70,6 +83,7 @@ async def run_workload(
         await asyncio.gather(*(run_orders(indexes, parties, stores) for parties in all_parties))
         stop_event.set()
         await fault_task
+        refund_disputes(journal)
         print("Waiting for pending transfers and credits", flush=True)
         await wait_for_pending_rows()
         for task in background_tasks:
