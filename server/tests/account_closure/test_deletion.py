@@ -179,6 +179,21 @@ def test_the_closing_payout_needs_every_other_blocker_cleared(customer):
     assert get_error(post_closing_payout(customer)) == (409, "closing_payout_not_allowed")
 
 
+def test_the_closing_payout_needs_a_request(low_balance_customer):
+    expect_success(low_balance_customer.delete("/me/deletion"))
+
+    response = post_closing_payout(low_balance_customer)
+
+    assert get_error(response) == (409, "closing_payout_not_allowed")
+
+
+def test_the_closing_payout_is_refused_for_a_withdrawable_balance(customer):
+    fund_wallet(customer, 6_500)
+    request_deletion(customer)
+
+    assert get_error(post_closing_payout(customer)) == (409, "closing_payout_not_allowed")
+
+
 def test_a_pending_closing_payout_blocks_completion_and_cancellation(
     faulty_provider, low_balance_customer
 ):

@@ -23,7 +23,7 @@ from tumako.orders.enums import OrderStatus
 from tumako.orders.models import Order
 from tumako.presence.services import go_offline
 from tumako.referrals.links import lock_promoter_links
-from tumako.wallet.withdrawals import request_closing_payout
+from tumako.wallet.withdrawals import start_withdrawal
 
 COMPLETION_SMS = "Your Tumako account and personal data have been deleted, as you asked."
 # Longer than any request can run.
@@ -94,12 +94,13 @@ def cancel_deletion(user_id: UUID) -> User:
 
 def confirm_closing_payout(user_id: UUID, provider: ProviderName, phone: str) -> User:
     user = lock_user(user_id)
-    if not get_deletion_state(user_id).is_closing_payout_due:
+    state = get_deletion_state(user_id)
+    if not state.is_closing_payout_due:
         raise ConflictError(
             "closing_payout_not_allowed",
             f"User {user_id} has no deletion request that only a balance below the minimum blocks",
         )
-    request_closing_payout(user_id, provider, phone)
+    start_withdrawal(user, provider, phone, state.blockers.available_ngwee)
     user.closing_payout_at = get_now()
     return user
 
