@@ -1,5 +1,6 @@
 """One app and one database per test process; both are emptied after each test."""
 
+import gc
 from urllib.parse import urlsplit
 
 import pytest
@@ -13,14 +14,13 @@ from tests.fakes.clock import FakeClock
 from tests.fakes.faulty_provider import FakeFaultyProvider
 from tests.support.catalogue import create_store
 from tests.support.client import ApiClient
-from tests.support.console import ADMIN_EMAIL, ADMIN_PASSWORD, ConsoleClient
+from tests.support.console import ConsoleClient
 from tests.support.database import delete_all_rows
-from tests.support.factories import UserFactory
+from tests.support.factories import AdminFactory, UserFactory
 from tests.support.live_server import LiveServer, SocketClient
 from tests.support.orders import bring_online
 from tests.support.tcp_proxy import TcpProxy
 from tumako.accounts.sessions import start_session
-from tumako.admin.accounts import create_admin
 from tumako.app import create_app
 from tumako.core.database import db
 from tumako.gateways.interfaces import ProviderName
@@ -69,6 +69,8 @@ def app(settings, gateways):
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
     with app.app_context():
         upgrade()
+    # No later garbage collection needs to visit the imported modules or the collected tests.
+    gc.freeze()
     yield app
     drop_database(settings)
 
@@ -131,8 +133,7 @@ def stranger(create_client):
 @pytest.fixture
 def console(app):
     """A browser in which an admin is signed in."""
-    create_admin(ADMIN_EMAIL, "Misozi Daka", ADMIN_PASSWORD)
-    db.session.commit()
+    AdminFactory()
     client = ConsoleClient(app)
     client.sign_in()
     return client

@@ -2,9 +2,9 @@
 
 from tests.support.catalogue import create_product
 from tests.support.client import expect_success
+from tests.support.money import pay_order
 from tests.support.orders import (
     ADDRESS,
-    MOBILE_MONEY,
     PIN,
     deliver_order,
     get_order,
@@ -47,20 +47,21 @@ def create_catalogue_order(customer, vendor, status="placed", quantities=None, c
 
 def advance_catalogue_order(customer, vendor, order_id, status, courier=None):
     """Without a `courier`, the vendor delivers."""
-    while (current_status := get_order(customer, order_id)["status"]) != status:
-        if current_status == "draft":
-            run_action(customer, order_id, "payments", MOBILE_MONEY)
-            assert get_order(customer, order_id)["status"] == "placed"
+    order = get_order(customer, order_id)
+    while order["status"] != status:
+        if order["status"] == "draft":
+            order = pay_order(customer, order_id)
+            assert order["status"] == "placed"
         elif status == "rejected":
-            run_action(vendor, order_id, "reject", {"reason": "Out of stock"})
+            order = run_action(vendor, order_id, "reject", {"reason": "Out of stock"})
         elif status == "cancelled":
-            run_action(customer, order_id, "cancel", {})
-        elif current_status == "ready" and courier:
-            hand_over_order(vendor, courier, order_id)
-        elif current_status == "picked_up":
-            deliver_order(courier or vendor, customer, order_id)
+            order = run_action(customer, order_id, "cancel", {})
+        elif order["status"] == "ready" and courier:
+            order = hand_over_order(vendor, courier, order_id)
+        elif order["status"] == "picked_up":
+            order = deliver_order(courier or vendor, customer, order_id)
         else:
-            run_action(vendor, order_id, VENDOR_STEPS[current_status])
+            order = run_action(vendor, order_id, VENDOR_STEPS[order["status"]])
 
 
 def get_nearby(client, path, **query):

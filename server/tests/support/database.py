@@ -39,6 +39,6 @@ def delete_all_rows():
     # One statement, so that foreign keys are checked only after every table is empty.
     deletions = [f'deleted_{name} AS (DELETE FROM "{name}")' for name in Base.metadata.tables]
     db.session.rollback()
-    db.session.execute(text(f"WITH {', '.join(deletions)} SELECT"))
+    db.session.execute(text(f"WITH {', '.join(deletions)} SELECT").execution_options(prepare=True))
     db.session.commit()
     db.session.expunge_all()
