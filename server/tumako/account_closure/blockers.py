@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, or_, select
 
 from tumako.accounts.models import Role, User
 from tumako.core.context import get_settings
@@ -12,16 +12,8 @@ from tumako.core.queries import has_row
 from tumako.disputes.models import IS_OPEN_DISPUTE, Dispute
 from tumako.orders.access import get_parties, get_primary_role
 from tumako.orders.models import PARTY_ID_COLUMNS, Order
-from tumako.payments.models import Payment, Withdrawal
+from tumako.payments.models import Payment, Transfer, Withdrawal
 from tumako.wallet.services import SELECT_BALANCES
-
-# A charge that is polled can still succeed and credit the wallet, even after a reported failure.
-IS_UNRESOLVED_PAYMENT = Payment.next_attempt_at.is_not(None)
-# A payout that the provider has reported as failed cannot add to the wallet later.
-IS_UNRESOLVED_WITHDRAWAL = and_(
-    Withdrawal.next_attempt_at.is_not(None),
-    Withdrawal.provider_status.is_distinct_from(Withdrawal.status),
-)
 
 
 @dataclass(frozen=True)
@@ -68,16 +60,16 @@ def list_unfinished_orders(user_id: UUID) -> list[Order]:
     return sorted(orders, key=lambda order: (order.created_at, order.id))
 
 
-def has_unresolved_transfer(user_id: UUID) -> bool:
-    return has_row(Payment.user_id == user_id, IS_UNRESOLVED_PAYMENT) or has_row(
-        Withdrawal.user_id == user_id, IS_UNRESOLVED_WITHDRAWAL
-    )
+def has_unresolved_transfer(model: type[Transfer], user_id: UUID) -> bool:
+    """Covers pending transfers, and those that an admin settled and that are still polled."""
+    is_unconfirmed = model.provider_status.is_distinct_from(model.status)
+    return has_row(model.user_id == user_id, is_unconfirmed, model.next_attempt_at.is_not(None))
 
 
 def find_blockers(user: User) -> DeletionBlockers:
     # Money moves from transfers to orders to the wallet. Reading in that sequence cannot miss an
     # amount that a concurrent transaction is moving.
-    has_transfer = has_unresolved_transfer(user.id)
+    has_transfer = any(has_unresolved_transfer(model, user.id) for model in (Payment, Withdrawal))
     orders = list_unfinished_orders(user.id)
     available_ngwee, pending_ngwee = db.session.execute(SELECT_BALANCES, {"user_id": user.id}).one()
 
