@@ -128,7 +128,7 @@ def apply_failed_charge(order: Order, payment: Payment) -> None:
 
 def reserve_order_stock(order: Order) -> bool:
     """A shopping request has no stock to reserve."""
-    # The order's pending changes are then written in one statement with those that follow.
+    # Loading the items must not flush, so that the order's changes are written in one statement.
     with db.session.no_autoflush:
         return order.vendor_id is None or reserve_stock(order.vendor_id, order.product_quantities)
 

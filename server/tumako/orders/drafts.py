@@ -10,8 +10,8 @@ def save_draft(order: Order) -> Order:
     """Store a new, priced order of either type, to be paid before its deadline."""
     order.customer = lock_user(order.customer_id)
     ensure_can_trade(order.customer)
-    # Set, so that the response does not query them.
-    order.events, order.payments, order.receipts = [], [], []
+    # Set, so that the response does not query it.
+    order.payments = []
     order.item_count = sum(item.quantity for item in order.items)
     order.earning_ngwee = calculate_fee_share(order.fee_ngwee)
     order.neighbourhood = find_neighbourhood(order.point)

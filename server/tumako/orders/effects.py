@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from tumako.catalogue.stock import restore_stock
+from tumako.catalogue.stock import adjust_stock
 from tumako.core.context import get_now, get_settings
 from tumako.notifications.alerts import resolve_alerts
 from tumako.notifications.models import AlertKind
@@ -35,7 +35,7 @@ def run_status_effects(order: Order) -> None:
 def release_stock(order: Order) -> None:
     # Stock is reserved when `paid_at` is set.
     if order.vendor_id and order.paid_at:
-        restore_stock(order.vendor_id, order.product_quantities)
+        adjust_stock(order.vendor_id, order.product_quantities)
 
 
 def close_order(order: Order) -> None:

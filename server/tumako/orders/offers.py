@@ -165,8 +165,10 @@ class OfferStatements:
             .order_by(distance)
             .limit(MAX_OFFER_COUNT + 1)
         )
-        self.select_crossing = select(Order.id, is_in_range).where(
-            is_offered_in_box, is_in_range != (previous_distance <= radius)
+        self.select_crossing = (
+            select(Order.id, is_in_range)
+            .where(is_offered_in_box, is_in_range != (previous_distance <= radius))
+            .execution_options(prepare=True)
         )
 
 

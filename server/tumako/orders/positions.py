@@ -83,7 +83,11 @@ USER_ID = bindparam("user_id", type_=Uuid())
 IS_POSITION_VISIBLE = Order.courier_id.is_distinct_from(USER_ID) | Order.status.in_(
     IN_TRANSIT_STATUSES
 )
-SELECT_TRACKED_ORDERS = select(Order.id, IS_POSITION_VISIBLE).where(build_tracking_filter(USER_ID))
+SELECT_TRACKED_ORDERS = (
+    select(Order.id, IS_POSITION_VISIBLE)
+    .where(build_tracking_filter(USER_ID))
+    .execution_options(prepare=True)
+)
 
 
 def list_tracked_orders(user_id: UUID) -> list[TrackedOrder]:

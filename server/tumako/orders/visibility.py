@@ -11,7 +11,7 @@ from tumako.core.schemas import Payload
 from tumako.media.models import Media
 from tumako.orders.access import get_parties, get_party_order
 from tumako.orders.enums import OrderAction, OrderStatus, Party
-from tumako.orders.models import CapRaise, Order, OrderItem, Receipt
+from tumako.orders.models import CapRaise, Order, OrderEvent, OrderItem, Receipt
 from tumako.orders.positions import find_tracked_position
 from tumako.orders.pricing import calculate_courier_earning, calculate_party_earning
 from tumako.orders.transition_table import list_transitions
@@ -52,6 +52,10 @@ class OrderView:
     @property
     def preview_items(self) -> Sequence[OrderItem | Payload]:
         return self.items[:PREVIEW_ITEM_COUNT]
+
+    @property
+    def events(self) -> list[OrderEvent]:
+        return [] if self.order.status == OrderStatus.DRAFT else self.order.events
 
     @property
     def cap_raises(self) -> list[CapRaise]:

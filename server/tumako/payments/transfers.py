@@ -9,7 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, bindparam, select
 
-from tumako.core.context import get_gateways, get_now
+from tumako.core.context import get_gateways, get_now, get_settings
 from tumako.core.database import commit_transaction, db
 from tumako.core.money import format_kwacha
 from tumako.core.queries import build_lock_statement, lock_row
@@ -168,7 +168,8 @@ def complete_transfer(transfer: Transfer, result: TransferResult) -> None:
     transfer.failure_reason = result.failure_reason
     transfer.completed_at = get_now()
     transfer.next_attempt_at = calculate_next_attempt_time(transfer)
-    resolve_alerts(transfer.id, AlertKind.PAYMENT_OVERDUE, AlertKind.WITHDRAWAL_OVERDUE)
+    if transfer.completed_at - transfer.created_at >= get_settings().transfer_overdue_timeout:
+        resolve_alerts(transfer.id, AlertKind.PAYMENT_OVERDUE, AlertKind.WITHDRAWAL_OVERDUE)
 
 
 def schedule_poll(transfer: Transfer) -> None:

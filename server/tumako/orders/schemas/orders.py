@@ -63,7 +63,7 @@ class OrderSchema(OrderSummarySchema):
     subtotal_ngwee = fields.Integer(attribute="order.subtotal_ngwee")
     fee_ngwee = fields.Integer(attribute="order.fee_ngwee")
     due_ngwee = fields.Integer(attribute="order.due_ngwee")
-    events = fields.List(fields.Nested(OrderEventSchema), attribute="order.events")
+    events = fields.List(fields.Nested(OrderEventSchema))
     receipts = fields.List(fields.Nested(ReceiptSchema))
     handover_photo_url = fields.String(attribute="order.handover_photo_url", allow_none=True)
     is_delivery_code_locked = fields.Boolean(attribute="order.is_delivery_code_locked")
