@@ -183,7 +183,7 @@ def test_deleted_product_leaves_the_list_and_stays_on_its_order(vendor, customer
     assert get_order(vendor, order_id)["items"][0]["name"] == "Cabbage"
 
 
-def test_filters_and_their_counts(vendor):
+def test_each_inventory_filter_lists_and_counts_its_products(vendor):
     create_product(vendor, name="Onions", stock=6)
     create_product(vendor, name="Avocados", stock=5)
     create_product(vendor, name="Watermelon", stock=0)

@@ -53,7 +53,7 @@ def test_only_its_user_can_mark_a_notification_read(customer, stranger):
     assert get_unread_count(customer) == 0
 
 
-def test_marking_all_read_spares_later_notifications(customer, clock):
+def test_marking_all_read_excludes_later_notifications(customer, clock):
     notify_client(customer)
     newest_created_at = list_notifications(customer)[0]["createdAt"]
     clock.advance(seconds=1)

@@ -4,12 +4,12 @@ import pytest
 
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import expect_success
+from tests.support.jobs import request_cap_raise
 from tests.support.orders import (
     create_delivering_request,
     create_shopping_request,
     deliver_order,
     get_order,
-    run_action,
 )
 from tumako.gateways.interfaces import SmsDeliveryError
 from tumako.notifications.sms import SMS_TEMPLATES, send_due_sms
@@ -63,9 +63,9 @@ def test_a_customer_is_texted_only_about_an_open_cap_raise(
     customer, shopper, send_sms, run_task_after, is_withdrawn, expected_count
 ):
     order_id = create_shopping_request(customer, shopper)
-    (cap_raise,) = run_action(shopper, order_id, "cap-raises", {"newCapNgwee": 50_000})["capRaises"]
+    cap_raise_id = request_cap_raise(shopper, order_id)
     if is_withdrawn:
-        expect_success(shopper.delete(f"/orders/{order_id}/cap-raises/{cap_raise['id']}"))
+        expect_success(shopper.delete(f"/orders/{order_id}/cap-raises/{cap_raise_id}"))
 
     run_task_after(minutes=3)
 

@@ -1,3 +1,4 @@
+from tests.support.clock import advance_time
 from tests.support.orders import (
     create_delivered_request,
     create_packed_request,
@@ -7,7 +8,6 @@ from tests.support.orders import (
     hand_over_order,
     run_action,
 )
-from tumako.core.tasks import run_periodic_tasks
 from tumako.orders.ledger import list_mismatches
 
 
@@ -23,11 +23,9 @@ def test_delivery_refunds_the_unspent_cap(customer, shopper):
     assert get_balances(customer) == (5_450, 0)
 
 
-def test_credit_becomes_available_after_24_hours(customer, shopper, clock):
+def test_credit_becomes_available_after_24_hours(customer, shopper):
     create_delivered_request(customer, shopper)
-    clock.advance(hours=24)
-
-    run_periodic_tasks()
+    advance_time(hours=24)
 
     assert get_balances(shopper) == (38_150, 0)
 

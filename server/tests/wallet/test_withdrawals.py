@@ -17,11 +17,7 @@ from tests.support.orders import (
     get_balances,
     post_action,
 )
-from tumako.accounts.services import get_user
-from tumako.core.database import run_in_transaction
-from tumako.core.errors import ConflictError
-from tumako.gateways.interfaces import ProviderName, TransferOutcome
-from tumako.wallet.withdrawals import request_closing_payout
+from tumako.gateways.interfaces import TransferOutcome
 
 pytestmark = pytest.mark.usefixtures("faulty_provider")
 
@@ -42,18 +38,19 @@ def count_concurrent_results(client, amount_ngwee):
     return Counter(response.json.get("code", "accepted") for response in responses)
 
 
-def run_closing_payout(client, deletion_requested_at):
-    with run_in_transaction():
-        get_user(client.user_id).deletion_requested_at = deletion_requested_at
-        request_closing_payout(client.user_id, ProviderName.MTN, "+260961234567")
-
-
 def test_withdrawal_is_paid_to_the_number_as_typed(customer, faulty_provider):
     fund_wallet(customer, 10_000)
 
     create_withdrawal(customer, 2_000, provider="mtn", phone="096-123 4567")
 
     assert faulty_provider.sent_requests[-1].phone == "+260961234567"
+
+
+def test_paid_withdrawal_is_deducted_and_reported(customer):
+    fund_wallet(customer, 10_000)
+
+    create_withdrawal(customer, 2_000)
+
     assert get_withdrawal_entry(customer)["status"] == "paid"
     assert get_balances(customer) == (8_000, 0)
     assert count_notifications(customer, "withdrawal_paid") == 1
@@ -132,11 +129,11 @@ def test_20_concurrent_withdrawals_never_pass_the_daily_limit(customer_with_k600
 
 def test_withdrawal_racing_a_checkout_spends_the_balance_once(customer):
     fund_wallet(customer, 50_000)
-    pay = partial(
+    post_payment = partial(
         post_action, customer, create_draft_request(customer), "payments", {"useWallet": True}
     )
 
-    responses = run_concurrently([pay, partial(post_withdrawal, customer, 44_500)])
+    responses = run_concurrently([post_payment, partial(post_withdrawal, customer, 44_500)])
 
     assert sorted(response.status_code for response in responses) == [200, 422]
     assert get_balances(customer) == (5_500, 0)
@@ -150,28 +147,3 @@ def test_daily_limit_resets_at_lusaka_midnight(customer_with_k6000, clock):
 
     clock.advance(seconds=1)
     assert post_withdrawal(customer_with_k6000, 2_000).status_code == 200
-
-
-def test_closing_payout_empties_a_balance_below_the_minimum(customer, clock, faulty_provider):
-    fund_wallet(customer, 6_500)
-    create_withdrawal(customer, 5_000)
-
-    run_closing_payout(customer, clock.get_now())
-
-    assert faulty_provider.list_transferred_amounts()[-1] == 1_500
-    assert get_balances(customer) == (0, 0)
-
-
-def test_closing_payout_needs_a_deletion_request(customer):
-    fund_wallet(customer, 6_500)
-    create_withdrawal(customer, 5_000)
-
-    with pytest.raises(ConflictError):
-        run_closing_payout(customer, deletion_requested_at=None)
-
-
-def test_closing_payout_is_refused_for_a_withdrawable_balance(customer, clock):
-    fund_wallet(customer, 6_500)
-
-    with pytest.raises(ConflictError):
-        run_closing_payout(customer, clock.get_now())

@@ -9,7 +9,7 @@ from tumako.accounts.models import User
 from tumako.accounts.services import ensure_not_suspended, ensure_wallet_not_blocked, lock_user
 from tumako.core.context import get_settings
 from tumako.core.database import db
-from tumako.core.errors import ConflictError, InvalidInputError
+from tumako.core.errors import InvalidInputError
 from tumako.core.local_time import get_day_start, get_local_date
 from tumako.core.queries import insert_row
 from tumako.core.tasks import enqueue_task
@@ -64,20 +64,6 @@ def request_withdrawal(
             min_ngwee=min_ngwee,
         )
     return start_withdrawal(lock_user(user_id), provider, phone, amount_ngwee)
-
-
-def request_closing_payout(user_id: UUID, provider: ProviderName, phone: str) -> WalletTxn:
-    """Pay out a whole balance that is below the minimum, for a user who requested deletion."""
-    user = lock_user(user_id)
-    balance_ngwee = get_available_balance(user_id)
-    min_ngwee = get_settings().withdrawal_min_ngwee
-    if user.deletion_requested_at is None or not 0 < balance_ngwee < min_ngwee:
-        raise ConflictError(
-            "closing_payout_not_allowed",
-            f"A closing payout needs a deletion request and a balance from 1 to {min_ngwee - 1} "
-            f"ngwee; the balance is {balance_ngwee}",
-        )
-    return start_withdrawal(user, provider, phone, balance_ngwee)
 
 
 def start_withdrawal(

@@ -86,7 +86,7 @@ def test_released_delivery_is_offered_again(shopper, courier, other_courier, ass
     assert count_notifications(shopper, "courier_released") == 1
 
 
-def test_neither_side_can_back_out_after_pickup(shopper, courier, assigned_order_id):
+def test_delivery_cannot_be_released_or_withdrawn_after_pickup(shopper, courier, assigned_order_id):
     hand_over_order(shopper, courier, assigned_order_id)
 
     responses = [

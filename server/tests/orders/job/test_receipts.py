@@ -69,7 +69,7 @@ def test_replayed_receipt_is_added_once(shopper, order_id):
     assert [response.json["subtotalNgwee"] for response in responses] == [15_000, 15_000]
 
 
-def test_photo_cannot_back_two_receipts(shopper, order_id):
+def test_photo_cannot_be_shared_by_two_receipts(shopper, order_id):
     receipt = build_receipt(shopper, 15_000)
     run_action(shopper, order_id, "receipts", receipt)
 
