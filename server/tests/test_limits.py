@@ -6,6 +6,7 @@ import sys
 from functools import partial
 from itertools import chain, repeat
 
+import psutil
 import pytest
 
 from tests.support.client import encode_image, run_concurrently
@@ -16,6 +17,7 @@ pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="prlimit exists 
 
 MEBIBYTE = 1024 * 1024
 MEMORY_CAP_BYTES = 1536 * MEBIBYTE
+MAX_IDLE_MEMORY_BYTES = 600 * MEBIBYTE
 FAST_WEBP_OPTIONS = {"lossless": True, "method": 0, "quality": 0}
 JSON_HEADERS = {"Content-Type": "application/json"}
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
@@ -105,7 +107,9 @@ def test_webp_has_a_lower_pixel_limit(upload_image):
         ("WEBP", "RGBA", 4_000, FAST_WEBP_OPTIONS),
     ],
 )
-def test_concurrent_largest_images_fit_in_memory(upload_image, image_format, mode, edge, options):
+def test_concurrent_largest_images_fit_in_memory(
+    server, upload_image, image_format, mode, edge, options
+):
     content = encode_image((edge, edge), image_format, mode, **options)
 
     *large_responses, small_response = run_concurrently(
@@ -114,6 +118,7 @@ def test_concurrent_largest_images_fit_in_memory(upload_image, image_format, mod
 
     assert {response.status_code for response in large_responses} in ({201}, {201, 503})
     assert small_response.status_code == 201
+    assert psutil.Process(server.process.pid).memory_info().rss < MAX_IDLE_MEMORY_BYTES
 
 
 def test_message_over_2000_characters_is_refused(send_message):

@@ -9,6 +9,8 @@ import os
 
 # psycopg's default wait function is written in C and would block every green thread.
 os.environ["PSYCOPG_WAIT_FUNC"] = "wait_select"
+# glibc keeps freed blocks of up to 32 MB in each thread's arena, and Pillow's default is 16 MB.
+os.environ["PILLOW_BLOCK_SIZE"] = "64m"
 
 import eventlet
 
