@@ -1,25 +1,20 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { ToastContainer } from 'react-native-root-toast';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row, STATUS_ICONS, Text } from '../components';
 import { createThemedStyles } from '../theme';
-import { radii, spacing, themes } from '../tokens';
+import { radii, sizes, spacing, themes } from '../tokens';
 import { hideToast, type ToastMessage } from './overlayStore';
 
-/** Clears a footer above the tab bar, and a footer with two buttons. */
-const BOTTOM_OFFSET = 168;
 const MIN_SUCCESS_DURATION_MS = 2500;
 const MIN_DURATION_MS = 5000;
 const DURATION_PER_CHARACTER_MS = 60;
 
-/** The message that `showToast` displays. */
+/** The message that `showToast` displays. It covers the header, and lets touches through. */
 export function Toast({ message, tone }: ToastMessage): ReactNode {
   const styles = useStyles();
-  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - 2 * spacing.lg;
   const StatusIcon = STATUS_ICONS[tone];
 
   useEffect(() => {
@@ -33,36 +28,39 @@ export function Toast({ message, tone }: ToastMessage): ReactNode {
   }, [message, tone]);
 
   return (
-    <ToastContainer
-      visible
-      duration={0}
-      position={-(BOTTOM_OFFSET + Math.max(keyboardHeight, insets.bottom))}
-      keyboardAvoiding={false}
-      opacity={1}
-      shadow={false}
-      hideOnPress={false}
-      onPress={hideToast}
-      containerStyle={styles.toast}
-    >
-      <Row gap="sm">
-        {/* The toast is dark in both themes. */}
-        <StatusIcon size={20} color={themes.dark.colors[tone]} style={styles.icon} />
-        <Text variant="bodyMedium" color="white">
-          {message}
-        </Text>
-      </Row>
-    </ToastContainer>
+    <View style={styles.overlay}>
+      <ToastContainer
+        visible
+        duration={0}
+        position={spacing.sm}
+        keyboardAvoiding={false}
+        opacity={1}
+        shadow={false}
+        hideOnPress={false}
+        containerStyle={[styles.toast, { width }]}
+      >
+        <Row>
+          {/* The toast is dark in both themes. */}
+          <StatusIcon size={24} color={themes.dark.colors[tone]} style={styles.icon} />
+          <Text variant="bodyMedium" color="white">
+            {message}
+          </Text>
+        </Row>
+      </ToastContainer>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   toast: {
-    maxWidth: 288,
+    justifyContent: 'center',
+    minHeight: sizes.header,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.toast,
-    borderRadius: radii.button,
+    borderRadius: radii.floating,
     boxShadow: shadows.floating,
   },
   icon: { flexShrink: 0 },
