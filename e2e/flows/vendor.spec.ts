@@ -94,7 +94,7 @@ test('a vendor finds a courier, who collects the order and delivers it', async (
   await expect(vendorPage.getByRole('heading', { name: 'Courier is coming' })).toBeVisible();
 
   const { courierCode } = await courier.api.call('getPresence');
-  await pressButton(vendorPage, 'Hand over to the courier');
+  await pressButton(vendorPage, 'The courier is here');
   await confirmHandover(vendorPage, String(courierCode));
   await expect(vendorPage.getByRole('heading', { name: 'On the way' })).toBeVisible();
   await confirmDelivery(courierPage, customer, orderId);

@@ -57,7 +57,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
           <SlidingCapsule
             selectedIndex={state.index}
             segmentWeights={weights}
-            borderRadius={radii.card}
+            borderRadius={isCompact ? radii.tile : radii.card}
           />
           {tabs.map((tab, index) => (
             <TabButton
@@ -121,7 +121,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
-  compactBar: { left: spacing.xs, right: spacing.xs },
+  compactBar: {
+    left: spacing.xs,
+    right: spacing.xs,
+    padding: 3,
+    borderRadius: radii.tile + spacing.xs,
+  },
   // Hides the strip of scrolling content that would show below the bar.
   backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
   tabList: { flex: 1, flexDirection: 'row' },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks';
 import { Icon, type IconComponent } from '../icons';
 import { createThemedStyles } from '../theme';
 import { radii, spacing } from '../tokens';
@@ -25,6 +26,7 @@ export function SegmentedControl<const Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const selectedIndex = options.findIndex(option => option.value === value);
 
   return (
@@ -46,7 +48,7 @@ export function SegmentedControl<const Value extends string | number>({
               hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
               style={styles.segment}
             >
-              {option.icon && <Icon icon={option.icon} color={color} size={16} />}
+              {option.icon && !isCompact && <Icon icon={option.icon} color={color} size={16} />}
               <Text variant="labelSmall" color={color} numberOfLines={1}>
                 {option.label}
               </Text>

@@ -63,6 +63,7 @@ export function PromoterStatsScreen({ navigation }: TabScreenProps<'PromoterStat
     >
       {selectedLink && <LinkSheet {...visibility} link={selectedLink} />}
       <PagedListView
+        extendUnderHeader
         list={{ ...links, refresh }}
         header={Boolean(links.items?.length) && overview}
         skeleton={<SkeletonList heroHeight={170} rowCount={4} />}

@@ -87,6 +87,14 @@ test('saves a preset with one day changed to close after midnight', async () => 
   });
 });
 
+test('turning on background alerts is confirmed', async () => {
+  await renderSettings();
+
+  await pressControl('switch', 'Background alerts');
+
+  expect(await screen.findByText('Background alerts are on')).toBeOnTheScreen();
+});
+
 test('background alerts run until the store is paused', async () => {
   const { services } = await renderSettings();
   const startService = jest.spyOn(services.foregroundService, 'start');

@@ -60,7 +60,7 @@ export function VendorOrderDetailScreen({
       header={
         <StackHeader
           title={job ? t('orders.reference', { reference: job.reference }) : t('detail.title')}
-          subtitle={job && `${job.customerName} · ${formatDayAndTime(job.createdAt, now)}`}
+          subtitle={job && formatDayAndTime(job.createdAt, now)}
           trailing={job && <ChatButton orderId={orderId} />}
         />
       }

@@ -21,9 +21,9 @@ export function ProductSheet({ product, ...visibility }: ProductSheetProps): Rea
 
   return (
     <SharingSheet {...visibility} product={product} description={description}>
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <Thumbnail url={product.photoUrl} size={88} />
-        <Stack accessible gap="none" flex>
+        <Stack accessible gap="none">
           <Text color="textSecondary">{t('product.unitEarning')}</Text>
           <Text variant="metric" color="success">
             {formatKwacha(product.unitCommissionNgwee)}

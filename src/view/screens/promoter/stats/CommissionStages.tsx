@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Text } from '@/design-system';
+import { ListGroup, ListRow, Text, useIsCompactLayout } from '@/design-system';
 import type { ReferralResults } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
 
@@ -17,13 +17,15 @@ const STAGES = [
 /** The commission at each stage from a paid order to the wallet. */
 export function CommissionStages({ results }: { results: ReferralResults }): ReactNode {
   const { t } = useTranslation('promoter');
+  const isCompact = useIsCompactLayout();
 
   return (
     <ListGroup>
-      {STAGES.map(({ field, ...artwork }) => (
+      {STAGES.map(({ field, icon, tone }) => (
         <ListRow
           key={field}
-          {...artwork}
+          icon={isCompact ? undefined : icon}
+          tone={tone}
           title={t(`stats.stages.${field}.title`)}
           subtitle={t(`stats.stages.${field}.description`)}
           trailing={

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack, Text } from '@/design-system';
 import type { LinkStats } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
-import { Thumbnail } from '@/view/elements';
+import { AmountRow, Thumbnail } from '@/view/elements';
 
 import { AvailabilityBadge } from './AvailabilityBadge';
 import { getEarnedNgwee } from './getEarnedNgwee';
@@ -23,26 +23,30 @@ export const LinkRow = memo(function LinkRowContent({ link, onPress }: LinkRowPr
     <Card padding="md" onPress={() => onPress(link)}>
       <Row>
         <Thumbnail url={link.product.photoUrl} size={48} />
-        <Stack gap="xxs" flex>
-          <Text variant="label" numberOfLines={2}>
-            {link.product.name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('stats.clickCount', { count: clickCount })} ·{' '}
-            {t('stats.orderCount', { count: orderCount })}
-          </Text>
-          <AvailabilityBadge link={link} />
-        </Stack>
-        <Stack gap="xxs" align="flex-end">
-          <Text variant="label" color={earnedNgwee > 0 ? 'success' : 'textTertiary'}>
-            {formatKwacha(earnedNgwee)}
-          </Text>
-          {awaitingDeliveryNgwee > 0 && (
-            <Text variant="caption" color="info">
-              {t('stats.awaiting', { amount: formatKwacha(awaitingDeliveryNgwee) })}
+        <AmountRow
+          flex
+          amount={
+            <Text variant="label" color={earnedNgwee > 0 ? 'success' : 'textTertiary'}>
+              {formatKwacha(earnedNgwee)}
             </Text>
-          )}
-        </Stack>
+          }
+        >
+          <Stack gap="xxs">
+            <Text variant="label" numberOfLines={2}>
+              {link.product.name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {t('stats.clickCount', { count: clickCount })} ·{' '}
+              {t('stats.orderCount', { count: orderCount })}
+            </Text>
+            {awaitingDeliveryNgwee > 0 && (
+              <Text variant="captionBold" color="info">
+                {t('stats.awaiting', { amount: formatKwacha(awaitingDeliveryNgwee) })}
+              </Text>
+            )}
+            <AvailabilityBadge link={link} />
+          </Stack>
+        </AmountRow>
       </Row>
     </Card>
   );

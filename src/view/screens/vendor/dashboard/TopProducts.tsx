@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, SectionHeader, Text } from '@/design-system';
+import { ListGroup, ListRow, SectionHeader, Text, useIsCompactLayout } from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 import type { TopProduct } from '@/shared/api';
 import { formatKwacha } from '@/shared/utils';
@@ -10,6 +10,7 @@ import { Thumbnail } from '@/view/elements';
 export function TopProducts({ products }: { products: TopProduct[] }): ReactNode {
   const { t } = useTranslation('vendor');
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
 
   return (
     <>
@@ -18,7 +19,7 @@ export function TopProducts({ products }: { products: TopProduct[] }): ReactNode
         {products.map(product => (
           <ListRow
             key={product.id}
-            leading={<Thumbnail url={product.photoUrl} size={44} />}
+            leading={!isCompact && <Thumbnail url={product.photoUrl} size={44} />}
             title={product.name}
             subtitle={<SalesCaption product={product} />}
             trailing={<Text variant="label">{formatKwacha(product.revenueNgwee)}</Text>}

@@ -9,10 +9,13 @@ import {
   Row,
   Stack,
   Text,
+  useIsCompactLayout,
   type IllustrationName,
 } from '@/design-system';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { Order } from '@/shared/api';
-import { formatDateTime, formatKwacha } from '@/shared/utils';
+import { formatKwacha } from '@/shared/utils';
+import { formatReleaseTime } from '@/view/elements/walletWording';
 
 import { AnswerDeadline } from './AnswerDeadline';
 import { calculateVendorEarning } from './calculateVendorEarning';
@@ -35,6 +38,7 @@ const PHASE_ILLUSTRATIONS: Record<EarningPhase, IllustrationName> = {
 /** What the order pays and what happens next, or why it was not delivered. */
 export function OrderHeadline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('vendor');
+  const isCompact = useIsCompactLayout();
   const phase = getOrderPhase(order);
 
   if (phase === 'undelivered') {
@@ -57,11 +61,11 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
           <Text color="onBrandSecondary">
             {t(phase === 'delivered' ? 'detail.earned' : 'detail.pays')}
           </Text>
-          <Text variant="metric" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="metric" color="onBrand">
             {formatKwacha(calculateVendorEarning(order).totalNgwee)}
           </Text>
         </Stack>
-        <Illustration name={PHASE_ILLUSTRATIONS[phase]} size={64} />
+        {!isCompact && <Illustration name={PHASE_ILLUSTRATIONS[phase]} size={64} />}
       </Row>
       <Divider color="onBrandBorder" />
       <Stack gap="xs" aria-live="polite">
@@ -76,6 +80,7 @@ export function OrderHeadline({ order }: { order: Order }): ReactNode {
 
 function NextStep({ order, phase }: { order: Order; phase: EarningPhase }): ReactNode {
   const { t } = useTranslation('vendor');
+  const now = useServerNow();
 
   function describeCredit(): string {
     const credit = order.walletEntries.find(({ status }) => status === 'pending');
@@ -84,7 +89,7 @@ function NextStep({ order, phase }: { order: Order; phase: EarningPhase }): Reac
     }
     return credit.isHeld
       ? t('detail.credit.held')
-      : t('detail.credit.pending', { time: formatDateTime(credit.availableAt) });
+      : t('detail.credit.pending', { time: formatReleaseTime(credit.availableAt, now) });
   }
 
   if (phase === 'placed') {

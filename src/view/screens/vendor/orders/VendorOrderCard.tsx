@@ -1,6 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Button, Card, Divider, Row, Stack, Text, Touchable } from '@/design-system';
 import { useServerNow } from '@/hooks/useServerNow';
@@ -8,7 +9,7 @@ import { useOrderUnreadCount } from '@/hooks/useUnreadMessages';
 import { useAppNavigation } from '@/navigation';
 import type { Point, VendorOrder } from '@/shared/api';
 import { formatDayAndTime, formatDistance, formatKwacha, getDistanceMeters } from '@/shared/utils';
-import { OrderStatusBadge, Thumbnail } from '@/view/elements';
+import { AmountRow, OrderStatusBadge, Thumbnail } from '@/view/elements';
 
 import { QueueStatus } from '../components/QueueStatus';
 import { AnswerButtons } from './AnswerButtons';
@@ -80,26 +81,27 @@ function OrderOverview({ order, storePin }: Omit<VendorOrderCardProps, 'onReject
 
   return (
     <Stack gap="sm">
-      <Row>
-        <Stack gap="none" flex>
-          <Text variant="title">{t('orders.reference', { reference: order.reference })}</Text>
-          <Text variant="caption" color="textSecondary">
-            {order.customerName} · {detail}
-          </Text>
-        </Stack>
-        <Stack gap="none" align="flex-end">
-          <Text
-            variant="headline"
-            color={isFullyRefunded ? 'textTertiary' : 'text'}
-            strikethrough={isFullyRefunded}
-          >
-            {formatKwacha(order.earningNgwee ?? 0)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('orders.sale')}
-          </Text>
-        </Stack>
-      </Row>
+      <AmountRow
+        amount={
+          <Stack gap="none" align="flex-end" style={styles.amount}>
+            <Text
+              variant="heading"
+              color={isFullyRefunded ? 'textTertiary' : 'text'}
+              strikethrough={isFullyRefunded}
+            >
+              {formatKwacha(order.earningNgwee ?? 0)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {t('orders.sale')}
+            </Text>
+          </Stack>
+        }
+      >
+        <Text variant="title">{t('orders.reference', { reference: order.reference })}</Text>
+        <Text variant="caption" color="textSecondary">
+          {order.customerName} · {detail}
+        </Text>
+      </AmountRow>
       {order.previewItems.map(({ name, quantity, photoUrl }, index) => (
         <Row key={index}>
           <Thumbnail url={photoUrl} size={36} />
@@ -133,3 +135,7 @@ function OrderOverview({ order, storePin }: Omit<VendorOrderCardProps, 'onReject
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { marginLeft: 'auto' },
+});

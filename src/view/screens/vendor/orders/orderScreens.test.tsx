@@ -116,7 +116,7 @@ test('marking an order as ready names the next step', async () => {
 });
 
 test.each([
-  [{ status: 'pending' }, /withdraw it from 5 Mar 2026, 10:52/],
+  [{ status: 'pending' }, /withdraw it from .*10:52/],
   [{ status: 'pending', isHeld: true }, /on hold/],
   [{ status: 'available' }, /has been paid into your wallet/],
 ] as const)('a delivered order describes a credit with %j', async (overrides, expected) => {
@@ -147,4 +147,16 @@ test('the list says when a closed store opens', async () => {
   await renderScreen(VendorOrdersScreen, { user: VENDOR_USER });
 
   expect(await screen.findByText(/^Closed until/)).toBeOnTheScreen();
+});
+
+test('an offer that no courier has accepted can be handed to any courier', async () => {
+  const { navigationActions } = await renderDetail({
+    status: 'ready',
+    offeredAt: '2026-03-04T08:00:00Z',
+    allowedActions: ['withdraw_courier_offer', 'hand_over'],
+  });
+
+  await pressButton('A courier is here');
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Handover' } }]);
 });

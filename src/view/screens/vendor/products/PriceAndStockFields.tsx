@@ -2,8 +2,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Note, Row, Stack, TextField } from '@/design-system';
+import { Note, Row, Stack, TextField, useIsCompactLayout } from '@/design-system';
 import { FormAmountField } from '@/view/elements';
 
 import { calculateStockDelta, type ProductFormValues } from './formValues';
@@ -28,13 +29,14 @@ export function PriceAndStockFields({
         edit === null || parseStock(edit.text) !== undefined || t('editor.stockInvalid'),
     },
   });
+  const isCompact = useIsCompactLayout();
   const baseline = field.value?.baseline ?? currentStock;
   const savedStock = Math.max(0, currentStock + calculateStockDelta(field.value));
 
   return (
     <>
-      <Row align="flex-start">
-        <Stack flex>
+      <Row align="flex-start" wrap={isCompact}>
+        <Stack flex style={isCompact && styles.fullWidth}>
           <FormAmountField
             control={control}
             name="price"
@@ -43,7 +45,7 @@ export function PriceAndStockFields({
             maxNgwee={PRODUCT_LIMITS.maxPriceNgwee}
           />
         </Stack>
-        <Stack flex>
+        <Stack flex style={isCompact && styles.fullWidth}>
           <TextField
             ref={field.ref}
             label={t('editor.stock')}
@@ -69,3 +71,7 @@ export function PriceAndStockFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { minWidth: '100%' },
+});

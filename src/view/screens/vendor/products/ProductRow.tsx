@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Card,
+  Note,
   spacing,
   Stepper,
   Text,
@@ -71,14 +72,7 @@ export const ProductRow = memo(
           }
         >
           <Text variant="title">{formatKwacha(product.priceNgwee)}</Text>
-          {mark ? (
-            <Badge
-              label={t(product.blockReason ? 'products.blocked' : `products.filters.${mark}`)}
-              tone={product.blockReason ? 'danger' : MARK_TONES[mark]}
-            />
-          ) : (
-            <CommissionCaption rate={product.commissionPct} />
-          )}
+          <StatusLine product={product} mark={mark} />
         </ProductListRow>
         <QueueStatus queueKey={product.id} />
       </Card>
@@ -108,15 +102,21 @@ export function DraftRow({ entry }: { entry: OutboxEntry<ProductDraft> }): React
   );
 }
 
-/** Omitted in a compact layout, where it would push the stepper onto another line. */
-function CommissionCaption({ rate }: { rate: number }): ReactNode {
+/** Its text is shorter in a compact layout, so that the stepper stays on the same line. */
+function StatusLine({ product, mark }: { product: VendorProduct; mark?: ProductMark }): ReactNode {
   const { t } = useTranslation('vendor');
+  const isCompact = useIsCompactLayout();
+  const rate = product.commissionPct;
+  const commission = rate > 0 ? t('products.commission', { rate }) : t('products.noCommission');
 
-  return useIsCompactLayout() ? null : (
-    <Text variant="caption" color="textSecondary">
-      {rate > 0 ? t('products.commission', { rate }) : t('products.noCommission')}
-    </Text>
-  );
+  if (product.blockReason) {
+    return <Badge label={t('products.blocked')} tone="danger" />;
+  }
+  if (mark) {
+    const label = t(isCompact && mark === 'lowStock' ? 'products.low' : `products.filters.${mark}`);
+    return <Badge label={label} tone={MARK_TONES[mark]} />;
+  }
+  return <Note text={isCompact ? t('editor.stock') : commission} />;
 }
 
 const styles = StyleSheet.create({
