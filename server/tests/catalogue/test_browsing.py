@@ -108,6 +108,34 @@ def test_feed_includes_the_callers_store_beyond_the_nearest(create_vendor, setti
     assert sorted(list_names(distant_vendor, "/products")) == ["Bread", "Kapenta"]
 
 
+def test_nearest_store_is_measured_on_the_ground(
+    customer, create_client, create_vendor, settings, monkeypatch
+):
+    """In Lusaka, 0.0092 degrees of longitude are 986 m, and 1,000 m are 0.009 of latitude."""
+    monkeypatch.setattr(settings, "feed_store_count", 1)
+    create_product(create_vendor(1000), name="Bread")
+    eastern_vendor = create_client()
+    create_store(eastern_vendor, lat=PIN["lat"], lng=PIN["lng"] + 0.0092)
+    create_product(eastern_vendor, name="Eggs")
+
+    assert list_names(customer, "/products") == ["Eggs"]
+
+
+@pytest.mark.parametrize(
+    ("path", "query"),
+    [
+        ("/products", {}),
+        ("/products/search", {"query": "kapenta"}),
+        ("/products/search", {"query": "k"}),
+        ("/products/search", {"query": "kapneta"}),
+    ],
+)
+def test_product_beyond_the_delivery_range_is_not_listed(customer, create_vendor, path, query):
+    create_product(create_vendor(15_010), name="Kapenta")
+
+    assert list_names(customer, path, **query) == []
+
+
 def test_search_reaches_stores_beyond_the_feed(customer, create_vendor, settings, monkeypatch):
     monkeypatch.setattr(settings, "feed_store_count", 1)
     monkeypatch.setattr(settings, "search_store_count", 1)
