@@ -4,7 +4,6 @@ import json
 import time
 from collections.abc import Iterator
 from threading import Event
-from typing import TypedDict
 
 import structlog
 from redis import Redis, RedisError
@@ -12,6 +11,7 @@ from redis import TimeoutError as RedisTimeoutError
 from socketio import PubSubManager
 
 from tumako.core.availability import REDIS_SOCKET_OPTIONS
+from tumako.core.rooms import IndexedRoomManager
 
 SUBSCRIPTION_TIMEOUT_SECONDS = 5
 RESUBSCRIBE_DELAY_SECONDS = 1
@@ -21,14 +21,7 @@ PUBLISH_SUSPENSION_SECONDS = 5
 logger = structlog.get_logger()
 
 
-class RestrictedRoom(TypedDict):
-    """Addresses the sockets in `room` that are also in one of `permitted_rooms`."""
-
-    room: str
-    permitted_rooms: list[str]
-
-
-class RedisEventBus(PubSubManager):  # type: ignore[misc]  # python-socketio has no types.
+class RedisEventBus(PubSubManager, IndexedRoomManager):  # type: ignore[misc]
     """A Socket.IO client manager that holds sockets only while it is subscribed.
 
     Redis keeps nothing for an absent subscriber, so a process that loses its subscription may miss
@@ -44,15 +37,6 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]  # python-socketio has
 
     def wait_for_subscription(self) -> bool:
         return self._subscribed.wait(SUBSCRIPTION_TIMEOUT_SECONDS)
-
-    def get_participants(
-        self, namespace: str, room: RestrictedRoom | list[str] | str | None
-    ) -> set[tuple[str, str]]:
-        """Return the socket id and transport id of each local socket that `room` addresses."""
-        if isinstance(room, dict):
-            permitted_sockets = self.get_participants(namespace, room["permitted_rooms"])
-            return self.get_participants(namespace, room["room"]) & permitted_sockets
-        return set(super().get_participants(namespace, room))
 
     def _publish(self, data: object) -> None:
         """Raise `RedisError` on failure, unlike the library's manager, so a caller can retry."""

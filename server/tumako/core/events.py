@@ -9,7 +9,7 @@ from marshmallow import ValidationError
 from tumako.core.availability import OUTAGE_ERRORS, report_outage
 from tumako.core.database import run_after_commit, run_in_transaction
 from tumako.core.errors import ApiError
-from tumako.core.event_bus import RestrictedRoom
+from tumako.core.rooms import RestrictedRoom
 from tumako.core.schemas import ResponseSchema
 
 SocketHandler = Callable[..., object]

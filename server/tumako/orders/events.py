@@ -7,8 +7,8 @@ from marshmallow import fields
 
 from tumako.accounts.sessions import list_session_rooms
 from tumako.accounts.sockets import evict_from_room
-from tumako.core.event_bus import RestrictedRoom
 from tumako.core.events import SocketEvent
+from tumako.core.rooms import RestrictedRoom
 from tumako.core.schemas import EnumField, ResponseSchema
 from tumako.orders.access import list_party_ids
 from tumako.orders.enums import OrderStatus
