@@ -115,6 +115,7 @@ test('empty, refused and read-only chat', async ({ server, openApp }) => {
   await parties.shopper.api.call('releaseJob', { orderId, body: { reason: 'Puncture' } });
   await goOnline(page);
   await expect(page.getByText('Not sent')).toBeVisible();
+  await expect(page.getByText(/You can chat as soon as/)).toBeVisible();
   await captureScreen(page, 'chat', 'send-failed');
 
   const shopper = await createEarner(server, { name: 'Luyando Moonga' });

@@ -60,18 +60,18 @@ export function CapRaiseCard({ order, capRaise, children }: CapRaiseCardProps): 
         {capRaise.note ? <Text color="textSecondary">{capRaise.note}</Text> : null}
       </Stack>
       {status === 'open' && isCustomer && (
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <Button
             label={t('capRaise.decline')}
             variant="secondary"
             size="medium"
-            flex
+            grow
             onPress={() => dispatch(declineCapRaiseAction.enqueue(target))}
           />
           <Button
             label={t('payAmount', { amount: formatKwacha(capRaise.dueNgwee) })}
             size="medium"
-            flex
+            grow
             onPress={() => navigation.navigate('Payment', target)}
           />
         </Row>

@@ -65,7 +65,6 @@ export function PinPicker({ value, onChange, error, ref }: PinPickerProps): Reac
 
   return (
     <Stack gap="sm">
-      {problem && <PinProblemBanner problem={problem} />}
       {!needsArea && (
         <View style={styles.frame}>
           {value === null && (
@@ -90,7 +89,8 @@ export function PinPicker({ value, onChange, error, ref }: PinPickerProps): Reac
           )}
         </View>
       )}
-      <FieldMessage error={error} hint={value ? hint : undefined} />
+      <FieldMessage error={error} hint={value && !problem ? hint : undefined} />
+      {problem && <PinProblemBanner problem={problem} />}
       <Row gap="sm" wrap>
         <Button
           label={t('pin.useLocation')}

@@ -14,16 +14,15 @@ import {
   Note,
   Row,
   SectionHeader,
-  SelectableTile,
   Text,
   TextInput,
+  useIsCompactLayout,
 } from '@/design-system';
 import { formatAmount, formatKwacha, KWACHA_SYMBOL } from '@/shared/utils';
-import { STORE_TYPE_ARTWORK } from '@/view/elements';
 
+import { StoreTypePicker } from './StoreTypePicker';
 import type { RequestFormState } from './useRequestForm';
 
-const STORE_TYPES = ['supermarket', 'pharmacy', 'market'] as const;
 const CAP_OPTIONS = [10_000, 20_000, 40_000, 80_000].map(value => ({
   value,
   label: formatKwacha(value),
@@ -38,6 +37,7 @@ interface ListStepProps {
 export function ListStep({ form, failedAttemptCount }: ListStepProps): ReactNode {
   const { t } = useTranslation(['orders', 'common']);
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const itemListRef = useRef<NativeTextInput>(null);
   const budgetCapRef = useRef<NativeTextInput>(null);
   const { values, items, updateValues } = form;
@@ -54,24 +54,18 @@ export function ListStep({ form, failedAttemptCount }: ListStepProps): ReactNode
 
   return (
     <>
-      <Row role="radiogroup" aria-label={t('request.storeType')} gap="sm" align="stretch">
-        {STORE_TYPES.map(storeType => (
-          <SelectableTile
-            key={storeType}
-            title={t(`common:storeTypes.${storeType}`)}
-            illustration={STORE_TYPE_ARTWORK[storeType].illustration}
-            selected={storeType === values.storeType}
-            onPress={() => updateValues({ storeType })}
-          />
-        ))}
-      </Row>
+      <StoreTypePicker
+        value={values.storeType}
+        onChange={storeType => updateValues({ storeType })}
+      />
       {values.storeType === 'pharmacy' && (
         <Banner tone="warning" icon={Pill} message={t('request.pharmacyNote')} />
       )}
       <SectionHeader
         title={t('request.itemList')}
         trailing={
-          items.length > 0 && <Badge label={t('common:itemCount', { count: items.length })} />
+          items.length > 0 &&
+          !isCompact && <Badge label={t('common:itemCount', { count: items.length })} />
         }
       />
       <Card gap="xs" style={Boolean(errors.itemList) && styles.invalid}>
