@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import type { Order, WalletTxn } from '@/shared/api';
+import type { Order } from '@/shared/api';
 import {
   buildCapRaise,
   buildOrder,
@@ -19,10 +19,7 @@ import {
 } from '@testing';
 
 import { OrderTrackingScreen } from './OrderTrackingScreen';
-
-const params = { orderId: 'order-1' };
-const getTimestamp = (offsetSeconds: number) =>
-  new Date(Date.now() + offsetSeconds * 1000).toISOString();
+import { getTimestamp, PARAMS, renderOrder } from './tracking.fixtures';
 
 const DELIVERING_ORDER = buildOrder({
   status: 'delivering',
@@ -45,19 +42,8 @@ const SHOPPING_ORDER = buildOrder({
   capRaises: [buildCapRaise()],
   allowedActions: ['answer_substitute', 'pay_cap_raise', 'decline_cap_raise'],
 });
-const REFUNDED: Partial<Order> = {
-  revision: 2,
-  closedAt: getTimestamp(0),
-  walletEntries: [{ kind: 'refund', reason: 'order_refund', amountNgwee: 44_500 } as WalletTxn],
-};
-
-function renderOrder(order: Order, services = createFakeServices()) {
-  fakeApi.stub('GET /orders/:id', order);
-  return renderScreen(OrderTrackingScreen, { params, services });
-}
-
 async function emitPosition(lat: number, ageSeconds: number) {
-  const position = { ...params, lat, lng: 28.3087, recordedAt: getTimestamp(-ageSeconds) };
+  const position = { ...PARAMS, lat, lng: 28.3087, recordedAt: getTimestamp(-ageSeconds) };
   await act(async () => fakeSocket.emitToApp('location:update', position));
 }
 
@@ -96,7 +82,7 @@ test('shows the delivery code after a restart without a connection', async () =>
   const services = await killApp(app);
   fakeApi.stub('GET /orders/:id', NETWORK_FAILURE);
 
-  await renderScreen(OrderTrackingScreen, { params, services });
+  await renderScreen(OrderTrackingScreen, { params: PARAMS, services });
 
   expect(await screen.findByLabelText('Delivery code: 4 8 2 7')).toBeOnTheScreen();
 });
@@ -115,14 +101,6 @@ test('says that the payment of a draft failed', async () => {
   await renderOrder(buildOrder({ status: 'draft', paidAt: null, payment }));
 
   expect(await screen.findByText(/Your payment didn’t go through/)).toBeOnTheScreen();
-});
-
-test('says that support settled a failed order as delivered', async () => {
-  await renderOrder(
-    buildOrder({ status: 'failed', closedAt: getTimestamp(0), isSettledAsDelivered: true }),
-  );
-
-  expect(await screen.findByText(/charged it as delivered/)).toBeOnTheScreen();
 });
 
 test('replaces a locked delivery code', async () => {
@@ -190,7 +168,7 @@ test('opens the payment of a cap raise', async () => {
   await pressButton('Pay K60');
 
   expect(navigationActions).toMatchObject([
-    { payload: { name: 'Payment', params: { ...params, capRaiseId: 'cap-raise-1' } } },
+    { payload: { name: 'Payment', params: { ...PARAMS, capRaiseId: 'cap-raise-1' } } },
   ]);
 });
 
@@ -220,89 +198,11 @@ describe('a declared receipt', () => {
   });
 });
 
-test('cancels after a confirmation and shows the refund', async () => {
-  const route = 'POST /orders/:id/cancel';
-  fakeApi.stub(
-    route,
-    buildOrder({ ...REFUNDED, status: 'cancelled', closeReason: 'customer_cancelled' }),
-  );
-  await renderOrder(buildOrder({ allowedActions: ['cancel'] }));
-
-  await pressButton('Cancel order');
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Wrong address' }));
-  await pressButton('Yes, cancel order');
-
-  expect(await screen.findByText('Refund succeeded')).toBeOnTheScreen();
-  expect(fakeApi.getRequests(route)[0]?.body).toEqual({ reason: 'Wrong address' });
-});
-
-test('keeps the typed reason when the cancellation fails', async () => {
-  fakeApi.stub('POST /orders/:id/cancel', NETWORK_FAILURE);
-  await renderOrder(buildOrder({ allowedActions: ['cancel'] }));
-  await pressButton('Cancel order');
-  await fireEventAsync.changeText(screen.getByLabelText('In your own words'), 'Going out');
-
-  await pressButton('Yes, cancel order');
-
-  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('Going out')).toBeOnTheScreen();
-});
-
 test('explains why a started request cannot be cancelled', async () => {
   await renderOrder(SHOPPING_ORDER);
 
   expect(await screen.findByText(/Shopping has started/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
-});
-
-test('shows the reason and the refund of a rejected catalogue order', async () => {
-  await renderOrder(
-    buildOrder({
-      ...REFUNDED,
-      type: 'catalogue',
-      status: 'rejected',
-      storeType: null,
-      store: { id: 'store-1', name: 'Kabwata Fresh', logoUrl: null, lat: -15.43, lng: 28.3 },
-      closeReason: 'vendor_rejected',
-      closeNote: 'Out of stock',
-    }),
-  );
-
-  expect(await screen.findByText('Kabwata Fresh couldn’t take it.')).toBeOnTheScreen();
-  expect(screen.getByText('Out of stock')).toBeOnTheScreen();
-  expect(screen.getByText('K445 is back in your wallet.')).toBeOnTheScreen();
-});
-
-describe('a request delivered under its cap', () => {
-  const order = buildOrder({
-    status: 'delivered',
-    closedAt: getTimestamp(0),
-    subtotalNgwee: 34_500,
-    refundNgwee: 5500,
-    walletEntries: [{ kind: 'refund', reason: 'unspent_cap', amountNgwee: 5500 } as WalletTxn],
-  });
-
-  test('explains its refund', async () => {
-    await renderOrder(order);
-
-    expect(
-      await screen.findByText(/came to K345 of your K400 cap\. K55 is back/),
-    ).toBeOnTheScreen();
-  });
-
-  test('shows its cost after the refund', async () => {
-    await renderOrder(order);
-
-    expect(await screen.findByText('K390')).toBeOnTheScreen();
-  });
-
-  test('leads to the wallet', async () => {
-    const { navigationActions } = await renderOrder(order);
-
-    await pressButton('Open wallet');
-
-    expect(navigationActions).toMatchObject([{ payload: { params: { screen: 'Wallet' } } }]);
-  });
 });
 
 test('removes the marker when the agent abandons the delivery', async () => {
@@ -316,7 +216,7 @@ test('removes the marker when the agent abandons the delivery', async () => {
     abandonedAt: getTimestamp(0),
   });
 
-  await act(async () => fakeSocket.emitToApp('order:updated', params));
+  await act(async () => fakeSocket.emitToApp('order:updated', PARAMS));
 
   await waitFor(() => expect(screen.queryByTestId('map-marker-agent')).toBeNull());
   expect(screen.getByText('Your order is held up')).toBeOnTheScreen();
