@@ -1,7 +1,8 @@
 // Renders the raster icons: map markers, the Android 7 launcher icon, and the iOS icon and logo.
-// Usage: npx tsx scripts/render-icons.ts PATH_TO_CHROMIUM
+// Usage: npx tsx scripts/render-icons.ts
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/environment';
 import { MAP_COLORS } from '../src/services/device/map/mapColors';
 
 /** From Lucide (ISC licence), on a 24 by 24 grid. */
@@ -40,14 +41,14 @@ function drawLogo(cornerRadius: number): string {
 
 function listMarkerIcons(): Icon[] {
   return Object.entries(MAP_COLORS).flatMap(([colorScheme, colors]) => {
-    const drawPlace = (pathData: string, fill: string): string =>
+    const drawStaticMarker = (pathData: string, fill: string): string =>
       `<circle r="17.5" fill="${fill}" stroke="${colors.onMarker}" stroke-width="3"/>
       ${drawGlyph(pathData, 17, colors.onMarker)}`;
     const markers = {
       agent: `<circle r="32" fill="#60A5FA4D"/><circle r="22" fill="${colors.accent}"/>
         ${drawGlyph(GLYPHS.bike, 24, colors.onMarker)}`,
-      destination: drawPlace(GLYPHS.house, colors.destination),
-      store: drawPlace(GLYPHS.store, colors.store),
+      destination: drawStaticMarker(GLYPHS.house, colors.destination),
+      store: drawStaticMarker(GLYPHS.store, colors.store),
     };
     return Object.entries(markers).flatMap(([kind, content]) =>
       Object.entries(SCALES_BY_SUFFIX).map(([suffix, scale]) => ({
@@ -60,7 +61,7 @@ function listMarkerIcons(): Icon[] {
 }
 
 async function renderIcons(icons: Icon[]): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.argv[2] });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const { path, sizePixels, content } of icons) {
     await page.setViewportSize({ width: sizePixels, height: sizePixels });

@@ -1,7 +1,8 @@
 // Prepares the development database, then runs the API, the worker, Metro and the browser preview.
-const { spawnSync } = require('node:child_process');
-const { existsSync } = require('node:fs');
-const { concurrently } = require('concurrently');
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+import { concurrently } from 'concurrently';
 
 if (existsSync('.env')) {
   process.loadEnvFile('.env');

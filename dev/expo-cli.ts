@@ -1,8 +1,8 @@
 // Runs the Expo CLI on the preview project without contacting Expo's servers.
-// Usage: node dev/expo-cli.js start|export [CLI arguments]
-const { spawn } = require('node:child_process');
-const { existsSync } = require('node:fs');
-const path = require('node:path');
+// Usage: tsx dev/expo-cli.ts start|export [CLI arguments]
+import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 
 const envPath = path.resolve(__dirname, '../.env');
 if (existsSync(envPath)) {
@@ -15,6 +15,9 @@ const DEFAULT_ARGUMENTS = {
 };
 
 const [command, ...extraArguments] = process.argv.slice(2);
+if (command !== 'start' && command !== 'export') {
+  throw new Error(`Expected the command start or export, received command=${command}`);
+}
 const cli = spawn(
   process.execPath,
   [require.resolve('expo/bin/cli'), command, ...DEFAULT_ARGUMENTS[command], ...extraArguments],
@@ -31,7 +34,7 @@ const cli = spawn(
     },
   },
 );
-for (const signal of ['SIGINT', 'SIGTERM']) {
+for (const signal of ['SIGINT', 'SIGTERM'] as const) {
   process.on(signal, () => cli.kill(signal));
 }
 cli.on('exit', exitCode => process.exit(exitCode ?? 1));

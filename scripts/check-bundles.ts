@@ -1,26 +1,29 @@
 // Checks what can be checked of the phone builds without a mobile SDK: release bundles, their
 // Hermes bytecode, and autolinking. Output goes to build/bundles.
-const { execFileSync } = require('node:child_process');
-const { existsSync, mkdirSync, readFileSync, statSync } = require('node:fs');
-const path = require('node:path');
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
 
-const { dependencies } = require('../package.json');
+import { dependencies } from '../package.json';
 
+type Platform = 'android' | 'ios';
+
+const PLATFORMS: Platform[] = ['android', 'ios'];
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 const MAX_BYTECODE_BYTES = { android: 5_500_000, ios: Infinity };
 const DEVELOPMENT_SOURCE = /^(dev|e2e|testing)\/|node_modules\/(react-native-web|react-dom)\//;
-const HERMES_COMPILERS = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
+const HERMES_COMPILER_PATH = path.join(
+  MODULES_DIRECTORY,
+  'hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin/hermesc' : 'linux64-bin/hermesc',
+);
 
-function runCommand(executable, commandArguments) {
+function runCommand(executable: string, commandArguments: string[]): string {
   return execFileSync(executable, commandArguments, { cwd: ROOT_DIRECTORY, encoding: 'utf8' });
 }
 
-function runNodeScript(modulePath, commandArguments) {
+function runNodeScript(modulePath: string, commandArguments: string[]): string {
   return runCommand(process.execPath, [
     path.join(MODULES_DIRECTORY, modulePath),
     ...commandArguments,
@@ -28,7 +31,7 @@ function runNodeScript(modulePath, commandArguments) {
 }
 
 /** Uses the options of the Gradle and Xcode release builds. Returns the bundle's path. */
-function buildBundle(platform) {
+function buildBundle(platform: Platform): string {
   const outputDirectory = path.join(ROOT_DIRECTORY, 'build/bundles', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   mkdirSync(outputDirectory, { recursive: true });
@@ -46,14 +49,9 @@ function buildBundle(platform) {
 }
 
 /** Returns the bytecode's size in bytes. */
-function compileBytecode(bundlePath) {
-  const compilerPath = path.join(
-    MODULES_DIRECTORY,
-    'hermes-compiler/hermesc',
-    HERMES_COMPILERS[process.platform],
-  );
+function compileBytecode(bundlePath: string): number {
   const bytecodePath = `${bundlePath}.hbc`;
-  runCommand(compilerPath, [
+  runCommand(HERMES_COMPILER_PATH, [
     '-w',
     '-O',
     '-emit-binary',
@@ -66,24 +64,30 @@ function compileBytecode(bundlePath) {
 }
 
 /** Returns the bundled files' paths relative to the repository. */
-function listSources(bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+function listSources(bundlePath: string): string[] {
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   return sources.map(source =>
     source.replace(ROOT_DIRECTORY, '').replaceAll('\\', '/').replace(/^\//, ''),
   );
 }
 
-function listLinkedPackages(platform) {
-  const runAutolinking = command =>
-    JSON.parse(runNodeScript('expo/bin/autolinking', [command, '--json', '--platform', platform]));
+function runAutolinking<Output>(command: string, platform: Platform): Output {
+  return JSON.parse(
+    runNodeScript('expo/bin/autolinking', [command, '--json', '--platform', platform]),
+  );
+}
+
+function listLinkedPackages(platform: Platform): Set<string> {
+  const reactNative = runAutolinking<{ dependencies: object }>('react-native-config', platform);
+  const expo = runAutolinking<{ modules: { packageName: string }[] }>('resolve', platform);
   return new Set([
-    ...Object.keys(runAutolinking('react-native-config').dependencies),
-    ...runAutolinking('resolve').modules.map(({ packageName }) => packageName),
+    ...Object.keys(reactNative.dependencies),
+    ...expo.modules.map(({ packageName }) => packageName),
   ]);
 }
 
 /** Returns a message for each problem found. */
-function checkPlatform(platform) {
+function checkPlatform(platform: Platform): string[] {
   const bundlePath = buildBundle(platform);
   const sources = listSources(bundlePath);
   const bytecodeBytes = compileBytecode(bundlePath);
@@ -112,6 +116,6 @@ function checkPlatform(platform) {
   return problems.map(problem => `${platform}: ${problem}`);
 }
 
-const allProblems = ['android', 'ios'].flatMap(checkPlatform);
+const allProblems = PLATFORMS.flatMap(checkPlatform);
 allProblems.forEach(problem => console.error(problem));
 process.exitCode = allProblems.length > 0 ? 1 : 0;
