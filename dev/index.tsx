@@ -12,7 +12,7 @@ import { loadDeviceState } from './preview/deviceState';
 import { createHeadlessHandle } from './preview/headless';
 import { loadFonts } from './preview/loadFonts';
 import { consumePageOptions } from './preview/pageOptions';
-import { Workbench } from './preview/panel/Workbench';
+import { DesktopLayout } from './preview/panel/DesktopLayout';
 
 const WIDE_WINDOW = window.matchMedia('(min-width: 820px)');
 
@@ -45,9 +45,9 @@ function startApp(): void {
   }
 }
 
-function startWorkbench(): void {
-  registerRootComponent(() => <Workbench appUrl={appUrl} apiUrl={options.apiUrl} />);
+function startDesktopLayout(): void {
+  registerRootComponent(() => <DesktopLayout appUrl={appUrl} apiUrl={options.apiUrl} />);
 }
 
 WIDE_WINDOW.addEventListener('change', () => window.location.reload());
-loadFonts().then(WIDE_WINDOW.matches ? startWorkbench : startApp);
+loadFonts().then(WIDE_WINDOW.matches ? startDesktopLayout : startApp);

@@ -6,7 +6,7 @@ type EventListener = (name: string, payload: unknown) => void;
 
 const openSockets = new Set<FakeClientSocket>();
 
-/** The part of Socket.IO's client that `SocketClient` uses. It accepts every join. */
+/** The part of Socket.IO's client that `SocketClient` uses. */
 class FakeClientSocket {
   connected = false;
   eventListener: EventListener | null = null;
@@ -26,9 +26,8 @@ class FakeClientSocket {
     this.eventListener = listener;
   }
 
-  emit(name: string, payload: unknown, acknowledge?: (result: { ok: boolean }) => void): void {
+  emit(name: string, payload: unknown): void {
     fakeSocket.clientEvents.push({ name, payload });
-    acknowledge?.({ ok: true });
   }
 
   off = (): this => this;

@@ -18,7 +18,6 @@ export interface TestAppOptions {
   /** Null starts signed out. The default is the session in `services`, or else a customer. */
   user?: User | null;
   services?: FakeServices;
-  config?: AppConfig;
 }
 
 export interface TestApp {
@@ -58,12 +57,12 @@ function waitForRestore(store: AppStore): Promise<void> {
 
 /** Starts the real store over fake services, without rendering anything. */
 export async function startTestStore(options: TestAppOptions = {}): Promise<TestApp> {
-  const { user, services = createFakeServices(), config = TEST_CONFIG } = options;
+  const { user, services = createFakeServices() } = options;
   if (user !== null && (await services.tokenStore.getToken()) === null) {
     await services.tokenStore.setToken(TEST_TOKEN);
     await services.secureStore.setItem(STORED_USER_KEY, JSON.stringify(user ?? buildUser()));
   }
-  const store = getAppStore(services, config);
+  const store = getAppStore(services, TEST_CONFIG);
   addTeardown(() => {
     services.connectivity.setConnected(false);
     store.dispatch(signedOut());

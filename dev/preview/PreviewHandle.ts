@@ -38,12 +38,8 @@ export interface DeviceState {
 /** What the app has handed to the system since the page loaded, oldest first. */
 export interface DeviceActivity {
   sharedTexts: string[];
-  copiedTexts: string[];
-  /** Such as `settings:app`, `geo:-15.4,28.3` and `tel:+260971234567`. */
-  openedUrls: string[];
   notifications: { id: string; title: string; body: string }[];
   foregroundTasks: string[];
-  crashMessages: string[];
 }
 
 export interface PreviewHandle {

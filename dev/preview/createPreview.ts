@@ -35,11 +35,8 @@ function createHandle(fakes: FakeServices): PreviewHandle {
     pressNotification: id => fakes.notifier.pressNotification(id),
     getActivity: () => ({
       sharedTexts: fakes.shareSheet.history,
-      copiedTexts: fakes.clipboard.history,
-      openedUrls: fakes.appLauncher.history,
       notifications: fakes.notifier.displayed,
       foregroundTasks: [...fakes.foregroundService.runningTasks.keys()],
-      crashMessages: fakes.crashReporter.errors.map(error => error.message),
     }),
   };
 }

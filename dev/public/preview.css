@@ -47,7 +47,7 @@ button.control:hover {
   white-space: nowrap;
 }
 
-.workbench {
+.desktop-layout {
   display: flex;
   flex: 1;
   align-items: center;
@@ -55,7 +55,7 @@ button.control:hover {
   gap: 40px;
   background: #cbd5e1;
 }
-.workbench iframe {
+.desktop-layout iframe {
   width: 390px;
   height: min(844px, 100vh - 48px);
   border: solid #0f172a;

@@ -74,11 +74,6 @@ export class TestServer {
     this.apiProcess = null;
   }
 
-  async restartApi(): Promise<void> {
-    await this.stopApi();
-    await this.startApi();
-  }
-
   /** Returns what both processes have written since the previous call. */
   consumeOutput(): string {
     const { output } = this;

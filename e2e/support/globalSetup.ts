@@ -10,9 +10,10 @@ import {
 } from './environment';
 import { runCommand, runDatabaseCommand } from './processes';
 
-const PREVIEW_SOURCES = ['src', 'dev', 'assets', 'babel.config.js', 'package-lock.json'];
+const PREVIEW_SOURCES = ['src', 'dev', 'babel.config.js', 'package-lock.json'];
 const SERVER_SOURCES = ['server/tumako', 'server/dev', 'server/migrations', 'server/tests/fakes'];
-const IGNORED_NAME = /^(\..*|dist|node_modules|__pycache__)$|\.(md|test\.tsx?|tsbuildinfo)$/;
+const IGNORED_NAME =
+  /^(\..*|dist|node_modules|__pycache__)$|\.(md|(test|fixtures)\.tsx?|tsbuildinfo)$/;
 
 function listFiles(sourcePath: string): string[] {
   if (!existsSync(sourcePath) || IGNORED_NAME.test(path.basename(sourcePath))) {

@@ -17,12 +17,7 @@ export function usePermission(gate: PermissionGate): PermissionState {
 
   useEffect(() => {
     if (isForeground) {
-      // Android reads a blocked permission as denied.
-      gate
-        .getPermission()
-        .then(status =>
-          setPermission(known => (known === 'blocked' && status === 'denied' ? known : status)),
-        );
+      gate.getPermission().then(setPermission);
     }
   }, [gate, isForeground]);
 

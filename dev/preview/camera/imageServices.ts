@@ -1,5 +1,3 @@
-import axios from 'axios';
-
 import type { FileStore, ImageResizer, ImageTransport } from '@/services';
 import { IMAGE_ENCODINGS, MAX_UPLOAD_BYTES } from '@/services/imageEncodings';
 
@@ -33,8 +31,11 @@ export const fakeDataUrlStore: FileStore = {
 const objectUrls = new Map<string, string>();
 
 async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
-  const response = await axios.get<Blob>(url, { headers, responseType: 'blob' });
-  return response.data;
+  const response = await fetch(url, { headers });
+  if (!response.ok) {
+    throw new Error(`Download failed: url=${url}, status=${response.status}`);
+  }
+  return response.blob();
 }
 
 /** A browser uploads Blobs, and cannot add a header to an image element's request. */

@@ -4,10 +4,16 @@ import { DeviceControls } from './DeviceControls';
 import { ServerControls } from './ServerControls';
 
 /** Runs the app in an iframe, so that its window dimensions and modals are those of a phone. */
-export function Workbench({ appUrl, apiUrl }: { appUrl: string; apiUrl: string }): ReactElement {
+export function DesktopLayout({
+  appUrl,
+  apiUrl,
+}: {
+  appUrl: string;
+  apiUrl: string;
+}): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   return (
-    <main className="workbench">
+    <main className="desktop-layout">
       <iframe ref={frameRef} title="Tumako" src={appUrl} />
       <aside className="panel">
         <h1>Tumako preview</h1>

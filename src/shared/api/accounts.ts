@@ -8,8 +8,7 @@ import { onSocketEvent, socketRejected } from '@/shared/socket';
 
 const { getMe, updateMe, verifyCode } = api.endpoints;
 
-/** Reloads the session's user. Dispatch it after a mutation that changes the account. */
-export function refreshCurrentUser(): AppThunk<Promise<void>> {
+function refreshCurrentUser(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     // A running request would be shared, although its response may predate the change.
     await dispatch(api.util.getRunningQueryThunk('getMe', undefined));

@@ -1,4 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 import { i18n } from '../i18n/i18n';
@@ -63,9 +62,7 @@ export function getLusakaHour(timestamp: Timestamp): number {
 
 /** "Today", "Yesterday", "Tomorrow", "Wed 4 Mar", or "4 Mar 2025" in a year other than `now`'s. */
 export function formatDay(timestamp: Timestamp, now: Timestamp): string {
-  const day = toLusakaWallClock(timestamp);
-  const today = toLusakaWallClock(now);
-  switch (differenceInCalendarDays(day, today)) {
+  switch (getDayIndex(timestamp) - getDayIndex(now)) {
     case -1:
       return i18n.t('time.yesterday');
     case 0:
@@ -73,8 +70,8 @@ export function formatDay(timestamp: Timestamp, now: Timestamp): string {
     case 1:
       return i18n.t('time.tomorrow');
     default:
-      return day.getFullYear() === today.getFullYear()
-        ? format(day, 'EEE d MMM')
+      return formatInLusaka(timestamp, 'yyyy') === formatInLusaka(now, 'yyyy')
+        ? formatInLusaka(timestamp, 'EEE d MMM')
         : formatDate(timestamp);
   }
 }

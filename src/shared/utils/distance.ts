@@ -1,7 +1,4 @@
-interface Point {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from '@/services';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const MIN_DISPLAYED_METERS = 100;
@@ -11,7 +8,7 @@ function toRadians(degrees: number): number {
 }
 
 /** Returns the great-circle distance between `origin` and `destination`. */
-export function getDistanceMeters(origin: Point, destination: Point): number {
+export function getDistanceMeters(origin: Coordinates, destination: Coordinates): number {
   const haversine =
     Math.sin(toRadians(destination.lat - origin.lat) / 2) ** 2 +
     Math.cos(toRadians(origin.lat)) *

@@ -34,13 +34,13 @@ test("returns the API's error with its status and fields", async () => {
   expect(error).toMatchObject({ status: 422, code: 'validation_error', fields });
 });
 
-test("normalises a proxy's error page", async () => {
-  fakeApi.stub('GET /notes', new FakeResponse(502, '<h1>Bad Gateway</h1>'));
+test('gives an error without a JSON body a code', async () => {
+  fakeApi.stub('GET /notes', new FakeResponse(500, '<h1>Internal Server Error</h1>'));
   const { store } = await startTestStore();
 
   const { error } = await store.dispatch(getNotes);
 
-  expect(error).toMatchObject({ status: 502, code: 'unexpected_error' });
+  expect(error).toMatchObject({ status: 500, code: 'unexpected_error' });
 });
 
 test('is offline from a network failure until the next response', async () => {
@@ -61,6 +61,18 @@ test.each([200, 401, 403])("treats a captive portal's %i as a network failure", 
   jest.spyOn(FakeXMLHttpRequest.prototype, 'getAllResponseHeaders').mockReturnValueOnce('');
 
   expect((await store.dispatch(getNotes)).error?.code).toBe('network_error');
+});
+
+test("a captive portal's 401 leaves the user signed in", async () => {
+  fakeApi.stub('GET /notes', new FakeResponse(401, '<h1>Sign in to this network</h1>'));
+  const { store } = await startTestStore();
+  const getHeaders = jest.spyOn(FakeXMLHttpRequest.prototype, 'getAllResponseHeaders');
+  getHeaders.mockReturnValue('');
+
+  await store.dispatch(getNotes);
+  getHeaders.mockRestore();
+
+  expect(store.getState().session.token).toBe(TEST_TOKEN);
 });
 
 test('a 401 signs the user out', async () => {
