@@ -213,3 +213,8 @@ button.control:hover {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, no descendant of a view with pointerEvents "none" takes touches, such as the toast. */
+[role='alert'] > [tabindex] {
+  pointer-events: none !important;
+}
