@@ -1,11 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { useAppNavigation } from '@/navigation';
+
+import { useLatestCallback } from './useLatestCallback';
 
 /** Calls `refresh` when the screen regains focus after at least `minAbsenceMs` without it. */
 export function useRefreshOnReturn(refresh: () => unknown, minAbsenceMs = 0): void {
   const navigation = useAppNavigation();
-  const handleReturn = useEffectEvent(refresh);
+  const handleReturn = useLatestCallback(refresh);
 
   useEffect(() => {
     let blurredAt = Infinity;
@@ -21,5 +23,5 @@ export function useRefreshOnReturn(refresh: () => unknown, minAbsenceMs = 0): vo
       removeBlurListener();
       removeFocusListener();
     };
-  }, [minAbsenceMs, navigation]);
+  }, [handleReturn, minAbsenceMs, navigation]);
 }
