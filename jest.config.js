@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 
 /** Prefixes of the packages that ship ES modules, Flow or images to React Native. */
@@ -16,6 +18,13 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+/** Parts of those packages that Node runs as they are. */
+const PRECOMPILED_FILES = [
+  '/lib/commonjs/.+\\.js$',
+  '/expo/virtual/streams',
+  '/react-native/Libraries/Renderer/implementations/',
+];
+
 /** @type {import('jest').Config} */
 module.exports = {
   preset: 'jest-expo/android',
@@ -24,6 +33,7 @@ module.exports = {
   transform: { '\\.mjs$': androidPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
+    ...PRECOMPILED_FILES,
     ...androidPreset.transformIgnorePatterns.slice(1),
   ],
   setupFiles: [
@@ -31,6 +41,8 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/testing/setupMocks.ts',
   ],
-  setupFilesAfterEnv: ['<rootDir>/testing/setupTests.ts'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setupIntervals.ts', '<rootDir>/testing/setupTests.ts'],
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
 };
