@@ -1,5 +1,6 @@
 """The application factory."""
 
+import sys
 from pathlib import Path
 
 import orjson
@@ -48,6 +49,8 @@ def create_app(
     # Refuse to start with a malformed key.
     create_cipher(settings.encryption_keys.get_secret_value())
 
+    # Above the default of 4,300 digits, the JSON parser raises a ValueError that webargs misses.
+    sys.set_int_max_str_digits(settings.json_body_max_bytes)
     app = TransactionalApp("tumako", title="Tumako", version="1.0.0", docs_path=None)
     app.extensions.update(settings=settings, gateways=gateways, concurrency=concurrency)
     app.config.update(build_flask_config(settings))

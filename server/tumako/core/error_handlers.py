@@ -80,4 +80,6 @@ def flatten_messages(
         yield ".".join(path), messages
         return
     for name, nested_messages in messages.items():
-        yield from flatten_messages(nested_messages, (*path, str(name)))
+        # An unknown field's name can hold an unpaired surrogate, which UTF-8 cannot encode.
+        escaped_name = str(name).encode(errors="backslashreplace").decode()
+        yield from flatten_messages(nested_messages, (*path, escaped_name))
