@@ -26,6 +26,10 @@ def test_an_app_token_opens_no_console_route(app, customer):
     assert {response.location.split("?")[0] for response in responses} == {"/admin/sign-in"}
 
 
+def test_sign_in_page_ignores_a_bearer_token(customer):
+    assert customer.get("/admin/sign-in").status_code == 200
+
+
 def test_every_action_needs_the_csrf_token(app, console):
     paths = [path for method, path in list_protected_routes(app) if method == "POST"]
     paths += ["/admin/sign-in", "/admin/sign-out"]

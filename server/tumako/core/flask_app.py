@@ -18,10 +18,10 @@ class OrjsonResponseProvider(DefaultJSONProvider):
 
 
 class ConsoleSessionInterface(SecureCookieSessionInterface):
-    """A request with a bearer token has no cookie session."""
+    """Opens no session outside the cookie's path, which is the console's."""
 
     def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
-        if request.environ.get("HTTP_AUTHORIZATION", "").startswith("Bearer "):
+        if not request.path.startswith(self.get_cookie_path(app)):
             return None
         return super().open_session(app, request)
 
