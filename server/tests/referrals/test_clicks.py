@@ -5,6 +5,7 @@ from tests.support.client import run_concurrently
 from tests.support.clock import advance_time
 from tests.support.database import get_row, list_rows
 from tests.support.referrals import Browser, create_link, get_totals, open_link
+from tumako.accounts.services import get_user
 from tumako.core.database import commit_transaction
 from tumako.referrals.erasure import erase_referral_data
 from tumako.referrals.models import AccountClick, Attribution, PageClick, ReferralLink
@@ -68,6 +69,41 @@ def test_page_then_sign_up_is_one_click_within_a_day(
     open_link(create_client(), code)
 
     assert get_click_count(promoter) == expected_count
+
+
+def test_link_opened_days_before_sign_up_replaces_its_page_click(
+    browser, promoter, create_client, code, clock
+):
+    browser.open_page(code)
+    clock.advance(days=2, minutes=5)
+
+    open_link(create_client(), code, ageSeconds=2 * 24 * 60 * 60)
+
+    assert get_click_count(promoter) == 1
+
+
+def test_page_then_reinstall_is_one_click(browser, promoter, customer, create_client, code, clock):
+    clock.advance(minutes=5)
+    browser.open_page(code)
+    clock.advance(minutes=5)
+
+    open_link(create_client(get_user(customer.user_id)), code)
+
+    assert get_click_count(promoter) == 1
+
+
+def test_page_then_app_is_one_click_after_a_new_account_claimed_that_page_click(
+    app, browser, promoter, customer, create_client, code, clock
+):
+    Browser(app).open_page(code)
+    clock.advance(minutes=5)
+    page_click_id = browser.get_page_click_id(code)
+    clock.advance(minutes=1)
+    open_link(create_client(), code)
+
+    open_link(customer, code, pageClickId=page_click_id)
+
+    assert get_click_count(promoter) == 2
 
 
 def test_new_account_claims_only_one_page_click(app, promoter, vendor, create_client, code, clock):

@@ -3,16 +3,17 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from tumako.accounts.services import get_user
+from tumako.accounts.models import UserSession
 from tumako.core.context import get_now
 from tumako.core.database import db
 from tumako.core.queries import has_row, insert_row
 from tumako.referrals.models import AccountClick, PageClick, ReferralLink
 
-SIGN_UP_WINDOW = timedelta(days=1)
+# The longest time from reading the page to opening its link in the installed app.
+INSTALLATION_WINDOW = timedelta(days=1)
 
 
 def record_page_click(link: ReferralLink) -> UUID:
@@ -21,32 +22,40 @@ def record_page_click(link: ReferralLink) -> UUID:
     return click.id
 
 
-def record_app_click(link: ReferralLink, user_id: UUID, page_click_id: UUID | None = None) -> None:
-    """Count the user's first click on `link`, and subtract the same person's page click."""
+def record_app_click(
+    link: ReferralLink,
+    user_id: UUID,
+    page_click_id: UUID | None = None,
+    age: timedelta = timedelta(),
+) -> None:
+    """Count the user's first click on `link`, made `age` ago, and subtract their page click."""
     statement = insert(AccountClick).values(user_id=user_id, link_id=link.id)
     is_first_click = bool(
         db.session.scalar(statement.on_conflict_do_nothing().returning(AccountClick.link_id))
     )
     has_page_click = bool(page_click_id) and claim_page_click(link, PageClick.id == page_click_id)
     if is_first_click and not has_page_click:
-        has_page_click = claim_click_before_sign_up(link, user_id)
+        is_recent = PageClick.created_at > get_now() - age - INSTALLATION_WINDOW
+        if page_click_id:
+            # `claim_click_before_sign_in` took it for another user, whose own page click remains.
+            has_page_click = claim_page_click(link, is_recent)
+        else:
+            has_page_click = claim_click_before_sign_in(link, user_id, is_recent)
     is_counted = is_first_click and user_id != link.promoter_id
     adjust_click_count(link, int(is_counted) - int(has_page_click))
 
 
-def claim_click_before_sign_up(link: ReferralLink, user_id: UUID) -> bool:
+def claim_click_before_sign_in(
+    link: ReferralLink, user_id: UUID, is_recent: ColumnElement[bool]
+) -> bool:
     """A person who installs the app and opens the link again arrives without a page click id.
 
-    The first link that a new account opens is therefore taken to be one whose page they have seen.
-    Only the total is reported, so it does not matter whose page click is claimed.
+    An account's first link is therefore taken to be one whose page they saw before signing in.
     """
     if has_row(AccountClick.user_id == user_id, AccountClick.link_id != link.id):
         return False
-    return claim_page_click(
-        link,
-        PageClick.created_at > get_now() - SIGN_UP_WINDOW,
-        PageClick.created_at < get_user(user_id).created_at,
-    )
+    signed_in_at = select(func.max(UserSession.created_at)).where(UserSession.user_id == user_id)
+    return claim_page_click(link, is_recent, PageClick.created_at < signed_in_at.scalar_subquery())
 
 
 def claim_page_click(link: ReferralLink, *conditions: ColumnElement[bool]) -> bool:

@@ -57,8 +57,8 @@ def get_referral_link(code: str) -> Payload:
 def record_referral_click(code: str, json_data: Payload) -> None:
     """Count the caller once, and apply the link to their next order. Unknown codes are ignored."""
     if link := links.find_link(code):
-        clicks.record_app_click(link, get_caller_id(), json_data.get("page_click_id"))
         age = timedelta(seconds=json_data.get("age_seconds", 0))
+        clicks.record_app_click(link, get_caller_id(), json_data.get("page_click_id"), age)
         attributions.attribute_link(get_caller_id(), link, age)
 
 
