@@ -197,6 +197,23 @@ def test_a_pending_closing_payout_blocks_completion_and_cancellation(
     assert not is_deleted(low_balance_customer)
 
 
+def test_money_that_arrives_during_a_closing_payout_is_not_its_failure(faulty_provider, customer):
+    fund_wallet(customer, 6_500)
+    create_withdrawal(customer, 5_000)
+    faulty_provider.outcome = TransferOutcome.FAILED
+    create_posted_request(customer)
+    request_deletion(customer)
+    faulty_provider.overwrite_outcomes(TransferOutcome.SUCCESS)
+    faulty_provider.outcome = TransferOutcome.PENDING
+    expect_success(post_closing_payout(customer))
+
+    advance_time(minutes=5)
+
+    state = customer.get("/me/deletion").json
+    assert state["blockers"]["availableNgwee"] == 44_500
+    assert (state["hasFailedClosingPayout"], state["isCancellable"]) == (False, False)
+
+
 def test_a_failed_closing_payout_is_reported_and_blocks_completion(refused_customer):
     assert refused_customer.get("/me/deletion").json["hasFailedClosingPayout"]
     assert not is_deleted(refused_customer)

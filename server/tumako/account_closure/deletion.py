@@ -16,11 +16,13 @@ from tumako.core.context import get_gateways, get_now
 from tumako.core.database import db, run_after_commit
 from tumako.core.due_rows import process_due_rows
 from tumako.core.errors import ConflictError
+from tumako.core.queries import has_row
 from tumako.core.tasks import enqueue_task, register_periodic_task, register_task
 from tumako.gateways.interfaces import ProviderName
 from tumako.orders.cancellation import cancel_order
 from tumako.orders.enums import OrderStatus
 from tumako.orders.models import Order
+from tumako.payments.models import TransferStatus, Withdrawal
 from tumako.presence.services import go_offline
 from tumako.referrals.links import lock_promoter_links
 from tumako.wallet.withdrawals import start_withdrawal
@@ -34,12 +36,8 @@ ERASURE_REPEAT_DELAY = timedelta(minutes=10)
 class DeletionState:
     requested_at: datetime | None
     closing_payout_at: datetime | None
+    has_failed_closing_payout: bool
     blockers: DeletionBlockers
-
-    @property
-    def has_failed_closing_payout(self) -> bool:
-        """A closing payout takes the whole balance, and its failure restores it."""
-        return self.closing_payout_at is not None and self.blockers.available_ngwee > 0
 
     @property
     def is_cancellable(self) -> bool:
@@ -61,7 +59,20 @@ class DeletionState:
 
 def get_deletion_state(user_id: UUID) -> DeletionState:
     user = get_user(user_id)
-    return DeletionState(user.deletion_requested_at, user.closing_payout_at, find_blockers(user))
+    return DeletionState(
+        user.deletion_requested_at,
+        user.closing_payout_at,
+        has_failed_closing_payout(user),
+        find_blockers(user),
+    )
+
+
+def has_failed_closing_payout(user: User) -> bool:
+    return user.closing_payout_at is not None and has_row(
+        Withdrawal.user_id == user.id,
+        Withdrawal.created_at == user.closing_payout_at,
+        Withdrawal.status == TransferStatus.FAILED,
+    )
 
 
 def request_deletion(user_id: UUID) -> User:
@@ -100,8 +111,9 @@ def confirm_closing_payout(user_id: UUID, provider: ProviderName, phone: str) ->
             "closing_payout_not_allowed",
             f"User {user_id} has no deletion request that only a balance below the minimum blocks",
         )
-    start_withdrawal(user, provider, phone, state.blockers.available_ngwee)
-    user.closing_payout_at = get_now()
+    entry = start_withdrawal(user, provider, phone, state.blockers.available_ngwee)
+    assert entry.withdrawal
+    user.closing_payout_at = entry.withdrawal.created_at
     return user
 
 

@@ -64,7 +64,7 @@ class User(RatingMixin, Entity):
     suspension_note: Mapped[str | None]
     withdrawals_blocked_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
-    # When the user confirmed the closing payout of their current deletion request.
+    # The `created_at` of the withdrawal that is the current deletion request's closing payout.
     closing_payout_at: Mapped[datetime | None]
     # When the erasure of a deleted account runs a second time.
     erasure_due_at: Mapped[datetime | None]
