@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Screen } from '@/design-system';
 import { api } from '@/shared/api';
 import { useAppDispatch } from '@/shared/redux';
-import { formatKwacha } from '@/shared/utils';
 import { LocationProblemBanner } from '@/view/elements';
 import { isAwaitingCourier } from '@/view/elements/job';
 

@@ -4,7 +4,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
   BillRow,
   Button,
   Card,
@@ -60,7 +59,7 @@ function findLimitMessage(amountNgwee: number, wallet: Wallet): string | undefin
 
 export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormProps): ReactNode {
   const { availableNgwee } = wallet;
-  const { minNgwee, dailyMaxNgwee, remainingTodayNgwee, isBlocked } = wallet.withdrawalLimits;
+  const { dailyMaxNgwee, remainingTodayNgwee, isBlocked } = wallet.withdrawalLimits;
   const { t } = useTranslation('wallet');
   const request = useOnlineAction(api.endpoints.requestWithdrawal);
   const isCompact = useIsCompactLayout();
