@@ -55,7 +55,7 @@ test('shows the age of the last position that the server received', async () => 
 
   await renderHome();
 
-  expect(await screen.findByText('Weak signal. Last shared 4 min ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Weak signal. Located 4 min ago')).toBeOnTheScreen();
 });
 
 test('promises no alert for new requests without a connection', async () => {

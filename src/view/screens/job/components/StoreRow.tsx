@@ -8,7 +8,7 @@ import type { JobProps } from '@/view/elements/job';
 
 /** Where the customer wants a request bought. */
 export function StoreRow({ job }: JobProps): ReactNode {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'common']);
   const { preferredStore, storeType } = job;
   const name = getFirstName(job.customer);
 
@@ -18,7 +18,10 @@ export function StoreRow({ job }: JobProps): ReactNode {
         icon={Store}
         tone="purple"
         title={preferredStore || t(`store.any.${storeType}`)}
-        subtitle={t(preferredStore ? 'store.preferred' : 'store.noPreference', { name })}
+        subtitle={t(preferredStore ? 'store.preferred' : 'store.noPreference', {
+          name,
+          storeType: t(`common:storeTypes.${storeType}`),
+        })}
       />
     )
   );

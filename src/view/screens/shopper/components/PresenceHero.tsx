@@ -90,13 +90,15 @@ function OnlineStatus({ updatedAt }: Pick<PresenceHeroProps, 'updatedAt'>): Reac
   const now = useServerNow(useIsForeground() ? 1000 : 60_000);
   const acknowledgedAt = useAppSelector(state => state.location.sharedPosition?.sharedAt ?? 0);
   const sharedAt = Math.max(acknowledgedAt, new Date(updatedAt ?? 0).getTime());
+  // A line that wraps as the age grows would move the offers below it.
+  const sharedKey = useIsCompactLayout() ? 'hero.sharedShort' : 'hero.shared';
   const isStale = !useIsOnline() || now.getTime() - sharedAt > STALE_POSITION_SECONDS * 1000;
 
   return (
     <Status
       dotColor={isStale ? 'gold' : 'online'}
       title={t('hero.online')}
-      detail={t(isStale ? 'hero.stale' : 'hero.shared', { age: formatRelativeTime(sharedAt, now) })}
+      detail={t(isStale ? 'hero.stale' : sharedKey, { age: formatRelativeTime(sharedAt, now) })}
     />
   );
 }
