@@ -38,6 +38,15 @@ async function finishAssessment(result: AssessmentResult) {
   await pressButton('Finish assessment');
 }
 
+test('says how many options an unanswered question has', async () => {
+  fakeApi.stub('POST /verification/assessments', ATTEMPT);
+  await renderApplication({ step: 'assessment', ...DETAILS });
+
+  await pressButton('Start assessment');
+
+  expect(await screen.findByRole('button', { name: 'Choose 1 of 2 answers' })).toBeDisabled();
+});
+
 test('sends the chosen options and shows a pass', async () => {
   await answerQuestions();
 

@@ -40,6 +40,8 @@ export function QuestionPage({
   const { questionIndex, optionIndexes } = attempt;
   const questionCount = attempt.questions.length;
   const isLastQuestion = questionIndex === questionCount - 1;
+  const isAnswered = optionIndexes[questionIndex] !== undefined;
+  const nextLabel = t(isLastQuestion ? 'assessment.finish' : 'assessment.next');
   const progressLabel = t('assessment.progress', { number: questionIndex + 1, questionCount });
 
   function showQuestion(index: number): void {
@@ -68,8 +70,13 @@ export function QuestionPage({
         <>
           <FieldMessage error={submitAssessment.errorMessage} />
           <Button
-            label={t(isLastQuestion ? 'assessment.finish' : 'assessment.next')}
-            disabled={optionIndexes[questionIndex] === undefined}
+            // On a small screen the last option can be entirely below the fold.
+            label={
+              isAnswered
+                ? nextLabel
+                : t('assessment.choose', { optionCount: question.options.length })
+            }
+            disabled={!isAnswered}
             onPress={isLastQuestion ? submitAnswers : () => showQuestion(questionIndex + 1)}
           />
         </>
