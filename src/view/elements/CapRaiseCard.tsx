@@ -6,7 +6,17 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Card, FieldMessage, Note, Row, Stack, Text } from '@/design-system';
+import {
+  Badge,
+  Button,
+  Card,
+  FieldMessage,
+  Note,
+  Row,
+  Stack,
+  Text,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { useAppNavigation } from '@/navigation';
 import type { CapRaise, Order } from '@/shared/api';
@@ -34,6 +44,7 @@ export function CapRaiseCard({ order, capRaise, children }: CapRaiseCardProps): 
   const { t } = useTranslation('orders');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const entry = useOutboxEntries(declineCapRaiseAction, order.id)
     .filter(({ payload }) => payload.capRaiseId === capRaise.id)
     .at(-1);
@@ -55,7 +66,7 @@ export function CapRaiseCard({ order, capRaise, children }: CapRaiseCardProps): 
               newCap: formatKwacha(capRaise.newCapNgwee),
             })}
           </Text>
-          <Text variant="title">{formatSignedKwacha(capRaise.increaseNgwee)}</Text>
+          {!isCompact && <Text variant="title">{formatSignedKwacha(capRaise.increaseNgwee)}</Text>}
         </Row>
         {capRaise.note ? <Text color="textSecondary">{capRaise.note}</Text> : null}
       </Stack>

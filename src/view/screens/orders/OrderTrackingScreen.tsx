@@ -12,6 +12,7 @@ import {
   SkeletonList,
   spacing,
   Stack,
+  useIsCompactLayout,
 } from '@/design-system';
 import { useOrderRoom } from '@/hooks/useOrderRoom';
 import { useAppNavigation, type RootScreenProps } from '@/navigation';
@@ -29,6 +30,7 @@ export function OrderTrackingScreen({ route }: RootScreenProps<'OrderTracking'>)
   const { t } = useTranslation(['orders', 'common']);
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const { map } = useDeviceServices();
   const { orderId } = route.params;
   const query = useGetOrderQuery({ orderId });
@@ -48,7 +50,9 @@ export function OrderTrackingScreen({ route }: RootScreenProps<'OrderTracking'>)
           }
           subtitle={
             order &&
-            `${getOrderTitle(order)} · ${t('common:itemCount', { count: order.itemCount })}`
+            (isCompact
+              ? getOrderTitle(order)
+              : `${getOrderTitle(order)} · ${t('common:itemCount', { count: order.itemCount })}`)
           }
           trailing={
             <IconButton

@@ -65,7 +65,10 @@ export function StoreCard({ store, compact = false, actionLabel }: StoreCardProp
         <StoreLogo store={store} size={fee && !isCompactLayout ? 56 : 48} />
         <Stack gap="xxs" style={styles.text}>
           <Row gap="xs">
-            <Text variant={compact ? 'label' : 'title'} numberOfLines={compact ? 1 : 2}>
+            <Text
+              variant={compact || isCompactLayout ? 'label' : 'title'}
+              numberOfLines={compact ? 1 : 2}
+            >
               {store.name}
             </Text>
             {store.verified && (
