@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Executable
 
 from tumako.accounts.models import calculate_rating_avg
-from tumako.catalogue import feed_statements, search_statements, statements
+from tumako.catalogue import feed_statements, search_statements, store_statements
 from tumako.catalogue.delivery_fees import calculate_delivery_fee
 from tumako.catalogue.hours import calculate_opening_status
 from tumako.catalogue.models import StoreCategory
@@ -55,14 +55,14 @@ def list_stores(
     scope: Scope, limit: int, query: str = "", cursor: RankCursor | None = None
 ) -> Page[Payload]:
     """Return the nearest stores first, or with a `query` the best matches first."""
-    candidates = statements.STORE_SEARCHES if query else [statements.NEARBY_STORES]
+    candidates = store_statements.STORE_SEARCHES if query else [store_statements.NEARBY_STORES]
     parameters = scope.build_parameters() | build_query_parameters(query)
     page = fetch_first_match(candidates, parameters, limit, cursor, RankCursor)
     return Page([build_nearby_store(row) for row in page.items], page.next_cursor)
 
 
 def get_store(store_id: UUID, pin: Point) -> Payload:
-    rows = fetch_rows(statements.STORE_DETAIL, {"store_id": store_id, **pin._asdict()})
+    rows = fetch_rows(store_statements.STORE_DETAIL, {"store_id": store_id, **pin._asdict()})
     if not rows:
         raise NotFoundError("store", store_id)
     store = build_nearby_store(rows[0])
@@ -106,7 +106,7 @@ def search_products(
 
 
 def get_product(product_id: UUID) -> Payload:
-    rows = fetch_rows(statements.PRODUCT_DETAIL, {"product_id": product_id})
+    rows = fetch_rows(store_statements.PRODUCT_DETAIL, {"product_id": product_id})
     if not rows:
         raise NotFoundError("product", product_id)
     row = rows[0]

@@ -44,17 +44,17 @@ def select_newest_products(
     )
 
 
-def build_feed_cutoff(stores: CTE, *conditions: ColumnElement[bool]) -> ColumnElement[datetime]:
+def build_feed_cutoff(stores: CTE) -> ColumnElement[datetime]:
     """If one product from each store fills the page, no older product can be on it."""
-    newest = select_newest_products(stores, 1, *conditions)
+    newest = select_newest_products(stores, 1)
     times = select(newest.c.sort_key).join_from(stores, newest, true()).correlate(None)
     cutoff = times.order_by(newest.c.sort_key.desc()).offset(ROW_LIMIT - 1).limit(1)
     return func.coalesce(cutoff.scalar_subquery(), literal_column("'-infinity'"))
 
 
-def build_feed_statement(stores: CTE, *conditions: ColumnElement[bool]) -> Executable:
-    is_recent = Product.created_at >= build_feed_cutoff(stores, *conditions)
-    products = select_newest_products(stores, ROW_LIMIT, is_recent, *conditions)
+def build_feed_statement(stores: CTE) -> Executable:
+    is_recent = Product.created_at >= build_feed_cutoff(stores)
+    products = select_newest_products(stores, ROW_LIMIT, is_recent)
     return (
         select(products, stores)
         .join_from(stores, products, true())

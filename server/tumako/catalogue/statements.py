@@ -1,4 +1,4 @@
-"""The statements for stores and single products, and the parts that the feed and search share.
+"""The parameters, columns and filters that the store, feed and search statements share.
 
 These are the most frequent reads, so each statement is built once, takes bind parameters and
 selects columns instead of entities.
@@ -10,7 +10,6 @@ from typing import Any, NamedTuple
 from sqlalchemy import (
     ColumnElement,
     Double,
-    Executable,
     Integer,
     Select,
     SQLColumnExpression,
@@ -28,7 +27,6 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute
 
-from tumako.accounts.models import User
 from tumako.catalogue.models import Product, Store, StoreStatus
 
 # A rank is penalty * PENALTY_WEIGHT + distance in metres, so relevance sorts before distance.
@@ -42,18 +40,6 @@ CURSOR_ID = bindparam("cursor_id", type_=Uuid)
 PIN = (bindparam("lat", type_=Double), bindparam("lng", type_=Double))
 DISTANCE_METERS = cast(func.distance_meters(Store.lat, Store.lng, *PIN), Integer)
 
-STORE_COLUMNS = (
-    Store.id,
-    Store.vendor_id,
-    Store.name,
-    Store.category,
-    Store.status,
-    Store.logo_id,
-    Store.hours,
-    Store.rating_sum,
-    Store.rating_count,
-    select(User.verified).where(User.id == Store.vendor_id).label("verified"),
-)
 PRODUCT_COLUMNS = (
     Product.id,
     Product.name,
@@ -128,36 +114,3 @@ def build_rank_filter(
 ) -> ColumnElement[bool]:
     cursor = tuple_(bindparam("cursor_key", type_=Integer), CURSOR_ID)
     return CURSOR_ID.is_(None) | (tuple_(rank, id_column) > cursor)
-
-
-def build_store_list_statement(matcher: Matcher) -> Executable:
-    match = matcher(Store)
-    rank = (match.penalty * PENALTY_WEIGHT + DISTANCE_METERS).label("sort_key")
-    return (
-        select(*STORE_COLUMNS, DISTANCE_METERS.label("distance_meters"), rank)
-        .where(IS_CANDIDATE_STORE, IS_STORE_IN_RANGE)
-        .where(match.condition, build_rank_filter(rank, Store.id))
-        .order_by(rank, Store.id)
-        .limit(ROW_LIMIT)
-    )
-
-
-NEARBY_STORES = build_store_list_statement(match_all)
-STORE_SEARCHES = [build_store_list_statement(each) for each in (match_prefixes, match_trigrams)]
-STORE_DETAIL = select(
-    *STORE_COLUMNS, Store.lat, Store.lng, DISTANCE_METERS.label("distance_meters")
-).where(IS_REQUESTED_STORE)
-
-PRODUCT_DETAIL = (
-    select(
-        *STORE_COLUMNS,
-        Product.name.label("product_name"),
-        Product.description,
-        Product.photo_ids,
-        Product.price_ngwee,
-        Product.stock,
-    )
-    .join_from(Product, Store)
-    .where(Product.id == bindparam("product_id"), Product.is_listed)
-    .execution_options(prepare=True)
-)

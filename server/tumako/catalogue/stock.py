@@ -67,7 +67,10 @@ def reserve_stock(vendor_id: UUID, quantities: Mapping[UUID, int]) -> bool:
 
 
 def adjust_stock(vendor_id: UUID, deltas: Mapping[UUID, int]) -> bool:
-    """Add each delta to its product's stock, unless any stock would become negative."""
+    """Add each delta to its product's stock, unless any stock would become negative.
+
+    A `Product` that the session has already loaded keeps its previous `stock`.
+    """
     parameters = {"product_ids": list(deltas), "deltas": list(deltas.values())}
     store_id = db.session.connection().scalar(ADJUST_STOCK, parameters)
     if store_id is None:

@@ -11,6 +11,7 @@ from tumako.catalogue.hours_schemas import OpeningStatusSchema, WeeklyHoursSchem
 from tumako.catalogue.inventory import InventoryFilter
 from tumako.catalogue.models import StoreCategory, StoreStatus
 from tumako.catalogue.products import MAX_STOCK
+from tumako.catalogue.schemas import MAX_QUERY_LENGTH
 from tumako.core.paging import PageQuerySchema, PageSchema
 from tumako.core.schemas import (
     EnumField,
@@ -114,7 +115,7 @@ class VendorProductSchema(ResponseSchema):
 
 class InventoryQuerySchema(PageQuerySchema):
     inventory_filter = EnumField(InventoryFilter, load_default=InventoryFilter.ALL)
-    query = TextField(min_length=0, max_length=80, load_default="")
+    query = TextField(min_length=0, max_length=MAX_QUERY_LENGTH, load_default="")
 
 
 class InventoryCountsSchema(ResponseSchema):

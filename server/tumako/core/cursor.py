@@ -1,3 +1,5 @@
+"""The database cursor that every connection uses."""
+
 from typing import Any
 
 from psycopg import Cursor

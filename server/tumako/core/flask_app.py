@@ -1,4 +1,4 @@
-"""The application class, which omits the work that Flask would repeat on every request."""
+"""The application class, with its JSON provider and session interface."""
 
 from collections.abc import Callable
 from typing import Any

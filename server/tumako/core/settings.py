@@ -44,7 +44,7 @@ class ProductRules(BaseSettings):
     earner_fee_share_percent: int = 80
     catalogue_order_max_ngwee: int = 20_000_000
     low_stock_threshold: int = 5
-    # The product feed draws on this many of the nearest stores.
+    # The product feed, and a search with a short word, read this many of the nearest stores.
     feed_store_count: int = 50
     # Search reads this many of the nearest stores, and the others only if those have no match.
     search_store_count: int = 100

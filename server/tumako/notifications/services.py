@@ -57,12 +57,12 @@ def list_notifications(
 
 def list_unread_notifications(user_id: UUID) -> list[Notification]:
     """Return the newest page of unread notifications."""
-    statement = select(Notification).where(is_unread_by(user_id))
+    statement = select(Notification).where(build_unread_filter(user_id))
     return fetch_page(statement, Notification, DEFAULT_PAGE_SIZE).items
 
 
 def count_unread_notifications(user_id: UUID) -> int:
-    return db.session.execute(select(func.count()).where(is_unread_by(user_id))).scalar_one()
+    return db.session.execute(select(func.count()).where(build_unread_filter(user_id))).scalar_one()
 
 
 def mark_notifications_read(user_id: UUID, ids: list[UUID]) -> None:
@@ -81,10 +81,10 @@ def mark_matching_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
     """Reading a notification also cancels its SMS and any push retry."""
     db.session.connection().execute(
         update(Notification)
-        .where(is_unread_by(user_id), condition)
+        .where(build_unread_filter(user_id), condition)
         .values(read=True, push_due_at=None, sms_due_at=None)
     )
 
 
-def is_unread_by(user_id: UUID) -> ColumnElement[bool]:
+def build_unread_filter(user_id: UUID) -> ColumnElement[bool]:
     return (Notification.user_id == user_id) & ~Notification.read

@@ -81,6 +81,7 @@ def start_charge(
         msisdn=phone,
         amount_ngwee=payable.due_ngwee,
     )
+    # The view-only list serves the response, and does not add to the session.
     order.payments.append(payment)
     db.session.add(payment)
     enqueue_task(process_charge, payment.id, queue=provider)

@@ -8,20 +8,19 @@ from flask import Blueprint
 from sqlalchemy import ColumnElement, Select, Subquery, case, func, select
 
 from tumako.core.database import db
-from tumako.orders.enums import CapRaiseStatus, FailureResolution, OrderStatus, OrderType
-from tumako.orders.models import CapRaise, Order
+from tumako.orders.enums import CapRaiseStatus, OrderType
+from tumako.orders.models import IS_SETTLED_AS_DELIVERED, CapRaise, Order
 from tumako.payments.models import Payment, TransferStatus, Withdrawal
 from tumako.wallet.entries import AVAILABLE_AMOUNT
 from tumako.wallet.models import ENTRY_STATUS_BY_TRANSFER_STATUS, EntryKind, WalletTxn
 
 blueprint = Blueprint("ledger", __name__)
 
-IS_SETTLED = (Order.status == OrderStatus.DELIVERED) | (
-    Order.failure_resolution == FailureResolution.SETTLE_AS_DELIVERED
-)
 IS_HANDOVER = (Order.type == OrderType.REQUEST) & Order.courier_id.is_not(None)
 # From the fee rule, never as the remainder of the other amounts.
-PLATFORM_REVENUE = case((IS_SETTLED & ~IS_HANDOVER, Order.fee_ngwee - Order.earning_ngwee), else_=0)
+PLATFORM_REVENUE = case(
+    (IS_SETTLED_AS_DELIVERED & ~IS_HANDOVER, Order.fee_ngwee - Order.earning_ngwee), else_=0
+)
 IS_OPEN_CAP_RAISE = (CapRaise.order_id == Order.id) & (CapRaise.status == CapRaiseStatus.OPEN)
 # What the platform holds for an order until it closes.
 HELD_AMOUNT = case(

@@ -55,6 +55,7 @@ class OrderView:
 
     @property
     def events(self) -> list[OrderEvent]:
+        """A draft has none, which saves checkout a query."""
         return [] if self.order.status == OrderStatus.DRAFT else self.order.events
 
     @property

@@ -43,7 +43,7 @@ def record_manual_settlement(transfer: Transfer, settlement: ManualSettlement) -
 
 
 def flag_contradiction(transfer: Transfer) -> None:
-    """Alert the admin and block the user's withdrawals."""
+    """Alert the admin and block the user's wallet."""
     transfer.contradicted_at = get_now()
     user = lock_user(transfer.user_id)
     user.withdrawals_blocked_at = user.withdrawals_blocked_at or transfer.contradicted_at

@@ -168,6 +168,7 @@ def complete_transfer(transfer: Transfer, result: TransferResult) -> None:
     transfer.failure_reason = result.failure_reason
     transfer.completed_at = get_now()
     transfer.next_attempt_at = calculate_next_attempt_time(transfer)
+    # A transfer that completes in time has no alert, which saves most payments a statement.
     if transfer.completed_at - transfer.created_at >= get_settings().transfer_overdue_timeout:
         resolve_alerts(transfer.id, AlertKind.PAYMENT_OVERDUE, AlertKind.WITHDRAWAL_OVERDUE)
 

@@ -14,8 +14,7 @@ from tumako.core.paging import Cursor, Page, fetch_page
 from tumako.core.periods import calculate_trend
 from tumako.core.schemas import Payload
 from tumako.orders.enums import ACTIVE_STATUSES
-from tumako.orders.ledger import IS_SETTLED
-from tumako.orders.models import Order
+from tumako.orders.models import IS_SETTLED_AS_DELIVERED, Order
 from tumako.referrals.availability import get_availability
 from tumako.referrals.models import ReferralLink
 from tumako.wallet.models import EntryReason, EntryStatus, WalletTxn
@@ -49,7 +48,7 @@ def build_commission_filter(promoter_id: UUID) -> ColumnElement[bool]:
 
 
 def select_order_totals(promoter_id: UUID) -> Select[int, int]:
-    is_counted = IS_AWAITING_DELIVERY | IS_SETTLED
+    is_counted = IS_AWAITING_DELIVERY | IS_SETTLED_AS_DELIVERED
     return select(*ORDER_COLUMNS).where(Order.promoter_id == promoter_id, is_counted)
 
 

@@ -12,14 +12,13 @@ from tumako.core.database import db
 from tumako.core.periods import calculate_trend, get_recent_period
 from tumako.core.queries import has_row
 from tumako.core.schemas import Payload
-from tumako.orders.ledger import IS_SETTLED
-from tumako.orders.models import Order, OrderItem
+from tumako.orders.models import IS_SETTLED_AS_DELIVERED, Order, OrderItem
 
 TOP_PRODUCT_COUNT = 5
 
 
 def build_sales_report(vendor_id: UUID, day_count: int) -> Payload:
-    is_own_sale = (Order.vendor_id == vendor_id) & IS_SETTLED
+    is_own_sale = (Order.vendor_id == vendor_id) & IS_SETTLED_AS_DELIVERED
     is_in_period = get_recent_period(day_count).build_filter(Order.closed_at)
     store = get_own_store(vendor_id)
     return {

@@ -1,6 +1,7 @@
 from tumako.orders.models.order import (
     HAS_BUSY_COURIER,
     HAS_BUSY_SHOPPER,
+    IS_SETTLED_AS_DELIVERED,
     PARTY_ID_COLUMNS,
     Order,
     OrderOrRow,
@@ -10,6 +11,7 @@ from tumako.orders.models.parts import CapRaise, OrderEvent, OrderItem, Receipt
 __all__ = [
     "HAS_BUSY_COURIER",
     "HAS_BUSY_SHOPPER",
+    "IS_SETTLED_AS_DELIVERED",
     "PARTY_ID_COLUMNS",
     "CapRaise",
     "Order",

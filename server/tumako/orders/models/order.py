@@ -176,6 +176,9 @@ HAS_BUSY_SHOPPER = Order.abandoned_at.is_(None) & Order.status.in_(
 )
 HAS_BUSY_COURIER = Order.abandoned_at.is_(None) & Order.closed_at.is_(None)
 IS_OFFERED = Order.offered_at.is_not(None)
+IS_SETTLED_AS_DELIVERED = (Order.status == OrderStatus.DELIVERED) | (
+    Order.failure_resolution == FailureResolution.SETTLE_AS_DELIVERED
+)
 PARTY_ID_COLUMNS = (Order.customer_id, Order.vendor_id, Order.shopper_id, Order.courier_id)
 
 Index("uq_orders_busy_shopper", Order.shopper_id, unique=True, postgresql_where=HAS_BUSY_SHOPPER)

@@ -5,14 +5,7 @@ from uuid import UUID
 from tumako.accounts.authentication import create_protected_blueprint, get_caller_id
 from tumako.core.geo import Point
 from tumako.core.schemas import Payload, PinSchema
-from tumako.orders import (
-    cancellation,
-    cap_raises,
-    checkout,
-    delivery,
-    shopping,
-    shopping_requests,
-)
+from tumako.orders import cancellation, cap_raises, checkout, delivery, shopping, shopping_requests
 from tumako.orders.models import Order
 from tumako.orders.routes.decorators import respond_with_order
 from tumako.orders.schemas.inputs import (
@@ -23,9 +16,7 @@ from tumako.orders.schemas.inputs import (
     ShoppingRequestSchema,
     SubstituteAnswerSchema,
 )
-from tumako.orders.schemas.offers import (
-    ShopperAvailabilitySchema,
-)
+from tumako.orders.schemas.offers import ShopperAvailabilitySchema
 from tumako.orders.schemas.orders import RequestQuoteSchema
 
 blueprint = create_protected_blueprint("customer_orders", __name__)

@@ -8,11 +8,7 @@ from tumako.core.schemas import Payload
 from tumako.orders import couriers, jobs, offers, positions, work
 from tumako.orders.models import Order
 from tumako.orders.routes.decorators import respond_with_order
-from tumako.orders.schemas.offers import (
-    OfferListSchema,
-    OfferQuerySchema,
-    PositionResultSchema,
-)
+from tumako.orders.schemas.offers import OfferListSchema, OfferQuerySchema, PositionResultSchema
 from tumako.orders.schemas.work import WorkSummarySchema
 from tumako.presence.schemas import PositionUpdateSchema
 

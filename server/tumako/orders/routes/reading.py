@@ -9,13 +9,8 @@ from tumako.core.paging import Page
 from tumako.core.schemas import Payload
 from tumako.media.responses import IMAGE_CONTENT_TYPE, build_image_response
 from tumako.media.schemas import IMAGE_SCHEMA, ImageQuerySchema
-from tumako.orders import (
-    listing,
-    visibility,
-)
-from tumako.orders.schemas.inputs import (
-    OrderQuerySchema,
-)
+from tumako.orders import listing, visibility
+from tumako.orders.schemas.inputs import OrderQuerySchema
 from tumako.orders.schemas.orders import OrderPageSchema, OrderSchema
 
 blueprint = create_protected_blueprint("orders", __name__)

@@ -4,13 +4,7 @@ from uuid import UUID
 
 from tumako.accounts.authentication import create_protected_blueprint, get_caller_id
 from tumako.core.schemas import Payload
-from tumako.orders import (
-    cancellation,
-    cap_raises,
-    jobs,
-    receipts,
-    shopping,
-)
+from tumako.orders import cancellation, cap_raises, jobs, receipts, shopping
 from tumako.orders.models import Order
 from tumako.orders.routes.decorators import respond_with_order, respond_without_order
 from tumako.orders.schemas.inputs import (
