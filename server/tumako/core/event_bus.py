@@ -30,7 +30,7 @@ class RedisEventBus(PubSubManager, IndexedRoomManager):  # type: ignore[misc]
     """
 
     def __init__(self, redis_url: str, channel: str) -> None:
-        super().__init__(channel=channel)
+        PubSubManager.__init__(self, channel=channel)
         self._redis = Redis.from_url(redis_url, **REDIS_SOCKET_OPTIONS)
         self._publish_resume_time = 0.0
         self._subscribed = Event()
