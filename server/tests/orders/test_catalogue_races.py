@@ -5,7 +5,9 @@ from tests.fakes.mobile_money import ProviderMode
 from tests.support.catalogue import create_product, get_stock
 from tests.support.catalogue_orders import create_catalogue_order
 from tests.support.client import get_error, run_concurrently
+from tests.support.clock import advance_time
 from tests.support.database import list_rows
+from tests.support.money import pay_order
 from tests.support.orders import MOBILE_MONEY, get_balances, get_order, post_action
 from tumako.core.database import run_in_transaction
 from tumako.orders.charges import process_charge
@@ -66,6 +68,20 @@ def test_30_charges_succeeding_at_once_for_3_units_refund_27(
     assert close_reasons == {("placed", None): 3, ("cancelled", "out_of_stock"): 27}
     assert sum(get_balances(customer)[0] for customer, _ in drafts) == 27 * TOTAL_NGWEE
     assert (get_stock(product_id), list_mismatches()) == (0, [])
+
+
+def test_order_with_one_sold_out_line_takes_no_stock(customer, stranger, vendor, provider):
+    scarce_id, plentiful_id = create_product(vendor, stock=1), create_product(vendor, stock=5)
+    provider.set_mode(ProviderMode.SLOW)
+    order_id = create_catalogue_order(customer, vendor, "draft", {scarce_id: 1, plentiful_id: 2})
+    pay_order(customer, order_id)
+    provider.set_mode(ProviderMode.SUCCEED)
+    create_catalogue_order(stranger, vendor, "placed", {scarce_id: 1})
+
+    advance_time(minutes=5)
+
+    assert get_order(customer, order_id)["closeReason"] == "out_of_stock"
+    assert (get_stock(scarce_id), get_stock(plentiful_id)) == (0, 5)
 
 
 def test_carts_in_opposite_order_do_not_deadlock(create_client, vendor):
