@@ -11,7 +11,7 @@
       {% block content %}{% endblock %}
     </section>
     <p class="muted">
-      Need help? Call <a href="tel:{{ support_phone }}">{{ support_phone }}</a>
+      Need help? Call <a href="tel:{{ support_phone }}">{{ support_phone | phone }}</a>
       or write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.
     </p>
   </main>
