@@ -76,6 +76,25 @@ test('follows a confirmed withdrawal until it is paid', async () => {
   ]);
 });
 
+test('suggests the account of the last paid withdrawal', async () => {
+  fakeApi.stub('GET /wallet/transactions', {
+    items: [
+      buildWithdrawalEntry('failed', { msisdn: '+260977000111' }),
+      buildWithdrawalEntry('paid', { provider: 'mtn', msisdn: '+260966123456' }),
+      buildWithdrawalEntry('paid'),
+    ],
+    nextCursor: null,
+  });
+  await renderWithdrawal();
+
+  await sendWithdrawal();
+  await screen.findByText('Sending K200');
+
+  expect(fakeApi.getRequestBodies(WITHDRAW_ROUTE)).toMatchObject([
+    { provider: 'mtn', phone: '+260966123456' },
+  ]);
+});
+
 test('explains a failed withdrawal and keeps its input for a retry', async () => {
   await renderWithdrawal();
   await sendWithdrawal();

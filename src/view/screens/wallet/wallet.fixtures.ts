@@ -39,7 +39,10 @@ export function buildEntry(overrides: Partial<WalletTxn> = {}): WalletTxn {
   };
 }
 
-export function buildWithdrawalEntry(status: WalletTxn['status']): WalletTxn {
+export function buildWithdrawalEntry(
+  status: WalletTxn['status'],
+  overrides: Partial<WalletTxn['withdrawal']> = {},
+): WalletTxn {
   return buildEntry({
     id: 'entry-2',
     kind: 'withdrawal',
@@ -56,6 +59,7 @@ export function buildWithdrawalEntry(status: WalletTxn['status']): WalletTxn {
       externalRef: status === 'paid' ? 'MP240108' : null,
       failureReason: status === 'failed' ? 'number_not_registered' : null,
       completedAt: status === 'pending' ? null : CREATED_AT,
+      ...overrides,
     },
   });
 }
