@@ -13,6 +13,7 @@ export const illustrations = {
   chat: require('@lobehub/fluent-emoji-3d/assets/1f4ac.webp'),
   check: require('@lobehub/fluent-emoji-3d/assets/2705.webp'),
   clipboard: require('@lobehub/fluent-emoji-3d/assets/1f4cb.webp'),
+  coin: require('@lobehub/fluent-emoji-3d/assets/1fa99.webp'),
   compass: require('@lobehub/fluent-emoji-3d/assets/1f9ed.webp'),
   dress: require('@lobehub/fluent-emoji-3d/assets/1f457.webp'),
   fish: require('@lobehub/fluent-emoji-3d/assets/1f41f.webp'),

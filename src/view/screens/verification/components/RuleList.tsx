@@ -8,7 +8,7 @@ import type { Artwork } from '@/view/elements';
 type Topic = AssessmentQuestion['topic'];
 
 const TOPIC_ARTWORK: Record<Topic, Artwork> = {
-  budget_cap: { illustration: 'moneyBag', tone: 'warning' },
+  budget_cap: { illustration: 'coin', tone: 'warning' },
   receipts: { illustration: 'receipt', tone: 'accent' },
   substitutes: { illustration: 'basket', tone: 'success' },
   medicine: { illustration: 'pill', tone: 'purple' },

@@ -14,7 +14,7 @@ import { PendingMark, RESULT_MARK_SIZE, ResultHeading } from './ResultHeading';
 import { WithdrawalFailureBanner } from './WithdrawalFailureBanner';
 
 const MARKS = {
-  pending: <PendingMark illustration="moneyWings" />,
+  pending: <PendingMark illustration="coin" />,
   paid: <SuccessMark size={RESULT_MARK_SIZE} />,
   failed: <IconTile icon={Undo2} tone="danger" size={RESULT_MARK_SIZE} round />,
 };
