@@ -68,6 +68,16 @@ test('promises no alert for new requests without a connection', async () => {
   expect(screen.getByText('New jobs can’t reach you')).toBeOnTheScreen();
 });
 
+test('does not claim to be online without a connection', async () => {
+  const { services } = await renderHome();
+  await screen.findByText('You’re online');
+
+  await setConnected(services, false);
+
+  expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+  expect(screen.queryByText('You’re online')).toBeNull();
+});
+
 test('does not claim to share the position for a job without the permission', async () => {
   stubWorkSummary(WITH_JOB);
   const services = createFakeServices();

@@ -92,8 +92,14 @@ function OnlineStatus({ updatedAt }: Pick<PresenceHeroProps, 'updatedAt'>): Reac
   const sharedAt = Math.max(acknowledgedAt, new Date(updatedAt ?? 0).getTime());
   // A line that wraps as the age grows would move the offers below it.
   const sharedKey = useIsCompactLayout() ? 'hero.sharedShort' : 'hero.shared';
-  const isStale = !useIsOnline() || now.getTime() - sharedAt > STALE_POSITION_SECONDS * 1000;
+  const isConnected = useIsOnline();
+  const isStale = now.getTime() - sharedAt > STALE_POSITION_SECONDS * 1000;
 
+  if (!isConnected) {
+    return (
+      <Status dotColor="gold" title={t('hero.reconnecting')} detail={t('hero.disconnected')} />
+    );
+  }
   return (
     <Status
       dotColor={isStale ? 'gold' : 'online'}
