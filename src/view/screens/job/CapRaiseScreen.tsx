@@ -4,7 +4,16 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BillRow, Button, Card, ChipRow, Divider, Note, Screen } from '@/design-system';
+import {
+  BillRow,
+  Button,
+  Card,
+  ChipRow,
+  Divider,
+  Note,
+  Screen,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useAppNavigation, useUnsavedChangesGuard, type RootScreenProps } from '@/navigation';
 import { requestCapRaiseAction } from '@/shared/api/job';
 import { useAppDispatch } from '@/shared/redux';
@@ -36,6 +45,10 @@ function CapRaiseForm({ job, totalNgwee }: JobProps & { totalNgwee: number }): R
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const maxCapNgwee = useMaxCap();
+  // A compact row would clip its last chip from "+K200" to "+K20".
+  const presetsNgwee = useIsCompactLayout()
+    ? INCREASE_PRESETS_NGWEE.slice(0, -1)
+    : INCREASE_PRESETS_NGWEE;
   const { capNgwee } = calculateTotals(job);
   const name = getFirstName(job.customer);
   const { control, handleSubmit, setValue, formState } = useForm({
@@ -89,7 +102,7 @@ function CapRaiseForm({ job, totalNgwee }: JobProps & { totalNgwee: number }): R
       />
       <ChipRow
         label={t('capRaise.presets')}
-        options={INCREASE_PRESETS_NGWEE.map(value => ({ value, label: formatSignedKwacha(value) }))}
+        options={presetsNgwee.map(value => ({ value, label: formatSignedKwacha(value) }))}
         value={increaseNgwee}
         onChange={applyPreset}
       />

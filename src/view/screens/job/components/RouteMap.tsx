@@ -7,6 +7,9 @@ import { useDeviceServices, type MapMarker } from '@/services';
 import { useAppSelector } from '@/shared/redux';
 import { formatDistance, getDistanceMeters } from '@/shared/utils';
 
+/** Keeps the markers below the distance badge. */
+const MAP_INSETS = { top: spacing.xxl, bottom: 0 };
+
 /** The point to reach, the user's last shared position and the distance between them. */
 export function RouteMap({ target }: { target: MapMarker }): ReactNode {
   const { t } = useTranslation('job');
@@ -25,6 +28,7 @@ export function RouteMap({ target }: { target: MapMarker }): ReactNode {
     <View style={styles.frame}>
       <map.MarkerMap
         markers={markers}
+        insets={MAP_INSETS}
         colorScheme={colorScheme}
         accessibilityLabel={t('route.map')}
         style={StyleSheet.absoluteFill}
@@ -44,7 +48,7 @@ export function RouteMap({ target }: { target: MapMarker }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    height: 200,
+    height: 216,
     borderColor: colors.border,
     borderRadius: radii.card,
     borderWidth: 1,
