@@ -91,8 +91,8 @@ function ReceiptContent({ receipt }: { receipt: DigitalReceipt }): ReactNode {
               <Text role="heading" variant="label">
                 {title}
               </Text>
-              {lines.map((line, index) => (
-                <BillRow key={index} {...line} />
+              {lines.map(({ details, ...line }, index) => (
+                <BillRow key={index} {...line} description={details?.join('\n')} />
               ))}
             </Stack>
             <Divider dashed />

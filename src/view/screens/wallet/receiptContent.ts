@@ -8,7 +8,7 @@ import { getEntryTitle } from './entries';
 interface ReceiptLine {
   label: string;
   value: string;
-  description?: string;
+  details?: string[];
 }
 
 interface ReceiptSection {
@@ -21,17 +21,17 @@ const t = i18n.getFixedT(null, 'wallet');
 function buildItemLine(item: OrderItem): ReceiptLine {
   const { name, quantity, priceNgwee, status, substituteName } = item;
   if (status === 'missing' || status === 'substitute_declined') {
-    return { label: name, value: '', description: t('receipt.notBought') };
+    return { label: name, value: '', details: [t('receipt.notBought')] };
   }
   if (priceNgwee === null || status === 'substitute_proposed') {
     return { label: name, value: '' };
   }
   const value = formatKwacha(priceNgwee * quantity);
   if (status === 'substituted' && substituteName) {
-    return { label: substituteName, value, description: t('receipt.insteadOf', { name }) };
+    return { label: substituteName, value, details: [t('receipt.insteadOf', { name })] };
   }
   const unitPrice = t('receipt.unitPrice', { amount: formatKwacha(priceNgwee) });
-  return { label: formatItemName(item), value, description: quantity > 1 ? unitPrice : undefined };
+  return { label: formatItemName(item), value, details: quantity > 1 ? [unitPrice] : undefined };
 }
 
 function buildChargeLines({ order, state, totalNgwee }: DigitalReceipt): ReceiptLine[] {
@@ -53,9 +53,9 @@ function buildPaymentLine(payment: ReceiptPayment): ReceiptLine {
   return {
     label: provider ? t(`providers.${provider}`) : t('receipt.wallet'),
     value: formatKwacha(payment.amountNgwee),
-    description: [msisdn && maskPhone(msisdn), formatDateTime(payment.paidAt), reference]
-      .filter(Boolean)
-      .join(' · '),
+    details: [msisdn && maskPhone(msisdn), formatDateTime(payment.paidAt), reference].filter(
+      detail => detail !== null,
+    ),
   };
 }
 
@@ -63,7 +63,7 @@ function buildRefundLine(refund: WalletTxn): ReceiptLine {
   return {
     label: getEntryTitle(refund),
     value: formatKwacha(-refund.amountNgwee),
-    description: `${formatDateTime(refund.createdAt)} · ${t('receipt.toWallet')}`,
+    details: [formatDateTime(refund.createdAt), t('receipt.toWallet')],
   };
 }
 
@@ -96,8 +96,8 @@ export function getNetPaidLabel(receipt: DigitalReceipt): string {
   return t(isCustomerCopy(receipt) ? 'receipt.netPaid' : 'receipt.customerPaid');
 }
 
-function formatLine({ label, value, description }: ReceiptLine): string {
-  return `${label}${value ? `: ${value}` : ''}${description ? ` (${description})` : ''}`;
+function formatLine({ label, value, details }: ReceiptLine): string {
+  return `${label}${value ? `: ${value}` : ''}${details ? ` (${details.join(' · ')})` : ''}`;
 }
 
 export function formatReceiptText(receipt: DigitalReceipt): string {

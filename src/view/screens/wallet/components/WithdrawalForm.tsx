@@ -135,8 +135,9 @@ export function WithdrawalForm({ header, wallet, onRequested }: WithdrawalFormPr
         <Stack gap="sm">
           <BillRow label={t('withdrawal.available')} value={formatKwacha(availableNgwee)} />
           <BillRow
-            label={t('withdrawal.dailyLimit', { limit: formatKwacha(dailyMaxNgwee) })}
-            value={t('withdrawal.remainingToday', { amount: formatKwacha(remainingTodayNgwee) })}
+            label={t('withdrawal.remainingToday')}
+            description={t('withdrawal.dailyLimit', { limit: formatKwacha(dailyMaxNgwee) })}
+            value={formatKwacha(remainingTodayNgwee)}
           />
           <ProgressBar
             label={t('withdrawal.limitUsed')}
