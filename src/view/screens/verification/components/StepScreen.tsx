@@ -3,7 +3,15 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, IconButton, Screen, Stack, StepIndicator, Text } from '@/design-system';
+import {
+  Header,
+  IconButton,
+  Screen,
+  Stack,
+  StepIndicator,
+  Text,
+  useIsCompactLayout,
+} from '@/design-system';
 import { useAppNavigation } from '@/navigation';
 
 import type { StepProps } from '../steps/types';
@@ -26,6 +34,7 @@ export function StepScreen({
 }: StepScreenProps): ReactNode {
   const { t } = useTranslation(['verification', 'common']);
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const progress = { step: flow.stepNumber, stepCount: flow.stepCount };
 
   usePreventRemove(true, ({ data: { action } }) =>
@@ -36,7 +45,7 @@ export function StepScreen({
     <Screen
       header={
         <Header
-          title={t(`titles.${flow.purpose}`)}
+          title={t(`titles.${isCompact ? 'short' : flow.purpose}`)}
           subtitle={t('common:stepProgress', progress)}
           onBack={onBack}
           trailing={
