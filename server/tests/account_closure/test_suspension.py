@@ -4,6 +4,7 @@ from tests.support.database import get_row
 from tests.support.jobs import create_assigned_request
 from tests.support.notifications import list_open_alert_kinds
 from tests.support.orders import create_accepted_request, create_shopping_request, get_order
+from tests.support.suspension import suspend_during_deletion_request
 from tumako.accounts.models import User
 from tumako.catalogue.models import Store
 from tumako.presence.models import ShopperPresence
@@ -63,6 +64,15 @@ def test_an_earlier_deletion_request_does_not_end_a_suspension(customer, shopper
     advance_time(minutes=1)
 
     assert not get_row(User, id=shopper.user_id).is_deleted
+
+
+def test_a_deletion_request_in_flight_does_not_end_a_suspension(customer, console, monkeypatch):
+    suspend_during_deletion_request(console, monkeypatch)
+
+    response = customer.put("/me/deletion")
+
+    assert get_row(User).deletion_requested_at is None
+    assert response.json["code"] == "account_suspended"
 
 
 def test_an_admin_lifts_a_suspension(customer, console):

@@ -3,6 +3,7 @@ import pytest
 from tests.support.database import get_row, list_rows
 from tests.support.money import fund_wallet
 from tests.support.sms import extract_code, record_sms
+from tests.support.suspension import suspend_during_deletion_request
 from tumako.accounts.models import User
 from tumako.core.context import get_now
 
@@ -51,6 +52,15 @@ def test_a_suspended_account_is_referred_to_support(create_client, submit_reques
 
     assert "suspended" in submit_request(client.phone)
     assert get_row(User).deletion_requested_at is None
+
+
+def test_a_suspension_during_the_request_refuses_it(customer, console, submit_request, monkeypatch):
+    suspend_during_deletion_request(console, monkeypatch)
+
+    page_text = submit_request(customer.phone)
+
+    assert get_row(User).deletion_requested_at is None
+    assert "suspended" in page_text
 
 
 def test_a_wrong_code_requests_nothing(customer, anonymous, sms_texts):

@@ -10,7 +10,13 @@ from sqlalchemy import select
 from tumako.account_closure.blockers import DeletionBlockers, find_blockers
 from tumako.account_closure.erasure import erase_user
 from tumako.accounts.models import IS_AWAITING_DELETION, User
-from tumako.accounts.services import ACCOUNT_UPDATED, ensure_not_deleted, get_user, lock_user
+from tumako.accounts.services import (
+    ACCOUNT_UPDATED,
+    ensure_not_deleted,
+    ensure_not_suspended,
+    get_user,
+    lock_user,
+)
 from tumako.catalogue.stores import pause_store
 from tumako.core.context import get_gateways, get_now
 from tumako.core.database import db, run_after_commit
@@ -88,6 +94,13 @@ def request_deletion(user_id: UUID) -> User:
     ACCOUNT_UPDATED.emit_to_users([user_id], user)
     enqueue_task(complete_deletion, user_id)
     return user
+
+
+def request_own_deletion(user_id: UUID) -> User:
+    """Deletion frees the number, so only an admin may request it for a suspended user."""
+    locked_user = request_deletion(user_id)
+    ensure_not_suspended(locked_user)
+    return locked_user
 
 
 def cancel_deletion(user_id: UUID) -> User:

@@ -19,7 +19,7 @@ def get_deletion_state() -> deletion.DeletionState:
 @blueprint.output(DeletionStateSchema)
 def request_deletion() -> deletion.DeletionState:
     """Request deletion. The worker erases the account as soon as nothing blocks it."""
-    return deletion.get_deletion_state(deletion.request_deletion(get_caller_id()).id)
+    return deletion.get_deletion_state(deletion.request_own_deletion(get_caller_id()).id)
 
 
 @blueprint.delete("/me/deletion")

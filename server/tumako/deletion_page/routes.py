@@ -9,7 +9,7 @@ from sqlalchemy import select
 from wtforms import Field, StringField, TelField
 
 from tumako.account_closure.blockers import find_blockers
-from tumako.account_closure.deletion import request_deletion
+from tumako.account_closure.deletion import request_own_deletion
 from tumako.accounts import sign_in
 from tumako.accounts.models import User
 from tumako.accounts.rate_limits import limit_codes_per_phone, limit_sign_ins_per_ip
@@ -18,7 +18,7 @@ from tumako.admin.actions import ConsoleForm
 from tumako.admin.console import add_security_headers
 from tumako.core.context import get_settings
 from tumako.core.database import db
-from tumako.core.errors import ApiError
+from tumako.core.errors import ApiError, ForbiddenError
 
 ERROR_MESSAGES = {
     "code_expired": "That code has expired. Ask for a new one.",
@@ -68,6 +68,11 @@ def handle_rate_limit(_error: RateLimitExceeded) -> tuple[str, int]:
     return render_field_error(form, form.phone, "rate_limited", 429)
 
 
+@blueprint.errorhandler(ForbiddenError)
+def handle_suspended_account(_error: ForbiddenError) -> str:
+    return render_step("refusal", is_suspended=True)
+
+
 @limit_codes_per_phone
 def send_limited_code(phone: str) -> None:
     sign_in.send_sign_in_code(phone)
@@ -106,7 +111,6 @@ def confirm_deletion() -> ResponseReturnValue:
         return render_field_error(form, form.code, error.code, error.status_code)
 
     user = db.session.scalar(select(User).filter_by(phone=credentials["phone"]))
-    # Deletion frees the number, which would end a suspension. An admin decides those requests.
-    if user is None or user.suspended_at:
-        return render_step("refusal", is_suspended=user is not None)
-    return render_step("result", blockers=find_blockers(request_deletion(user.id)))
+    if user is None:
+        return render_step("refusal", is_suspended=False)
+    return render_step("result", blockers=find_blockers(request_own_deletion(user.id)))
