@@ -106,6 +106,34 @@ def test_page_then_app_is_one_click_after_a_new_account_claimed_that_page_click(
     assert get_click_count(promoter) == 2
 
 
+def test_own_page_click_is_not_subtracted_after_claiming_another(
+    app, browser, promoter, create_client, code, clock
+):
+    page_click_id = browser.get_page_click_id(code)
+    clock.advance(minutes=1)
+    Browser(app).open_page(code)
+    clock.advance(minutes=5)
+    new_user = create_client()
+    open_link(new_user, code)
+
+    open_link(new_user, code, pageClickId=page_click_id)
+
+    assert get_click_count(promoter) == 2
+
+
+def test_own_page_click_from_days_before_sign_up_is_subtracted(
+    browser, promoter, create_client, code, clock
+):
+    page_click_id = browser.get_page_click_id(code)
+    clock.advance(days=2)
+    new_user = create_client()
+    open_link(new_user, code)
+
+    open_link(new_user, code, pageClickId=page_click_id)
+
+    assert get_click_count(promoter) == 1
+
+
 def test_new_account_claims_only_one_page_click(app, promoter, vendor, create_client, code, clock):
     codes = [code, code, create_link(promoter, create_product(vendor, commission_pct=10))]
     for each_code in codes:

@@ -1,9 +1,9 @@
 """Counts one click for each person who opens a link, through its web page, the app or both."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, ScalarSelect, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tumako.accounts.models import UserSession
@@ -33,29 +33,45 @@ def record_app_click(
     is_first_click = bool(
         db.session.scalar(statement.on_conflict_do_nothing().returning(AccountClick.link_id))
     )
-    has_page_click = bool(page_click_id) and claim_page_click(link, PageClick.id == page_click_id)
-    if is_first_click and not has_page_click:
-        is_recent = PageClick.created_at > get_now() - age - INSTALLATION_WINDOW
-        if page_click_id:
-            # `claim_click_before_sign_in` took it for another user, whose own page click remains.
-            has_page_click = claim_page_click(link, is_recent)
-        else:
-            has_page_click = claim_click_before_sign_in(link, user_id, is_recent)
+    if is_first_click:
+        has_page_click = claim_for_first_click(link, user_id, page_click_id, age)
+    else:
+        has_page_click = claim_for_repeated_click(link, user_id, page_click_id)
     is_counted = is_first_click and user_id != link.promoter_id
     adjust_click_count(link, int(is_counted) - int(has_page_click))
 
 
-def claim_click_before_sign_in(
-    link: ReferralLink, user_id: UUID, is_recent: ColumnElement[bool]
+def claim_for_first_click(
+    link: ReferralLink, user_id: UUID, page_click_id: UUID | None, age: timedelta
 ) -> bool:
-    """A person who installs the app and opens the link again arrives without a page click id.
+    """A person who installs the app and opens the link again arrives without `page_click_id`.
 
     An account's first link is therefore taken to be one whose page they saw before signing in.
     """
+    is_recent = PageClick.created_at > get_now() - age - INSTALLATION_WINDOW
+    if page_click_id:
+        # If a user without an id has claimed this page click, their own remains instead.
+        is_own = PageClick.id == page_click_id
+        return claim_page_click(link, is_own) or claim_page_click(link, is_recent)
     if has_row(AccountClick.user_id == user_id, AccountClick.link_id != link.id):
         return False
-    signed_in_at = select(func.max(UserSession.created_at)).where(UserSession.user_id == user_id)
-    return claim_page_click(link, is_recent, PageClick.created_at < signed_in_at.scalar_subquery())
+    return claim_page_click(link, is_recent, PageClick.created_at < select_sign_in_time(user_id))
+
+
+def claim_for_repeated_click(link: ReferralLink, user_id: UUID, page_click_id: UUID | None) -> bool:
+    """Skip a page click from just before sign-in: the first click claimed another instead."""
+    if page_click_id is None:
+        return False
+    signed_in_at = select_sign_in_time(user_id)
+    precedes_sign_in = (PageClick.created_at < signed_in_at) & (
+        PageClick.created_at > signed_in_at - INSTALLATION_WINDOW
+    )
+    return claim_page_click(link, PageClick.id == page_click_id, ~precedes_sign_in)
+
+
+def select_sign_in_time(user_id: UUID) -> ScalarSelect[datetime]:
+    statement = select(func.max(UserSession.created_at)).where(UserSession.user_id == user_id)
+    return statement.scalar_subquery()
 
 
 def claim_page_click(link: ReferralLink, *conditions: ColumnElement[bool]) -> bool:
