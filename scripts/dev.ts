@@ -13,7 +13,7 @@ const { API_PORT = '8000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = proces
 const apiUrl = `http://localhost:${API_PORT}`;
 const POETRY_RUN = 'poetry -C server run';
 
-const { status } = spawnSync(`${POETRY_RUN} python -m dev.database create`, {
+const { status } = spawnSync(`${POETRY_RUN} python -m dev.prepare`, {
   shell: true,
   stdio: 'inherit',
 });

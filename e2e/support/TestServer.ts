@@ -8,7 +8,7 @@ import { getTestDatabase, TEMPLATE_DATABASE } from './environment';
 import { listenOnLoopback } from './previewServer';
 import {
   hasExited,
-  runDatabaseCommand,
+  runPythonModule,
   runFlaskCommand,
   startPythonModule,
   stopProcess,
@@ -47,14 +47,14 @@ export class TestServer {
   }
 
   async start(): Promise<void> {
-    await runDatabaseCommand(this.databaseUrl, 'create', '--template', TEMPLATE_DATABASE.name);
+    await runPythonModule(this.databaseUrl, 'dev.database', 'copy', TEMPLATE_DATABASE.name);
     this.workerProcess = this.startProcess(WORKER_COMMAND);
     await this.startApi();
   }
 
   async stop(): Promise<void> {
     await Promise.all([this.stopApi(), stopProcess(this.workerProcess, 'SIGTERM')]);
-    await runDatabaseCommand(this.databaseUrl, 'drop');
+    await runPythonModule(this.databaseUrl, 'dev.database', 'drop');
   }
 
   /** Starts the API unless it is running, and resolves once it answers. */

@@ -8,7 +8,7 @@ import {
   SERVER_DIRECTORY,
   TEMPLATE_DATABASE,
 } from './environment';
-import { runCommand, runDatabaseCommand } from './processes';
+import { runCommand, runPythonModule } from './processes';
 
 const PREVIEW_SOURCES = ['src', 'dev', 'babel.config.js', 'package-lock.json'];
 const SERVER_SOURCES = ['server/tumako', 'server/dev', 'server/migrations', 'server/tests/fakes'];
@@ -55,8 +55,8 @@ function buildTemplateDatabase(): Promise<void> {
   // The seed's history ends on the day of seeding.
   const digest = `${calculateDigest(SERVER_SOURCES)} ${new Date().toDateString()}`;
   return buildIfChanged(path.join(SERVER_DIRECTORY, 'var', name), digest, async () => {
-    await runDatabaseCommand(url, 'drop');
-    await runDatabaseCommand(url, 'create');
+    await runPythonModule(url, 'dev.database', 'drop');
+    await runPythonModule(url, 'dev.prepare');
   });
 }
 

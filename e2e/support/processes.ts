@@ -15,10 +15,10 @@ function getPythonOptions(environment: Environment): Pick<SpawnOptions, 'cwd' | 
   return { cwd: SERVER_DIRECTORY, env: { ...process.env, ...environment } };
 }
 
-/** Runs `python -m dev.database` on the database at `databaseUrl`. */
-export async function runDatabaseCommand(databaseUrl: string, ...command: string[]): Promise<void> {
+/** Runs `python -m` with `command` on the database at `databaseUrl`. */
+export async function runPythonModule(databaseUrl: string, ...command: string[]): Promise<void> {
   const options = getPythonOptions({ DATABASE_URL: databaseUrl });
-  await runCommand(PYTHON_PATH, ['-m', 'dev.database', ...command], options);
+  await runCommand(PYTHON_PATH, ['-m', ...command], options);
 }
 
 /** Runs a `flask` command on the database at `databaseUrl`, and resolves to its output. */
