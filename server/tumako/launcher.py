@@ -18,7 +18,9 @@ eventlet.monkey_patch()
 
 import gc
 import signal
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
+from contextlib import nullcontext
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import eventlet.wsgi
 from eventlet import tpool
@@ -26,8 +28,10 @@ from flask import Flask
 
 from tumako.core.context import Concurrency
 from tumako.core.events import socketio
+from tumako.orders.routes.offers import POSITION_PATH
 
 MAX_CONNECTION_COUNT = 10_000
+MAX_CONCURRENT_POSITION_COUNT = 6
 IDLE_TIMEOUT_SECONDS = 60
 SIGNAL_POLL_INTERVAL_SECONDS = 0.2
 # Bounds the memory that concurrent image decoding and password hashing take.
@@ -47,7 +51,7 @@ def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) 
     server_thread = eventlet.spawn(
         eventlet.wsgi.server,
         listener,
-        app,
+        limit_position_concurrency(app),
         # eventlet decodes chunked bodies. Without this flag Werkzeug reads them as empty.
         environ={"wsgi.input_terminated": True},
         max_size=MAX_CONNECTION_COUNT,
@@ -64,6 +68,17 @@ def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) 
         # Each disconnect waits for its client, so none may hold up the others.
         eventlet.spawn_n(socketio.server.eio.disconnect, socket_id)
     server_thread.wait()
+
+
+def limit_position_concurrency(app: WSGIApplication) -> WSGIApplication:
+    """Queue position updates, so that a burst of them leaves the database pool to other work."""
+    semaphore = eventlet.Semaphore(MAX_CONCURRENT_POSITION_COUNT)
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        with semaphore if environ["PATH_INFO"] == POSITION_PATH else nullcontext():
+            return app(environ, start_response)
+
+    return handle_request
 
 
 def wait_for_stop_signal() -> None:

@@ -16,7 +16,6 @@ from tumako.orders.offers import (
     build_availability_filter,
     build_distance_estimate,
     build_offer,
-    build_offer_at,
     get_offer_point,
     get_offer_role,
     list_range_crossings,
@@ -71,8 +70,8 @@ def publish_range_crossings(presence: ShopperPresence, previous_point: Point, po
     """Tell an online user about the offers that their move brought into range or out of it."""
     user_id = presence.user_id
     crossings = list_range_crossings(user_id, presence.role, previous_point, point)
-    for order_id, is_in_range in crossings:
-        if not is_in_range:
-            OFFER_REMOVED.emit_to_users([user_id], {"order_id": order_id})
-        elif (order := db.session.get_one(Order, order_id)).offered_at:
-            OFFER_NEW.emit_to_users([user_id], build_offer_at(order, point))
+    for offer, is_in_range in crossings:
+        if is_in_range:
+            OFFER_NEW.emit_to_users([user_id], offer)
+        else:
+            OFFER_REMOVED.emit_to_users([user_id], {"order_id": offer.order_id})

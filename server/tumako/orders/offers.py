@@ -165,10 +165,8 @@ class OfferStatements:
             .order_by(distance)
             .limit(MAX_OFFER_COUNT + 1)
         )
-        self.select_crossing = (
-            select(Order.id, is_in_range)
-            .where(is_offered_in_box, is_in_range != (previous_distance <= radius))
-            .execution_options(prepare=True)
+        self.select_crossing = SELECT_OFFERS.add_columns(is_in_range.label("is_in_range")).where(
+            is_offered_in_box, is_in_range != (previous_distance <= radius)
         )
 
 
@@ -198,10 +196,10 @@ def list_offers(user_id: UUID, role: Role) -> OfferList:
 
 def list_range_crossings(
     user_id: UUID, role: Role, previous_point: Point, point: Point
-) -> list[tuple[UUID, bool]]:
-    """Return the id of each offer that a move brought into range (True) or out of it (False)."""
+) -> list[tuple[Offer, bool]]:
+    """Return each offer that a move brought into range (True) or out of it (False)."""
     moved_meters = calculate_distance_meters(previous_point, point)
     parameters = build_search_parameters(user_id, point, margin_meters=moved_meters)
     parameters |= {"previous_lat": previous_point.lat, "previous_lng": previous_point.lng}
-    rows = db.session.connection().execute(STATEMENTS_BY_ROLE[role].select_crossing, parameters)
-    return [(order_id, is_in_range) for order_id, is_in_range in rows]
+    rows = db.session.execute(STATEMENTS_BY_ROLE[role].select_crossing, parameters)
+    return [(build_offer_at(row, point), row.is_in_range) for row in rows]

@@ -29,9 +29,9 @@ from tumako.orders.models import HAS_BUSY_COURIER, HAS_BUSY_SHOPPER, Order
 from tumako.orders.offer_events import publish_range_crossings
 from tumako.presence.models import ShopperPresence
 from tumako.presence.services import (
+    LOCK_PRESENCE,
     ensure_location_consent,
     lock_or_create_presence,
-    lock_presence,
     store_position,
 )
 
@@ -88,6 +88,9 @@ SELECT_TRACKED_ORDERS = (
     .where(build_tracking_filter(USER_ID))
     .execution_options(prepare=True)
 )
+LOCK_TRACKING_STATE = LOCK_PRESENCE.add_columns(
+    exists().where(build_tracking_filter(ShopperPresence.user_id))
+).execution_options(prepare=True)
 
 
 def list_tracked_orders(user_id: UUID) -> list[TrackedOrder]:
@@ -95,10 +98,18 @@ def list_tracked_orders(user_id: UUID) -> list[TrackedOrder]:
     return [TrackedOrder._make(row) for row in rows]
 
 
+def lock_tracking_state(user_id: UUID) -> tuple[ShopperPresence | None, list[TrackedOrder]]:
+    """Take one query for a user who has a presence and no job, as most who send positions do."""
+    row = db.session.execute(LOCK_TRACKING_STATE, {"user_id": user_id}).first()
+    if row is None:
+        return None, list_tracked_orders(user_id)
+    presence, has_tracked_order = row
+    return presence, list_tracked_orders(user_id) if has_tracked_order else []
+
+
 def update_position(user_id: UUID, lat: float, lng: float, recorded_at: datetime) -> bool:
     """Store and broadcast a position. Return False, storing nothing, when nobody needs it."""
-    presence = lock_presence(user_id)
-    orders = list_tracked_orders(user_id)
+    presence, orders = lock_tracking_state(user_id)
     if not orders and not (presence and presence.online):
         return False
     # Only a delivering vendor shares a position without having gone online.

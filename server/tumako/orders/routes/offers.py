@@ -12,10 +12,12 @@ from tumako.orders.schemas.offers import OfferListSchema, OfferQuerySchema, Posi
 from tumako.orders.schemas.work import WorkSummarySchema
 from tumako.presence.schemas import PositionUpdateSchema
 
+POSITION_PATH = "/presence/position"
+
 blueprint = create_protected_blueprint("offers", __name__)
 
 
-@blueprint.put("/presence/position")
+@blueprint.put(POSITION_PATH)
 @blueprint.input(PositionUpdateSchema)
 @blueprint.output(PositionResultSchema)
 def update_position(json_data: Payload) -> Payload:
