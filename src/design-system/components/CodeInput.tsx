@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme';
-import { radii } from '../tokens';
+import { radii, spacing } from '../tokens';
 import { FieldMessage } from './FieldMessage';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+
+const MAX_BOX_WIDTH = 68;
 
 interface CodeInputProps extends Pick<
   TextInputProps,
@@ -41,6 +43,7 @@ export function CodeInput({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, length - 1) : -1;
+  const maxWidth = length * MAX_BOX_WIDTH + (length - 1) * spacing.sm;
 
   function handleChangeText(text: string): void {
     const code = extractCode(text, length);
@@ -54,9 +57,9 @@ export function CodeInput({
   }
 
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={[styles.container, { maxWidth }]}>
       <View>
-        <Row aria-hidden gap="sm" justify="center">
+        <Row aria-hidden gap="sm">
           {Array.from({ length }, (_, index) => (
             <View
               key={index}
@@ -88,11 +91,11 @@ export function CodeInput({
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
+  container: { alignSelf: 'center', width: '100%' },
   box: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: 68,
     minHeight: 56,
     backgroundColor: colors.inset,
     borderColor: colors.border,
