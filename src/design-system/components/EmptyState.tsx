@@ -29,12 +29,7 @@ export function EmptyState({
   const isCompact = useIsCompactLayout();
 
   return (
-    <Stack
-      gap="lg"
-      align="center"
-      justify="center"
-      style={[styles.container, isCompact && styles.compact]}
-    >
+    <Stack gap="lg" align="center" justify="center" style={styles.container}>
       <IconTile illustration={illustration} tone={tone} size={isCompact ? 80 : 144} round />
       <Stack gap="xs" style={styles.text}>
         <Text role="heading" variant="heading" align="center">
@@ -76,8 +71,7 @@ export function ErrorState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xxl },
-  compact: { paddingVertical: spacing.sm },
+  container: { flexGrow: 1, padding: spacing.sm },
   text: { maxWidth: 290 },
   action: { minWidth: 168 },
 });
