@@ -114,5 +114,5 @@ test('shows a rejection as it happens, with the note and the date to reapply', a
   await act(async () => fakeSocket.emitToApp('account:updated', buildUser()));
 
   expect(await screen.findByText('The back of your NRC is blurred.')).toBeOnTheScreen();
-  expect(screen.getByText('You can apply again from 4 Apr 2026')).toBeOnTheScreen();
+  expect(screen.getByText('Apply again from 4 Apr 2026')).toBeOnTheScreen();
 });
