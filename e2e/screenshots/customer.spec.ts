@@ -105,6 +105,10 @@ test('store-detail, product-detail, cart and checkout', async ({ openApp, server
   const { items } = await vendor.api.call('listVendorProducts', { query: 'tomatoes' });
   const productId = String(items[0]?.id);
   await vendor.api.call('updateProduct', { productId, body: { priceNgwee: 2400 } });
+  await pressButton(page, 'Go to payment');
+  await expect(getVisibleText(page, 'Price went up from K20')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await captureScreen(page, 'checkout', 'refused');
   await pressButton(page, 'Back');
   await expect(getVisibleText(page, 'Price went up from K20')).toBeVisible();
   await captureScreen(page, 'cart', 'price-changed');

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, Divider, Note, Screen, SkeletonList } from '@/design-system';
@@ -27,6 +27,8 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): Rea
   const { address } = useDeliveryAddress();
   const { request, quote, isCurrent, error, refresh } = useCartQuote();
   const createOrder = useOnlineAction(api.endpoints.createOrder);
+  const isRefused = createOrder.error?.status === 409;
+  const [refusalCount, setRefusalCount] = useState(0);
 
   useEffect(() => {
     if (store === null && isFocused) {
@@ -56,17 +58,20 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): Rea
       navigation.replace('Payment', { orderId: result.data.id });
     } else if (result.error?.status === 409) {
       await refresh();
+      setRefusalCount(count => count + 1);
     }
   }
 
   return (
     <Screen
+      // The key resets the scroll offset, so that the cause of a refusal is in view.
+      key={refusalCount}
       onRefresh={refresh}
       header={<StackHeader title={t('checkout.title')} subtitle={store?.name} />}
       footer={
         quote && (
           <>
-            {createOrder.errorMessage && (
+            {!isRefused && createOrder.errorMessage && (
               <Banner tone="danger" message={createOrder.errorMessage} />
             )}
             <TotalFooter
@@ -84,7 +89,12 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>): Rea
         )
       }
     >
-      {quote && <CartWarnings quote={quote} />}
+      {quote && (
+        <CartWarnings
+          quote={quote}
+          refusalMessage={isRefused ? createOrder.errorMessage : undefined}
+        />
+      )}
       {address && <AddressMap address={address} />}
       <DeliveryAddressCard />
       {quote && (

@@ -146,6 +146,21 @@ describe('Checkout', () => {
 
     expect(await screen.findByText(/The total has changed to K74/)).toBeOnTheScreen();
     expect(await screen.findByText('Price went up from K20')).toBeOnTheScreen();
+    expect(screen.queryByText('Prices have changed')).toBeNull();
+  });
+
+  test('names the cause of a refusal once', async () => {
+    const line = { problem: 'product_removed' as const, priceNgwee: null, stock: 0, totalNgwee: 0 };
+    fakeApi.stub('POST /orders', () => {
+      fakeApi.stub('POST /cart/quote', buildQuote({ isAvailable: false }, line));
+      return createErrorResponse(409, 'product_removed');
+    });
+    await renderWithCart(CheckoutScreen);
+
+    await pressWhenEnabled('Go to payment');
+
+    expect(await screen.findByText('Some items are not available')).toBeOnTheScreen();
+    expect(screen.queryByText(/stopped selling/)).toBeNull();
   });
 });
 

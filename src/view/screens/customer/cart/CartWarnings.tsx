@@ -12,13 +12,21 @@ import { cartQuantityChanged } from '@/shared/redux/cartSlice';
 import { StoreProblemBanner } from '../components/StoreProblemBanner';
 import { useCartDraft } from './useCartDraft';
 
+interface CartWarningsProps {
+  quote: CartQuote;
+  /** Why the server refused the order. It is omitted if a warning already names the cause. */
+  refusalMessage?: string;
+}
+
 /** Everything in `quote` that the customer must know before ordering. */
-export function CartWarnings({ quote }: { quote: CartQuote }): ReactNode {
+export function CartWarnings({ quote, refusalMessage }: CartWarningsProps): ReactNode {
   const { t } = useTranslation('customer');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const draft = useCartDraft();
   const unavailableLines = quote.lines.filter(line => line.problem);
+  const isPaymentPending = draft?.payment?.status === 'pending';
+  const isRefusalShown = refusalMessage !== undefined && quote.isAvailable && !isPaymentPending;
 
   function reduceToStock(): void {
     for (const { productId, stock } of unavailableLines) {
@@ -28,7 +36,8 @@ export function CartWarnings({ quote }: { quote: CartQuote }): ReactNode {
 
   return (
     <>
-      {draft?.payment?.status === 'pending' && (
+      {isRefusalShown && <Banner tone="danger" message={refusalMessage} />}
+      {isPaymentPending && (
         <Banner
           icon={Smartphone}
           title={t('cart.paymentPending.title')}
@@ -48,7 +57,7 @@ export function CartWarnings({ quote }: { quote: CartQuote }): ReactNode {
           action={{ label: t('cart.fix'), onPress: reduceToStock }}
         />
       )}
-      {quote.lines.some(line => line.hasPriceChanged) && (
+      {!isRefusalShown && quote.lines.some(line => line.hasPriceChanged) && (
         <Banner
           tone="warning"
           icon={Tag}
