@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Logo, Screen } from '@/design-system';
+import { Banner, Button, Card, Logo, Screen, useIsCompactLayout } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOutboxCount } from '@/hooks/useOutbox';
 import { useRequestCode } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation';
@@ -22,6 +23,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   const hasPendingLink = useAppSelector(state => state.pendingReferral.clicks.length > 0);
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
   const queuedCount = useOutboxCount();
+  const isOnline = useIsOnline();
+  // A compact layout cannot fit the hero, the offline messages and the button together.
+  const isHeroHidden = useIsCompactLayout() && !isOnline;
 
   const submitPhone = handleSubmit(async values => {
     const phone = unwrapParseResult(parsePhone(values.phone));
@@ -45,7 +49,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
           message={t('signIn.expiredMessage', { count: queuedCount })}
         />
       ) : (
-        <WelcomeHero />
+        !isHeroHidden && <WelcomeHero />
       )}
       <Headline
         text={t('signIn.headline')}
