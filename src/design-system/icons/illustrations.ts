@@ -31,8 +31,6 @@ export const illustrations = {
   meat: require('@lobehub/fluent-emoji-3d/assets/1f969.webp'),
   megaphone: require('@lobehub/fluent-emoji-3d/assets/1f4e3.webp'),
   memo: require('@lobehub/fluent-emoji-3d/assets/1f4dd.webp'),
-  moneyBag: require('@lobehub/fluent-emoji-3d/assets/1f4b0.webp'),
-  moneyWings: require('@lobehub/fluent-emoji-3d/assets/1f4b8.webp'),
   moon: require('@lobehub/fluent-emoji-3d/assets/1f319.webp'),
   noEntry: require('@lobehub/fluent-emoji-3d/assets/26d4.webp'),
   outbox: require('@lobehub/fluent-emoji-3d/assets/1f4e4.webp'),

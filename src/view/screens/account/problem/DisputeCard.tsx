@@ -18,7 +18,7 @@ import type { Dispute } from '@/shared/api';
 import { formatDateTime } from '@/shared/utils';
 import { describeDisputeOutcome, DISPUTE_TONES, PhotoRow } from '@/view/elements';
 
-const ILLUSTRATIONS = { open: 'lifebuoy', dismissed: 'memo', refunded: 'moneyWings' } as const;
+const ILLUSTRATIONS = { open: 'lifebuoy', dismissed: 'memo', refunded: 'coin' } as const;
 
 export function DisputeCard({ dispute }: { dispute: Dispute }): ReactNode {
   const { t } = useTranslation(['account', 'common']);

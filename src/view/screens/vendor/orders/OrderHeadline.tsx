@@ -32,7 +32,7 @@ const PHASE_ILLUSTRATIONS: Record<EarningPhase, IllustrationName> = {
   courierComing: 'handshake',
   delivering: 'scooter',
   withCourier: 'scooter',
-  delivered: 'moneyBag',
+  delivered: 'coin',
 };
 
 /** What the order pays and what happens next, or why it was not delivered. */

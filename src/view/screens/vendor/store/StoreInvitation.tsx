@@ -7,7 +7,7 @@ import { IntroductionHero } from '@/view/elements';
 const STEPS = [
   { name: 'store', illustration: 'pin', tone: 'danger' },
   { name: 'product', illustration: 'camera', tone: 'info' },
-  { name: 'payment', illustration: 'moneyBag', tone: 'warning' },
+  { name: 'payment', illustration: 'coin', tone: 'warning' },
 ] as const;
 
 export function StoreInvitation(): ReactNode {
