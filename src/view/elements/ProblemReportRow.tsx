@@ -12,7 +12,11 @@ import { formatKwacha } from '@/shared/utils';
 export const DISPUTE_TONES = { open: 'warning', dismissed: 'info', refunded: 'success' } as const;
 
 /** Returns what the dispute means for the money of the user who reads it. */
-export function describeDisputeOutcome({ status, refundNgwee, deductionNgwee }: Dispute): string {
+export function describeDisputeOutcome(dispute: Dispute): string {
+  const { status, refundNgwee, deductionNgwee } = dispute;
+  if (status === 'open' && dispute.isOwn && dispute.reporterRole === 'customer') {
+    return i18n.t('account:problem.outcomes.openAsCustomer');
+  }
   return i18n.t(`account:problem.outcomes.${deductionNgwee > 0 ? 'deducted' : status}`, {
     refund: formatKwacha(refundNgwee),
     deduction: formatKwacha(deductionNgwee),

@@ -53,6 +53,17 @@ test('sends the report and then shows its status', async () => {
   ]);
 });
 
+test.each([
+  ['customer', /goes to your wallet/],
+  ['shopper', /goes to the customer’s wallet/],
+] as const)('tells a reporting %s where a refund goes', async (reporterRole, expectedText) => {
+  const disputes = [buildDispute({ reporterRole, isOwn: true })];
+  fakeApi.stub('GET /orders/:id/disputes', { ...OPEN_STATE, disputes });
+  await renderScreen(ProblemReportScreen, options);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('queues the report while offline', async () => {
   const { services } = await renderScreen(ProblemReportScreen, options);
   await fillReport();

@@ -43,7 +43,8 @@
             url_for('.correct_user_name', user_id=user.id),
             'Correct name',
             name_form,
-            'A verified user cannot change their own name. They keep the badge, so check the new name against their NRC.',
+            'A verified user cannot change their own name. They keep the badge, so check the new name against their NRC.'
+              if user.verified else 'This user is not verified, so they can also change their name in the app.',
             'secondary',
           ) }}
         {% endcall %}
