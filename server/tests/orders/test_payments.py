@@ -43,6 +43,16 @@ def test_replayed_payment_makes_one_charge(customer, order_id, faulty_provider):
     assert len(faulty_provider.sent_requests) == 1
 
 
+def test_delayed_copy_of_a_refused_payment_spends_nothing(customer, order_id):
+    post_payment = partial(post_action, customer, order_id, "payments", {"useWallet": True})
+    post_payment(idempotency_key="first-tap")
+    fund_wallet(customer, 100_000)
+
+    response = post_payment(idempotency_key="first-tap")
+
+    assert get_error(response) == (422, "mobile_money_required")
+
+
 def test_concurrent_payments_with_different_keys_make_one_charge(
     customer, order_id, faulty_provider
 ):

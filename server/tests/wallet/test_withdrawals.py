@@ -147,3 +147,21 @@ def test_daily_limit_resets_at_lusaka_midnight(customer_with_k6000, clock):
 
     clock.advance(seconds=1)
     assert post_withdrawal(customer_with_k6000, 2_000).status_code == 200
+
+
+def test_delayed_copy_of_a_refused_withdrawal_gets_the_same_refusal(customer):
+    refusal = post_withdrawal(customer, 5_000, idempotency_key="first-tap")
+    fund_wallet(customer, 10_000)
+
+    response = post_withdrawal(customer, 5_000, idempotency_key="first-tap")
+
+    assert get_error(response) == (422, "withdrawal_exceeds_balance")
+    assert response.json == refusal.json
+
+
+def test_concurrent_copies_of_a_refused_withdrawal_are_all_refused(customer):
+    post_copy = partial(post_withdrawal, customer, 5_000, idempotency_key="first-tap")
+
+    responses = run_concurrently([post_copy] * 10)
+
+    assert set(map(get_error, responses)) == {(422, "withdrawal_exceeds_balance")}

@@ -32,7 +32,10 @@ def cancel_deletion() -> deletion.DeletionState:
 @blueprint.input(ClosingPayoutSchema)
 @blueprint.output(DeletionStateSchema)
 @make_idempotent(
-    blueprint, lambda caller_id, _: deletion.get_deletion_state(caller_id), is_key_required=True
+    blueprint,
+    lambda caller_id, _: deletion.get_deletion_state(caller_id),
+    is_key_required=True,
+    is_refusal_final=True,
 )
 def confirm_closing_payout(json_data: Payload) -> User:
     """Pay out a balance below the withdrawal minimum. Unless it fails, the request is final."""

@@ -19,8 +19,8 @@ from tumako.accounts.authentication import get_caller_id
 from tumako.accounts.models import IdempotencyRecord
 from tumako.core.blueprints import ApiBlueprint
 from tumako.core.context import get_settings
-from tumako.core.database import Entity, db
-from tumako.core.errors import ConflictError, RecordedConflictError
+from tumako.core.database import Entity, commit_transaction, db, roll_back_transaction
+from tumako.core.errors import ApiError, ConflictError, RecordedConflictError
 
 Action = Callable[..., Entity]
 # Takes the caller's id and the resource's id, checks permission, and returns the response.
@@ -34,13 +34,26 @@ UPDATE_RECORD = (
 )
 
 
+class ReplayedError(ApiError):
+    def __init__(self, status_code: int = ConflictError.status_code, **arguments: Any) -> None:
+        super().__init__(**arguments)
+        self.status_code = status_code
+
+
 def make_idempotent(
-    blueprint: ApiBlueprint, load_resource: ResourceLoader, *, is_key_required: bool = False
+    blueprint: ApiBlueprint,
+    load_resource: ResourceLoader,
+    *,
+    is_key_required: bool = False,
+    is_refusal_final: bool = False,
 ) -> Callable[[Action], Callable[..., Any]]:
     """Run the decorated view at most once per `Idempotency-Key` header.
 
     The view returns the entity that it created or changed. The response, first time or
     repeated, is what `load_resource` returns for that entity's id.
+
+    A refused request can normally be retried with its key. A view that spends the caller's money
+    sets `is_refusal_final`, so that a delayed copy cannot succeed after the caller saw a refusal.
     """
     key_field = fields.String(
         data_key="Idempotency-Key", required=is_key_required, validate=Regexp(r"^[!-~]{1,100}$")
@@ -56,7 +69,8 @@ def make_idempotent(
                 entity = g.changed_entity = view(**arguments)
                 return entity.id
 
-            resource_id = run_once(headers["key"], run_view) if "key" in headers else run_view()
+            key = headers.get("key")
+            resource_id = run_once(key, run_view, is_refusal_final) if key else run_view()
             return load_resource(get_caller_id(), resource_id)
 
         return wrapper
@@ -64,19 +78,38 @@ def make_idempotent(
     return decorator
 
 
-def run_once(key: str, action: Callable[[], UUID]) -> UUID:
+def run_once(key: str, action: Callable[[], UUID], is_refusal_final: bool) -> UUID:
     request_digest = calculate_request_digest()
-    record = {"user_id": get_caller_id(), "key": key, "request_digest": request_digest}
-    # A concurrent request with the same key waits here until the first one's transaction ends.
-    if db.session.connection().scalar(INSERT_RECORD, record) is None:
+    if not claim_key(key, request_digest):
         return replay_result(key, request_digest)
     try:
         resource_id = action()
     except RecordedConflictError as error:
-        store_result(key, error={"code": error.code, "message": error.message, **error.details})
+        store_refusal(key, error)
+        raise
+    except ApiError as error:
+        if not is_refusal_final:
+            raise
+        # The rollback also releases the key, which a concurrent copy of the request may then claim.
+        roll_back_transaction()
+        if not claim_key(key, request_digest):
+            return replay_result(key, request_digest)
+        store_refusal(key, error)
+        commit_transaction()
         raise
     store_result(key, resource_id=resource_id)
     return resource_id
+
+
+def claim_key(key: str, request_digest: bytes) -> bool:
+    """A concurrent request with the same key waits here until the first one's transaction ends."""
+    record = {"user_id": get_caller_id(), "key": key, "request_digest": request_digest}
+    return db.session.connection().scalar(INSERT_RECORD, record) is not None
+
+
+def store_refusal(key: str, error: ApiError) -> None:
+    arguments = {"code": error.code, "message": error.message, "field": error.field}
+    store_result(key, error={"status_code": error.status_code, **arguments, **error.details})
 
 
 def store_result(key: str, **column_values: object) -> None:
@@ -91,7 +124,7 @@ def replay_result(key: str, request_digest: bytes) -> UUID:
             "idempotency_key_reused", f"Idempotency-Key {key} was used for a different request"
         )
     if record.error:
-        raise RecordedConflictError(**record.error)
+        raise ReplayedError(**record.error)
     assert record.resource_id
     return record.resource_id
 

@@ -123,6 +123,6 @@ class IdempotencyRecord(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     request_digest: Mapped[bytes]
     resource_id: Mapped[UUID | None]
-    # The arguments of the RecordedConflictError that the action raised, if it did.
+    # The status code and arguments of a refusal that a repeated request receives again.
     error: Mapped[dict[str, Any] | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now, index=True)

@@ -13,7 +13,7 @@ from wtforms.validators import DataRequired, Length
 
 from tumako.admin.audit import record_audit
 from tumako.admin.models import AuditAction
-from tumako.core.database import db, discard_after_commit_callbacks
+from tumako.core.database import roll_back_transaction
 from tumako.core.errors import ApiError
 
 MAX_NOTE_LENGTH = 500
@@ -99,8 +99,7 @@ def handle_action(
             try:
                 detail = action(record_id, form) if form else action(record_id)
             except ApiError as error:
-                db.session.rollback()
-                discard_after_commit_callbacks()
+                roll_back_transaction()
                 g.action_error = ERROR_MESSAGES.get(error.code, error.message)
                 return page(record_id), error.status_code
             record_audit(audit_action, record_id, detail)

@@ -76,6 +76,11 @@ def discard_after_commit_callbacks() -> None:
     db.session.info.pop("after_commit", None)
 
 
+def roll_back_transaction() -> None:
+    db.session.rollback()
+    discard_after_commit_callbacks()
+
+
 def commit_transaction() -> None:
     """Commit, then run the deferred callbacks.
 
@@ -102,6 +107,5 @@ def run_in_transaction() -> Iterator[None]:
         commit_transaction()
         raise
     except BaseException:
-        db.session.rollback()
-        discard_after_commit_callbacks()
+        roll_back_transaction()
         raise

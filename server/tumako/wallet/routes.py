@@ -39,7 +39,7 @@ def get_wallet_transaction(transaction_id: UUID) -> WalletTxn:
 @blueprint.post("/wallet/withdrawals")
 @blueprint.input(NewWithdrawalSchema)
 @blueprint.output(WalletTxnSchema)
-@make_idempotent(blueprint, services.get_entry, is_key_required=True)
+@make_idempotent(blueprint, services.get_entry, is_key_required=True, is_refusal_final=True)
 def request_withdrawal(json_data: Payload) -> WalletTxn:
     """Reserve the amount and queue its payout. The result arrives later."""
     return withdrawals.request_withdrawal(get_caller_id(), **json_data)

@@ -47,7 +47,7 @@ def create_request(json_data: Payload) -> Order:
 
 @blueprint.post("/orders/<uuid:order_id>/payments")
 @blueprint.input(PaymentRequestSchema)
-@respond_with_order(blueprint, moves_money=True)
+@respond_with_order(blueprint, moves_money=True, is_refusal_final=True)
 def pay_order(order_id: UUID, json_data: Payload) -> Order:
     """Pay a draft or a cap raise. The result of a mobile money charge arrives later."""
     return checkout.pay_order(get_caller_id(), order_id, **json_data)

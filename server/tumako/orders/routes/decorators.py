@@ -11,10 +11,12 @@ OrderActionDecorator = Callable[[Callable[..., Order]], Any]
 
 
 def respond_with_order(
-    blueprint: ApiBlueprint, *, moves_money: bool = False
+    blueprint: ApiBlueprint, *, moves_money: bool = False, is_refusal_final: bool = False
 ) -> OrderActionDecorator:
     """Make an action on an order idempotent, and respond with the order as the caller sees it."""
-    run_once = make_idempotent(blueprint, get_order_view, is_key_required=moves_money)
+    run_once = make_idempotent(
+        blueprint, get_order_view, is_key_required=moves_money, is_refusal_final=is_refusal_final
+    )
     return lambda view: blueprint.output(OrderSchema)(run_once(view))
 
 
