@@ -1,5 +1,6 @@
 """The console's template filters."""
 
+import re
 from datetime import date, datetime
 
 import phonenumbers
@@ -65,7 +66,9 @@ def format_phone(phone: str | None) -> str:
     if not phone:
         return "Number erased"
     number = phonenumbers.parse(phone)
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+    text = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+    # As in the app: +260 97 123 4567.
+    return re.sub(r" (\d{3})(\d{4})$", r" \1 \2", text)
 
 
 def format_initials(name: str | None) -> str:
