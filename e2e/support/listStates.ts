@@ -66,7 +66,8 @@ export async function captureListStates(
   await captureScreen(page, screen, 'loading');
 
   releaseResponses();
-  await retryButton.scrollIntoViewIfNeeded();
+  // The query repeats after the socket connects, which replaces the button.
+  await expect(() => retryButton.scrollIntoViewIfNeeded()).toPass();
   await captureScreen(page, screen, 'error');
 
   if (buildEmptyBody) {
