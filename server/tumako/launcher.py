@@ -37,7 +37,8 @@ SIGNAL_POLL_INTERVAL_SECONDS = 0.2
 # Bounds the memory that concurrent image decoding and password hashing take.
 BLOCKING_THREAD_COUNT = 4
 # At the default of 700 allocations, one request runs the garbage collector several times.
-GC_ALLOCATION_THRESHOLD = 20_000
+# The middle generation is collected often, so that it is small and its pause short.
+GC_THRESHOLDS = (20_000, 1, 40)
 
 
 def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) -> None:
@@ -46,7 +47,7 @@ def serve_app(create_app: Callable[[Concurrency], Flask], host: str, port: int) 
     app = create_app(Concurrency("eventlet", tpool.execute))
     # No later collection needs to visit the objects that start-up created.
     gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
     listener = eventlet.listen((host, port), backlog=2048, reuse_port=False)
     server_thread = eventlet.spawn(
         eventlet.wsgi.server,
