@@ -61,6 +61,7 @@ test('a job from acceptance to its receipt', async ({ openApp, server }) => {
   await customer.api.call('answerSubstitute', { orderId, itemId: item.id, body });
   await pressButton(page, 'Missing');
   await expect(page.getByText('waiting to send')).toBeHidden();
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
   await captureWithText(page, '4 of 5 done', 'active-job');
 
   await pressButton(page, /^500 g chisense/);
