@@ -5,14 +5,19 @@ from uuid import UUID
 
 import click
 from flask import Blueprint
-from sqlalchemy import ColumnElement, Select, Subquery, case, func, select
+from sqlalchemy import ColumnElement, Select, Subquery, case, func, select, union_all
 
 from tumako.core.database import db
 from tumako.orders.enums import CapRaiseStatus, OrderType
 from tumako.orders.models import IS_SETTLED_AS_DELIVERED, CapRaise, Order
 from tumako.payments.models import Payment, TransferStatus, Withdrawal
 from tumako.wallet.entries import AVAILABLE_AMOUNT
-from tumako.wallet.models import ENTRY_STATUS_BY_TRANSFER_STATUS, EntryKind, WalletTxn
+from tumako.wallet.models import (
+    ENTRY_STATUS_BY_TRANSFER_STATUS,
+    EntryKind,
+    WalletSubtotal,
+    WalletTxn,
+)
 
 blueprint = Blueprint("ledger", __name__)
 
@@ -41,6 +46,7 @@ def list_mismatches() -> list[Mismatch]:
         *list_unmatched_withdrawals(),
         *list_unfunded_entries(),
         *list_negative_balances(),
+        *list_wrong_subtotals(),
     ]
 
 
@@ -127,6 +133,18 @@ def list_negative_balances() -> list[Mismatch]:
     return fetch_mismatches(
         select(WalletTxn.user_id, balance).group_by(WalletTxn.user_id).having(balance < 0),
         "User {} has an available balance of {} ngwee",
+    )
+
+
+def list_wrong_subtotals() -> list[Mismatch]:
+    amounts = union_all(
+        select(WalletSubtotal.user_id, WalletSubtotal.amount_ngwee),
+        select(WalletTxn.user_id, -AVAILABLE_AMOUNT).where(WalletTxn.is_in_subtotal),
+    ).subquery()
+    difference = func.sum(amounts.c.amount_ngwee)
+    return fetch_mismatches(
+        select(amounts.c.user_id, difference).group_by(amounts.c.user_id).having(difference != 0),
+        "User {} has a wallet subtotal that differs from its entries by {} ngwee",
     )
 
 

@@ -9,7 +9,15 @@ from tumako.core.context import get_now, get_settings
 from tumako.core.database import db
 from tumako.core.events import SocketEvent
 from tumako.core.queries import insert_row
-from tumako.wallet.models import KIND_BY_REASON, EntryKind, EntryReason, EntryStatus, WalletTxn
+from tumako.wallet.models import (
+    IS_DUE_FOR_SUBTOTAL,
+    KIND_BY_REASON,
+    EntryKind,
+    EntryReason,
+    EntryStatus,
+    WalletSubtotal,
+    WalletTxn,
+)
 from tumako.wallet.schemas import WalletTxnSchema
 
 WALLET_UPDATED = SocketEvent("wallet:updated", WalletTxnSchema)
@@ -38,9 +46,11 @@ def sum_user_entries(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
     return select(total).where(is_own, *conditions).correlate(None).scalar_subquery()
 
 
+SUBTOTAL = select(WalletSubtotal.amount_ngwee).filter_by(user_id=bindparam("user_id"))
 # The sum of AVAILABLE_AMOUNT, written as index ranges so that no condition is evaluated per row.
-AVAILABLE_BALANCE = (
-    sum_user_entries(WalletTxn.status == EntryStatus.AVAILABLE)
+AVAILABLE_BALANCE: ColumnElement[int] = (
+    func.coalesce(SUBTOTAL.scalar_subquery(), 0)
+    + sum_user_entries(IS_DUE_FOR_SUBTOTAL)
     - sum_user_entries(WalletTxn.status == EntryStatus.PAID)
     - sum_user_entries(WalletTxn.status == EntryStatus.PENDING, WalletTxn.kind != EntryKind.CREDIT)
 )

@@ -2,10 +2,18 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    literal_column,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tumako.core.database import Entity
+from tumako.core.database import Base, Entity
 from tumako.payments.models import TransferStatus, Withdrawal
 
 
@@ -64,7 +72,7 @@ ENTRY_STATUS_BY_TRANSFER_STATUS = {
 
 
 class WalletTxn(Entity):
-    """One wallet entry. A balance is the sum of entries and is stored nowhere else."""
+    """One wallet entry. A balance is the sum of entries. An available entry never changes."""
 
     __tablename__ = "wallet_txns"
     __table_args__ = (
@@ -91,6 +99,24 @@ class WalletTxn(Entity):
     available_at: Mapped[datetime | None]
     # An open dispute keeps a pending credit from becoming available.
     is_held: Mapped[bool] = mapped_column(default=False)
+    # The amount is included in the user's `WalletSubtotal`.
+    is_in_subtotal: Mapped[bool] = mapped_column(default=False, server_default="false")
     withdrawal_id: Mapped[UUID | None] = mapped_column(ForeignKey("withdrawals.id"))
 
     withdrawal: Mapped[Withdrawal | None] = relationship()
+
+
+class WalletSubtotal(Base):
+    """The sum of a user's older available entries, so that a balance need not read them again."""
+
+    __tablename__ = "wallet_subtotals"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    amount_ngwee: Mapped[int] = mapped_column(BigInteger)
+
+
+# The status is a SQL literal, so that a prepared statement can use the partial index.
+IS_DUE_FOR_SUBTOTAL = ~WalletTxn.is_in_subtotal & (
+    WalletTxn.status == literal_column(f"'{EntryStatus.AVAILABLE}'")
+)
+Index("ix_wallet_txns_due_for_subtotal", WalletTxn.user_id, postgresql_where=IS_DUE_FOR_SUBTOTAL)
