@@ -35,7 +35,7 @@ test("the wording follows the recipient's role", () => {
 
   expect(bodies).toEqual([
     'Anything you paid is back in your wallet.',
-    'You can stop working on it.',
+    'The customer was refunded. Open it to see why.',
   ]);
 });
 
