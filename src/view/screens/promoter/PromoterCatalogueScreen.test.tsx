@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, fakeApi, pressButton, renderScreen, setConnected } from '@testing';
 
 import { buildStats, LINK, PRODUCT } from '@/shared/api/referrals.fixtures';
@@ -48,9 +48,15 @@ test('Copy link uses an existing link without a request', async () => {
 });
 
 test('a new link can be shared again without a connection', async () => {
+  fakeApi.stub(CREATE_ROUTE, () => {
+    fakeApi.stub(PRODUCTS_ROUTE, { items: [{ ...PRODUCT, linkUrl: LINK.url }], nextCursor: null });
+    return LINK;
+  });
   const { services } = await renderScreen(PromoterCatalogueScreen);
   await pressButton('Copy link to Forest honey');
   await screen.findByText('Link copied');
+  // RTK Query tells components about a cache update on the next frame.
+  await act(() => new Promise(resolve => requestAnimationFrame(resolve)));
   await setConnected(services, false);
 
   await pressButton('Share Forest honey');
